@@ -1,0 +1,11 @@
+const {aliases} = require('./layers');
+
+module.exports = {
+    presets: ['module:@react-native/babel-preset'],
+    plugins: [
+        // three has static class blocks, and zod re-exports namespaces.
+        '@babel/plugin-transform-class-static-block',
+        '@babel/plugin-transform-export-namespace-from',
+        ['module-resolver', {alias: aliases}],
+    ],
+};

@@ -1,0 +1,39 @@
+const {aliases} = require('./layers');
+
+const plainTransform = '<rootDir>/test/jest/transform.cjs';
+const nativePackages = '(@react-native[^/]*|@react-navigation|react-native[^/]*|expo[^/]*)';
+
+const shared = {
+    moduleNameMapper: {
+        ...Object.fromEntries(Object.entries(aliases).map(([name, folder]) => [`^${name}/(.*)$`, `<rootDir>/${folder}/$1`])),
+        '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+    },
+    // Babel's React Native preset is slow, so it sees only the code that needs it.
+    transform: {
+        '<rootDir>/src/(app|infra|device)/.+\\.js$': 'babel-jest',
+        [`/node_modules/${nativePackages}/.+\\.(js|tsx?)$`]: 'babel-jest',
+        '\\.m?js$': plainTransform,
+    },
+    transformIgnorePatterns: [],
+    modulePathIgnorePatterns: ['<rootDir>/(.cache|.data|android|ios)/'],
+};
+
+const project = (displayName, folders, options = {testEnvironment: 'node'}) => ({
+    displayName,
+    testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.js`),
+    ...shared,
+    ...options,
+});
+
+module.exports = {
+    // A guard against hangs only: speed is measured in bench/.
+    testTimeout: 120000,
+    projects: [
+        project('core', ['src/core']),
+        project('stage', ['src/stage', 'web']),
+        project('infra', ['src/infra', 'src/device']),
+        project('app', ['src/app'], {preset: '@react-native/jest-preset', setupFiles: ['react-native-gesture-handler/jestSetup']}),
+        project('server', ['server', 'dev', 'test/contract', 'test/simulation']),
+        project('phone', ['test/phone']),
+    ],
+};

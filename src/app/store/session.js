@@ -1,0 +1,1 @@
+export const useSession = () => ({status: 'loading'});

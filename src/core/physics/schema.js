@@ -1,0 +1,16 @@
+import * as z from 'zod';
+import {numberField} from '../fields.js';
+
+export const PHYSICS_RANGES = {
+    mass: {label: 'Mass', min: 0.01, max: 1000, unit: 'kg'},
+    friction: {label: 'Friction', min: 0, max: 1},
+    bounciness: {label: 'Bounciness', min: 0, max: 1},
+};
+
+export const physicsSchema = z.looseObject({
+    body: z.enum(['static', 'dynamic', 'kinematic']).default('static'),
+    mass: numberField(PHYSICS_RANGES.mass).default(1),
+    friction: numberField(PHYSICS_RANGES.friction).default(0.5),
+    bounciness: numberField(PHYSICS_RANGES.bounciness).default(0.2),
+    gravity: z.boolean().default(true),
+});

@@ -1,0 +1,112 @@
+import {generateKeyBetween} from 'fractional-indexing';
+import {addRecord, removeRecord, setFields} from './edits.js';
+import {localPose, worldPose} from './poses.js';
+import {isPlainObject} from './records.js';
+import {SCENE, SCENE_FORMAT} from './schema.js';
+
+const KIND_NAMES = new Map(
+    Object.entries({
+        model: 'Model',
+        image: 'Picture',
+        gif: 'GIF',
+        video: 'Video',
+        text: 'Text',
+        sketch: 'Sketch',
+        light: 'Light',
+        webPanel: 'Web Panel',
+        shape: 'Shape',
+        chart: 'Chart',
+    }),
+);
+
+/** The entries of an empty scene. */
+export const blankEntries = (title) => [{collection: SCENE, record: {id: SCENE, title, format: SCENE_FORMAT}}];
+
+/** An object record at the origin, unturned and unscaled, unless `fields` say otherwise. */
+export const newObject = (fields) => ({position: [0, 0, 0], rotation: [0, 0, 0, 1], scale: [1, 1, 1], ...fields});
+
+export const nameOf = (object) => object.name || KIND_NAMES.get(object.kind) || 'Object';
+
+/** "Cube", or "Cube 2" when that is taken. */
+export function freeName(scene, wanted, alsoTaken = []) {
+    const taken = new Set([...scene.all('objects').map(nameOf), ...alsoTaken]);
+    const short = Array.from(wanted.trim()).slice(0, 55).join('').trim();
+    const stem = short.replace(/ \d+$/, '');
+    let name = short;
+    for (let number = 2; taken.has(name); number++) {
+        name = `${stem} ${number}`;
+    }
+    return name;
+}
+
+/** A fractional key after `order`. Another client's key may not be in our alphabet; a longer text still sorts after it. */
+export function orderAfter(order) {
+    try {
+        return generateKeyBetween(order ?? null, null);
+    } catch {
+        return `${order}V`;
+    }
+}
+
+/** The key that puts a new record at the end of a collection. */
+export const nextOrder = (scene, collection) => orderAfter(scene.all(collection).pop()?.order);
+
+/** The ids of an object's parent, its parent's parent and so on. */
+export function ancestorsOf(scene, id) {
+    const parentId = scene.get(id)?.parentId;
+    return parentId ? [parentId, ...ancestorsOf(scene, parentId)] : [];
+}
+
+/** Those of `ids` that aren't attached, however deeply, to another of them. */
+export const topmost = (scene, ids) => ids.filter((id) => !ancestorsOf(scene, id).some((ancestor) => ids.includes(ancestor)));
+
+const familyOf = (scene, id) => [id, ...scene.heldIds(id).flatMap((held) => familyOf(scene, held))];
+
+/** The objects and everything attached to them, parents first. */
+export const withAttached = (scene, ids) =>
+    topmost(scene, ids).flatMap((id) => [
+        id,
+        ...withAttached(
+            scene,
+            scene.childrenOf(id).map((child) => child.id),
+        ),
+    ]);
+
+/** Edits that delete objects with everything attached to them. */
+export const deleteObjects = (scene, ids) => withAttached(scene, ids).map(removeRecord);
+
+/** Edits that attach an object to another, or detach it when there is no `parentId`, without moving it. */
+export const attachObject = (scene, id, parentId) => setFields(id, {parentId: parentId ?? undefined, ...localPose(scene, parentId, worldPose(scene, id))});
+
+function relink(value, newIds) {
+    if (Array.isArray(value)) {
+        return value.map((item) => relink(item, newIds));
+    }
+    if (isPlainObject(value)) {
+        return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, relink(item, newIds)]));
+    }
+    return newIds.get(value) ?? value;
+}
+
+/** Edits that copy objects, with all that is attached to or owned by them, moved by `offset` (a Vector3), and the copies' ids. */
+export function duplicateObjects(scene, ids, {newId, offset}) {
+    const roots = topmost(scene, ids);
+    const newIds = new Map(roots.flatMap((id) => familyOf(scene, id)).map((id) => [id, newId()]));
+    const names = [];
+    let order = scene.all('objects').pop()?.order;
+    const edits = [...newIds.keys()].map((id) => {
+        const copy = relink(scene.stored(id), newIds);
+        if (roots.includes(id)) {
+            const pose = worldPose(scene, id);
+            pose.position.add(offset);
+            order = orderAfter(order);
+            Object.assign(copy, {order, name: freeName(scene, nameOf(copy), names), position: localPose(scene, copy.parentId, pose).position});
+            names.push(copy.name);
+        }
+        return addRecord(scene.collectionOf(id), copy);
+    });
+    return {edits, ids: roots.map((id) => newIds.get(id))};
+}
+
+/** The ids of the assets that some entries use. */
+export const assetIdsOf = (entries) => [...new Set(entries.map(({collection, record}) => collection === 'objects' && record?.assetId).filter(Boolean))];
