@@ -1,0 +1,2 @@
+export {DRAWING_SECONDS, STROKE_SIZE, strokePointCount} from './schema.js';
+export {newStroke, pathOf, pathThrough} from './strokes.js';
