@@ -1,0 +1,44 @@
+import {FileMode} from 'expo-file-system';
+import BlobUtil from 'react-native-blob-util';
+import {barePathOf, fileAt, folderAt, moveIn} from './devicePaths';
+
+function withHandle(file, mode, offset, use) {
+    const handle = file.open(mode);
+    try {
+        handle.offset = offset;
+        return use(handle);
+    } finally {
+        handle.close();
+    }
+}
+
+/** @returns {import('core/ports/files').Files} */
+export const createDeviceFiles = () => ({
+    async readBytes(path, {offset = 0, length = Infinity} = {}) {
+        const file = fileAt(path);
+        if (offset === 0 && length >= file.size) {
+            return file.bytes();
+        }
+        const count = Math.min(length, file.size - offset);
+        return count > 0 ? withHandle(file, FileMode.ReadOnly, offset, (handle) => handle.readBytes(count)) : new Uint8Array(0);
+    },
+    async writeBytes(path, bytes, {offset} = {}) {
+        const file = fileAt(path);
+        if (offset === undefined || !file.exists) {
+            file.create({intermediates: true, overwrite: true});
+        }
+        withHandle(file, FileMode.ReadWrite, offset ?? 0, (handle) => handle.writeBytes(bytes));
+    },
+    size: async (path) => fileAt(path).size ?? 0,
+    exists: async (path) => fileAt(path).exists,
+    move: (from, to) => moveIn(fileAt(from).uri, to),
+    async remove(path) {
+        [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
+    },
+    async list(path) {
+        const folder = folderAt(path);
+        return folder.exists ? folder.list().map((entry) => entry.name) : [];
+    },
+    sha256: (path) => BlobUtil.fs.hash(barePathOf(path), 'sha256'),
+    uriOf: async (path) => fileAt(path).uri,
+});
