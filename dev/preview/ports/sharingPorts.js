@@ -1,1 +1,3 @@
-export const sharingPorts = () => ({});
+import {createBrowserSharing} from '../standIns/browserSharing';
+
+export const sharingPorts = () => ({sharing: createBrowserSharing(), clipboard: {copy: (text) => navigator.clipboard.writeText(text)}});
