@@ -1,0 +1,53 @@
+import {AppError} from 'core/errors';
+import {createQueue} from 'core/sync/queue';
+
+const SETTINGS = ['PRAGMA journal_mode = WAL', 'PRAGMA synchronous = NORMAL', 'PRAGMA foreign_keys = ON'];
+
+const bindable = (value) => (typeof value === 'boolean' ? Number(value) : (value ?? null));
+
+const explain = (error) =>
+    /disk is full|SQLITE_FULL|no space left/i.test(error.message)
+        ? new AppError('diskFull', 'This device is out of space. Free some to keep saving.', {cause: error})
+        : error;
+
+/**
+ * Wraps an op-sqlite connection from its phone, web or Node build. Its own transactions aren't used, because a plain
+ * `execute` joins whichever of them is open.
+ * @returns {Promise<import('core/ports/database').Database>}
+ */
+export async function createDatabase(connection) {
+    const inTurn = createQueue();
+
+    async function query(sql, params = []) {
+        try {
+            return (await connection.execute(sql, params.map(bindable))).rows;
+        } catch (error) {
+            throw explain(error);
+        }
+    }
+
+    async function transact(work) {
+        await query('BEGIN IMMEDIATE');
+        try {
+            const result = await work({query});
+            await query('COMMIT');
+            return result;
+        } catch (error) {
+            // After some errors SQLite has rolled back by itself.
+            await query('ROLLBACK').catch(() => {});
+            throw error;
+        }
+    }
+
+    // Set before the first table exists, this makes the file shrink when scenes are evicted.
+    await query('PRAGMA auto_vacuum = FULL');
+    for (const setting of SETTINGS) {
+        await query(setting);
+    }
+
+    return {
+        query: (sql, params) => inTurn(() => query(sql, params)),
+        transaction: (work) => inTurn(() => transact(work)),
+        close: () => inTurn(() => (connection.closeAsync ? connection.closeAsync() : connection.close())),
+    };
+}

@@ -1,0 +1,99 @@
+import {writeInBatches} from './sql';
+
+const VALUE = 'iif(revision > 0, present, synced)';
+
+// Named, because without statistics SQLite may walk the whole scene by its primary key.
+const UNSENT_RECORDS = 'records INDEXED BY unsentRecords';
+const UNSENT = 'sceneId = ? AND revision > 0';
+
+const toText = (record) => (record === undefined ? null : JSON.stringify(record));
+const toRecord = (text) => (text === null ? undefined : JSON.parse(text));
+
+/** The `records` table: each record's synced, present and frozen values. */
+export function recordRows(tx) {
+    async function read(sceneId, column) {
+        const rows = await tx.query(`SELECT collection, ${column} AS value FROM records WHERE sceneId = ? AND value IS NOT NULL`, [sceneId]);
+        return rows.map(({collection, value}) => ({collection, record: JSON.parse(value)}));
+    }
+
+    async function dropEditsWhere(sceneId, condition) {
+        await tx.query(`DELETE FROM ${UNSENT_RECORDS} WHERE ${UNSENT} AND ${condition} AND synced IS NULL`, [sceneId]);
+        await tx.query(`UPDATE ${UNSENT_RECORDS} SET revision = 0, present = NULL, frozenRevision = 0, frozen = NULL WHERE ${UNSENT} AND ${condition}`, [
+            sceneId,
+        ]);
+    }
+
+    const thaw = (sceneId) => tx.query(`UPDATE ${UNSENT_RECORDS} SET frozenRevision = 0, frozen = NULL WHERE ${UNSENT}`, [sceneId]);
+
+    return {
+        entries: (sceneId) => read(sceneId, VALUE),
+
+        syncedEntries: (sceneId) => read(sceneId, 'synced'),
+
+        async record(sceneId, id) {
+            const [row] = await tx.query(`SELECT ${VALUE} AS value FROM records WHERE sceneId = ? AND id = ?`, [sceneId, id]);
+            return row && toRecord(row.value);
+        },
+
+        writeEdits: (sceneId, changes) =>
+            writeInBatches(
+                tx,
+                changes,
+                ({id, collection, after}) => [sceneId, id, collection, 1, toText(after)],
+                (values) =>
+                    `INSERT INTO records (sceneId, id, collection, revision, present) VALUES ${values}
+                     ON CONFLICT DO UPDATE SET collection = excluded.collection, present = excluded.present, revision = revision + 1`,
+            ),
+
+        async writeSynced(sceneId, changes) {
+            await writeInBatches(
+                tx,
+                changes.filter(({after}) => after),
+                ({id, collection, after}) => [sceneId, id, collection, toText(after)],
+                (values) => `INSERT OR REPLACE INTO records (sceneId, id, collection, synced) VALUES ${values}`,
+            );
+            const removed = changes.filter(({after}) => !after).map(({id}) => id);
+            await tx.query('DELETE FROM records WHERE sceneId = ? AND id IN (SELECT value FROM json_each(?))', [sceneId, JSON.stringify(removed)]);
+        },
+
+        dropEdits: (sceneId) => dropEditsWhere(sceneId, 'TRUE'),
+
+        async dropEmptyEdits(sceneId) {
+            await dropEditsWhere(sceneId, 'present IS synced');
+            return (await tx.query(`SELECT 1 FROM ${UNSENT_RECORDS} WHERE ${UNSENT} LIMIT 1`, [sceneId])).length > 0;
+        },
+
+        dropRecords: (sceneId) => tx.query('DELETE FROM records WHERE sceneId = ?', [sceneId]),
+
+        freeze: (sceneId) => tx.query(`UPDATE ${UNSENT_RECORDS} SET frozenRevision = revision, frozen = present WHERE ${UNSENT}`, [sceneId]),
+
+        async frozenChanges(sceneId) {
+            const rows = await tx.query(`SELECT id, collection, synced, frozen FROM ${UNSENT_RECORDS} WHERE ${UNSENT} AND frozenRevision > 0 ORDER BY id`, [
+                sceneId,
+            ]);
+            return rows.map(({id, collection, synced, frozen}) => ({id, collection, before: toRecord(synced), after: toRecord(frozen)}));
+        },
+
+        async confirmFrozen(sceneId) {
+            await tx.query(`UPDATE ${UNSENT_RECORDS} SET synced = frozen WHERE ${UNSENT} AND frozenRevision > 0`, [sceneId]);
+            await dropEditsWhere(sceneId, 'revision = frozenRevision');
+            await thaw(sceneId);
+        },
+
+        thaw,
+
+        async assetIds(sceneId) {
+            const rows = await tx.query(
+                `SELECT DISTINCT json_extract(${VALUE}, '$.assetId') AS assetId FROM records INDEXED BY objectRecords
+                 WHERE sceneId = ? AND collection = 'objects' AND assetId IS NOT NULL`,
+                [sceneId],
+            );
+            return rows.map((row) => row.assetId);
+        },
+
+        async recordBytes(sceneId) {
+            const [{bytes}] = await tx.query(`SELECT total(octet_length(${VALUE})) AS bytes FROM records WHERE sceneId = ?`, [sceneId]);
+            return bytes;
+        },
+    };
+}

@@ -1,0 +1,62 @@
+import {foldTitle} from 'core/sync/titles';
+import {marks, writeInBatches} from './sql';
+
+const LISTED = 'NOT gone AND (NOT deleting OR conflictVersion > 0)';
+const WAITING = '(unsent OR saveId IS NOT NULL OR deleting OR setAside > 0 OR thumbnailUnsent OR conflictVersion > 0)';
+const SELECT = `SELECT *, ${WAITING} AS waiting FROM scenes`;
+
+const ORDERS = {edited: 'editedAt DESC, id DESC', created: 'createdAt DESC, id DESC', title: 'sortTitle, id'};
+
+const FILTERS = {
+    waiting: WAITING,
+    outOfStep: `${WAITING} OR serverVersion > baseVersion`,
+    lackingFiles: `${LISTED} AND NOT filesReady AND (keepOffline OR (downloaded AND usedAt > 0))`,
+    lackingThumbnail: `${LISTED} AND NOT thumbnailUnsent AND serverThumbnailKey IS NOT NULL AND thumbnailKey IS NOT serverThumbnailKey`,
+    downloaded: 'downloaded',
+    gone: 'gone',
+};
+
+const withSortTitle = (row) => (row.title === undefined ? row : {...row, sortTitle: foldTitle(row.title)});
+
+/** The `scenes` table: one row of sync state for each scene, downloaded or not. */
+export const sceneRows = (tx, touch) => ({
+    get: async (id) => (await tx.query(`${SELECT} WHERE id = ?`, [id]))[0],
+
+    getMany: (ids) => tx.query(`${SELECT} WHERE id IN (${marks(ids)})`, ids),
+
+    where: (filter) => tx.query(`${SELECT} WHERE ${FILTERS[filter]} ORDER BY ${ORDERS.edited}`),
+
+    list({search = '', sort = 'edited', limit = -1}) {
+        const words = foldTitle(search).split(/\s+/).filter(Boolean);
+        const matches = words.map(() => ' AND instr(sortTitle, ?)').join('');
+        return tx.query(`${SELECT} WHERE ${LISTED}${matches} ORDER BY ${ORDERS[sort]} LIMIT ?`, [...words, limit]);
+    },
+
+    async put(scenes) {
+        const rows = scenes.map(withSortTitle);
+        const columns = Object.keys(rows[0] ?? {});
+        const updates = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
+        await writeInBatches(
+            tx,
+            rows,
+            (row) => columns.map((column) => row[column]),
+            (values) => `INSERT INTO scenes (${columns}) VALUES ${values} ON CONFLICT (id) DO UPDATE SET ${updates}`,
+        );
+        rows.forEach((row) => touch(row.id));
+    },
+
+    async update(id, patch) {
+        const values = withSortTitle(patch);
+        await tx.query(`UPDATE scenes SET ${Object.keys(values).map((column) => `${column} = ?`)} WHERE id = ?`, [...Object.values(values), id]);
+        touch(id);
+    },
+
+    async remove(id) {
+        await tx.query('DELETE FROM scenes WHERE id = ?', [id]);
+        touch(id);
+    },
+
+    cursor: async () => (await tx.query('SELECT since FROM listCursor'))[0]?.since,
+
+    setCursor: (since) => tx.query('INSERT OR REPLACE INTO listCursor VALUES (1, ?)', [since]),
+});
