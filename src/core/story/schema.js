@@ -1,8 +1,26 @@
 import * as z from 'zod';
-import {textField, viewpointField} from '../fields.js';
+import {idField, numberField, textField, viewpointField} from '../fields.js';
+import {LIMITS} from '../limits.js';
+
+export const STEP_SECONDS = {label: 'Time', min: 1, max: 120, unit: 's'};
+
+export const CAPTION_LENGTH = 500;
+
+/** Values of a step's `next` besides another step's id: the story is over, or only a rule leads on. */
+export const END = 'end';
+export const WAIT = 'wait';
+
+export const stepWordsSchema = z.object({
+    title: textField('The heading', {max: LIMITS.titleLength}).default(''),
+    caption: textField('The caption', {max: CAPTION_LENGTH}).default(''),
+});
 
 export const stepFields = {
-    order: z.string().default('a0'),
-    caption: textField('A caption', {max: 500}).default(''),
+    ...stepWordsSchema.shape,
+    order: z.string().max(200).default('a0'),
     viewpoint: viewpointField,
+    // Keyed by object, so that two people's changes to one step merge.
+    shows: z.record(idField, z.boolean()).default({}),
+    seconds: numberField(STEP_SECONDS).nullish(),
+    next: z.union([z.enum([END, WAIT]), idField]).nullish(),
 };
