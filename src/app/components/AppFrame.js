@@ -1,0 +1,41 @@
+import {createContext, useContext, useMemo, useState} from 'react';
+import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {makeStyles, useTheme} from 'app/theme';
+
+const LayoutContext = createContext({width: 390, height: 844, wide: false, insets: {top: 0, right: 0, bottom: 0, left: 0}});
+
+/** The app's own size and safe-area `insets`. `wide` is true on a tablet and in landscape. */
+export const useLayout = () => useContext(LayoutContext);
+
+function Measured({insets: given, children}) {
+    const styles = useStyles();
+    const {scheme} = useTheme();
+    const measured = useSafeAreaInsets();
+    const insets = given ?? measured;
+    const [size, setSize] = useState(null);
+    const layout = useMemo(() => size && {width: size.width, height: size.height, wide: size.width >= 700 || size.width > size.height, insets}, [size, insets]);
+    return (
+        <View style={styles.frame} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+            <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+            <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+                <View style={styles.frame}>{layout && <LayoutContext value={layout}>{children}</LayoutContext>}</View>
+            </KeyboardAvoidingView>
+        </View>
+    );
+}
+
+/** The root of every page: gestures, safe areas, and room for the keyboard. `insets` replaces the measured ones. */
+export function AppFrame({insets, children}) {
+    const styles = useStyles();
+    return (
+        <GestureHandlerRootView style={styles.frame}>
+            <SafeAreaProvider>
+                <Measured insets={insets}>{children}</Measured>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}
+
+const useStyles = makeStyles(({colors}) => ({frame: {flex: 1, overflow: 'hidden', backgroundColor: colors.background}}));

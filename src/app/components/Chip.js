@@ -1,0 +1,65 @@
+import {ScrollView, View} from 'react-native';
+import {makeStyles} from 'app/theme';
+import {Icon} from './Icon';
+import {Row} from './Stack';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+export function Chip({label, icon, selected, ...rest}) {
+    const styles = useStyles();
+    const tone = selected ? 'accent' : 'text';
+    return (
+        <Touchable label={label} style={styles.target} {...rest}>
+            <Row gap={6} style={[styles.chip, selected && styles.selected]}>
+                {icon && <Icon as={icon} size={14} tone={tone} />}
+                <Text variant="label" tone={tone} weight={selected ? 600 : 500} numberOfLines={1}>
+                    {label}
+                </Text>
+            </Row>
+        </Touchable>
+    );
+}
+
+/** One choice among `options` (`{value, label, icon?}`), as chips that wrap, or with `scroll` stay on one line. */
+export function ChipGroup({label, options, value, onChange, scroll, style}) {
+    const styles = useStyles();
+    const group = (
+        <View role="radiogroup" aria-label={label} style={[styles.group, !scroll && styles.wrap, style]}>
+            {options.map((option) => (
+                <Chip
+                    key={String(option.value)}
+                    role="radio"
+                    aria-checked={option.value === value}
+                    label={option.label}
+                    icon={option.icon}
+                    selected={option.value === value}
+                    onPress={() => onChange(option.value)}
+                />
+            ))}
+        </View>
+    );
+    return scroll ? (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.line}>
+            {group}
+        </ScrollView>
+    ) : (
+        group
+    );
+}
+
+const useStyles = makeStyles(({colors, radius, target}) => ({
+    target: {minHeight: target, minWidth: target, maxWidth: '100%', justifyContent: 'center'},
+    chip: {
+        minHeight: 32,
+        paddingHorizontal: 13,
+        justifyContent: 'center',
+        borderRadius: radius.pill,
+        borderWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.surface,
+    },
+    selected: {borderColor: colors.accent, backgroundColor: colors.accentSoft},
+    group: {flexDirection: 'row', columnGap: 8},
+    wrap: {flexWrap: 'wrap'},
+    line: {flexGrow: 0, flexShrink: 0},
+}));

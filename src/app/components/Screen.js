@@ -1,0 +1,92 @@
+import {ScrollView, View} from 'react-native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import {makeStyles} from 'app/theme';
+import {useLayout} from './AppFrame';
+import {Icon} from './Icon';
+import {Row} from './Stack';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** The bar at the top of a screen, clear of the status bar, for any content. */
+export function HeaderBar({children, style}) {
+    const styles = useStyles();
+    const {insets} = useLayout();
+    return (
+        <View style={[styles.bar, {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}]}>
+            <Row gap={0} style={[styles.barContent, style]}>
+                {children}
+            </Row>
+        </View>
+    );
+}
+
+export function Header({title, backLabel = 'Back', onBack, actions}) {
+    const styles = useStyles();
+    return (
+        <HeaderBar>
+            <Row grow>
+                {onBack && (
+                    <Touchable label="Back" onPress={() => onBack()} style={styles.back}>
+                        <Icon as={ChevronLeft} size={26} tone="accent" />
+                        <Text variant="heading" weight={400} tone="accent" numberOfLines={1}>
+                            {backLabel}
+                        </Text>
+                    </Touchable>
+                )}
+            </Row>
+            <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+                {title}
+            </Text>
+            <Row grow gap={0} style={styles.actions}>
+                {actions}
+            </Row>
+        </HeaderBar>
+    );
+}
+
+/**
+ * A whole screen. `title`, `backLabel`, `onBack` and `actions` make the usual header, or `header` replaces it.
+ * With `scroll` the children are a padded, scrolling column of readable width. Without it they fill the screen, and a
+ * list pads its own end by `useLayout().insets.bottom`. `footer` stays at the bottom.
+ */
+export function Screen({header, scroll, footer, children, contentStyle, ...headerProps}) {
+    const styles = useStyles();
+    const {insets} = useLayout();
+    const sides = {paddingLeft: insets.left, paddingRight: insets.right};
+    return (
+        <View style={styles.screen}>
+            {header ?? (headerProps.title ? <Header {...headerProps} /> : <View style={{height: insets.top}} />)}
+            <View style={[styles.body, sides]}>
+                {scroll ? (
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[styles.column, !footer && {paddingBottom: 16 + insets.bottom}, contentStyle]}>
+                        {children}
+                    </ScrollView>
+                ) : (
+                    children
+                )}
+            </View>
+            {footer && (
+                <View style={[styles.footer, sides, {paddingBottom: Math.max(12, insets.bottom)}]}>
+                    <View style={styles.footerContent}>{footer}</View>
+                </View>
+            )}
+        </View>
+    );
+}
+
+const readable = {width: '100%', maxWidth: 600, alignSelf: 'center', paddingHorizontal: 16};
+
+const useStyles = makeStyles(({colors, target}) => ({
+    screen: {flex: 1, backgroundColor: colors.background},
+    body: {flex: 1},
+    column: {...readable, flexGrow: 1, paddingTop: 16, paddingBottom: 16, gap: 16},
+    bar: {backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border},
+    barContent: {minHeight: 52, paddingHorizontal: 4},
+    back: {minHeight: target, minWidth: target, flexShrink: 1, paddingRight: 8, flexDirection: 'row', alignItems: 'center'},
+    title: {maxWidth: '50%'},
+    actions: {justifyContent: 'flex-end'},
+    footer: {paddingTop: 12, backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border},
+    footerContent: {...readable, gap: 8},
+}));

@@ -1,0 +1,94 @@
+import {useEffect, useState} from 'react';
+import {Animated, Platform, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import X from 'lucide-react-native/icons/x';
+import {makeStyles} from 'app/theme';
+import {useLayout} from '../AppFrame';
+import {IconButton} from '../IconButton';
+import {Column, Row} from '../Stack';
+import {Text} from '../Text';
+import {useBackButton} from '../useBackButton';
+import {useReduceMotion} from '../useReduceMotion';
+import {Portal} from './OverlayHost';
+
+/** Fades its children in from a little below. */
+export function Rise({style, ...rest}) {
+    const [progress] = useState(() => new Animated.Value(0));
+    const distance = useReduceMotion() ? 0 : 24;
+    useEffect(() => {
+        const animation = Animated.timing(progress, {toValue: 1, duration: 160, useNativeDriver: Platform.OS !== 'web'});
+        animation.start();
+        return () => animation.stop();
+    }, [progress]);
+    const translateY = progress.interpolate({inputRange: [0, 1], outputRange: [distance, 0]});
+    return <Animated.View style={[style, {opacity: progress, transform: [{translateY}]}]} {...rest} />;
+}
+
+/** A sheet's title row, scrolling body and footer. The editor's panels use it too. */
+export function SheetContent({title, subtitle, onClose, actions, scroll = true, gap = 12, footer, children}) {
+    const styles = useStyles();
+    useBackButton(onClose, Boolean(onClose));
+    return (
+        <>
+            <Row gap={0} style={styles.header}>
+                <Row grow style={styles.titles}>
+                    <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                        {title}
+                    </Text>
+                    <Text variant="label" weight={400} tone="textMuted" numberOfLines={1} grow>
+                        {subtitle}
+                    </Text>
+                </Row>
+                {actions}
+                {onClose && <IconButton icon={X} label="Close" tone="textMuted" onPress={() => onClose()} />}
+            </Row>
+            {scroll ? (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, {gap}]}>
+                    {children}
+                </ScrollView>
+            ) : (
+                children
+            )}
+            {footer && (
+                <Column gap={8} style={styles.footer}>
+                    {footer}
+                </Column>
+            )}
+        </>
+    );
+}
+
+export function SheetLayer(props) {
+    const styles = useStyles();
+    const {wide, insets} = useLayout();
+    return (
+        <View style={[styles.layer, wide && styles.centered, {paddingTop: insets.top + 12}]}>
+            <Pressable aria-hidden accessible={false} onPress={() => props.onClose?.()} style={StyleSheet.absoluteFill} />
+            <Rise
+                role="dialog"
+                aria-modal
+                aria-label={props.title}
+                style={[styles.sheet, wide ? styles.card : {paddingBottom: Math.max(0, insets.bottom - 12)}]}>
+                <SheetContent {...props} />
+            </Rise>
+        </View>
+    );
+}
+
+/** A modal sheet, shown while it is rendered: from the bottom on a phone, centred on a tablet. */
+export const Sheet = (props) => (
+    <Portal>
+        <SheetLayer {...props} />
+    </Portal>
+);
+
+const useStyles = makeStyles(({colors, radius, target}) => ({
+    layer: {position: 'absolute', inset: 0, justifyContent: 'flex-end', backgroundColor: colors.scrim},
+    centered: {justifyContent: 'center', alignItems: 'center', paddingBottom: 12},
+    sheet: {flexShrink: 1, paddingTop: 8, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, backgroundColor: colors.surface},
+    card: {width: 480, maxWidth: '92%', borderRadius: radius.sheet, borderWidth: 1, borderColor: colors.border},
+    header: {minHeight: target + 4, paddingLeft: 16, paddingRight: 6},
+    titles: {alignItems: 'baseline'},
+    title: {flexShrink: 1},
+    body: {paddingHorizontal: 16, paddingTop: 2, paddingBottom: 16},
+    footer: {paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16},
+}));

@@ -1,0 +1,92 @@
+import {useMemo, useState} from 'react';
+import {Keyboard} from 'react-native';
+import {Button} from '../Button';
+import {ListRow} from '../ListRow';
+import {Row} from '../Stack';
+import {Text} from '../Text';
+import {TextField} from '../TextField';
+import {useOverlays} from './OverlayHost';
+import {SheetLayer} from './Sheet';
+
+function Question({title, message, confirmLabel = 'OK', cancelLabel = 'Cancel', destructive, onConfirm, onCancel, children}) {
+    const footer = (
+        <Row>
+            {cancelLabel && <Button grow variant="secondary" label={cancelLabel} onPress={onCancel} />}
+            <Button grow variant={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={onConfirm} />
+        </Row>
+    );
+    return (
+        <SheetLayer title={title} onClose={onCancel} footer={footer}>
+            {Boolean(message) && <Text tone="textMuted">{message}</Text>}
+            {children}
+        </SheetLayer>
+    );
+}
+
+const Confirm = ({answer, ...rest}) => <Question {...rest} onConfirm={() => answer(true)} onCancel={() => answer(false)} />;
+
+function Prompt({label, value = '', schema, input, answer, ...rest}) {
+    const [text, setText] = useState(value);
+    const [error, setError] = useState(null);
+    function submit() {
+        const read = schema.safeParse(text);
+        return read.success ? answer(read.data) : setError(read.error.issues[0].message);
+    }
+    return (
+        <Question {...rest} onConfirm={submit} onCancel={() => answer(null)}>
+            <TextField
+                autoFocus
+                selectTextOnFocus
+                enterKeyHint="done"
+                value={text}
+                onChangeText={setText}
+                onSubmitEditing={submit}
+                {...{label, error}}
+                {...input}
+            />
+        </Question>
+    );
+}
+
+function Menu({title, subtitle, options, answer}) {
+    return (
+        <SheetLayer gap={0} onClose={() => answer(null)} {...{title, subtitle}}>
+            {options.filter(Boolean).map(({value, onPress, ...row}, index) => (
+                <ListRow
+                    key={index}
+                    flush
+                    {...row}
+                    onPress={() => {
+                        answer(value);
+                        onPress?.();
+                    }}
+                />
+            ))}
+        </SheetLayer>
+    );
+}
+
+let opened = 0;
+
+/**
+ * Questions that resolve with their answer:
+ * - `confirm({title, message, confirmLabel, cancelLabel, destructive})` gives true or false; a null `cancelLabel` makes it a notice.
+ * - `prompt({title, label, value, schema, confirmLabel, input})` gives the text as `schema` parsed it, or null.
+ * - `choose({title, options: [{label, hint, icon, tone, selected, value, onPress}]})` gives the option's value, or null.
+ */
+export function useDialogs() {
+    const overlays = useOverlays();
+    return useMemo(() => {
+        const ask = (Dialog, props) =>
+            new Promise((resolve) => {
+                const key = `dialog-${opened++}`;
+                function answer(value) {
+                    overlays.set(key, null);
+                    resolve(value);
+                }
+                Keyboard.dismiss();
+                overlays.set(key, <Dialog {...props} answer={answer} />);
+            });
+        return {confirm: (props) => ask(Confirm, props), prompt: (props) => ask(Prompt, props), choose: (props) => ask(Menu, props)};
+    }, [overlays]);
+}

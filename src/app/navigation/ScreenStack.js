@@ -1,0 +1,52 @@
+import {useMemo, useState} from 'react';
+import {DefaultTheme, NavigationContainer, useIsFocused, useNavigationContainerRef} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {CrashBoundary, ScreenFocus, useReduceMotion} from 'app/components';
+import {useServices} from 'app/providers/ServicesProvider';
+import {useTheme} from 'app/theme';
+import {accountRoutes, signedOutRoutes} from './accountRoutes';
+import {discoveryRoutes} from './discoveryRoutes';
+import {editorRoutes} from './editorRoutes';
+import {libraryRoutes} from './libraryRoutes';
+import {liveRoutes} from './liveRoutes';
+import {useIncomingLinks} from './useIncomingLinks';
+
+const Stack = createNativeStackNavigator();
+
+const signedInRoutes = {...libraryRoutes, ...editorRoutes, ...discoveryRoutes, ...liveRoutes, ...accountRoutes};
+
+const PAGE_TITLE = {formatter: () => 'Scenelark'};
+
+function RouteFrame({navigation, children}) {
+    return (
+        <ScreenFocus value={useIsFocused()}>
+            <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashBoundary>
+        </ScreenFocus>
+    );
+}
+
+const frameRoute = (props) => <RouteFrame {...props} />;
+
+/** A route's component may carry its stack `options`, as one that shows a scene does to turn the back swipe off. */
+export function ScreenStack() {
+    const {scheme, colors} = useTheme();
+    const signedIn = Boolean(useServices());
+    const navigationRef = useNavigationContainerRef();
+    const [ready, setReady] = useState(false);
+    const animation = useReduceMotion() ? 'none' : 'default';
+    const theme = useMemo(
+        () => ({...DefaultTheme, dark: scheme === 'dark', colors: {...DefaultTheme.colors, background: colors.background}}),
+        [scheme, colors],
+    );
+    useIncomingLinks(navigationRef, ready && signedIn);
+
+    return (
+        <NavigationContainer ref={navigationRef} theme={theme} documentTitle={PAGE_TITLE} onReady={() => setReady(true)}>
+            <Stack.Navigator initialRouteName={signedIn ? 'Library' : 'SignIn'} screenLayout={frameRoute} screenOptions={{headerShown: false, animation}}>
+                {Object.entries(signedIn ? signedInRoutes : signedOutRoutes).map(([name, component]) => (
+                    <Stack.Screen key={name} name={name} component={component} options={component.options} />
+                ))}
+            </Stack.Navigator>
+        </NavigationContainer>
+    );
+}

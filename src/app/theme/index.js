@@ -1,0 +1,1 @@
+export {ThemeProvider, makeStyles, useTheme} from './ThemeProvider';
