@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+import {Ray, Triangle, Vector3} from 'three';
+import {hitHull, hullOf} from '../hulls.js';
+import {BRUSHES, newStroke, pathThrough, sketchBounds, sketchGeometries, sketchSpheres} from '../index.js';
+import {meshPath} from '../mesh/meshPath.js';
+import {BLOCK, MAX_BLOCKS, indexOf, joinPieces} from '../mesh/pieces.js';
+
+const style = {brush: 'tube', color: '#F6B234', size: 0.1};
+const NAMES = BRUSHES.map(({name}) => name);
+const SWEPT = BRUSHES.filter(({layers}) => layers).map(({name}) => name);
+const along = (count, pointAt) => Array.from({length: count}, (_, index) => pointAt(index));
+const rod = along(2, (index) => [index, 0, 0]);
+const helix = along(120, (index) => [Math.cos(index / 8), index / 60, Math.sin(index / 8)]);
+const mesh = (points, fields, options) => meshPath(pathThrough(points, options), {...style, ...fields});
+const vertexOf = (piece, index) => new Vector3().fromArray(piece.positions, 3 * index);
+
+function trianglesOf(piece) {
+    const index = indexOf(piece);
+    return along(index.length / 3, (face) => new Triangle(...along(3, (corner) => vertexOf(piece, index[3 * face + corner]))));
+}
+
+const areaOf = (piece) => trianglesOf(piece).reduce((sum, triangle) => sum + triangle.getArea(), 0);
+
+test.each(NAMES)('%s gives finite geometry for dots, repeated points and reversals', (brush) => {
+    const coordinate = fc.constantFrom(0, 0, 0.0001, 0.3, -0.3);
+    const point = fc.tuple(coordinate, coordinate, coordinate);
+    const property = fc.property(fc.array(point, {minLength: 1, maxLength: 8}), fc.constantFrom([0, 0, 0], [0, 0, 1], [0, 1, 0]), (points, normal) => {
+        const parts = sketchGeometries([newStroke({...style, brush, points, normal})]);
+        return parts.length > 0 && parts.every(({geometry}) => Object.values(geometry.attributes).every(({array}) => array.every(Number.isFinite)));
+    });
+    expect(fc.check(property, {seed: 3, numRuns: 150}).counterexample).toBeNull();
+});
+
+test.each(NAMES)('a tap with %s leaves a mark', (brush) => {
+    expect(areaOf(mesh([[0, 1, 0]], {brush}).pieces[0])).toBeGreaterThan(0.001);
+});
+
+test.each(SWEPT)('%s is closed at both ends and faces outwards', (brush) => {
+    const [piece] = mesh(rod, {brush}).pieces;
+    for (const first of [0, (piece.blocks - 1) * BLOCK]) {
+        expect(along(BLOCK, (side) => vertexOf(piece, first + side).distanceTo(vertexOf(piece, first)))).toEqual(Array(BLOCK).fill(0));
+    }
+    expect(trianglesOf(piece).reduce((volume, {a, b, c}) => volume + a.dot(b.cross(c)), 0)).toBeGreaterThan(0);
+});
+
+test('a tube keeps its width and never twists, along a helix or round a sharp corner', () => {
+    const zigzag = along(9, (index) => [index % 2, index / 4, (index % 3) / 2]);
+    for (const points of [helix, zigzag]) {
+        const [piece] = mesh(points).pieces;
+        const spokes = along(piece.blocks, (ring) => vertexOf(piece, ring * BLOCK).sub(vertexOf(piece, ring * BLOCK + 4))).slice(3, -3);
+        spokes.forEach((spoke) => expect(spoke.length()).toBeCloseTo(0.1, 4));
+        spokes.slice(1).forEach((spoke, index) => expect(spoke.angleTo(spokes[index])).toBeLessThan(points === helix ? 0.13 : Math.PI / 4));
+    }
+});
+
+test('a ribbon lies in the plane that it was drawn on, with or without a stored normal', () => {
+    const wave = along(40, (index) => [index / 20, 0, Math.sin(index / 5)]);
+    for (const normal of [[0, 1, 0], undefined]) {
+        const [{positions}] = mesh(wave, {brush: 'ribbon'}, {normal}).pieces;
+        expect(Math.max(...positions.filter((_, at) => at % 3 === 1).map(Math.abs))).toBeLessThan(0.0002);
+    }
+});
+
+test('an unknown brush draws as a tube, and scattered shapes are the same each time', () => {
+    expect(mesh(helix, {brush: 'constructor'}).pieces).toEqual(mesh(helix).pieces);
+    expect(mesh(rod, {brush: 'blossom'}).pieces).toEqual(mesh(rod, {brush: 'blossom'}).pieces);
+});
+
+test('joining strokes adds no surface between them', () => {
+    const pieces = [mesh(helix), mesh(rod), mesh(rod, {brush: 'dots'})].flatMap((stroke) => stroke.pieces);
+    expect(areaOf(joinPieces(pieces))).toBeCloseTo(
+        pieces.reduce((sum, piece) => sum + areaOf(piece), 0),
+        9,
+    );
+});
+
+test('a stroke too big for one mesh is split', () => {
+    const {pieces} = mesh(along(5000, (index) => [index % 2, index / 100, 0]));
+    expect(pieces.map(({blocks}) => blocks <= MAX_BLOCKS)).toEqual([true, true, true, true]);
+});
+
+test('a ray finds a stroke’s surface and centre line, and a near miss only with slack', () => {
+    const hull = hullOf(mesh(rod).knots, 'tube');
+    const from = (y) => new Ray(new Vector3(0.3, y, 2), new Vector3(0, 0, -1));
+    expect(hitHull(hull, from(0)).distance).toBeCloseTo(1.95);
+    expect(hitHull(hull, from(0.03)).core.distanceTo(new Vector3(0.3, 0, 0))).toBeCloseTo(0);
+    expect(hitHull(hull, from(0.07))).toBeNull();
+    expect(hitHull(hull, from(0.07), 0.02).miss).toBeCloseTo(0.01);
+});
+
+test('bounds and collider spheres cover the strokes', () => {
+    const strokes = [newStroke({...style, points: helix}), {...style, points: [[0, 5, 0]]}];
+    expect(sketchBounds(strokes).max.y).toBeCloseTo(5.05);
+    const spheres = sketchSpheres(strokes, 24);
+    expect(spheres).toHaveLength(24);
+    const isCovered = (point) => spheres.some(({center, radius}) => new Vector3(...center).distanceTo(new Vector3(...point)) <= radius);
+    expect([...helix, [0, 5, 0]].every(isCovered)).toBe(true);
+    expect(sketchSpheres(strokes.slice(1), 24)).toEqual([{center: [0, 5, 0], radius: 0.05}]);
+    expect(sketchSpheres([], 24)).toEqual([]);
+});
