@@ -1,0 +1,85 @@
+import {scaleLinear, scaleUtc} from 'd3-scale';
+import {NO_VALUE, dateLabels, formatCell, formatShort, timeOf} from '../format.js';
+
+function extentOf(numbers) {
+    let [low, high] = [Infinity, -Infinity];
+    for (const number of numbers) {
+        if (number !== null) {
+            low = Math.min(low, number);
+            high = Math.max(high, number);
+        }
+    }
+    return low <= high ? [low, high] : [0, 0];
+}
+
+/**
+ * An axis that ends on round numbers.
+ * @returns {{place: (value: number) => number, ticks: {value: number, at: number, text: string}[]}}
+ */
+export function numberAxis(numbers, range, {unit, fromZero, tight, count = 5}) {
+    let [low, high] = extentOf(numbers);
+    if (fromZero || low === high) {
+        [low, high] = [Math.min(low, 0), low === 0 && high === 0 ? 1 : Math.max(high, 0)];
+    }
+    // Whole numbers, such as years or head counts, get no tick between two of them.
+    const wanted = numbers.every((number) => number === null || Number.isInteger(number)) ? Math.min(count, high - low) : count;
+    const scale = scaleLinear([low, high], range);
+    const place = tight ? scale : scale.nice(wanted);
+    const reach = Math.max(...place.domain().map(Math.abs));
+    return {place, ticks: place.ticks(wanted).map((value) => ({value, at: place(value), text: formatShort(value, {unit, reach})}))};
+}
+
+function timeAxis(times, range) {
+    const [first, last] = extentOf(times);
+    const place = scaleUtc([first, last], range);
+    const wholeDays = (time) => time % 86400000 === 0;
+    const round = place.ticks(4).map(Number);
+    const values = times.every(wholeDays) ? round.filter(wholeDays) : round;
+    return {place, ticks: dateLabels(values).map((text, index) => ({at: place(values[index]), text}))};
+}
+
+/** An axis along which a column of numbers or dates is measured. `placeOf(point)` is null where its row has none. */
+export function measuredAxis(table, index, range, {tight, count = 4} = {}) {
+    const column = table.columns[index];
+    const read = (cell) => (typeof cell === 'string' && column.type === 'date' ? timeOf(cell) : cell);
+    const numbers = table.rows.map((row) => read(row[index])).map((number) => (Number.isFinite(number) ? number : null));
+    const {place, ticks} = column.type === 'date' ? timeAxis(numbers, range) : numberAxis(numbers, range, {unit: column, tight, count});
+    return {ticks, ordered: true, name: column.type === 'date' ? '' : column.name, placeOf: ({row}) => (numbers[row] === null ? null : place(numbers[row]))};
+}
+
+function slotLabels(cells, column = {}) {
+    if (column.type !== 'date') {
+        return cells.map((cell) => formatCell(cell, column));
+    }
+    const times = cells.map((cell) => timeOf(String(cell)));
+    return dateLabels(times).map((text, index) => (Number.isNaN(times[index]) ? NO_VALUE : text));
+}
+
+/**
+ * An axis of equal slots, one for each label in the table's order. Unless `shared`, a label that a series repeats gets
+ * another slot, so that no bar hides inside another and nothing is added up unasked.
+ */
+export function slotAxis(table, index, series, [start, end], {shared} = {}) {
+    const cellOf = (row) => (index === null ? row + 1 : (table.rows[row][index] ?? null));
+    const keys = [];
+    const eachHasEveryRow = series[0].points.length === table.rows.length;
+    for (const {points} of eachHasEveryRow ? series.slice(0, 1) : series) {
+        const seen = new Map();
+        for (const {row} of points) {
+            const cell = cellOf(row);
+            seen.set(cell, shared ? 0 : (seen.get(cell) ?? 0) + 1);
+            keys[row] = `${seen.get(cell)} ${cell}`;
+        }
+    }
+    const cells = new Map(keys.map((key, row) => [key, cellOf(row)]));
+    const step = (end - start) / cells.size;
+    const places = new Map([...cells.keys()].map((key, slot) => [key, start + (slot + 0.5) * step]));
+    const column = table.columns[index];
+    return {
+        step,
+        ticks: slotLabels([...cells.values()], column).map((text, slot) => ({at: start + (slot + 0.5) * step, text})),
+        ordered: column?.type !== 'text',
+        name: column?.type === 'number' ? column.name : '',
+        placeOf: ({row}) => places.get(keys[row]),
+    };
+}
