@@ -1,0 +1,110 @@
+import {ConvexPolyhedron, Vec3} from 'cannon-es';
+import {Box3, Vector3} from 'three';
+import {ConvexHull} from 'three/examples/jsm/math/ConvexHull.js';
+
+/** A flat object is given this thickness, in metres. */
+export const LEAST_THICKNESS = 0.004;
+
+const MOST_CORNERS = 64;
+const SAME_PLANE = 1 - 1e-7;
+
+// Rings of [height, directions]. The ring that points almost straight down finds the rim of a flat base, so that a vase stands.
+const RINGS = [
+    [-1, 1],
+    [-0.9995, 8],
+    [-0.8, 8],
+    [-0.4, 10],
+    [0, 12],
+    [0.4, 10],
+    [0.8, 8],
+    [0.9995, 6],
+    [1, 1],
+];
+const DIRECTIONS = RINGS.flatMap(([height, count]) =>
+    Array.from({length: count}, (_, index) =>
+        new Vector3().setFromCylindricalCoords(Math.sqrt(1 - height * height), (2 * Math.PI * index) / count + 0.1, height),
+    ),
+);
+
+function outermost(points, size) {
+    const tips = DIRECTIONS.map((direction) => {
+        const stretched = direction.clone().divide(size);
+        let tip;
+        let most = -Infinity;
+        for (let i = 0; i < points.length; i++) {
+            const along = stretched.dot(points[i]);
+            if (along > most) {
+                most = along;
+                tip = points[i];
+            }
+        }
+        return tip;
+    });
+    return Array.from(new Set(tips));
+}
+
+const farthestBy = (points, distanceOf) => points.reduce((best, point) => (distanceOf(point) > distanceOf(best) ? point : best));
+
+/** Points that lie in a plane, on a line or in one spot are spread until they enclose some space. */
+function thicken(points) {
+    const [origin] = points;
+    const spanned = [];
+    const leftOver = (vector) => spanned.reduce((rest, direction) => rest.projectOnPlane(direction), vector.clone());
+    const offsets = points.map((point) => point.clone().sub(origin));
+    let thick = points;
+    while (spanned.length < 3) {
+        const widest = leftOver(farthestBy(offsets, (offset) => leftOver(offset).lengthSq()));
+        if (widest.length() < LEAST_THICKNESS / 2) {
+            const axes = [new Vector3(1, 0, 0), new Vector3(0, 1, 0), new Vector3(0, 0, 1)].map(leftOver);
+            widest.copy(farthestBy(axes, (axis) => axis.lengthSq())).setLength(LEAST_THICKNESS / 2);
+            thick = thick.flatMap((point) => [point.clone().add(widest), point.clone().sub(widest)]);
+        }
+        spanned.push(widest.normalize());
+    }
+    return thick;
+}
+
+/** The outlines of a hull's flat sides, each made of one or more of its triangles. */
+function outlinesOf({faces}) {
+    const sideOf = new Map();
+    const sides = [];
+    faces.forEach((face) => {
+        let side = sides.find(({normal}) => normal.dot(face.normal) > SAME_PLANE);
+        if (!side) {
+            side = {normal: face.normal, next: new Map()};
+            sides.push(side);
+        }
+        sideOf.set(face, side);
+    });
+    faces.forEach((face) =>
+        [face.edge, face.edge.next, face.edge.prev]
+            .filter((edge) => sideOf.get(edge.twin.face) !== sideOf.get(face))
+            .forEach((edge) => sideOf.get(face).next.set(edge.tail().point, edge.head().point)),
+    );
+    return sides.map(({next}) => {
+        const outline = [next.keys().next().value];
+        while (outline.length < next.size) {
+            outline.push(next.get(outline[outline.length - 1]));
+        }
+        return outline;
+    });
+}
+
+/**
+ * The convex shape around some points (Vector3), with a bounded number of corners.
+ * @returns {{shape: ConvexPolyhedron, position: Vector3}} the shape is centred, and belongs at `position`
+ */
+export function hullAround(points) {
+    const size = new Box3().setFromPoints(points).getSize(new Vector3()).addScalar(LEAST_THICKNESS);
+    const outlines = outlinesOf(new ConvexHull().setFromPoints(thicken(points.length > MOST_CORNERS ? outermost(points, size) : points)));
+    const uses = new Map();
+    outlines.flat().forEach((point) => uses.set(point, (uses.get(point) ?? 0) + 1));
+    // A point that only two sides share lies along an edge.
+    const corners = Array.from(uses.keys()).filter((point) => uses.get(point) > 2);
+    const position = corners.reduce((sum, corner) => sum.add(corner), new Vector3()).divideScalar(corners.length);
+    const shape = new ConvexPolyhedron({
+        vertices: corners.map((corner) => new Vec3().copy(corner).vsub(position)),
+        faces: outlines.map((outline) => outline.map((point) => corners.indexOf(point)).filter((index) => index >= 0)).filter((loop) => loop.length > 2),
+    });
+    return {shape, position};
+}

@@ -1,0 +1,93 @@
+/** A body's numbers for one step, flat, because the solver reads them many times and Hermes has no JIT. */
+export const createMotion = (body) => ({
+    // Velocity and spin.
+    vx: 0,
+    vy: 0,
+    vz: 0,
+    wx: 0,
+    wy: 0,
+    wz: 0,
+    // How far it has moved and turned since the step began.
+    dx: 0,
+    dy: 0,
+    dz: 0,
+    rx: 0,
+    ry: 0,
+    rz: 0,
+    // Velocity and spin when the substep began.
+    vx0: 0,
+    vy0: 0,
+    vz0: 0,
+    wx0: 0,
+    wy0: 0,
+    wz0: 0,
+    // Inverse mass, and inverse inertia in the world's axes. All zero unless the body is dynamic.
+    invMass: 0,
+    ixx: 0,
+    ixy: 0,
+    ixz: 0,
+    iyy: 0,
+    iyz: 0,
+    izz: 0,
+    // The centre of mass, and the upward acceleration that gravity gives it.
+    x: 0,
+    y: 0,
+    z: 0,
+    gravity: 0,
+    // How far it would move and turn in this step if nothing touched it, and how far it did in the last.
+    travelX: 0,
+    travelY: 0,
+    travelZ: 0,
+    travel: 0,
+    turn: 0,
+    lastTravel: 0,
+    lastTurn: 0,
+    // How far it can stray from that path without passing through anything unseen.
+    leeway: 0,
+    isMoving: false,
+    isZone: body.isTrigger,
+    stillFor: 0,
+    leader: null,
+    island: null,
+    body,
+});
+
+/** Sets the inverse mass and inertia. `local` is the inverse inertia of one kilogram in the body’s own axes. */
+export function setInertia(motion, invMass, local, {xx, xy, xz, yx, yy, yz, zx, zy, zz}) {
+    const a = local[0] * invMass;
+    const b = local[1] * invMass;
+    const c = local[2] * invMass;
+    const d = local[4] * invMass;
+    const e = local[5] * invMass;
+    const f = local[8] * invMass;
+    const px = a * xx + b * yx + c * zx;
+    const py = b * xx + d * yx + e * zx;
+    const pz = c * xx + e * yx + f * zx;
+    const qx = a * xy + b * yy + c * zy;
+    const qy = b * xy + d * yy + e * zy;
+    const qz = c * xy + e * yy + f * zy;
+    motion.invMass = invMass;
+    motion.ixx = px * xx + py * yx + pz * zx;
+    motion.ixy = px * xy + py * yy + pz * zy;
+    motion.ixz = px * xz + py * yz + pz * zz;
+    motion.iyy = qx * xy + qy * yy + qz * zy;
+    motion.iyz = qx * xz + qy * yz + qz * zz;
+    motion.izz = a * xz * xz + d * yz * yz + f * zz * zz + 2 * (b * xz * yz + c * xz * zz + e * yz * zz);
+}
+
+/** Makes a body act heavier for this step. */
+export function weighDown(motion, invMass) {
+    const scale = invMass / motion.invMass;
+    ['invMass', 'ixx', 'ixy', 'ixz', 'iyy', 'iyz', 'izz'].forEach((key) => (motion[key] *= scale));
+}
+
+/** Moves a body that nothing touches. */
+export function fly(motion, dt) {
+    motion.dx = motion.vx * dt;
+    motion.dy = (motion.vy + (motion.gravity * dt) / 2) * dt;
+    motion.dz = motion.vz * dt;
+    motion.rx = motion.wx * dt;
+    motion.ry = motion.wy * dt;
+    motion.rz = motion.wz * dt;
+    motion.vy += motion.gravity * dt;
+}

@@ -1,0 +1,91 @@
+/**
+ * One direction in which a contact can push two bodies. `ax…` and `bx…` are the levers about each centre of mass,
+ * `sax…` and `sbx…` the spin that a unit of impulse gives each body, and `mass` what the impulse has to move.
+ */
+export const createRow = () => ({
+    impulse: 0,
+    gap: 0,
+    mass: 0,
+    x: 0,
+    y: 0,
+    z: 0,
+    ax: 0,
+    ay: 0,
+    az: 0,
+    bx: 0,
+    by: 0,
+    bz: 0,
+    sax: 0,
+    say: 0,
+    saz: 0,
+    sbx: 0,
+    sby: 0,
+    sbz: 0,
+    rebound: 0,
+    wasHit: false,
+});
+
+/** Sets a row that pushes along `x, y, z` with these levers. With no direction it only twists. */
+export function setRow(row, a, b, x, y, z, ax, ay, az, bx, by, bz) {
+    const sax = a.ixx * ax + a.ixy * ay + a.ixz * az;
+    const say = a.ixy * ax + a.iyy * ay + a.iyz * az;
+    const saz = a.ixz * ax + a.iyz * ay + a.izz * az;
+    const sbx = b.ixx * bx + b.ixy * by + b.ixz * bz;
+    const sby = b.ixy * bx + b.iyy * by + b.iyz * bz;
+    const sbz = b.ixz * bx + b.iyz * by + b.izz * bz;
+    row.x = x;
+    row.y = y;
+    row.z = z;
+    row.ax = ax;
+    row.ay = ay;
+    row.az = az;
+    row.bx = bx;
+    row.by = by;
+    row.bz = bz;
+    row.sax = sax;
+    row.say = say;
+    row.saz = saz;
+    row.sbx = sbx;
+    row.sby = sby;
+    row.sbz = sbz;
+    row.mass = 1 / ((a.invMass + b.invMass) * (x * x + y * y + z * z) + ax * sax + ay * say + az * saz + bx * sbx + by * sby + bz * sbz);
+}
+
+/** Sets a row that pushes along a unit direction at a contact point. */
+export function aimRow(row, a, b, x, y, z, {ax, ay, az, bx, by, bz}) {
+    setRow(row, a, b, x, y, z, ay * z - az * y, az * x - ax * z, ax * y - ay * x, by * z - bz * y, bz * x - bx * z, bx * y - by * x);
+}
+
+/** How fast the bodies part along a row. */
+export const speedAlong = (row, a, b) =>
+    (b.vx - a.vx) * row.x +
+    (b.vy - a.vy) * row.y +
+    (b.vz - a.vz) * row.z +
+    b.wx * row.bx +
+    b.wy * row.by +
+    b.wz * row.bz -
+    a.wx * row.ax -
+    a.wy * row.ay -
+    a.wz * row.az;
+
+export function pushAlong(row, a, b, impulse) {
+    const {x, y, z} = row;
+    const onA = impulse * a.invMass;
+    const onB = impulse * b.invMass;
+    if (onA !== 0) {
+        a.vx -= x * onA;
+        a.vy -= y * onA;
+        a.vz -= z * onA;
+        a.wx -= row.sax * impulse;
+        a.wy -= row.say * impulse;
+        a.wz -= row.saz * impulse;
+    }
+    if (onB !== 0) {
+        b.vx += x * onB;
+        b.vy += y * onB;
+        b.vz += z * onB;
+        b.wx += row.sbx * impulse;
+        b.wy += row.sby * impulse;
+        b.wz += row.sbz * impulse;
+    }
+}

@@ -1,0 +1,44 @@
+import {Quaternion, Vector3} from 'three';
+import {RigidBody} from '../../src/core/physics/RigidBody.js';
+import {MeshShape} from '../../src/core/physics/shapes/MeshShape.js';
+import {SOLIDS} from '../../src/core/physics/shapes/solids.js';
+import {STEP_SECONDS, createWorld} from '../../src/core/physics/world.js';
+
+const WOOD = {body: 'dynamic', mass: 1, friction: 0.5, bounciness: 0.2, gravity: true};
+
+export const turnAbout = (axis, degrees) => new Quaternion().setFromAxisAngle(new Vector3(...axis).normalize(), (degrees * Math.PI) / 180);
+
+/** How far a body leans from upright, in degrees. */
+export const leanOf = ({quaternion: {x, z}}) => (Math.acos(Math.max(-1, 1 - 2 * (x * x + z * z))) * 180) / Math.PI;
+
+/** A world with the app's settings, and short ways to fill and run it. */
+export function createLab(settings) {
+    const world = createWorld(settings);
+
+    function add(shape, at, {rotation = new Quaternion(), velocity = [0, 0, 0], ...physics} = {}) {
+        const body = new RigidBody([{shape, position: new Vector3(), rotation: new Quaternion()}], {...WOOD, ...physics});
+        body.place({position: new Vector3(...at), rotation});
+        body.velocity.set(...velocity);
+        world.addBody(body);
+        return body;
+    }
+
+    return {
+        world,
+        add,
+        box: (size, at, physics) => add(SOLIDS.box(new Vector3(...size)), at, physics),
+        cylinder: (size, at, physics) => add(SOLIDS.cylinder(new Vector3(...size)), at, physics),
+        ball: (width, at, physics) => add(SOLIDS.sphere(new Vector3(width, width, width)), at, physics),
+        mesh: (geometry, at, physics) =>
+            add(new MeshShape({positions: geometry.attributes.position.array, indices: Uint32Array.from(geometry.index.array)}), at, {
+                body: 'static',
+                ...physics,
+            }),
+        run(seconds, afterStep) {
+            for (let step = 0; step < Math.round(seconds / STEP_SECONDS); step++) {
+                world.step(STEP_SECONDS);
+                afterStep?.();
+            }
+        },
+    };
+}
