@@ -1,1 +1,3 @@
-export const speechPorts = () => ({});
+import {deviceSpeech} from 'infra/speech/deviceSpeech';
+
+export const speechPorts = () => ({speech: deviceSpeech});

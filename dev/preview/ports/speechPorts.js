@@ -1,1 +1,3 @@
-export const speechPorts = () => ({});
+import {browserSpeech} from '../../../web/adapters/browserSpeech.js';
+
+export const speechPorts = () => ({speech: browserSpeech});
