@@ -1,0 +1,6 @@
+import './src/device/setUpRuntime';
+import {AppRegistry} from 'react-native';
+import {PhoneApp} from 'device/PhoneApp';
+import {name} from './app.json';
+
+AppRegistry.registerComponent(name, () => PhoneApp);

@@ -1,0 +1,33 @@
+const {existsSync} = require('node:fs');
+const {join} = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {generateModules} = require('./web/generateModules.cjs');
+
+// Xcode passes on none of the shell's variables, so the address may also stand in .env.
+const envFile = join(__dirname, '.env');
+if (existsSync(envFile)) {
+    process.loadEnvFile(envFile);
+}
+
+const serverUrl = (process.env.SCENELARK_SERVER_URL || 'http://localhost:3000').trim().replace(/\/+$/, '');
+if (!/^https?:\/\//.test(serverUrl) || !URL.canParse(serverUrl)) {
+    throw new Error('SCENELARK_SERVER_URL must be an address such as https://scenes.example.com.');
+}
+// Babel writes this into the bundle.
+process.env.SCENELARK_SERVER_URL = serverUrl;
+
+generateModules();
+
+const defaults = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaults, {
+    cacheVersion: serverUrl,
+    transformer: {
+        getTransformOptions(entryFiles, options, ...rest) {
+            if (!options.dev && !serverUrl.startsWith('https://')) {
+                throw new Error('A release build needs SCENELARK_SERVER_URL set to the https address of your server.');
+            }
+            return defaults.transformer.getTransformOptions(entryFiles, options, ...rest);
+        },
+    },
+});
