@@ -4,11 +4,11 @@ import {browserPorts} from './browserPorts';
 import {cameraPorts} from './cameraPorts';
 import {mediaPorts} from './mediaPorts';
 import {sharingPorts} from './sharingPorts';
-import {snapshotPorts} from './snapshotPorts';
+import {stagePorts} from './stagePorts';
 import {speechPorts} from './speechPorts';
 import {storagePorts} from './storagePorts';
 
-const groups = [accountPorts, browserPorts, cameraPorts, mediaPorts, sharingPorts, snapshotPorts, speechPorts, storagePorts];
+const groups = [accountPorts, browserPorts, cameraPorts, mediaPorts, sharingPorts, stagePorts, speechPorts, storagePorts];
 
 /** The preview's ports: browser stand-ins for what only a phone has. */
 export const createPreviewPorts = (serverUrl) => createPorts(serverUrl, groups);

@@ -1,3 +1,4 @@
+import {AppError} from '../errors.js';
 import {createSignal} from '../signal.js';
 import {applyEdits, editEntry} from './applyEdits.js';
 import {targetOf} from './edits.js';
@@ -49,6 +50,14 @@ function openScene(entries, lastRead = new Map()) {
             previewed.delete(id);
         }
         return {id, collection};
+    }
+
+    // Previews aren't repaired, so one may not change attachments, which could make a loop.
+    function checkPreview({collection, record}, before) {
+        checkRecord(collection, record, before?.record);
+        if (record.parentId && record.parentId !== before?.record.parentId && (before || !table.entries.has(record.parentId))) {
+            throw new AppError('invalid', 'An attachment can’t be previewed', {field: 'parentId'});
+        }
     }
 
     const list = (ids) => ids.map(get).filter(Boolean).sort(byOrder);
@@ -103,7 +112,7 @@ function openScene(entries, lastRead = new Map()) {
                 const entry = trial.has(id) ? trial.get(id) : table.entries.get(id);
                 const next = editEntry(entry, edit)?.next;
                 if (next) {
-                    checkRecord(next.collection, next.record, entry?.record);
+                    checkPreview(next, entry);
                 }
                 trial.set(id, next);
                 byTarget.set(id, [...(byTarget.get(id) ?? []), edit]);

@@ -1,0 +1,77 @@
+import {Matrix3, Matrix4, Mesh, Ray, Raycaster, Vector3} from 'three';
+import {MeshBVH, acceleratedRaycast} from 'three-mesh-bvh';
+import {DECOR} from './layers';
+import {isShown, localBoundsOf} from './sceneGraph';
+
+// Building a tree costs several plain casts, so a mesh gets one only once it is cast at repeatedly.
+const CASTS_BEFORE_TREE = 4;
+const VERTICES_WORTH_A_TREE = 500;
+const casts = new WeakMap();
+
+function castAt(mesh, raycaster, hits) {
+    const {geometry} = mesh;
+    const plain = mesh.raycast === Mesh.prototype.raycast && !mesh.morphTargetInfluences;
+    if (plain && !geometry.boundsTree && geometry.attributes.position?.count > VERTICES_WORTH_A_TREE) {
+        casts.set(geometry, (casts.get(geometry) ?? 0) + 1);
+        if (casts.get(geometry) > CASTS_BEFORE_TREE) {
+            geometry.boundsTree = new MeshBVH(geometry, {indirect: true});
+        }
+    }
+    (plain ? acceleratedRaycast : mesh.raycast).call(mesh, raycaster, hits);
+}
+
+function normalOf({object, face, instanceId}, ray) {
+    if (!face) {
+        return ray.direction.clone().negate();
+    }
+    const matrix = new Matrix4();
+    if (instanceId !== undefined) {
+        object.getMatrixAt(instanceId, matrix);
+    }
+    const normal = face.normal.clone().applyNormalMatrix(new Matrix3().getNormalMatrix(matrix.premultiply(object.matrixWorld)));
+    return normal.dot(ray.direction) > 0 ? normal.negate() : normal;
+}
+
+const inverse = new Matrix4();
+const localRay = new Ray();
+const entry = new Vector3();
+
+function distanceToBox(item, ray) {
+    const box = localBoundsOf(item);
+    localRay.copy(ray).applyMatrix4(inverse.copy(item.content.matrixWorld).invert());
+    if (box.containsPoint(localRay.origin)) {
+        return 0;
+    }
+    return !box.isEmpty() && localRay.intersectBox(box, entry) ? entry.applyMatrix4(item.content.matrixWorld).distanceTo(ray.origin) : Infinity;
+}
+
+/**
+ * The nearest shown object along a ray. Boxes are tried first, nearest first, so few meshes are ever tested.
+ * @returns {{id: string, point: Vector3, normal: Vector3, distance: number, intersection: object} | null}
+ */
+export function castRay(items, ray, {layers, accept = () => true}) {
+    const candidates = [];
+    items.forEach((item) => {
+        const distance = distanceToBox(item, ray);
+        if (distance < Infinity && isShown(item.node) && accept(item.object)) {
+            candidates.push({item, distance});
+        }
+    });
+
+    const raycaster = Object.assign(new Raycaster(ray.origin, ray.direction), {firstHitOnly: true});
+    let best = null;
+    for (const {item, distance} of candidates.sort((a, b) => a.distance - b.distance)) {
+        if (distance > raycaster.far) {
+            break;
+        }
+        const hits = [];
+        item.content.traverseVisible((part) => part.isMesh && part.layers.test(layers) && !part.layers.isEnabled(DECOR) && castAt(part, raycaster, hits));
+        for (const intersection of hits) {
+            if (intersection.distance < raycaster.far) {
+                raycaster.far = intersection.distance;
+                best = {id: item.id, point: intersection.point, distance: intersection.distance, intersection};
+            }
+        }
+    }
+    return best && {...best, normal: normalOf(best.intersection, ray)};
+}
