@@ -2,7 +2,8 @@ import uuid from 'react-native-uuid';
 import {stopIfCancelled} from 'core/cancel';
 import {AppError} from 'core/errors';
 import {KB} from 'core/limits';
-import {formatBytes, tooLarge} from 'core/media/refusals';
+import {tooLarge} from 'core/media/refusals';
+import {formatBytes} from 'core/numbers';
 
 const ERROR_BODY_BYTES = 64 * KB;
 

@@ -1,6 +1,6 @@
 import {FileMode} from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
-import {barePathOf, fileAt, folderAt, moveIn} from './devicePaths';
+import {barePathOf, fileAt, folderAt, infoAt, moveIn} from './devicePaths';
 
 function withHandle(file, mode, offset, use) {
     const handle = file.open(mode);
@@ -33,7 +33,10 @@ export const createDeviceFiles = () => ({
     exists: async (path) => fileAt(path).exists,
     move: (from, to) => moveIn(fileAt(from).uri, to),
     async remove(path) {
-        [fileAt(path), folderAt(path)].find((entry) => entry.exists)?.delete();
+        const {exists, isDirectory} = infoAt(path);
+        if (exists) {
+            (isDirectory ? folderAt : fileAt)(path).delete();
+        }
     },
     async list(path) {
         const folder = folderAt(path);

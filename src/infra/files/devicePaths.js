@@ -6,6 +6,8 @@ export const fileAt = (path) => new File(Paths.document, ROOT, path);
 
 export const folderAt = (path) => new Directory(Paths.document, ROOT, path);
 
+export const infoAt = (path) => Paths.info(Paths.join(Paths.document, ROOT, path));
+
 /** blob-util takes bare paths, not file:// addresses. */
 export const barePathOf = (path) => decodeURIComponent(fileAt(path).uri.replace(/^file:\/\//, ''));
 

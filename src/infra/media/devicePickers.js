@@ -1,8 +1,8 @@
 import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {UIImagePickerPreferredAssetRepresentationMode, VideoExportPreset, launchImageLibraryAsync} from 'expo-image-picker';
-import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {AppError} from 'core/errors';
 import {moveIn} from '../files/devicePaths';
+import {savePicture} from './savePicture';
 
 const pickedDocument = ({uri, name, size}) => ({
     name: name ?? 'File',
@@ -17,22 +17,13 @@ const pickedDocument = ({uri, name, size}) => ({
     },
 });
 
-async function asJpeg(uri) {
-    const picture = await ImageManipulator.manipulate(uri).renderAsync();
-    try {
-        return (await picture.saveAsync({format: SaveFormat.JPEG, compress: 0.9})).uri;
-    } finally {
-        picture.release();
-    }
-}
-
 // iOS converts when asked; Android's picker hands over whatever the camera saved.
 function pickedPhoto({uri, fileName, fileSize, mimeType}) {
     const needsConverting = /^image\/(hei[cf]|avif)/.test(mimeType ?? '');
     return {
         name: fileName ?? '',
         size: needsConverting ? undefined : fileSize,
-        copyTo: async (path) => moveIn(needsConverting ? await asJpeg(uri) : uri, path),
+        copyTo: async (path) => moveIn(needsConverting ? (await savePicture(uri, {type: 'jpg'})).uri : uri, path),
     };
 }
 

@@ -1,1 +1,9 @@
-export const assetTables = [];
+export const assetTables = [
+    `CREATE TABLE assets (
+        id TEXT PRIMARY KEY,
+        fields TEXT NOT NULL,
+        pending INTEGER NOT NULL,
+        device_bytes INTEGER NOT NULL,
+        used_at INTEGER NOT NULL
+    )`,
+];

@@ -1,0 +1,63 @@
+import {constants, copyFile, stat, writeFile} from 'node:fs/promises';
+import {whenPrepared} from '../../src/core/media/whenPrepared.js';
+import {DISPLAY_COPY, ORIGINAL, POSTER} from './createStorage.js';
+import {writeWithoutMetadata} from './display/picture.js';
+
+/**
+ * Returns the function that gives another owner assets of their own, with the same ids and types and none of the
+ * originals' metadata. It skips those that the other owner has, and those that the first one lacks.
+ */
+export function createCopies({sequelize}, {Asset, storage, usage}) {
+    async function copyFiles(source, storageKey) {
+        const copy = (from, to) => copyFile(storage.pathOf(source.storageKey, from), storage.pathOf(storageKey, to), constants.COPYFILE_FICLONE);
+        const original = storage.pathOf(storageKey, ORIGINAL);
+        if (source.hasPoster) {
+            await copy(POSTER, POSTER);
+        }
+        if (source.state === 'failed') {
+            // Nothing of it can be shared, but a scene that names it must still save.
+            await writeFile(original, '');
+            return null;
+        }
+        if (source.display.type === source.type) {
+            await copy(source.displayFile, ORIGINAL);
+            return ORIGINAL;
+        }
+        await writeWithoutMetadata(source.type, storage.pathOf(source.storageKey, ORIGINAL), original);
+        await copy(source.displayFile, DISPLAY_COPY);
+        return DISPLAY_COPY;
+    }
+
+    async function preparedSources(ownerId, ids, transaction) {
+        const {sources} = await whenPrepared(async () => {
+            const found = await Asset.findAll({where: {ownerId, id: ids}, transaction});
+            return {sources: found, status: found.some(({state}) => state === 'pending') ? 202 : 200};
+        });
+        return sources;
+    }
+
+    async function copyAll(fromOwnerId, ownerId, ids, transaction) {
+        await usage.lockOwner(ownerId, transaction);
+        const {missing} = await usage.check(ownerId, ids, {transaction});
+        const keys = [];
+        try {
+            for (const source of await preparedSources(fromOwnerId, missing, transaction)) {
+                const {id, type, sha256, state, display, hasPoster} = source;
+                const storageKey = await storage.newKey(ownerId);
+                keys.push(storageKey);
+                const displayFile = await copyFiles(source, storageKey);
+                const {size: bytes} = await stat(storage.pathOf(storageKey, ORIGINAL));
+                await usage.makeRoom(ownerId, bytes, transaction);
+                await Asset.create({ownerId, id, type, storageKey, bytes, sha256, state, displayFile, display, hasPoster}, {transaction});
+            }
+        } catch (error) {
+            await Promise.all(keys.map(storage.remove));
+            throw error;
+        }
+    }
+
+    return function copyTo(fromOwnerId, toOwnerId, ids, {transaction} = {}) {
+        const run = (within) => copyAll(fromOwnerId, toOwnerId, ids, within);
+        return transaction ? run(transaction) : sequelize.transaction(run);
+    };
+}

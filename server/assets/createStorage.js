@@ -1,0 +1,52 @@
+import {randomUUID} from 'node:crypto';
+import {mkdir, readdir, rename, rm, stat} from 'node:fs/promises';
+import {join} from 'node:path';
+
+export const ORIGINAL = 'original';
+export const DISPLAY_COPY = 'display';
+export const POSTER = 'poster';
+
+const ASSETS = 'assets';
+const INCOMING = 'incoming';
+
+const orIfMissing = (promise, fallback) => promise.catch((error) => (error.code === 'ENOENT' ? fallback : Promise.reject(error)));
+
+/**
+ * Assets' files in MEDIA_DIR. A storage key names one asset's folder. Keys are random, so a sweep that removes an
+ * asset can never take the files of the same asset uploaded again.
+ */
+export function createStorage(root) {
+    const pathOf = (key, name = '') => join(root, key, name);
+    const remove = (key) => rm(pathOf(key), {recursive: true, force: true});
+    const keysIn = async (key) => (await orIfMissing(readdir(pathOf(key)), [])).map((name) => `${key}/${name}`);
+
+    return {
+        pathOf,
+        remove,
+        keysIn,
+        incomingFolder: () => pathOf(INCOMING),
+        open: () => mkdir(pathOf(INCOMING), {recursive: true}),
+        /** The folders that hold uploads in progress and owners' assets. */
+        parentKeys: async () => [INCOMING, ...(await keysIn(ASSETS))],
+        ageOf: async (key) => Date.now() - (await orIfMissing(stat(pathOf(key)), {mtimeMs: Date.now()})).mtimeMs,
+        removeOwner: (ownerId) => remove(`${ASSETS}/${ownerId}`),
+
+        async newKey(ownerId) {
+            const key = `${ASSETS}/${ownerId}/${randomUUID()}`;
+            await mkdir(pathOf(key), {recursive: true});
+            return key;
+        },
+
+        /** Has `write` make a file elsewhere and then moves it into place, so that nobody reads half of one. */
+        async writeWhole(key, name, write) {
+            const temporary = pathOf(INCOMING, randomUUID());
+            try {
+                const result = await write(temporary);
+                await rename(temporary, pathOf(key, name));
+                return result;
+            } finally {
+                await rm(temporary, {force: true});
+            }
+        },
+    };
+}

@@ -1,0 +1,98 @@
+import {tooLarge} from '../../src/core/media/refusals.js';
+import {formatBytes} from '../../src/core/numbers.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+// An asset is uploaded before the save that uses it, so an unused one is kept for a while.
+const GRACE = '1 day';
+const GRACE_WHEN_FULL = '1 hour';
+
+/** Which assets are still wanted, and how much an account may store. */
+export function createUsage({sql, settings}, storage) {
+    const uses = [];
+
+    async function deleteUnused({grace, ownerId = null, transaction}) {
+        const unused = uses.map((select) => `AND NOT EXISTS (SELECT 1 FROM (${select}) used WHERE used.owner_id = a.owner_id AND used.asset_id = a.id)`);
+        const rows = await sql(
+            `DELETE FROM assets a WHERE wanted_at < now() - $1::interval AND ($2::uuid IS NULL OR a.owner_id = $2) ${unused.join(' ')} RETURNING storage_key`,
+            [grace, ownerId],
+            transaction,
+        );
+        return rows.map((row) => row.storage_key);
+    }
+
+    async function removeFiles(keys) {
+        for (const key of keys) {
+            await storage.remove(key);
+        }
+    }
+
+    // What a crash or a rolled-back transaction left on disk.
+    async function removeStrays() {
+        for (const parent of await storage.parentKeys()) {
+            const strays = await sql('SELECT key FROM unnest($1::text[]) key WHERE NOT EXISTS (SELECT 1 FROM assets WHERE storage_key = key)', [
+                await storage.keysIn(parent),
+            ]);
+            for (const {key} of strays) {
+                if ((await storage.ageOf(key)) > DAY_MS) {
+                    await storage.remove(key);
+                }
+            }
+        }
+    }
+
+    async function usedBytes(ownerId, transaction) {
+        const [{used}] = await sql('SELECT coalesce(sum(bytes), 0) AS used FROM assets WHERE owner_id = $1', [ownerId], transaction);
+        return Number(used);
+    }
+
+    return {
+        usedBytes,
+
+        /** Takes a SELECT of `owner_id, asset_id` that names every asset that a subject still uses. */
+        keepWhileIn(select) {
+            uses.push(select);
+        },
+
+        /** Which of `ids` the owner lacks, and the bytes of the rest. The sweep then leaves those alone while they are put to use. */
+        async check(ownerId, ids, {transaction} = {}) {
+            if (ids.length === 0) {
+                return {missing: [], bytes: 0};
+            }
+            await sql(
+                `UPDATE assets SET wanted_at = now() WHERE owner_id = $1 AND id IN (
+                    SELECT id FROM assets WHERE owner_id = $1 AND id = ANY($2::uuid[]) AND wanted_at < now() - interval '10 minutes' ORDER BY id FOR UPDATE
+                )`,
+                [ownerId, ids],
+                transaction,
+            );
+            const rows = await sql('SELECT id, bytes FROM assets WHERE owner_id = $1 AND id = ANY($2::uuid[])', [ownerId, ids], transaction);
+            const held = new Set(rows.map((row) => row.id));
+            return {missing: ids.filter((id) => !held.has(id.toLowerCase())), bytes: rows.reduce((sum, row) => sum + row.bytes, 0)};
+        },
+
+        /** Makes the transaction the only one that is adding to this owner's assets. */
+        lockOwner: (ownerId, transaction) => sql('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`assets ${ownerId}`], transaction),
+
+        async makeRoom(ownerId, bytes, transaction) {
+            const quota = settings.storageQuotaBytes;
+            if ((await usedBytes(ownerId, transaction)) + bytes <= quota) {
+                return;
+            }
+            const keys = await deleteUnused({grace: GRACE_WHEN_FULL, ownerId, transaction});
+            transaction.afterCommit(() => removeFiles(keys));
+            const used = await usedBytes(ownerId, transaction);
+            if (used + bytes > quota) {
+                const reason = `Your account's storage is full: ${formatBytes(used)} of ${formatBytes(quota)} is used, and this needs ${formatBytes(bytes)}.`;
+                throw Object.assign(tooLarge(`${reason} Delete scenes that you no longer need.`), {code: 'storage_full'});
+            }
+        },
+
+        async sweep() {
+            const keys = await deleteUnused({grace: GRACE});
+            await removeFiles(keys);
+            await removeStrays();
+            return keys.length;
+        },
+    };
+}

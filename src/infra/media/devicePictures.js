@@ -1,0 +1,49 @@
+import {createVideoPlayer} from 'expo-video';
+import {DataTexture, LinearFilter, LinearMipmapLinearFilter} from 'three';
+import {readPicture} from 'core/media/inspect/pictures';
+import {POSTER_SECONDS} from 'core/media/limits';
+import {moveIn} from '../files/devicePaths';
+import {savePicture} from './savePicture';
+
+// expo-gl decodes a file itself when it is handed {localUri} as pixels, and three passes only a data texture's pixels through.
+// It must be a real DataTexture: GLTFLoader clones textures, and a clone would lose a flag set by hand.
+const fileTexture = (localUri, {width, height}) =>
+    Object.assign(new DataTexture({localUri}, width, height), {
+        magFilter: LinearFilter,
+        minFilter: LinearMipmapLinearFilter,
+        generateMipmaps: true,
+        needsUpdate: true,
+    });
+
+/** @returns {import('core/ports/pictures').Pictures} */
+export function createDevicePictures(files) {
+    async function saveAs(path, source, options) {
+        const {uri, width, height} = await savePicture(source, options);
+        await moveIn(uri, path);
+        return {width, height};
+    }
+
+    return {
+        makeStill: async (from, to, options) => saveAs(to, await files.uriOf(from), options),
+
+        async makePoster(from, to, {side}) {
+            const player = createVideoPlayer(null);
+            try {
+                await player.replaceAsync(await files.uriOf(from));
+                const [frame] = await player.generateThumbnailsAsync([POSTER_SECONDS], {maxWidth: side, maxHeight: side});
+                await saveAs(to, frame, {type: 'jpg'}).finally(() => frame.release());
+            } finally {
+                player.release();
+            }
+        },
+
+        textureFromFile: async (path, size) => fileTexture(await files.uriOf(path), size),
+
+        async textureFromBytes(bytes, keepAt) {
+            if ((await files.size(keepAt)) !== bytes.length) {
+                await files.writeBytes(keepAt, bytes);
+            }
+            return fileTexture(await files.uriOf(keepAt), readPicture(bytes));
+        },
+    };
+}
