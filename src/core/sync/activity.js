@@ -3,7 +3,7 @@ import {createSignal} from '../signal.js';
 const IDLE = {};
 
 /**
- * What is happening to each scene just now: `{syncError, fileError, storeError, progress, paused}`.
+ * What is happening to each scene just now: `{syncError, fileError, storeError, uploaded, fetched, paused}`, with progress as fractions.
  * It isn't stored, because one of the things it has to report is a full disk.
  */
 export function createActivity() {

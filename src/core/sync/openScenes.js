@@ -1,8 +1,8 @@
-import {AppError} from '../errors.js';
 import {createScene} from '../scene/createScene.js';
 import {createSignal} from '../signal.js';
 import {editsFor, titleIn} from './changes.js';
 import {createKeyedQueue} from './queue.js';
+import {missingScene} from './rows.js';
 
 const OWN_SOURCES = ['user', 'undo'];
 const RETRY_MS = 3000;
@@ -59,7 +59,7 @@ export function createOpenScenes({store, activity, now, timers}) {
     async function load(id) {
         const entries = await store.entries(id);
         if (entries.length === 0) {
-            throw new AppError('missing', 'This scene is no longer in your Library');
+            throw missingScene();
         }
         const open = {scene: createScene(entries), unstored: new Map(), errors: createSignal(), users: 0};
         open.scene.subscribe(({source, changes}) => {
@@ -72,11 +72,11 @@ export function createOpenScenes({store, activity, now, timers}) {
         return open;
     }
 
-    /** Runs `work` once the scene's edits are stored, while nothing else writes to it. */
+    /** Runs `work(scene if open)` once the scene's edits are stored, while nothing else writes to it. */
     const exclusive = (id, work) =>
         inTurn(id, async () => {
             await storeEdits(id);
-            return work?.();
+            return work?.(opened.get(id)?.scene);
         });
 
     return {

@@ -4,13 +4,6 @@ import {titleField} from '../scene/schema.js';
 
 export const titleForm = z.object({title: titleField});
 
-/** A title as it is searched and sorted: without case or Latin accents. */
-export const foldTitle = (title) =>
-    title
-        .normalize('NFKD')
-        .replace(/[\u0300-\u036f]/g, '')
-        .toLowerCase();
-
 const COPY = ' copy';
 
 export const copyTitle = (title) =>

@@ -9,12 +9,12 @@ const tablesOn = (tx, touch) => ({...sceneRows(tx, touch), ...recordRows(tx), ..
 export function createSceneRepository(db) {
     const changed = createSignal();
     return {
-        ...tablesOn(db, (id) => changed.emit([id])),
+        ...tablesOn(db, changed.emit),
         async transaction(work) {
-            const touched = new Set();
-            const result = await db.transaction((tx) => work(tablesOn(tx, (id) => touched.add(id))));
-            if (touched.size > 0) {
-                changed.emit([...touched]);
+            const touched = [];
+            const result = await db.transaction((tx) => work(tablesOn(tx, (ids) => touched.push(ids))));
+            if (touched.length > 0) {
+                changed.emit(touched.flat());
             }
             return result;
         },

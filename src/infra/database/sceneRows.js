@@ -1,4 +1,4 @@
-import {foldTitle} from 'core/sync/titles';
+import {foldText, termsOf} from 'core/discovery/search';
 import {marks, writeInBatches} from './sql';
 
 const LISTED = 'NOT gone AND (NOT deleting OR conflictVersion > 0)';
@@ -11,12 +11,12 @@ const FILTERS = {
     waiting: WAITING,
     outOfStep: `${WAITING} OR serverVersion > baseVersion`,
     lackingFiles: `${LISTED} AND NOT filesReady AND (keepOffline OR (downloaded AND usedAt > 0))`,
-    lackingThumbnail: `${LISTED} AND NOT thumbnailUnsent AND serverThumbnailKey IS NOT NULL AND thumbnailKey IS NOT serverThumbnailKey`,
+    lackingThumbnail: `${LISTED} AND NOT ${WAITING} AND serverThumbnailKey IS NOT NULL AND thumbnailKey IS NOT serverThumbnailKey`,
     downloaded: 'downloaded',
     gone: 'gone',
 };
 
-const withSortTitle = (row) => (row.title === undefined ? row : {...row, sortTitle: foldTitle(row.title)});
+const withSortTitle = (row) => (row.title === undefined ? row : {...row, sortTitle: foldText(row.title)});
 
 /** The `scenes` table: one row of sync state for each scene, downloaded or not. */
 export const sceneRows = (tx, touch) => ({
@@ -27,7 +27,7 @@ export const sceneRows = (tx, touch) => ({
     where: (filter) => tx.query(`${SELECT} WHERE ${FILTERS[filter]} ORDER BY ${ORDERS.edited}`),
 
     list({search = '', sort = 'edited', limit = -1}) {
-        const words = foldTitle(search).split(/\s+/).filter(Boolean);
+        const words = termsOf(search);
         const matches = words.map(() => ' AND instr(sortTitle, ?)').join('');
         return tx.query(`${SELECT} WHERE ${LISTED}${matches} ORDER BY ${ORDERS[sort]} LIMIT ?`, [...words, limit]);
     },
@@ -42,21 +42,24 @@ export const sceneRows = (tx, touch) => ({
             (row) => columns.map((column) => row[column]),
             (values) => `INSERT INTO scenes (${columns}) VALUES ${values} ON CONFLICT (id) DO UPDATE SET ${updates}`,
         );
-        rows.forEach((row) => touch(row.id));
+        touch(rows.map(({id}) => id));
     },
 
     async update(id, patch) {
         const values = withSortTitle(patch);
         await tx.query(`UPDATE scenes SET ${Object.keys(values).map((column) => `${column} = ?`)} WHERE id = ?`, [...Object.values(values), id]);
-        touch(id);
+        touch([id]);
     },
 
     async remove(id) {
         await tx.query('DELETE FROM scenes WHERE id = ?', [id]);
-        touch(id);
+        touch([id]);
     },
 
     cursor: async () => (await tx.query('SELECT since FROM listCursor'))[0]?.since,
 
-    setCursor: (since) => tx.query('INSERT OR REPLACE INTO listCursor VALUES (1, ?)', [since]),
+    async setCursor(since) {
+        await tx.query('INSERT OR REPLACE INTO listCursor VALUES (1, ?)', [since]);
+        touch([]);
+    },
 });

@@ -1,0 +1,58 @@
+import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
+import {useTheme} from 'app/theme';
+import {useLayout} from './AppFrame';
+import {SceneCardSkeleton} from './SceneCard';
+
+const MARGIN = 16;
+const GAP = 12;
+const ROOMY_CARD = 220;
+const SKELETON_ROWS = 3;
+
+/**
+ * A scrolling grid of cards for `data` (items with an `id`), with as many columns as fit. While `loading` it shows
+ * skeletons. `header`, `empty` and `footer` are elements. With `aboveFooter` it leaves no room for the home bar.
+ */
+export function CardGrid({label, data = [], renderCard, loading, header, empty, footer, aboveFooter, refreshing = false, onRefresh, onEndReached}) {
+    const {colors} = useTheme();
+    const {width, insets} = useLayout();
+    const room = width - insets.left - insets.right - 2 * MARGIN + GAP;
+    const columns = Math.max(2, Math.floor(room / ROOMY_CARD));
+    const cell = {width: Math.floor(room / columns) - GAP};
+    const skeletons = (
+        <View role="progressbar" aria-label="Loading" style={[styles.row, styles.wrap]}>
+            {Array.from({length: columns * SKELETON_ROWS}, (_, index) => (
+                <View key={index} style={cell}>
+                    <SceneCardSkeleton />
+                </View>
+            ))}
+        </View>
+    );
+    return (
+        <FlatList
+            key={columns}
+            aria-label={label}
+            numColumns={columns}
+            data={loading ? [] : data}
+            keyExtractor={(item) => item.id}
+            renderItem={({item}) => <View style={cell}>{renderCard(item)}</View>}
+            ListHeaderComponent={header}
+            ListEmptyComponent={loading ? skeletons : empty}
+            ListFooterComponent={footer}
+            refreshControl={onRefresh && <RefreshControl {...{refreshing, onRefresh}} tintColor={colors.accent} colors={[colors.brand]} />}
+            onEndReached={onEndReached && (() => onEndReached())}
+            onEndReachedThreshold={1}
+            initialNumToRender={4}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            columnWrapperStyle={styles.row}
+            contentContainerStyle={[styles.content, !aboveFooter && {paddingBottom: MARGIN + insets.bottom}]}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: GAP, paddingBottom: MARGIN, gap: GAP},
+    row: {flexDirection: 'row', gap: GAP},
+    wrap: {flexWrap: 'wrap'},
+});

@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Compass from 'lucide-react-native/icons/compass';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Shapes from 'lucide-react-native/icons/shapes';
+import Trash from 'lucide-react-native/icons/trash';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {Button, Column, EmptyState, ErrorState, IconButton, Notice, Row, Screen, SearchField, useDialogs} from 'app/components';
+import {CardGrid} from 'app/components/CardGrid';
+import {useSettings} from 'app/store/settings';
+import {LibraryCard} from './LibraryCard';
+import {NewSceneSheet} from './NewSceneSheet';
+import {useSceneActions} from './useSceneActions';
+import {useSceneList} from './useSceneList';
+
+const SORTS = [
+    {value: 'edited', label: 'Last edited'},
+    {value: 'created', label: 'Newest'},
+    {value: 'title', label: 'Title'},
+];
+
+export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse}) {
+    const dialogs = useDialogs();
+    const {librarySort: sort = 'edited', update} = useSettings();
+    const [search, setSearch] = useState('');
+    const [creating, setCreating] = useState(false);
+    const {scenes, loading, isBare, failure, now, refreshing, refresh, showMore} = useSceneList({search, sort});
+    const actions = useSceneActions({onOpen, onResolve, onHistory});
+
+    const chooseSort = () =>
+        dialogs.choose({
+            title: 'Sort by',
+            options: SORTS.map((option) => ({...option, selected: option.value === sort, onPress: () => update({librarySort: option.value})})),
+        });
+
+    const newScene = <Button icon={Plus} label="New Scene" onPress={() => setCreating(true)} />;
+
+    const header = (
+        <Column>
+            {!isBare && (
+                <Row>
+                    <SearchField placeholder="Search my scenes" value={search} onChangeText={setSearch} style={styles.search} />
+                    <IconButton icon={ArrowUpDown} variant="floating" label="Sort" onPress={chooseSort} />
+                </Row>
+            )}
+        </Column>
+    );
+
+    function empty() {
+        if (failure) {
+            return <ErrorState title="Your scenes couldn’t be listed" error={failure} onRetry={refresh} />;
+        }
+        return search ? (
+            <EmptyState icon={SearchX} title="No matches" message="None of your scenes has that in its title. Try fewer words." />
+        ) : (
+            <EmptyState icon={Shapes} title="No scenes yet" message="Build your first scene, or see what others have made.">
+                {newScene}
+                <Button icon={Compass} variant="secondary" label="Browse Discovery" onPress={() => onBrowse()} />
+            </EmptyState>
+        );
+    }
+
+    return (
+        <Screen header={false} footer={!isBare && newScene}>
+            <CardGrid
+                label="My Scenes"
+                data={scenes}
+                renderCard={(scene) => <LibraryCard {...{scene, now, actions}} />}
+                empty={empty()}
+                footer={
+                    loading ? null : (
+                        <Button
+                            small
+                            icon={Trash}
+                            variant="plain"
+                            tone="textMuted"
+                            label="Recently deleted"
+                            onPress={() => onDeleted()}
+                            style={styles.deleted}
+                        />
+                    )
+                }
+                aboveFooter={!isBare}
+                onRefresh={refresh}
+                onEndReached={showMore}
+                {...{header, loading, refreshing}}
+            />
+            <NewSceneSheet open={creating} onClose={() => setCreating(false)} onCreated={onOpen} />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({search: {flex: 1}, deleted: {alignSelf: 'center'}});

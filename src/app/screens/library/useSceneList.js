@@ -1,0 +1,55 @@
+import {useEffect, useState} from 'react';
+import {keepPreviousData} from '@tanstack/react-query';
+import {useScreenFocused, useToast} from 'app/components';
+import {useServices} from 'app/providers/ServicesProvider';
+import {useLibraryQuery} from 'app/store/useLibraryQuery';
+
+const PAGE = 30;
+const MINUTE = 60000;
+
+/** The Library's cards, a page at a time. It rests while another screen covers it, so autosave never redraws it. */
+export function useSceneList({search, sort}) {
+    const {sync} = useServices();
+    const toast = useToast();
+    const focused = useScreenFocused();
+    const [limit, setLimit] = useState(PAGE);
+    const [now, setNow] = useState(Date.now);
+    const [pullFailure, setPullFailure] = useState(null);
+    const [refreshing, setRefreshing] = useState(false);
+
+    const read = async ({library}) => ({scenes: await library.list({search, sort, limit}), everPulled: await library.everPulled(), search});
+    const {data, error, refetch} = useLibraryQuery(['list', search, sort, limit], read, {enabled: focused, placeholderData: keepPreviousData});
+
+    useEffect(() => {
+        if (!focused) {
+            return undefined;
+        }
+        sync.pull().catch(setPullFailure);
+        const tick = () => setNow(Date.now());
+        const clock = setInterval(tick, MINUTE);
+        tick();
+        return () => clearInterval(clock);
+    }, [focused, sync]);
+
+    async function refresh() {
+        setRefreshing(true);
+        await sync.pull().catch(toast.error);
+        await refetch();
+        setRefreshing(false);
+    }
+
+    // A device that has never heard from the server can't tell that there are no scenes.
+    const hasNone = data?.scenes.length === 0 && !data.search;
+    const unknown = !data || (hasNone && !data.everPulled);
+    const failure = error ?? (unknown && data ? pullFailure : null);
+    return {
+        scenes: data?.scenes,
+        loading: unknown && !failure,
+        isBare: hasNone && !unknown && !failure,
+        failure,
+        now,
+        refreshing,
+        refresh,
+        showMore: () => data?.scenes.length === limit && setLimit(2 * limit),
+    };
+}
