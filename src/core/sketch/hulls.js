@@ -31,7 +31,8 @@ export function hullOf(knots, brushName) {
     return {line, box, center: box.getCenter(new Vector3()), radius: box.getSize(new Vector3()).length() / 2, flat: Boolean(brush.thickness)};
 }
 
-function passesNear({center, radius}, {origin, direction}, slack) {
+/** Whether a ray, widened by `slack`, touches a sphere. */
+export function passesNear({center, radius}, {origin, direction}, slack) {
     const x = center.x - origin.x;
     const y = center.y - origin.y;
     const z = center.z - origin.z;

@@ -1,1 +1,3 @@
-export const sketchViews = {};
+import {createSketchView} from './sketchView';
+
+export const sketchViews = {sketch: createSketchView};
