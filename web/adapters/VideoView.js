@@ -29,7 +29,7 @@ export function VideoView({uri, loop, muted, paused, startAt, onTime, onShown, o
         if (video.videoWidth === 0) {
             onError();
         }
-        video.currentTime = startAt;
+        video.currentTime = startAt();
     }
 
     return (

@@ -18,7 +18,7 @@
  * @property {boolean} loop
  * @property {boolean} muted
  * @property {boolean} paused
- * @property {number} startAt In seconds, read once.
+ * @property {() => number} startAt The second to start at, so that a video that becomes live again goes on.
  * @property {(seconds: number) => void} onTime Called a few times a second.
  * @property {() => void} onShown Called once there is a frame to see.
  * @property {() => void} onError

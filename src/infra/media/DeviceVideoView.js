@@ -9,7 +9,7 @@ export function DeviceVideoView({uri, loop, muted, paused, startAt, onTime, onSh
         // Several videos play at once, and none should stop the others or the user's music.
         fresh.audioMixingMode = 'mixWithOthers';
         fresh.timeUpdateEventInterval = 0.25;
-        fresh.currentTime = startAt;
+        fresh.currentTime = startAt();
     });
 
     useEventListener(player, 'timeUpdate', ({currentTime}) => onTime(currentTime));

@@ -16,7 +16,7 @@ export function createDeviceLoader({store, files, pictures, downloads}, origin) 
                 downloads.improve(id, origin);
             }
         } else if (row?.pending) {
-            throw new AppError('unsynced', 'Appears after syncing');
+            throw new AppError('unsynced', 'Appears after syncing', {size: row.info.roughSize});
         } else {
             row = await downloads.displayCopy(id, {origin});
         }

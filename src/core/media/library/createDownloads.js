@@ -83,7 +83,8 @@ export function createDownloads({store, api, files}) {
             await Promise.all(
                 wanted.map(async (id, index) => {
                     const options = {origin, signal, onProgress: (fraction) => report(index, fraction)};
-                    await displayCopy(id, options).catch((error) => isLasting(error) || Promise.reject(error));
+                    const canDoWithout = (error) => isLasting(error) || (rows[index]?.file && !isCancelled(error));
+                    await displayCopy(id, options).catch((error) => canDoWithout(error) || Promise.reject(error));
                     report(index, 1);
                 }),
             );

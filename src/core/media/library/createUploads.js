@@ -22,7 +22,9 @@ export function createUploads({store, api, files, downloads}) {
         for (const row of rows) {
             const report = (fraction) => onProgress?.((sent + fraction * row.bytes) / total);
             // Whoever was ahead in the queue may have sent it already.
-            await inTurn(async () => (await store.get(row.id))?.pending && send(row, {onProgress: report, signal}));
+            await inTurn(async () => (await store.get(row.id))?.pending && send(row, {onProgress: report, signal})).catch((error) =>
+                Promise.reject(Object.assign(error, {assetId: row.id})),
+            );
             report(1);
             sent += row.bytes;
             if (improve && !row.isFinal) {

@@ -1,0 +1,2 @@
+export {LivePanels} from './LivePanels';
+export {MediaNotices} from './MediaNotices';
