@@ -7,12 +7,14 @@ import {promisify} from 'node:util';
 import {fromRoot} from '../../dev/root.js';
 import {bundleForHermes} from './bundle.js';
 
-const BINARIES = {'linux-x64': 'linux64-bin/hermes', 'darwin-x64': 'osx-bin/hermes', 'darwin-arm64': 'osx-bin/hermes', 'win32-x64': 'win64-bin/hermes.exe'};
-const binary = BINARIES[`${process.platform}-${process.arch}`];
+const FOLDERS = {'linux-x64': 'linux64-bin', 'darwin-x64': 'osx-bin', 'darwin-arm64': 'osx-bin'};
+const binaries = FOLDERS[`${process.platform}-${process.arch}`];
 const ANSWER = 'answer:';
 
 /** False on Arm Linux, for which no Hermes VM is published. */
-export const hasHermes = Boolean(binary);
+export const hasHermes = Boolean(binaries);
+
+export const hermesTool = (packageFolder, name) => fromRoot('node_modules', packageFolder, binaries, name);
 
 const caller = (entry) => `
     import './runtime.js';
@@ -32,7 +34,7 @@ export async function runOnHermes(entryFile, args) {
     try {
         const script = join(folder, 'script.js');
         await writeFile(script, `globalThis.input = JSON.parse(${JSON.stringify(JSON.stringify({args}))}); (function () {'use strict'; ${code}\n})();`);
-        const {stdout} = await promisify(execFile)(fromRoot('node_modules/hermes-engine-cli', binary), ['-O', '-w', script], {maxBuffer: 2 ** 29});
+        const {stdout} = await promisify(execFile)(hermesTool('hermes-engine-cli', 'hermes'), ['-O', '-w', script], {maxBuffer: 2 ** 29});
         const lines = stdout.trimEnd().split('\n');
         lines.filter((line) => line && !line.startsWith(ANSWER)).forEach((line) => process.stderr.write(`${line}\n`));
         const answer = lines.find((line) => line.startsWith(ANSWER));

@@ -1,4 +1,4 @@
-import {Document, NodeIO} from '@gltf-transform/core';
+import {Document, WebIO} from '@gltf-transform/core';
 import sharp from 'sharp';
 
 /** The colours of a made picture's top-left, top-right, bottom-left and bottom-right quarters, once upright. */
@@ -77,5 +77,5 @@ export async function makeGlb({size = [1, 1, 1], color = [230, 20, 230], texture
         .setIndices(accessor('SCALAR', new Uint16Array(indices)))
         .setMaterial(material);
     gltf.getRoot().setDefaultScene(gltf.createScene().addChild(gltf.createNode('Box').setMesh(gltf.createMesh().addPrimitive(box))));
-    return Buffer.from(await new NodeIO().writeBinary(gltf));
+    return Buffer.from(await new WebIO().writeBinary(gltf));
 }
