@@ -17,7 +17,15 @@ function castAt(mesh, raycaster, hits) {
             geometry.boundsTree = new MeshBVH(geometry, {indirect: true});
         }
     }
-    (plain ? acceleratedRaycast : mesh.raycast).call(mesh, raycaster, hits);
+    return (plain ? acceleratedRaycast : mesh.raycast).call(mesh, raycaster, hits);
+}
+
+// As in three, a part whose own raycast returns false has answered for its children.
+function castInto(part, raycaster, hits) {
+    const touchable = part.layers.test(raycaster.layers) && !part.layers.isEnabled(DECOR) && !part.isLine && !part.isPoints && !part.isSprite;
+    if (part.visible && !(touchable && castAt(part, raycaster, hits) === false)) {
+        part.children.forEach((child) => castInto(child, raycaster, hits));
+    }
 }
 
 function normalOf({object, face, instanceId}, ray) {
@@ -58,14 +66,14 @@ export function castRay(items, ray, {layers, accept = () => true}) {
         }
     });
 
-    const raycaster = Object.assign(new Raycaster(ray.origin, ray.direction), {firstHitOnly: true});
+    const raycaster = Object.assign(new Raycaster(ray.origin, ray.direction), {firstHitOnly: true, layers});
     let best = null;
     for (const {item, distance} of candidates.sort((a, b) => a.distance - b.distance)) {
         if (distance > raycaster.far) {
             break;
         }
         const hits = [];
-        item.content.traverseVisible((part) => part.isMesh && part.layers.test(layers) && !part.layers.isEnabled(DECOR) && castAt(part, raycaster, hits));
+        castInto(item.content, raycaster, hits);
         for (const intersection of hits) {
             if (intersection.distance < raycaster.far) {
                 raycaster.far = intersection.distance;

@@ -11,6 +11,7 @@ const DOUBLE_TAP_REACH = 30;
  * @property {(point: TouchPoint) => Drag | null} [begin] a finger landed; without a drag it orbits the view
  * @property {(point: TouchPoint) => void} [tap] it lifted without moving
  * @property {(point: TouchPoint) => void} [doubleTap] in place of the second tap
+ * @property {(dx: number, dy: number) => boolean} [slide] two fingers moved together; true keeps them from panning. Three always pan.
  */
 
 const gap = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
@@ -79,7 +80,10 @@ export function createTouchRouter(view) {
                     view.orbit(now.x - before.x, now.y - before.y);
                 }
             } else if (!single && now) {
-                view.pan(now.x - before.x, now.y - before.y);
+                const slide = [now.x - before.x, now.y - before.y];
+                if (fingers.size > 2 || !handlers[0]?.slide?.(...slide)) {
+                    view.pan(...slide);
+                }
                 view.zoom(now.spread / before.spread);
             }
         },

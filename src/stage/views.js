@@ -4,6 +4,7 @@ import {createLightView} from './light/lightView';
 import {mediaViews} from './media';
 import {createShapeView} from './shape/shapeView';
 import {sketchViews} from './sketch';
+import {createTextView} from './text/textView';
 import {createUnknownView} from './unknownView';
 
 /**
@@ -19,7 +20,9 @@ import {createUnknownView} from './unknownView';
  * @property {() => void} dispose
  */
 
-const VIEWS = new Map(Object.entries({...mediaViews, ...sketchViews, ...chartViews, ...browserViews, shape: createShapeView, light: createLightView}));
+const VIEWS = new Map(
+    Object.entries({...mediaViews, ...sketchViews, ...chartViews, ...browserViews, shape: createShapeView, light: createLightView, text: createTextView}),
+);
 
 const NEEDS = {shape: 'shapeProps', light: 'lightProps', text: 'textProps', chart: 'chartProps', webPanel: 'url'};
 

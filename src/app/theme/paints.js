@@ -13,3 +13,5 @@ export const PAINTS = {
     Grey: '#8B949E',
     Ink: '#1B2226',
 };
+
+export const LIGHT_PAINTS = {Warm: '#FFE2B0', White: '#FFFFFF', Amber: '#FFA326', Red: '#FF3B30', Magenta: '#FF4FD8', Blue: '#3D7BFF', Green: '#3DFF8A'};

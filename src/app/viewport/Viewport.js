@@ -4,6 +4,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {StageCanvas} from 'stage/StageCanvas';
 import {useAppActive, useLayout, useReduceMotion, useScreenFocused} from 'app/components';
 import {usePorts} from 'app/providers/PortsProvider';
+import {LivePanels, MediaNotices} from './media';
 import {createStageGesture} from './stageGesture';
 
 const ViewportContext = createContext(null);
@@ -39,12 +40,14 @@ export function Viewport({stage, underlay, children}) {
             <View style={styles.viewport}>
                 <View style={[styles.picture, {width, height}]}>
                     {underlay}
+                    <LivePanels stage={stage} />
                     <View style={styles.canvas}>
                         <StageCanvas stage={stage} active={active} />
                     </View>
                     <GestureDetector gesture={gesture}>
                         <View ref={surface} collapsable={false} role="img" aria-label="3D view" style={StyleSheet.absoluteFill} />
                     </GestureDetector>
+                    <MediaNotices stage={stage} />
                 </View>
                 <View style={styles.controls}>{children}</View>
             </View>

@@ -9,6 +9,7 @@ export function useTouchHandler(stage, handler, active = true) {
             begin: (point) => latest.current.begin?.(point),
             tap: (point) => latest.current.tap?.(point),
             doubleTap: (point) => (latest.current.doubleTap ?? latest.current.tap)?.(point),
+            slide: (dx, dy) => latest.current.slide?.(dx, dy),
         };
         return active ? stage.touch.push(forwarding) : undefined;
     }, [stage, latest, active]);

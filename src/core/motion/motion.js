@@ -21,7 +21,11 @@ function sampleAt(samples, t) {
         const middle = (low + high) >> 1;
         [low, high] = samples[middle].t <= t ? [middle, high] : [low, middle];
     }
-    const [from, to] = [samples[low], samples[high]];
+    return poseBetween(samples[low], samples[high], t);
+}
+
+/** The pose at time `t` between two samples, as three's types. */
+export function poseBetween(from, to, t) {
     const share = to.t > from.t ? Math.min(1, Math.max(0, (t - from.t) / (to.t - from.t))) : 1;
     return {
         position: new Vector3(...from.position).lerp(new Vector3(...to.position), share),

@@ -135,6 +135,7 @@ function openScene(entries, lastRead = new Map()) {
         watch: shown.on,
         /** Hears each preview as `{owner, edits}`, so that it can be relayed. */
         onPreview: gestures.on,
+        isRelayed: gestures.hasListeners,
         /** Adds a check that sees each untrusted change's `changes` and refuses it by throwing. */
         guard: guards.on,
         /** A throwaway copy, as Play uses. It shares the unchanged records. */

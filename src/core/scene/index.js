@@ -6,3 +6,4 @@ export {byOrder, checkRecord, isPlainObject, readPath} from './records.js';
 export {COLLECTIONS, SCENE, SCENE_FORMAT, objectNameField, titleField} from './schema.js';
 export {createUndoHistory} from './undoHistory.js';
 export {entriesFromWire, entriesToWire, splitWire} from './wire.js';
+export {beginTransform} from './transform.js';

@@ -2,16 +2,18 @@ import {DoubleSide, FrontSide, Mesh, MeshStandardMaterial} from 'three';
 import {SURFACES, shapeGeometry, shapeKey} from 'core/geometry/shapes';
 import {disposeTree} from '../dispose';
 import {createGlow} from '../glow';
+import {acquireTexture} from '../media/textures';
 import {createSharedResources} from '../sharedResources';
 
 const acquireGeometry = createSharedResources();
 
-export function createShapeView() {
+export function createShapeView({stage}) {
     const material = new MeshStandardMaterial();
     const object3d = Object.assign(new Mesh(undefined, material), {receiveShadow: true});
     let props;
     let geometry;
     let halo;
+    let picture;
 
     function paint() {
         const {roughness, metalness, glow} = SURFACES[props.finish];
@@ -42,9 +44,22 @@ export function createShapeView() {
         halo?.paint(props.color, glow && props.type !== 'plane' && props.type !== 'ring' ? props.opacity ** 3 : 0);
     }
 
+    function show(texture) {
+        material.map = texture;
+        paint();
+        stage.invalidate();
+    }
+
+    function wrap(assetId) {
+        picture?.release();
+        show(null);
+        picture = assetId && {assetId, ...acquireTexture(stage, assetId, show)};
+    }
+
     return {
         object3d,
-        update({shapeProps}) {
+        ready: () => picture?.ready,
+        update({shapeProps, assetId}) {
             if (shapeProps !== props) {
                 const next = acquireGeometry(shapeKey(shapeProps), () => shapeGeometry(shapeProps));
                 geometry?.release();
@@ -53,9 +68,13 @@ export function createShapeView() {
                 props = shapeProps;
                 paint();
             }
+            if ((assetId ?? undefined) !== picture?.assetId) {
+                wrap(assetId);
+            }
         },
         dispose() {
             geometry.release();
+            picture?.release();
             material.dispose();
             if (halo) {
                 disposeTree(halo.object3d);

@@ -1,0 +1,72 @@
+import {useCallback, useEffect, useMemo, useRef} from 'react';
+import {Button, ErrorState, LoadingState, Notice, Screen, SyncBadge, useToast} from 'app/components';
+import {useServices} from 'app/providers/ServicesProvider';
+import {useOpened} from 'app/providers/useOpened';
+import {useSceneSummary} from 'app/store/useSceneSummary';
+import {Editor} from './Editor';
+
+// A slow download mustn't hold up a save for the sake of its thumbnail.
+const LOAD_PATIENCE_MS = 3000;
+
+function OwnSceneEditor({sceneId, opened, onBack, onNavigate}) {
+    const {assets} = useServices();
+    const toast = useToast();
+    const summary = useSceneSummary(sceneId);
+    const loader = useMemo(() => assets.loaderFor({type: 'own'}), [assets]);
+    const pictured = useRef(opened.scene.revision());
+    const leaving = useRef(false);
+    useEffect(() => opened.onError(toast.error), [opened, toast]);
+
+    async function save(editor) {
+        await Promise.race([editor.stage.whenReady(), new Promise((resolve) => setTimeout(resolve, LOAD_PATIENCE_MS))]);
+        pictured.current = opened.scene.revision();
+        const thumbnail = await editor.capture().catch(toast.error);
+        await opened.save({thumbnail: thumbnail ?? undefined});
+    }
+
+    async function leave(editor) {
+        if (leaving.current) {
+            return;
+        }
+        leaving.current = true;
+        if (pictured.current !== opened.scene.revision()) {
+            await save(editor).catch(toast.error);
+        }
+        onBack();
+    }
+
+    const choose = {label: 'Choose', onPress: () => onNavigate('Conflict', {sceneId})};
+    return (
+        <Editor
+            {...{sceneId, loader, onNavigate}}
+            scene={opened.scene}
+            status={summary && <SyncBadge state={summary.syncState} />}
+            notice={
+                summary?.syncState === 'conflict' && (
+                    <Notice tone="warning" message="Edited in two places" detail="Your changes are kept here until you choose." action={choose} />
+                )
+            }
+            onSave={save}
+            onBack={leave}
+        />
+    );
+}
+
+export function EditorScreen({sceneId, onBack, onNavigate}) {
+    const {library} = useServices();
+    const {value: opened, error, retry} = useOpened(useCallback(() => library.open(sceneId), [library, sceneId]));
+    if (opened) {
+        return <OwnSceneEditor {...{sceneId, opened, onBack, onNavigate}} />;
+    }
+    return (
+        <Screen scroll title="Scene" backLabel="Library" onBack={onBack}>
+            {error ? (
+                <ErrorState title="This scene couldn’t be opened" error={error} onRetry={retry}>
+                    <Button variant="secondary" label="Back to Library" onPress={() => onBack()} />
+                </ErrorState>
+            ) : (
+                <LoadingState message="Opening the scene" />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,79 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import PanelLeftClose from 'lucide-react-native/icons/panel-left-close';
+import PanelLeftOpen from 'lucide-react-native/icons/panel-left-open';
+import {IconButton, useBackButton, useLayout} from 'app/components';
+import {EditorHeader} from '../chrome/EditorHeader';
+import {FirstHints} from '../chrome/FirstHints';
+import {Toolbar} from '../chrome/Toolbar';
+import {useRoomy} from '../chrome/useToolButtons';
+import {ViewButtons} from '../chrome/ViewButtons';
+import {EditorLayout, Spacer} from '../EditorLayout';
+import {useEditor, useEditorState} from '../hooks';
+import {ObjectSidebar} from '../select/ObjectsPanel';
+import {SelectionBar, SelectionChip} from './SelectionBar';
+import {useArrangeTouches} from './useArrangeTouches';
+
+/** A panel that opens mustn't cover what it works on. */
+function useSelectionInSight() {
+    const editor = useEditor();
+    useEffect(() => {
+        const roomOf = ({width, height}) => width * height;
+        let room = roomOf(editor.stage.view.clearArea());
+        return editor.stage.view.onMove(() => {
+            const before = room;
+            room = roomOf(editor.stage.view.clearArea());
+            // Less room than this means that the keyboard is up, which soon passes.
+            if (room < before && room > 0.2) {
+                editor.reveal(editor.store.getState().selection);
+            }
+        });
+    }, [editor]);
+}
+
+/** The editor's usual state: select things, move them, and open the tools. */
+export function ArrangeMode({status, notice, onBack}) {
+    const {toolbox} = useEditor();
+    const {wide} = useLayout();
+    const roomy = useRoomy();
+    const panel = useEditorState((state) => state.panel);
+    const [listed, setListed] = useState(true);
+    const OpenPanel = toolbox.panels.get(panel?.key);
+    useArrangeTouches();
+    useSelectionInSight();
+    useBackButton(onBack, !OpenPanel);
+
+    return (
+        <EditorLayout
+            header={<EditorHeader status={status} onBack={onBack} />}
+            sidebar={roomy && listed && panel?.key !== 'objects' && <ObjectSidebar />}
+            panel={OpenPanel && <OpenPanel {...panel.params} />}>
+            <View style={styles.top}>
+                <View style={styles.topLeft}>
+                    <View style={styles.chips}>
+                        {roomy && (
+                            <IconButton
+                                variant="floating"
+                                icon={listed ? PanelLeftClose : PanelLeftOpen}
+                                label={listed ? 'Hide the object list' : 'Show the object list'}
+                                onPress={() => setListed(!listed)}
+                            />
+                        )}
+                        {!OpenPanel && <SelectionChip />}
+                    </View>
+                    {notice || (!OpenPanel && <FirstHints />)}
+                </View>
+                {(wide || !OpenPanel) && <ViewButtons />}
+            </View>
+            <Spacer />
+            {(wide || !OpenPanel) && <SelectionBar />}
+            {(wide || !OpenPanel) && <Toolbar />}
+        </EditorLayout>
+    );
+}
+
+const styles = StyleSheet.create({
+    top: {flexShrink: 1, flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: 8, pointerEvents: 'box-none'},
+    topLeft: {flex: 1, maxWidth: 400, gap: 8, pointerEvents: 'box-none'},
+    chips: {flexDirection: 'row', gap: 8, pointerEvents: 'box-none'},
+});

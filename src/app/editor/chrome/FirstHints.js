@@ -1,0 +1,24 @@
+import {useEffect} from 'react';
+import Pointer from 'lucide-react-native/icons/pointer';
+import {Notice} from 'app/components';
+import {useSettings} from 'app/store/settings';
+import {useEditor, useEditorState, useScene} from '../hooks';
+
+const HINTS = {
+    empty: {message: 'Tap Add to place something', detail: 'Drag to look around. Two fingers pan and zoom.'},
+    idle: {message: 'Tap an object to select it', detail: 'Double-tap it to come closer.'},
+    selected: {message: 'Drag it to slide, or pull an arrow', detail: 'Tap its name for colour, size and more.'},
+};
+
+/** Brief hints in the first scene that is opened on this device, until they are dismissed. */
+export function FirstHints() {
+    const {sceneId} = useEditor();
+    const {hintSceneId = sceneId, update} = useSettings();
+    const empty = useScene().count('objects') === 0;
+    const selected = useEditorState((state) => state.selection.length > 0);
+    useEffect(() => {
+        update({hintSceneId});
+    }, [hintSceneId, update]);
+    const hint = (empty && HINTS.empty) || (selected ? HINTS.selected : HINTS.idle);
+    return sceneId && hintSceneId === sceneId ? <Notice icon={Pointer} {...hint} onDismiss={() => update({hintSceneId: null})} /> : null;
+}

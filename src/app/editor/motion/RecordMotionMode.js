@@ -1,0 +1,112 @@
+import {useEffect, useRef, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import X from 'lucide-react-native/icons/x';
+import {LIMITS} from 'core/limits';
+import {createMotionRecorder, recordedMotion} from 'core/motion/recorder';
+import {createMotionTrail} from 'stage/motionTrail';
+import {Card, HeaderBar, Icon, IconButton, ProgressBar, Row, Segmented, Text, useBackButton} from 'app/components';
+import {useTouchHandler} from 'app/viewport';
+import {useHandles} from '../arrange/useHandles';
+import {EditorLayout, Spacer} from '../EditorLayout';
+import {useEditor, useEditorState} from '../hooks';
+import {optionsOf} from '../options';
+
+/** Records one drag of the object `id`. It starts with the first move, and ends when the finger lifts or at the limit. */
+export function RecordMotionMode({id}) {
+    const editor = useEditor();
+    const {scene, stage, store} = editor;
+    const handle = useEditorState((state) => state.handle);
+    const grab = useHandles();
+    const [seconds, setSeconds] = useState(null);
+    const trail = useRef(null);
+
+    useEffect(() => {
+        store.setState({handle: 'move', selection: [id]});
+        trail.current = createMotionTrail(stage);
+        return trail.current.dispose;
+    }, [stage, store, id]);
+
+    function leave() {
+        editor.leaveMode();
+        editor.openPanel('motion');
+    }
+    useBackButton(leave);
+
+    function record(editsAt, start) {
+        const object = scene.get(id);
+        const recorder = createMotionRecorder(object);
+        let finger = start;
+        let startedAt = null;
+
+        function follow(point) {
+            finger = point;
+            startedAt ??= performance.now();
+            scene.preview(editsAt(finger));
+            sample();
+        }
+        function sample() {
+            if (startedAt !== null && scene.get(id)) {
+                recorder.note(performance.now() - startedAt, scene.get(id));
+                trail.current.show(
+                    recorder.samples.map(({position}) => position),
+                    object.parentId,
+                );
+                setSeconds(Math.floor(((recorder.samples.length - 1) * 5) / LIMITS.motionHz) / 5);
+            }
+            if (recorder.isFull()) {
+                stage.touch.cancel();
+            }
+        }
+        // The camera moves under a resting finger when the device is turned.
+        const stops = [stage.onFrame(sample), stage.view.onMove(() => follow(finger))];
+
+        // An interrupted recording is kept as far as it got.
+        function finish() {
+            stops.forEach((stop) => stop());
+            scene.preview([]);
+            if (recorder.samples.length > 1 && scene.get(id)) {
+                editor.change(recordedMotion(scene, id, {trackId: editor.newId(), samples: recorder.samples}));
+                leave();
+            } else {
+                setSeconds(null);
+            }
+        }
+        return {move: (point) => point.moved && follow(point), end: finish, cancel: finish};
+    }
+
+    useTouchHandler(stage, {
+        begin(start) {
+            const editsAt = grab(start);
+            return editsAt && record(editsAt, start);
+        },
+    });
+
+    const recording = seconds !== null;
+    const header = (
+        <HeaderBar>
+            <IconButton icon={X} label="Cancel" onPress={leave} />
+            <Text role="heading" variant="heading">
+                Record motion
+            </Text>
+        </HeaderBar>
+    );
+    return (
+        <EditorLayout header={header}>
+            <Spacer />
+            <Card style={styles.card}>
+                <Row>
+                    <Icon as={CircleDot} tone={recording ? 'danger' : 'accent'} />
+                    <Text variant="button" grow>
+                        {recording ? 'Recording. Lift to finish.' : 'Drag the object to start'}
+                    </Text>
+                    <Text variant="label" tone="textMuted">{`${(seconds ?? 0).toFixed(1)} / ${LIMITS.motionSeconds} s`}</Text>
+                </Row>
+                <ProgressBar label="Recorded time" tone="danger" value={seconds / LIMITS.motionSeconds} />
+                <Segmented label="Handles" options={optionsOf(['move', 'rotate'])} value={handle} onChange={(next) => store.setState({handle: next})} />
+            </Card>
+        </EditorLayout>
+    );
+}
+
+const styles = StyleSheet.create({card: {width: '100%', maxWidth: 440, alignSelf: 'center'}});

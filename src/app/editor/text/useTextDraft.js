@@ -1,0 +1,88 @@
+import {useEffect, useRef, useState} from 'react';
+import {Vector3} from 'three';
+import {textLength} from 'core/fields';
+import {addRecord, freeName, localPose, nameOf, newObject, nextOrder, setField, tidy} from 'core/scene';
+import {textSchema} from 'core/text/schema';
+import {PAINTS} from 'app/theme/paints';
+import {useEditor, useScene} from '../hooks';
+
+const SAMPLE = 'Text';
+const PREVIEW = 'text';
+
+const firstLine = (content) => content.trim().split('\n')[0];
+
+function startingObject({scene, stage, freePose, newId}, labelFor) {
+    const fields = {id: newId(), kind: 'text', order: nextOrder(scene, 'objects')};
+    if (!labelFor) {
+        return newObject({...fields, ...freePose({size: [1, 0.5, 0.2], lift: 0.3, facing: true}), textProps: textSchema.parse({content: SAMPLE})});
+    }
+    const box = stage.boundsOf([labelFor]).expandByPoint(stage.node(labelFor).getWorldPosition(new Vector3()));
+    const top = box.getCenter(new Vector3()).setY(box.max.y);
+    const size = tidy(Math.min(2, Math.max(0.01, Math.round(1800 * stage.view.metresPerPoint(top)) / 100)));
+    const color = stage.palette.dark ? PAINTS.Cream : PAINTS.Ink;
+    return newObject({
+        ...fields,
+        parentId: labelFor,
+        position: localPose(scene, labelFor, {position: top.setY(top.y + size), rotation: stage.camera.quaternion}).position,
+        textProps: textSchema.parse({content: nameOf(scene.get(labelFor)), size, color, depth: 0, faceViewer: true}),
+    });
+}
+
+/**
+ * The text that is being written: the object `id`, a new label for the object `labelFor`, or else a new text.
+ * It is stored from its first character on, so nothing typed is ever lost. Until then a sample shows its style.
+ */
+export function useTextDraft({id: editedId, labelFor}) {
+    const editor = useEditor();
+    const scene = useScene();
+    const [draft, setDraft] = useState(() => scene.get(editedId) ?? startingObject(editor, labelFor));
+    const [typed, setTyped] = useState(null);
+    const typing = useRef(editor.newId());
+    const {id} = draft;
+    const stored = scene.stored(id) && scene.get(id);
+    const props = stored?.textProps ?? draft.textProps ?? textSchema.parse({content: SAMPLE});
+    const read = typed !== null && textSchema.shape.content.safeParse(typed);
+    // An undo changes the stored text under the field.
+    const content = read && (!read.success || read.data === stored?.textProps?.content) ? typed : (stored?.textProps?.content ?? '');
+
+    useEffect(() => {
+        scene.preview(stored ? [] : [addRecord('objects', draft)], PREVIEW);
+        return () => scene.preview([], PREVIEW);
+    }, [scene, stored, draft]);
+
+    function write(text) {
+        setTyped(text);
+        const {success, data} = textSchema.shape.content.safeParse(text);
+        const name = success && (labelFor ? `${firstLine(data)} label` : firstLine(data));
+        if (success && !stored) {
+            editor.change([addRecord('objects', {...draft, name: freeName(scene, name), textProps: {...props, content: data}})], {gesture: typing.current});
+            editor.select(scene.stored(id) ? [id] : []);
+        } else if (success) {
+            // A new text is named after its words; an older one keeps a name that it was given.
+            const named = !editedId || stored.name === firstLine(props.content);
+            const rename = named && stored.name !== name ? [setField(id, 'name', freeName(scene, name))] : [];
+            editor.change([setField(id, 'textProps.content', data), ...rename], {gesture: typing.current});
+        }
+    }
+
+    const started = useRef(false);
+    useEffect(() => {
+        if (!started.current) {
+            started.current = true;
+            if (labelFor) {
+                write(props.content);
+            }
+            editor.stage.whenReady().then(() => editor.reveal([id]));
+        }
+    });
+
+    function bind(field) {
+        const restyle = (value) => setDraft({...draft, textProps: {...props, [field]: value}});
+        const editsFor = (value) => [setField(id, `textProps.${field}`, value)];
+        return stored
+            ? {value: props[field], onChange: (value) => scene.preview(editsFor(value)), onCommit: (value) => editor.change(editsFor(value))}
+            : {value: props[field], onChange: restyle, onCommit: restyle};
+    }
+
+    return {content, length: textLength(content), font: props.font, problem: (stored || content) && read.error?.issues[0].message, write, bind};
+}
