@@ -2,6 +2,7 @@ import {Quaternion, Vector3} from 'three';
 import {RigidBody} from '../../src/core/physics/RigidBody.js';
 import {MeshShape} from '../../src/core/physics/shapes/MeshShape.js';
 import {SOLIDS} from '../../src/core/physics/shapes/solids.js';
+import {coarsen, joinMeshes} from '../../src/core/physics/shapes/surfaces.js';
 import {STEP_SECONDS, createWorld} from '../../src/core/physics/world.js';
 
 const WOOD = {body: 'dynamic', mass: 1, friction: 0.5, bounciness: 0.2, gravity: true};
@@ -29,11 +30,10 @@ export function createLab(settings) {
         box: (size, at, physics) => add(SOLIDS.box(new Vector3(...size)), at, physics),
         cylinder: (size, at, physics) => add(SOLIDS.cylinder(new Vector3(...size)), at, physics),
         ball: (width, at, physics) => add(SOLIDS.sphere(new Vector3(width, width, width)), at, physics),
-        mesh: (geometry, at, physics) =>
-            add(new MeshShape({positions: geometry.attributes.position.array, indices: Uint32Array.from(geometry.index.array)}), at, {
-                body: 'static',
-                ...physics,
-            }),
+        mesh(geometry, at, physics) {
+            geometry.computeBoundingBox();
+            return add(new MeshShape(geometry.boundingBox, () => coarsen(joinMeshes([{geometry}], new Vector3(1, 1, 1)))), at, {body: 'static', ...physics});
+        },
         run(seconds, afterStep) {
             for (let step = 0; step < Math.round(seconds / STEP_SECONDS); step++) {
                 world.step(STEP_SECONDS);

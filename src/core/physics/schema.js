@@ -13,4 +13,14 @@ export const physicsSchema = z.looseObject({
     friction: numberField(PHYSICS_RANGES.friction).default(0.5),
     bounciness: numberField(PHYSICS_RANGES.bounciness).default(0.2),
     gravity: z.boolean().default(true),
+    collider: z.enum(['auto', 'box', 'sphere', 'cylinder', 'hull', 'mesh', 'none']).default('auto'),
+    // What the player may do with a dynamic body.
+    touch: z.enum(['none', 'flick', 'grab']).default('none'),
+    // A zone lets bodies through, and tells rules that they entered.
+    zone: z.boolean().default(false),
+    // It isn't drawn in Play but still works, unlike a hidden object.
+    invisible: z.boolean().default(false),
 });
+
+/** An object without physics is a static body like this. */
+export const DEFAULT_PHYSICS = physicsSchema.parse({});

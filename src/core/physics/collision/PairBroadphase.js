@@ -61,6 +61,7 @@ export class PairBroadphase extends Broadphase {
             body.colliders.forEach((collider) => this.colliders.push(Object.assign(collider, {id: this.nextId++, hasNewBounds: true})));
         });
         world.addEventListener('removeBody', ({body}) => {
+            this.wakeAround(body);
             this.colliders = this.colliders.filter((collider) => collider.body !== body);
             this.dropPairs(({a, b}) => a.body === body || b.body === body);
         });

@@ -10,34 +10,50 @@ const BOTH_SIDES = [
 
 /** A surface of triangles, solid from both sides. cannon-es's Trimesh stops at 32,767 vertices, and its tree returns far more triangles than are near. */
 export class MeshShape extends Shape {
-    /** @param {{positions: Float32Array, indices: Uint32Array}} surface */
-    constructor({positions, indices}) {
+    /**
+     * @param {Box3} bounds
+     * @param {() => {positions: Float32Array, indices: Uint32Array}} readSurface called when something first comes near
+     */
+    constructor(bounds, readSurface) {
         super({type: SHAPE_TYPES.TRIMESH});
-        this.geometry = new BufferGeometry().setAttribute('position', new BufferAttribute(positions, 3)).setIndex(new BufferAttribute(indices.slice(), 1));
-        this.geometry.computeBoundingSphere();
-        this.tree = new MeshBVH(this.geometry);
+        this.bounds = bounds;
+        this.readSurface = readSurface;
+        this.tree = null;
         this.triangles = new Map();
         this.updateBoundingSphereRadius();
     }
 
+    buildTree() {
+        if (!this.tree) {
+            const {positions, indices} = this.readSurface();
+            this.tree = new MeshBVH(new BufferGeometry().setAttribute('position', new BufferAttribute(positions, 3)).setIndex(new BufferAttribute(indices, 1)));
+        }
+        return this.tree;
+    }
+
     /** Calls `visit({polytope})` for each triangle that touches a Box3. */
     eachTriangleIn(region, visit) {
-        this.tree.shapecast({
+        if (!region.intersectsBox(this.bounds)) {
+            return;
+        }
+        this.buildTree().shapecast({
             intersectsBounds: (bounds) => bounds.intersectsBox(region),
             intersectsTriangle: (triangle, index) => {
-                if (region.intersectsTriangle(triangle) && triangle.getArea() > 1e-12) {
-                    if (!this.triangles.has(index)) {
-                        this.triangles.set(index, {polytope: createPolytope([triangle.a, triangle.b, triangle.c], BOTH_SIDES)});
-                    }
-                    visit(this.triangles.get(index));
+                let known = this.triangles.get(index);
+                if (!known) {
+                    const corners = [triangle.a, triangle.b, triangle.c];
+                    known = {bounds: region.clone().setFromPoints(triangle.getArea() > 1e-12 ? corners : []), polytope: createPolytope(corners, BOTH_SIDES)};
+                    this.triangles.set(index, known);
+                }
+                if (region.intersectsBox(known.bounds)) {
+                    visit(known);
                 }
             },
         });
     }
 
     updateBoundingSphereRadius() {
-        const {center, radius} = this.geometry.boundingSphere;
-        this.boundingSphereRadius = center.length() + radius;
+        this.boundingSphereRadius = this.bounds.min.clone().negate().max(this.bounds.max).length();
     }
 
     calculateWorldAABB({x, y, z}, _rotation, min, max) {

@@ -1,0 +1,72 @@
+import {Vector3} from 'three';
+import {effectivePhysics} from '../../physics/bodyPlans.js';
+import {withAttached} from '../../scene/objects.js';
+import {poseOf} from '../poses.js';
+import {TARGETS, presentObjects} from '../rules/targets.js';
+import {RULE_RANGES} from '../schema.js';
+
+/** As seen from the front of the scene. */
+export const DIRECTIONS = new Map(Object.entries({up: [0, 1, 0], down: [0, -1, 0], left: [-1, 0, 0], right: [1, 0, 0], away: [0, 0, -1], closer: [0, 0, 1]}));
+
+/** An action that does `work(play, id, action)` for each of its objects. */
+const forEachObject = (work) => (play, action) => presentObjects(play, action).forEach((id) => work(play, id, action));
+
+function push(play, id, {direction, speed}) {
+    const {physics} = play.systems;
+    const {body} = effectivePhysics(play.scene, id);
+    const velocity = new Vector3(...(DIRECTIONS.get(direction) ?? [])).multiplyScalar(speed);
+    if (body === 'dynamic') {
+        physics.launch(id, velocity.add(physics.velocityOf(id).velocity));
+    } else if (body === 'kinematic') {
+        physics.setVelocity(id, {velocity});
+    }
+}
+
+function putBack(play, id) {
+    withAttached(play.scene, [id]).forEach((member) => {
+        const object = play.scene.get(member);
+        play.poses.set(member, poseOf(object), {jump: true});
+        play.systems.motion[object.motion?.autoplay ? 'begin' : 'end'](member);
+    });
+}
+
+function setPose(play, id, {position, rotation}) {
+    const now = play.poses.world(id);
+    const pose = poseOf({position: position ?? now.position.toArray(), rotation: rotation ?? now.rotation.toArray()});
+    play.systems.motion.end(id);
+    play.poses.setWorld(id, pose, {jump: effectivePhysics(play.scene, id).body !== 'kinematic'});
+}
+
+function setVelocity(play, id, {velocity, spin}) {
+    play.systems.physics.setVelocity(id, {...(velocity && {velocity: new Vector3(...velocity)}), ...(spin && {spin: new Vector3(...spin)})});
+}
+
+export const movementActions = {
+    push: {
+        label: 'Push',
+        params: [
+            {...TARGETS, needs: 'moving'},
+            {key: 'direction', kind: 'direction', label: 'Direction', initial: 'up'},
+            {key: 'speed', kind: 'number', label: 'Speed', range: RULE_RANGES.speed, initial: 4},
+        ],
+        phrase: ({objectIds, direction, speed}) => `push ${objectIds} ${direction.toLowerCase()} at ${speed}`,
+        run: forEachObject(push),
+    },
+    putBack: {label: 'Put back', params: [TARGETS], phrase: ({objectIds}) => `put ${objectIds} back`, run: forEachObject(putBack)},
+    playMotion: {
+        label: 'Play a motion',
+        params: [{...TARGETS, needs: 'motion'}],
+        phrase: ({objectIds}) => `set ${objectIds} in motion`,
+        run: forEachObject((play, id) => play.systems.motion.begin(id)),
+    },
+    stopMotion: {
+        label: 'Stop a motion',
+        params: [{...TARGETS, needs: 'motion'}],
+        phrase: ({objectIds}) => `stop ${objectIds}`,
+        run: forEachObject((play, id) => play.systems.motion.end(id)),
+    },
+    /** `{objectIds, position?, rotation?}`, arrays in the world's terms. A kinematic body pushes its way there; anything else jumps. */
+    setPose: {run: forEachObject(setPose)},
+    /** `{objectIds, velocity?, spin?}` */
+    setVelocity: {run: forEachObject(setVelocity)},
+};
