@@ -10,8 +10,9 @@ const shared = {
     },
     // Babel's React Native preset is slow, so it sees only the code that needs it.
     transform: {
-        '<rootDir>/src/(app|infra|device)/.+\\.js$': 'babel-jest',
+        '^(?!.*/node_modules/).*/src/(app|infra|device)/.+\\.js$': 'babel-jest',
         [`/node_modules/${nativePackages}/.+\\.(js|tsx?)$`]: 'babel-jest',
+        '\\.(ttf|png|jpg)$': '<rootDir>/test/jest/assetTransform.cjs',
         '\\.m?js$': plainTransform,
     },
     transformIgnorePatterns: [],
