@@ -1,35 +1,17 @@
-import {BufferAttribute, BufferGeometry, ExtrudeGeometry, ShapeGeometry, ShapePath} from 'three';
+import {BufferAttribute, BufferGeometry, ExtrudeGeometry, ShapeGeometry} from 'three';
 import {linesOf} from './fonts.js';
+import {glyphShapes} from './glyphShapes.js';
 import {layOutLine, layOutText} from './layout.js';
 
-const CURVE_SEGMENTS = 4;
 const flatGlyphs = new WeakMap();
 const solidGlyphs = new WeakMap();
-
-function shapesOf({glyph}) {
-    const path = new ShapePath();
-    for (const {type, x, y, x1, y1, x2, y2} of glyph.path.commands) {
-        if (type === 'M') {
-            path.moveTo(x, y);
-        } else if (type === 'L') {
-            path.lineTo(x, y);
-        } else if (type === 'Q') {
-            path.quadraticCurveTo(x1, y1, x, y);
-        } else if (type === 'C') {
-            path.bezierCurveTo(x1, y1, x2, y2, x, y);
-        }
-    }
-    return path.toShapes();
-}
 
 // Each glyph is triangulated once, one em large and one deep, and copied from then on.
 function trianglesOf(placed, solid) {
     const made = solid ? solidGlyphs : flatGlyphs;
     if (!made.has(placed.glyph)) {
-        const shapes = shapesOf(placed);
-        const geometry = solid
-            ? new ExtrudeGeometry(shapes, {depth: 1, bevelEnabled: false, curveSegments: CURVE_SEGMENTS}).translate(0, 0, -0.5)
-            : new ShapeGeometry(shapes, CURVE_SEGMENTS).toNonIndexed();
+        const shapes = glyphShapes(placed.glyph);
+        const geometry = solid ? new ExtrudeGeometry(shapes, {depth: 1, bevelEnabled: false}).translate(0, 0, -0.5) : new ShapeGeometry(shapes).toNonIndexed();
         made.set(placed.glyph, geometry.scale(1 / placed.font.unitsPerEm, 1 / placed.font.unitsPerEm, 1).attributes);
     }
     return made.get(placed.glyph);

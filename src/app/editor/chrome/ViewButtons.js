@@ -9,7 +9,7 @@ import {STANDARD_VIEWS} from 'stage/cameraRig';
 import {IconButton, useDialogs} from 'app/components';
 import {useEditor, useEditorState} from '../hooks';
 
-const VIEWS = [
+export const VIEWS = [
     {label: 'Frame all', icon: Scan},
     {label: 'Front', icon: Square, angles: STANDARD_VIEWS.front},
     {label: 'Top', icon: PanelTop, angles: STANDARD_VIEWS.top},
