@@ -11,7 +11,7 @@ export function bodyOwnerOf(scene, id) {
 }
 
 /** The collider that suits an object when its author hasn't chosen one. */
-export function automaticCollider({kind, shapeProps, scale}, body) {
+function automaticCollider({kind, shapeProps, scale}, body) {
     const isBall = shapeProps?.type === 'sphere' && Math.max(...scale) < 1.02 * Math.min(...scale);
     const collider = kind === 'shape' ? (isBall ? 'sphere' : (SHAPE_COLLIDERS[shapeProps?.type] ?? 'hull')) : (KIND_COLLIDERS.get(kind) ?? 'box');
     return collider === 'mesh' && body === 'dynamic' ? 'hull' : collider;
@@ -27,5 +27,6 @@ export function effectivePhysics(scene, id) {
     const collider = own.collider === 'auto' ? automaticCollider(object, body) : own.collider;
     // A mesh is only a surface: it has no mass and no inside.
     const needsVolume = body === 'dynamic' || owned.zone;
-    return {...own, body, zone: owned.zone, collider: collider === 'mesh' && needsVolume ? 'hull' : collider};
+    const {friction, bounciness} = body === 'dynamic' ? owned : own;
+    return {...owned, body, friction, bounciness, invisible: own.invisible, collider: collider === 'mesh' && needsVolume ? 'hull' : collider};
 }

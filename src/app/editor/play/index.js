@@ -1,1 +1,3 @@
-export const playTool = {};
+import {PlayMode} from './PlayMode';
+
+export const playTool = {modes: {play: PlayMode}};
