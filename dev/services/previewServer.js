@@ -5,7 +5,7 @@ import {LOOPBACK} from './tcpPorts.js';
 
 const common = {configFile: fromRoot('dev/preview/vite.config.js'), configLoader: 'native', logLevel: 'error', clearScreen: false};
 
-// A phone knows no CORS, so the server has none. Instead the preview's origin passes on everything but its own files.
+// A phone knows no cross-origin rules, so the preview's origin passes on to the server everything but its own files.
 const listening = ({port, serverUrl}) => ({
     host: LOOPBACK,
     port,

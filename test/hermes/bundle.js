@@ -14,6 +14,7 @@ export async function bundleForHermes(contents) {
         stdin: {contents, resolveDir: import.meta.dirname},
         absWorkingDir: fromRoot(),
         alias: layers.aliases,
+        loader: {'.ttf': 'empty'},
         bundle: true,
         write: false,
         target: 'es2016',
