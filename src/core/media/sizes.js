@@ -14,7 +14,7 @@ export function arrivalScale(size) {
     if (longest === 0 || (longest >= SUITS_A_ROOM.min && longest <= SUITS_A_ROOM.max)) {
         return 1;
     }
-    const scale = (longest > SUITS_A_ROOM.max ? FITTED.large : FITTED.small) / longest;
+    const scale = Number(((longest > SUITS_A_ROOM.max ? FITTED.large : FITTED.small) / longest).toPrecision(4));
     return Math.min(POSE_RANGES.scale.max, Math.max(POSE_RANGES.scale.min, scale));
 }
 

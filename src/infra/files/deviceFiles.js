@@ -2,11 +2,11 @@ import {FileMode} from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 import {barePathOf, fileAt, folderAt, infoAt, moveIn} from './devicePaths';
 
-function withHandle(file, mode, offset, use) {
+function withHandle(file, mode, offset, work) {
     const handle = file.open(mode);
     try {
         handle.offset = offset;
-        return use(handle);
+        return work(handle);
     } finally {
         handle.close();
     }

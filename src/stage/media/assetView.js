@@ -61,6 +61,9 @@ export function createAssetView({id, stage}, {format, show, placeholderBox}) {
         },
         tick: (seconds) => Boolean(content.tick) && stage.isShown(id) && content.tick(seconds),
         setPlaying: () => content.restart?.(),
+        clipNames: () => content.clipNames ?? [],
+        /** Plays a video, an animation or a model's clip from its start. Without a name, a model plays its chosen or first clip. */
+        playClip: (name) => (content.playClip ?? content.restart)?.(name),
         bounds: () => content.box,
         ready: () => valueOf(held.asset).catch(() => {}),
         dispose() {

@@ -16,12 +16,13 @@ function placeholderBox({scale}, error) {
 function showCopy({template, box, materials, clips}, stage) {
     const object3d = clone(template);
     const mixer = new AnimationMixer(object3d);
+    const clipNames = [...clips.keys()];
     let props = {};
     let action;
     let lastSeconds;
 
-    function restart() {
-        const clip = clips.get(props.clip);
+    function play(name) {
+        const clip = clips.get(name);
         mixer.stopAllAction();
         action = clip && Object.assign(mixer.clipAction(clip), {loop: props.loop ? LoopRepeat : LoopOnce, clampWhenFinished: true}).play();
         lastSeconds = undefined;
@@ -31,12 +32,13 @@ function showCopy({template, box, materials, clips}, stage) {
     return {
         object3d,
         box,
-        clipNames: [...clips.keys()],
-        restart,
+        clipNames,
+        restart: () => play(props.clip),
+        playClip: (name) => play(name ?? props.clip ?? clipNames[0]),
         update({modelProps = {}}) {
             if (modelProps.clip !== props.clip || modelProps.loop !== props.loop) {
                 props = modelProps;
-                restart();
+                play(props.clip);
             }
         },
         tick(seconds) {

@@ -1,1 +1,19 @@
-export const mediaTool = {};
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import {ImportOverlay} from './ImportOverlay';
+import {ModelInspector} from './ModelInspector';
+import {VideoInspector} from './VideoInspector';
+
+export {SceneMeter} from './SceneMeter';
+export {usePicturePicker} from './usePicturePicker';
+
+const importing = (pick) => (editor) => editor.store.getState().pickAndImport(pick);
+
+export const mediaTool = {
+    addTiles: [
+        {title: 'Files', hint: 'On this device', icon: FolderOpen, run: importing((pickers) => pickers.pickFiles({multiple: true}))},
+        {title: 'Photos', hint: 'Pictures, videos', icon: Images, run: importing((pickers) => pickers.pickPhotos({multiple: true, videos: true}))},
+    ],
+    inspectors: {model: ModelInspector, video: VideoInspector},
+    Overlay: ImportOverlay,
+};

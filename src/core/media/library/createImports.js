@@ -53,6 +53,8 @@ export function createImports({store, files, pictures, network, newId, uploads, 
         const drawn = (await store.get(id))?.file ? {} : {info, ...(await prepareOnDevice(id, info))};
         stopIfCancelled(signal);
         const row = await store.save(id, {type, bytes, sha256, sourceUrl, hasOriginal: true, pending: true, ...drawn});
+        // An object may have been waiting for this very file.
+        store.announce(id);
         if (!row.file && network.isOnline()) {
             await prepareOnServer(id, info, {onProgress, signal});
         }

@@ -49,6 +49,7 @@ export function createUploads({store, api, files, downloads}) {
                     throw new AppError(
                         'missing_file',
                         'A file in this scene is neither on this device nor on the server. Delete its object, or import it again.',
+                        {assetId: id},
                     );
                 }
                 await store.save(id, {pending: true});
