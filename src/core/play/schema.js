@@ -10,7 +10,11 @@ export const RULE_RANGES = {
     value: {label: 'Value', min: -999999, max: 999999},
 };
 
-export const counterNameField = textField('A counter’s name', {min: 1, max: PLAY_LIMITS.nameLength});
+const counterNameField = textField('A counter’s name', {min: 1, max: PLAY_LIMITS.nameLength});
+
+/** A name that none of the `others` has. */
+export const counterNameBeside = (others) =>
+    counterNameField.refine((name) => others.every((other) => other.name.toLowerCase() !== name.toLowerCase()), 'Another counter has that name');
 
 export const messageField = textField('A message', {max: PLAY_LIMITS.textLength});
 

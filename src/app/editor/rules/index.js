@@ -1,1 +1,8 @@
-export const rulesTool = {};
+import Workflow from 'lucide-react-native/icons/workflow';
+import {RulePanel} from './RulePanel';
+import {RulesPanel} from './RulesPanel';
+
+export const rulesTool = {
+    button: {label: 'Rules', icon: Workflow, place: 'tabletBar', panel: 'rules'},
+    panels: {rules: RulesPanel, rule: RulePanel},
+};

@@ -25,8 +25,8 @@ export function sweep(test, a, b, frame, travel, margin) {
         const misses = finalGap > -GRAZE;
         if (misses || gap < -0.9 * GRAZE || advances === MOST_ADVANCES) {
             let lead = closes * share;
-            if (misses && closes > GRAZE && finalGap < 0) {
-                lead -= finalGap;
+            if (misses && closes > GRAZE && finalGap < GRAZE) {
+                lead += GRAZE;
             } else if (share > 0 && closes < -GRAZE && gap + lead < 0) {
                 lead = -gap;
             }

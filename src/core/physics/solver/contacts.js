@@ -68,6 +68,9 @@ export function solveContact(manifold, isSpringy) {
         for (let i = 0; i < count; i++) {
             const {row} = points[i];
             const held = row.impulse;
+            if (held === 0 && !isSpringy) {
+                continue;
+            }
             const gap = row.gap + parted + brx * row.bx + bry * row.by + brz * row.bz - arx * row.ax - ary * row.ay - arz * row.az;
             let impulse = held - row.mass * speedAlong(row, a, b);
             if (gap > 0) {

@@ -6,7 +6,14 @@ import {TARGETS, presentObjects} from '../rules/targets.js';
 import {RULE_RANGES} from '../schema.js';
 
 /** As seen from the front of the scene. */
-export const DIRECTIONS = new Map(Object.entries({up: [0, 1, 0], down: [0, -1, 0], left: [-1, 0, 0], right: [1, 0, 0], away: [0, 0, -1], closer: [0, 0, 1]}));
+export const DIRECTIONS = new Map([
+    ['up', {label: 'Up', vector: [0, 1, 0]}],
+    ['down', {label: 'Down', vector: [0, -1, 0]}],
+    ['left', {label: 'Left', vector: [-1, 0, 0]}],
+    ['right', {label: 'Right', vector: [1, 0, 0]}],
+    ['away', {label: 'Away', vector: [0, 0, -1]}],
+    ['closer', {label: 'Closer', vector: [0, 0, 1]}],
+]);
 
 /** An action that does `work(play, id, action)` for each of its objects. */
 const forEachObject = (work) => (play, action) => presentObjects(play, action).forEach((id) => work(play, id, action));
@@ -14,7 +21,7 @@ const forEachObject = (work) => (play, action) => presentObjects(play, action).f
 function push(play, id, {direction, speed}) {
     const {physics} = play.systems;
     const {body} = effectivePhysics(play.scene, id);
-    const velocity = new Vector3(...(DIRECTIONS.get(direction) ?? [])).multiplyScalar(speed);
+    const velocity = new Vector3(...(DIRECTIONS.get(direction)?.vector ?? [])).multiplyScalar(speed);
     if (body === 'dynamic') {
         physics.launch(id, velocity.add(physics.velocityOf(id).velocity));
     } else if (body === 'kinematic') {

@@ -1,0 +1,27 @@
+import {SCENE} from '../../scene/schema.js';
+import {setField} from '../../scene/edits.js';
+import {CHOICES} from './choices.js';
+import {withInitials} from './params.js';
+import {THIS} from './targets.js';
+import {standInsFor} from './wording.js';
+
+const FIRST_COUNTER = {id: 'score', name: 'Score'};
+
+/**
+ * A new trigger or action of a `table`, filled with the likeliest choices, and the `edits` that it needs: the first counter is made for it.
+ * @param {{when?: object, objectIds: string[]}} context the rule's trigger, and the objects at hand
+ */
+export function draftPart(scene, table, type, {when, objectIds}) {
+    const definition = table.get(type);
+    const part = withInitials(definition, {type});
+    const needsCounter = definition.params.some(({kind}) => kind === 'counter') && scene.settings().counters.length === 0;
+    definition.params.forEach((param) => {
+        const [first] = CHOICES.get(param.kind)?.options(scene) ?? [];
+        if (param.key === 'objectIds') {
+            part.objectIds = standInsFor(param, when).includes(THIS) ? [THIS] : objectIds;
+        } else if (first || param.kind === 'counter') {
+            part[param.key] ??= first?.value ?? FIRST_COUNTER.id;
+        }
+    });
+    return {part, edits: needsCounter ? [setField(SCENE, 'counters', [FIRST_COUNTER])] : []};
+}
