@@ -14,7 +14,7 @@ export async function bundleForHermes(contents) {
         stdin: {contents, resolveDir: import.meta.dirname},
         absWorkingDir: fromRoot(),
         alias: layers.aliases,
-        loader: {'.ttf': 'empty'},
+        loader: {'.ttf': 'base64'},
         bundle: true,
         write: false,
         target: 'es2016',
