@@ -1,1 +1,19 @@
-export function setUpAccounts() {}
+import {addAuthRoutes} from './authRoutes.js';
+import {createDevices} from './devices.js';
+import {defineAccountModels} from './models.js';
+import {createTokens} from './tokens.js';
+import {createUsers} from './users.js';
+
+export function setUpAccounts(context) {
+    defineAccountModels(context.sequelize);
+    const tokens = createTokens(context);
+    const devices = createDevices(context, tokens);
+    const users = createUsers(context, devices);
+
+    for (const add of [addAuthRoutes]) {
+        add(context, {users, devices, tokens});
+    }
+    context.jobs.define('devices-sweep', devices.removeExpired, {cron: '17 3 * * *'});
+
+    return {accounts: {authenticate: tokens.authenticate, recordSync: devices.recordSync, findByEmail: users.findByEmail}};
+}
