@@ -1,20 +1,25 @@
-import {existsSync} from 'node:fs';
+import {existsSync, readFileSync} from 'node:fs';
 import {userInfo} from 'node:os';
+import {parseEnv} from 'node:util';
 import pg from 'pg';
+import {connectionOptions, explainConnectionError} from '../../server/db/connect.js';
+import {fromRoot} from '../root.js';
 import {SetupError} from './SetupError.js';
 
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
 const NOT_ALLOWED = '42501';
-const LOGIN_REFUSED = ['28000', '28P01'];
 
-/** `DATABASE_URL`, or else `scenelark_dev` on the local PostgreSQL as the OS user. */
-export function devDatabaseUrl(env = process.env) {
-    if (env.DATABASE_URL) {
-        if (!/^postgres(ql)?:\/\//.test(env.DATABASE_URL) || !URL.canParse(env.DATABASE_URL)) {
+const envFile = () => (existsSync(fromRoot('.env')) ? parseEnv(readFileSync(fromRoot('.env'), 'utf8')) : {});
+
+/** `DATABASE_URL` from the environment or .env, or else `scenelark_dev` on the local PostgreSQL as the OS user. */
+export function devDatabaseUrl() {
+    const given = process.env.DATABASE_URL || envFile().DATABASE_URL;
+    if (given) {
+        if (!/^postgres(ql)?:\/\//.test(given) || !URL.canParse(given)) {
             throw new SetupError('DATABASE_URL is not a PostgreSQL address: write it as postgres://user:password@host:5432/database.');
         }
-        return env.DATABASE_URL;
+        return given;
     }
     // Stock Debian trusts the OS user on the socket, but wants a password over TCP.
     const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.5432`));
@@ -28,7 +33,7 @@ const quotedName = (databaseUrl) => pg.escapeIdentifier(decodeURIComponent(new U
 
 /** Runs SQL on a connection of its own, and gives the rows. */
 export async function query(databaseUrl, sql, values) {
-    const client = new pg.Client({connectionString: databaseUrl, connectionTimeoutMillis: 30000});
+    const client = new pg.Client(connectionOptions(databaseUrl));
     try {
         await client.connect();
         return (await client.query(sql, values)).rows;
@@ -38,18 +43,10 @@ export async function query(databaseUrl, sql, values) {
 }
 
 function explain(error, databaseUrl) {
-    const {username, host, searchParams} = new URL(databaseUrl);
-    const role = decodeURIComponent(username);
-    if (error.code === NOT_ALLOWED) {
-        return `The PostgreSQL role "${role}" may not create databases: run ALTER ROLE "${role}" CREATEDB as a superuser.`;
-    }
-    if (LOGIN_REFUSED.includes(error.code) || /SASL|password/.test(error.message)) {
-        return `PostgreSQL refused the login of "${role}": create the role with "sudo -u postgres createuser --createdb ${role}", or set DATABASE_URL to a login that works.`;
-    }
-    if (error instanceof pg.DatabaseError) {
-        return `PostgreSQL answered "${error.message}": fix that, or set DATABASE_URL to another server.`;
-    }
-    return `PostgreSQL is not answering at ${searchParams.get('host') ?? host}: install and start it, or set DATABASE_URL to one that is running.`;
+    const options = connectionOptions(databaseUrl);
+    return error.code === NOT_ALLOWED
+        ? `The PostgreSQL role "${options.user}" may not create databases: run ALTER ROLE "${options.user}" CREATEDB as a superuser.`
+        : explainConnectionError(error, options).message;
 }
 
 /** Creates the database unless it exists. */
