@@ -1,1 +1,42 @@
-export function setUpAssets() {}
+import {countOf} from '../../src/core/numbers.js';
+import {createCopies} from './createCopies.js';
+import {createDisplays} from './createDisplays.js';
+import {createIntake} from './createIntake.js';
+import {createSending} from './createSending.js';
+import {createStorage} from './createStorage.js';
+import {createUsage} from './createUsage.js';
+import {defineAsset} from './models.js';
+import {cleanPicture, takePicture} from './receiving.js';
+import {addAssetRoutes} from './routes.js';
+
+export function setUpAssets(context) {
+    const Asset = defineAsset(context.sequelize);
+    const storage = createStorage(context.settings.mediaDir);
+    context.onStart(storage.open);
+
+    const usage = createUsage(context, storage);
+    const displays = createDisplays(context, {Asset, storage});
+    const sending = createSending({Asset, storage});
+    addAssetRoutes(context, {storage, usage, sending, takeIn: createIntake(context, {Asset, storage, usage, displays})});
+
+    context.jobs.define('assets-sweep', () => Promise.all([usage.sweep(), displays.resume()]), {cron: '23 * * * *'});
+    context.events.on('account.purge', ({userId}) => storage.removeOwner(userId));
+    context.command({
+        name: 'sweep-assets',
+        usage: '',
+        summary: 'Delete the files that nothing has used for a day, without waiting for the hourly job',
+        run: async () => `Deleted ${countOf(await usage.sweep(), 'asset')}.`,
+    });
+
+    return {
+        assets: {
+            check: usage.check,
+            keepWhileIn: usage.keepWhileIn,
+            describe: sending.describe,
+            sendDisplay: sending.sendDisplay,
+            copyTo: createCopies(context, {Asset, storage, usage}),
+            takePicture,
+            cleanPicture,
+        },
+    };
+}
