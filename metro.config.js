@@ -1,6 +1,7 @@
 const {existsSync} = require('node:fs');
 const {join} = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const babelConfig = require('./babel.config');
 const {generateModules} = require('./web/generateModules.cjs');
 
 // Xcode passes on none of the shell's variables, so the address may also stand in .env.
@@ -21,7 +22,8 @@ generateModules();
 const defaults = getDefaultConfig(__dirname);
 
 module.exports = mergeConfig(defaults, {
-    cacheVersion: serverUrl,
+    // Metro's cache notices neither of these by itself.
+    cacheVersion: JSON.stringify([serverUrl, babelConfig]),
     transformer: {
         getTransformOptions(entryFiles, options, ...rest) {
             if (!options.dev && !serverUrl.startsWith('https://')) {

@@ -47,6 +47,10 @@ describe.each(PLATFORMS)('the %s release bundle', (platform) => {
         expect([...phone.imports.keys()].filter((path) => /^node_modules\/(react-dom|react-native-web)\//.test(path))).toEqual([]);
     });
 
+    test("takes no library's development build", () => {
+        expect([...phone.imports.keys()].filter((path) => /[.-](dev|development)\.js$/.test(path))).toEqual([]);
+    });
+
     test("has the server's address built in", () => {
         expect(code.includes(JSON.stringify(SERVER_URL))).toBe(true);
     });
