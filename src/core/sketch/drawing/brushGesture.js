@@ -75,6 +75,7 @@ export function startBrushGesture({pad, probe, guideNow, symmetry, varyWidth, jo
             }
         },
         end,
-        line: () => line,
+        shown: () => line?.shown(),
+        share: () => line?.share(),
     };
 }

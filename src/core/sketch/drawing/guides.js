@@ -9,8 +9,6 @@ import {Plane, Sphere, Vector3} from 'three';
 
 export const GUIDE_SIZE = {label: 'Guide size', min: 0.05, max: 10, unit: 'm'};
 
-export const PLANE_DEPTH = {label: 'Depth', min: 0.1, max: 30, unit: 'm'};
-
 const CYLINDER_SIDES = 96;
 const CYLINDER_HEIGHT = 2;
 
@@ -19,11 +17,11 @@ const EDGE_ON = 0.06;
 
 export const normalOfPlane = ({rotation}) => new Vector3(0, 0, 1).applyQuaternion(rotation);
 
-/** A sheet through the points of a drawn line, stretching away from the viewer along `axis`. Null for a mere tap. */
+/** A sheet through the points of a drawn line, stretching away from the viewer along `axis`. */
 export function sheetThrough(points, axis) {
     const {center, radius} = new Sphere().setFromPoints(points);
     const size = Math.min(GUIDE_SIZE.max, Math.max(GUIDE_SIZE.min, 2 * radius));
-    return points.length > 1 ? {shape: 'sheet', center, size, axis, line: points.map((point) => point.clone().sub(center))} : null;
+    return {shape: 'sheet', center, size, axis, line: points.map((point) => point.clone().sub(center))};
 }
 
 const CIRCLE = Array.from({length: CYLINDER_SIDES + 1}, (_, side) => new Vector3().setFromCylindricalCoords(0.5, (2 * Math.PI * side) / CYLINDER_SIDES, 0));

@@ -1,6 +1,6 @@
 import {Mesh, PlaneGeometry, SphereGeometry} from 'three';
 import {asSheet} from 'core/sketch/drawing/guides';
-import {disposeTree} from '../dispose';
+import {disposeTree} from '../../dispose';
 import {createGuideMaterial} from './guideMaterial';
 
 const CELLS = 8;

@@ -1,7 +1,7 @@
 import {Box3, Group} from 'three';
 import {meshPath} from 'core/sketch/mesh/meshPath';
-import {acquireMaterials} from './materials';
-import {disposeMesh, geometryOf, meshOf} from './pieceMesh';
+import {acquireMaterials} from '../materials';
+import {disposeMesh, geometryOf, meshOf} from '../pieceMesh';
 
 /** The line under the finger. Its small buffers are replaced whole, since a phone's GL layer can't update part of one. */
 export function createLiveLine() {

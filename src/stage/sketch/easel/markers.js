@@ -1,6 +1,6 @@
 import {BoxGeometry, Group, Mesh, MeshBasicMaterial, RingGeometry} from 'three';
 import {RADIAL_COPIES} from 'core/sketch/drawing/symmetry';
-import {disposeTree} from '../dispose';
+import {disposeTree} from '../../dispose';
 
 // In points on the screen.
 const AXIS_LENGTH = 420;

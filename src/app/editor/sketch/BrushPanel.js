@@ -1,0 +1,78 @@
+import {useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {STROKE_SIZE} from 'core/sketch';
+import {ColorPicker, Divider, FieldError, IconButton, NumberField, Row, Section, Slider, Swatch, Text, useLayout} from 'app/components';
+import {makeStyles} from 'app/theme';
+import {PAINTS} from 'app/theme/paints';
+import {BrushPicker} from './BrushPicker';
+import {BrushOptions} from './OptionsPanel';
+import {useEaselState} from './useSitting';
+
+const MILLIMETRES = {...STROKE_SIZE, min: 1000 * STROKE_SIZE.min, max: 1000 * STROKE_SIZE.max, unit: 'mm'};
+
+/** The usual paints, after the mixed colours that were used last. */
+function Colors({color, recentColors, onChange}) {
+    const mixed = [color, ...recentColors].filter((other, index, all) => all.lastIndexOf(other) === index && !Object.values(PAINTS).includes(other));
+    const paints = {...Object.fromEntries(mixed.map((other) => [other, other])), ...PAINTS};
+    return (
+        <ColorPicker value={color} paints={paints} onChange={onChange} onCommit={onChange}>
+            {recentColors.length > 0 && (
+                <Section title="Recent" gap={2}>
+                    <Row wrap gap={0} role="radiogroup" aria-label="Recent colours">
+                        {recentColors.map((recent) => (
+                            <Swatch key={recent} color={recent} selected={recent === color} onPress={() => onChange(recent)} />
+                        ))}
+                    </Row>
+                </Section>
+            )}
+        </ColorPicker>
+    );
+}
+
+function Size({size, onChange, children}) {
+    const [problem, setProblem] = useState(null);
+    const control = {range: MILLIMETRES, digits: 0, value: Math.round(1000 * size), onCommit: (millimetres) => onChange(millimetres / 1000)};
+    return (
+        <View>
+            <Row gap={6}>
+                <Text>Size</Text>
+                <Slider log {...control} onChange={control.onCommit} />
+                <NumberField {...control} onProblem={setProblem} />
+                {children}
+            </Row>
+            <FieldError message={problem} />
+        </View>
+    );
+}
+
+/** Brush, colour and size. A wide screen has room for the brush's options too. */
+export function BrushPanel({easel, onOptions}) {
+    const styles = useStyles();
+    const {wide, insets, height} = useLayout();
+    const {brush, color, size, recentColors, tool} = useEaselState(easel);
+    const room = wide ? {width: 320 + insets.right, paddingRight: insets.right} : {maxHeight: 0.56 * height};
+
+    return (
+        <View role="region" aria-label="Brushes" style={[wide ? styles.side : styles.bottom, room]}>
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={[styles.content, {paddingBottom: Math.max(8, insets.bottom)}]}>
+                <BrushPicker wrap={wide} value={brush} onChange={(name) => easel.set({brush: name, tool: 'brush'})} />
+                <Colors {...{color, recentColors}} onChange={(next) => easel.set({color: next.toUpperCase(), tool: tool === 'recolor' ? tool : 'brush'})} />
+                <Size size={size} onChange={(next) => easel.set({size: next})}>
+                    {!wide && <IconButton icon={SlidersHorizontal} variant="muted" label="Brush options" onPress={onOptions} />}
+                </Size>
+                {wide && <Divider />}
+                {wide && <BrushOptions easel={easel} />}
+            </ScrollView>
+        </View>
+    );
+}
+
+const useStyles = makeStyles(({colors, radius}) => ({
+    bottom: {flexShrink: 1, overflow: 'hidden', backgroundColor: colors.surface, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet},
+    side: {backgroundColor: colors.surface, borderLeftWidth: 1, borderColor: colors.border},
+    content: {padding: 16, gap: 6},
+}));

@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {EditorLayout} from '../EditorLayout';
+import {BrushPanel} from './BrushPanel';
+import {GuidePanel} from './GuidePanel';
+import {GuideSlider} from './GuideSlider';
+import {OptionsPanel} from './OptionsPanel';
+import {SketchHeader} from './SketchHeader';
+import {SketchHints} from './SketchHints';
+import {SymmetryPanel} from './SymmetryPanel';
+import {ToolButtons, ToolPills} from './Tools';
+import {useSitting} from './useSitting';
+
+const PANELS = {guide: GuidePanel, symmetry: SymmetryPanel, options: OptionsPanel};
+
+/** Draws a new sketch, or carries on with the one that `objectId` names. */
+export function SketchMode({objectId}) {
+    const sitting = useSitting(objectId);
+    const [panel, setPanel] = useState(null);
+    if (!sitting) {
+        return null;
+    }
+    const {pad, easel} = sitting;
+    const OpenPanel = PANELS[panel];
+    const togglePanel = (name) => setPanel(name === panel ? null : name);
+
+    return (
+        <EditorLayout
+            header={<SketchHeader pad={pad} />}
+            panel={OpenPanel ? <OpenPanel easel={easel} onClose={() => setPanel(null)} /> : <BrushPanel easel={easel} onOptions={() => setPanel('options')} />}>
+            <ToolPills easel={easel} onPanel={togglePanel} />
+            <View style={styles.sides}>
+                <ToolButtons easel={easel} sketchId={pad.objectId} />
+                <GuideSlider easel={easel} />
+            </View>
+            <SketchHints easel={easel} pad={pad} />
+        </EditorLayout>
+    );
+}
+
+const styles = StyleSheet.create({
+    sides: {flex: 1, flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none'},
+});
