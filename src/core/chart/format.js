@@ -11,6 +11,8 @@ const SHORT_SCALES = [
 const utcFormat = (specifier) => scaleUtc().tickFormat(undefined, specifier);
 const [dayFormat, minuteFormat, secondFormat] = ['%-d %b %Y', '%-d %b %Y, %H:%M', '%-d %b %Y, %H:%M:%S'].map(utcFormat);
 
+export const MONTHS = 'january february march april may june july august september october november december'.split(' ');
+
 export const NO_VALUE = 'No value';
 
 /** At most `length` UTF-16 units, never ending in half a character. */

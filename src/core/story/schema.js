@@ -10,15 +10,12 @@ export const CAPTION_LENGTH = 500;
 export const END = 'end';
 export const WAIT = 'wait';
 
-export const stepWordsSchema = z.object({
+export const stepFields = {
     title: textField('The heading', {max: LIMITS.titleLength}).default(''),
     caption: textField('The caption', {max: CAPTION_LENGTH}).default(''),
-});
-
-export const stepFields = {
-    ...stepWordsSchema.shape,
     order: z.string().max(200).default('a0'),
     viewpoint: viewpointField,
+    spread: z.number().min(0).max(10).nullish(),
     // Keyed by object, so that two people's changes to one step merge.
     shows: z.record(idField, z.boolean()).default({}),
     seconds: numberField(STEP_SECONDS).nullish(),

@@ -8,11 +8,8 @@ export const stepName = (step, index) => step.title || `Step ${index + 1}`;
 export const stepOptions = (scene) =>
     scene.all('steps').map((step, index) => ({value: step.id, label: step.title ? `${index + 1}. ${step.title}` : stepName(step, index)}));
 
-/** Edits that add a step at the end. It shows what the last one shows, unless `fields` say otherwise. */
-export function addStep(scene, fields) {
-    const shows = scene.all('steps').pop()?.shows ?? {};
-    return [addRecord('steps', {order: nextOrder(scene, 'steps'), shows, ...fields})];
-}
+/** Edits that add a step at the end. */
+export const addStep = (scene, fields) => [addRecord('steps', {order: nextOrder(scene, 'steps'), ...fields})];
 
 /** Edits that delete a step. Steps that led to it go on in order instead. */
 export function deleteStep(scene, id) {
@@ -48,6 +45,10 @@ export const stepShows = (step, storedObject) => step.shows[storedObject.id] ?? 
 export const showAtStep = (scene, stepId, objectIds, shown) =>
     objectIds.map((id) => setField(stepId, `shows.${id}`, shown && !scene.stored(id).hidden ? undefined : shown));
 
+/** Edits that make the objects look as a step's `shows` has them, for a preview. */
+export const previewStep = (scene, shows = {}) =>
+    Object.entries(shows).flatMap(([id, shown]) => (scene.collectionOf(id) === 'objects' ? setField(id, 'hidden', !shown) : []));
+
 /** The stored objects that any step shows or hides. The story leaves all others to rules and scripts. */
 export function castOf(scene) {
     const mentioned = new Set(scene.all('steps').flatMap((step) => Object.keys(step.shows)));
@@ -56,3 +57,6 @@ export function castOf(scene) {
 
 /** What read-aloud says at a step. The full stop makes a voice pause after the heading. */
 export const spokenWords = ({title, caption}) => [caption && /[^.!?…:]$/.test(title) ? `${title}.` : title, caption].filter(Boolean).join(' ');
+
+/** Long enough for the view to arrive and a slow reader to finish. */
+export const readingSeconds = (step) => 3 + Math.ceil(spokenWords(step).length / 12);

@@ -4,7 +4,7 @@ import {speak, stop} from 'expo-speech';
 export const deviceSpeech = {
     speak: (text) =>
         new Promise((resolve, reject) => {
-            // With a session of its own, iOS speaks although the ring switch is on silent, and lowers a video's sound meanwhile.
+            // With a session of its own, iOS lowers other sound while it speaks.
             speak(text, {useApplicationAudioSession: false, onDone: () => resolve(), onStopped: () => resolve(), onError: reject});
         }),
     stop: () => stop(),

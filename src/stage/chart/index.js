@@ -1,1 +1,3 @@
-export const chartViews = {};
+import {createChartView} from './chartView';
+
+export const chartViews = {chart: createChartView};

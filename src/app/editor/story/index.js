@@ -1,1 +1,7 @@
-export const storyTool = {};
+import BookOpen from 'lucide-react-native/icons/book-open';
+import {StoryPanel} from './StoryPanel';
+
+export const storyTool = {
+    button: {label: 'Story', icon: BookOpen, place: 'tabletBar', panel: 'story'},
+    panels: {story: StoryPanel},
+};

@@ -1,1 +1,1 @@
-export const ChartReadout = () => null;
+export {ChartReadout} from './ChartReadout';

@@ -1,1 +1,1 @@
-export const StoryCard = () => null;
+export {StoryCard} from './StoryCard';

@@ -1,5 +1,8 @@
 import {scaleLinear, scaleUtc} from 'd3-scale';
-import {NO_VALUE, dateLabels, formatCell, formatShort, timeOf} from '../format.js';
+import {MONTHS, NO_VALUE, dateLabels, formatCell, formatShort, timeOf} from '../format.js';
+
+const MOST_TICKS = 7;
+const MONTH_OR_DAY = new RegExp(`^(${MONTHS.join('|')}|(mon|tues|wednes|thurs|fri|satur|sun)day)$`, 'i');
 
 function extentOf(numbers) {
     let [low, high] = [Infinity, -Infinity];
@@ -13,7 +16,7 @@ function extentOf(numbers) {
 }
 
 /**
- * An axis that ends on round numbers.
+ * An axis with round ticks, which also ends on them unless it is `tight`.
  * @returns {{place: (value: number) => number, ticks: {value: number, at: number, text: string}[]}}
  */
 export function numberAxis(numbers, range, {unit, fromZero, tight, count = 5}) {
@@ -25,6 +28,9 @@ export function numberAxis(numbers, range, {unit, fromZero, tight, count = 5}) {
     const wanted = numbers.every((number) => number === null || Number.isInteger(number)) ? Math.min(count, high - low) : count;
     const scale = scaleLinear([low, high], range);
     const place = tight ? scale : scale.nice(wanted);
+    if (place.ticks(wanted).length > MOST_TICKS) {
+        return numberAxis(numbers, range, {unit, fromZero, tight, count: count - 1});
+    }
     const reach = Math.max(...place.domain().map(Math.abs));
     return {place, ticks: place.ticks(wanted).map((value) => ({value, at: place(value), text: formatShort(value, {unit, reach})}))};
 }
@@ -33,23 +39,23 @@ function timeAxis(times, range) {
     const [first, last] = extentOf(times);
     const place = scaleUtc([first, last], range);
     const wholeDays = (time) => time % 86400000 === 0;
-    const round = place.ticks(4).map(Number);
+    const round = place.ticks(5).map(Number);
     const values = times.every(wholeDays) ? round.filter(wholeDays) : round;
     return {place, ticks: dateLabels(values).map((text, index) => ({at: place(values[index]), text}))};
 }
 
 /** An axis along which a column of numbers or dates is measured. `placeOf(point)` is null where its row has none. */
-export function measuredAxis(table, index, range, {tight, count = 4} = {}) {
+export function measuredAxis(table, index, range, {tight} = {}) {
     const column = table.columns[index];
     const read = (cell) => (typeof cell === 'string' && column.type === 'date' ? timeOf(cell) : cell);
     const numbers = table.rows.map((row) => read(row[index])).map((number) => (Number.isFinite(number) ? number : null));
-    const {place, ticks} = column.type === 'date' ? timeAxis(numbers, range) : numberAxis(numbers, range, {unit: column, tight, count});
+    const {place, ticks} = column.type === 'date' ? timeAxis(numbers, range) : numberAxis(numbers, range, {unit: column, tight});
     return {ticks, ordered: true, name: column.type === 'date' ? '' : column.name, placeOf: ({row}) => (numbers[row] === null ? null : place(numbers[row]))};
 }
 
 function slotLabels(cells, column = {}) {
     if (column.type !== 'date') {
-        return cells.map((cell) => formatCell(cell, column));
+        return cells.every((cell) => MONTH_OR_DAY.test(cell)) ? cells.map((cell) => cell.slice(0, 3)) : cells.map((cell) => formatCell(cell, column));
     }
     const times = cells.map((cell) => timeOf(String(cell)));
     return dateLabels(times).map((text, index) => (Number.isNaN(times[index]) ? NO_VALUE : text));

@@ -3,12 +3,17 @@ import {FLOOR, LINE, PLOT_WIDTH, TEXT} from './sizes.js';
 
 const SMALLEST = TEXT * 0.8;
 const GAP = TEXT * 0.45;
-const LONGEST_TICK = TEXT * 7.5;
+const MOST_EMS = 7.5;
+const FEWEST_EMS = 2.8;
+const MOST_LINES = 3;
 const MOST_MEASURED = 200;
 
 // Words on the plate lean back like place cards, to be read both from the front and from above.
 const LEAN = 0.8;
-const PLATE_LINE = TEXT * 2;
+const PLATE_LINE = TEXT * 2.4;
+
+/** How much of a label's width lies left of its position. */
+export const ALIGN_SHARES = {left: 0, center: 0.5, right: 1};
 
 export const label = (text, at, more) => ({text, at, size: TEXT, align: 'left', ink: 'ink', ...more});
 
@@ -23,16 +28,18 @@ export function fitText(text, ems, measure) {
     return fitted;
 }
 
-/** The labels along the plate's front. Crowded ones take turns on up to three lines, and past that only every nth shows. */
+/** The labels along the plate's front. Crowded ones take turns on up to three lines, then are cut short, and past that only every nth shows. */
 export function acrossLabels({ticks, ordered, name}, front, measure) {
     const room = ticks.length > 1 ? Math.abs(ticks[ticks.length - 1].at - ticks[0].at) / (ticks.length - 1) : PLOT_WIDTH;
     const stride = Math.ceil(ticks.length / MOST_MEASURED);
-    const widest = Math.min(LONGEST_TICK / TEXT, Math.max(0, ...ticks.filter((_, index) => index % stride === 0).map(({text}) => measure(text))));
+    const whenAllShow = (MOST_LINES * room - GAP * 1.01) / SMALLEST;
+    const allowed = Math.max(room / TEXT - 1, ordered || whenAllShow < FEWEST_EMS ? MOST_EMS : Math.min(MOST_EMS, whenAllShow));
+    const widest = Math.min(allowed, Math.max(0, ...ticks.filter((_, index) => index % stride === 0).map(({text}) => measure(text))));
     const slots = Math.ceil((widest * SMALLEST + GAP) / room);
-    const lineCount = ordered ? 1 : Math.min(slots, 3);
+    const lineCount = ordered ? 1 : Math.min(slots, MOST_LINES);
     const every = Math.ceil(slots / lineCount);
     const size = Math.min(TEXT, (room * every * lineCount - GAP) / widest);
-    const lineAt = (line) => front + (line + 0.6) * PLATE_LINE;
+    const lineAt = (line) => front + (line + 0.55) * PLATE_LINE;
     const labels = ticks
         .filter((_, index) => index % every === 0)
         .map(({text, at}, index) => plateLabel(fitText(text, widest, measure), at, lineAt(index % lineCount), {size, align: 'center'}));

@@ -1,7 +1,7 @@
 import {countOf} from '../../numbers.js';
 import {seriesOf, usableChoices} from '../series.js';
 import {numberAxis} from './axes.js';
-import {acrossLabels, figureLabels, fitText, headingLabels, label, plateLabel} from './labels.js';
+import {ALIGN_SHARES, acrossLabels, figureLabels, fitText, headingLabels, label, plateLabel} from './labels.js';
 import {PLOTS} from './plots.js';
 import {FLOOR, MARGIN, PLOT_HEIGHT, PLOT_WIDTH, TEXT} from './sizes.js';
 
@@ -30,17 +30,12 @@ function heightAxis(chart, table, choices, series) {
 }
 
 /** A scatter's grid on the plate, with the depth's figures down its right side. */
-function depthGuides({across, away, depth}, measure) {
+function depthGuides({across, away, depth}) {
     if (!away) {
         return {labels: [], rules: []};
     }
-    const labels = away.ticks.map(({text, at}) => plateLabel(text, HALF + TEXT / 2, at));
-    const beside = HALF + TEXT * (1.6 + Math.max(...labels.map(({text}) => measure(text))));
     return {
-        labels: [
-            ...labels,
-            plateLabel(fitText(away.name, depth / TEXT, measure), beside, 0, {align: 'center', ink: 'muted', lean: Math.PI / 2, turn: Math.PI / 2}),
-        ],
+        labels: away.ticks.map(({text, at}) => plateLabel(text, HALF + TEXT / 2, at)),
         rules: [
             ...away.ticks.map(({at}) => ({from: [-HALF, FLOOR, at], to: [HALF, FLOOR, at], ink: 'rule'})),
             ...(across.step ? [] : across.ticks).map(({at}) => ({from: [at, FLOOR, -depth / 2], to: [at, FLOOR, depth / 2], ink: 'rule'})),
@@ -49,9 +44,9 @@ function depthGuides({across, away, depth}, measure) {
 }
 
 function sidesOf(labels, measure) {
-    const edges = labels.flatMap(({text, at: [x], size, align, turn}) => {
-        const width = turn ? size : measure(text) * size;
-        const start = x - width * {left: 0, center: 0.5, right: 1}[align];
+    const edges = labels.flatMap(({text, at: [x], size, align}) => {
+        const width = measure(text) * size;
+        const start = x - width * ALIGN_SHARES[align];
         return [start, start + width];
     });
     return {left: Math.min(-HALF, ...edges) - MARGIN, right: Math.max(HALF, ...edges) + MARGIN};
@@ -71,7 +66,7 @@ export function layoutChart(chart, table, measure) {
     const back = -plot.depth / 2 - 0.03;
 
     const across = acrossLabels(plot.across, plot.depth / 2, measure);
-    const away = depthGuides(plot, measure);
+    const away = depthGuides(plot);
     const figures = chart.showValues ? figureLabels(plot.figured, bar?.base ?? FLOOR, measure) : [];
     const ticks = height.ticks.map(({text, at}) => label(text, [-HALF - TEXT / 2, Math.max(at, FLOOR + TEXT * 0.6), back], {align: 'right', ink: 'muted'}));
     const grid = height.ticks.map(({value, at}) => ({from: [-HALF, at, back], to: [HALF, at, back], ink: value === 0 ? 'muted' : 'rule'}));
@@ -81,7 +76,8 @@ export function layoutChart(chart, table, measure) {
     const unplaced = series.reduce((count, {points}) => count + points.length, 0) - marks.length;
     const remarks = [
         series.length === 0 && 'No numbers to show yet',
-        series.length > 0 && choices.group !== null && table.columns[choices.values[0]].name,
+        series.length > 0 && choices.group !== null && `Height: ${table.columns[choices.values[0]].name}`,
+        plot.away && `Depth: ${plot.away.name}`,
         unplaced > 0 && `Not shown: ${countOf(unplaced, 'value')} with no position`,
     ].filter(Boolean);
     const bottom = Math.max(FLOOR + PLOT_HEIGHT + TEXT, ...figures.map(({at}) => at[1] + TEXT * 0.7));

@@ -25,7 +25,7 @@ function bars({table, choices, series, height}) {
     // Groups that never share a slot need no rows of their own.
     const oneRow = across.ticks.length === series.reduce((count, {points}) => count + points.length, 0);
     const rowCount = oneRow ? 1 : series.length;
-    const rowDepth = Math.min(Math.max(across.step, 0.16), 0.28, 1.2 / rowCount);
+    const rowDepth = Math.min(Math.max(across.step, oneRow ? 0.1 : 0.16), 0.28, 1.2 / rowCount);
     const depth = rowDepth * rowCount;
     const size = Math.min(across.step * 0.68, 0.24);
     const rows = backToFront(series).map(({points, color}, index) => {
@@ -81,7 +81,7 @@ function scatter({table, choices, series, height}) {
     const across = isMeasurable(table, choices.across)
         ? measuredAxis(table, choices.across, INSET)
         : slotAxis(table, choices.across, series, FULL, {shared: true});
-    const away = choices.depth === null ? undefined : measuredAxis(table, choices.depth, [depth / 2 - 0.04, 0.06 - depth / 2], {count: 3});
+    const away = choices.depth === null ? undefined : measuredAxis(table, choices.depth, [depth / 2 - 0.08, 0.06 - depth / 2]);
     const size = Math.max(0.018, Math.min(0.075, 0.2 / Math.cbrt(table.rows.length * choices.values.length)));
     const marks = series
         .flatMap(({points, color}) =>

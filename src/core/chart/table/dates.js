@@ -1,24 +1,24 @@
-import {isValid} from 'date-fns/isValid';
-import {parse} from 'date-fns/parse';
+import {isExists} from 'date-fns/isExists';
+import {MONTHS} from '../format.js';
 
 const TIME = /(?:T|,? )(\d{1,2}):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?([ap]m)? ?(Z|UTC|[-+]\d\d:?\d\d)?$/i;
 const MINUTE = 60000;
-// Years of two digits fall within fifty years of this one.
-const REFERENCE = new Date(2000, 0, 1);
 
-/** Each spelling with its date-fns pattern, or two where the day and the month could change places. */
+/** Each spelling with the order of its parts, or two orders where the day and the month could change places. */
 const SPELLINGS = [
-    [/^\d{4} \d\d? \d\d?$/, 'yyyy M d'],
-    [/^\d\d? \d\d? \d{4}$/, 'd M yyyy', 'M d yyyy'],
-    [/^\d\d? \d\d? \d\d$/, 'd M yy', 'M d yy'],
-    [/^\d\d? [a-z]+ \d{4}$/i, 'd MMMM yyyy'],
-    [/^\d\d? [a-z]+ \d\d$/i, 'd MMMM yy'],
-    [/^[a-z]+ \d\d? \d{4}$/i, 'MMMM d yyyy'],
+    [/^\d{4} \d\d? \d\d?$/, 'ymd'],
+    [/^\d\d? \d\d? (\d\d){1,2}$/, 'dmy', 'mdy'],
+    [/^\d\d? [a-z]{3,} (\d\d){1,2}$/, 'dmy'],
+    [/^[a-z]{3,} \d\d? \d{4}$/, 'mdy'],
 ];
 
-function dayOf(words, pattern) {
-    const date = parse(words, pattern, REFERENCE);
-    return isValid(date) ? Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) : NaN;
+// date-fns's own `parse` throws on Hermes, where it takes an arrow function for a constructor.
+function dayOf(words, order) {
+    const [y, m, d] = ['y', 'm', 'd'].map((part) => words.split(' ')[order.indexOf(part)]);
+    // Two digits are a year from 1950 to 2049.
+    const year = y.length === 2 ? 1950 + ((Number(y) + 50) % 100) : Number(y);
+    const month = /\d/.test(m) ? m - 1 : MONTHS.findIndex((name) => name.startsWith(m));
+    return isExists(year, month, Number(d)) ? Date.UTC(year, month, d) : NaN;
 }
 
 function offsetOf(zone) {
@@ -33,14 +33,14 @@ function offsetOf(zone) {
 export function readDate(cell) {
     const [time = '', hour = 0, minute = 0, second = 0, half, zone = ''] = TIME.exec(cell) ?? [];
     const day = cell.slice(0, cell.length - time.length);
-    const words = day.replace(/[-/., ]+/g, ' ');
-    const [, pattern, swapped] = SPELLINGS.find(([shape]) => shape.test(words)) ?? [];
-    if (!pattern || hour > 24 || minute > 59 || second > 59) {
+    const words = day.toLowerCase().replace(/[-/., ]+/g, ' ');
+    const [, order, swapped] = SPELLINGS.find(([shape]) => shape.test(words)) ?? [];
+    if (!order || hour > 24 || minute > 59 || second > 59) {
         return null;
     }
     const hours = half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
     const clock = (hours * 60 + Number(minute)) * MINUTE + second * 1000;
-    const dayFirst = dayOf(words, pattern) + clock;
+    const dayFirst = dayOf(words, order) + clock;
     // Nobody writes the month first with full stops.
     const monthFirst = swapped && !day.includes('.') ? dayOf(words, swapped) + clock : dayFirst;
     return Number.isNaN(dayFirst) && Number.isNaN(monthFirst) ? null : {dayFirst, monthFirst, offset: offsetOf(zone)};

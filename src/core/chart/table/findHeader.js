@@ -35,8 +35,17 @@ function findStart(rows) {
             sample.slice(at).filter(hasValue).length > sample.slice(0, at).filter(hasValue).length,
     );
     const start = afterNotes >= 0 ? afterNotes : Math.max(0, sample.findIndex(spans));
+    let top = start;
+    while (top > 0 && !sample[top].afterGap && filledIn(sample[top - 1]).length > 1) {
+        top -= 1;
+    }
     // A header is shorter than its rows when their decimal commas have split them.
-    return start > 0 && hasValue(sample[start]) && !sample[start].afterGap && names(sample[start - 1]) ? start - 1 : start;
+    if (hasValue(sample[start]) && sample[start].cells.filter(isYear).length < 2 && names(sample[top])) {
+        return top;
+    }
+    // A row of group names starts further in than the names under it, where a title starts level with them.
+    const indentOf = (row) => row.cells.findIndex(Boolean);
+    return start > 0 && !sample[start].afterGap && names(sample[start]) && indentOf(sample[start - 1]) > indentOf(sample[start]) ? start - 1 : start;
 }
 
 const askIfNames = (row, ask) =>

@@ -3,7 +3,7 @@ import {LIMITS, MB} from '../../limits.js';
 import {shorten} from '../format.js';
 import {CHART_LIMITS} from '../schema.js';
 import {filledIn, findHeader, reachOf} from './findHeader.js';
-import {readNumber} from './numbers.js';
+import {isMissing, readNumber} from './numbers.js';
 import {quote, readColumns} from './readColumns.js';
 import {splitRows, tooManyRows} from './splitRows.js';
 
