@@ -1,13 +1,15 @@
+import {readFile} from 'node:fs/promises';
 import sharp from 'sharp';
 import {layOutSheet} from '../../../src/core/media/frames.js';
 import {DECODED_LIMITS, DISPLAY} from '../../../src/core/media/limits.js';
+import {clearLikeBrowsers} from './gifClearing.js';
 
 const RGBA = 4;
 const LOSSLESS_PIXELS = 1024 * 1024;
 
 // Browsers show a picture whose decoder only warned, so we do too.
 const STILL = {autoOrient: true, failOn: 'error', limitInputPixels: DECODED_LIMITS.pixels};
-const ANIMATED = {animated: true, failOn: 'error', limitInputPixels: DECODED_LIMITS.animationPixels};
+const ANIMATED = {animated: true, failOn: 'error', limitInputPixels: 2 * DECODED_LIMITS.animationPixels};
 
 // Each file is read once, and the cache would hold deleted ones open.
 sharp.cache(false);
@@ -40,25 +42,40 @@ async function write(originalType, pixels, target) {
     return {type, width, height, hasAlpha};
 }
 
-async function sheetOf(source, {columns, rows, frameWidth, frameHeight}) {
-    const strip = await pixelsOf(sharp(source, ANIMATED).resize(frameWidth, frameHeight, {fit: 'fill'}));
+async function sheetOf({bytes, pages}, {columns, rows, frameWidth, frameHeight}) {
+    const strip = await pixelsOf(sharp(bytes, ANIMATED).resize(frameWidth, frameHeight, {fit: 'fill'}));
     const [width, height, lineBytes] = [columns * frameWidth, rows * frameHeight, frameWidth * RGBA];
     const data = Buffer.alloc(width * height * RGBA, 255);
-    for (let line = 0; line < strip.height; line++) {
-        const frame = Math.floor(line / frameHeight);
-        const top = Math.floor(frame / columns) * frameHeight + (line % frameHeight);
-        strip.data.copy(data, (top * columns + (frame % columns)) * lineBytes, line * lineBytes, (line + 1) * lineBytes);
-    }
+    pages.forEach((page, frame) => {
+        for (let line = 0; line < frameHeight; line++) {
+            const from = (page * frameHeight + line) * lineBytes;
+            const top = Math.floor(frame / columns) * frameHeight + line;
+            strip.data.copy(data, (top * columns + (frame % columns)) * lineBytes, from, from + lineBytes);
+        }
+    });
     return {data, width, height};
 }
 
+// Without a profile sharp would assume a printing press's inks, and come out duller than browsers do.
+async function pixelsOfPlainInks(image) {
+    const {data, info} = await image.pipelineColourspace('cmyk').toColourspace('cmyk').raw().toBuffer({resolveWithObject: true});
+    for (let at = 0; at < data.length; at++) {
+        const black = at | 3;
+        data[at] = at === black ? 255 : ((255 - data[at]) * (255 - data[black])) / 255;
+    }
+    return {data, width: info.width, height: info.height};
+}
+
 export async function writePictureCopy(type, source, target) {
-    const {width, height, pages = 1, delay, loop} = await sharp(source, STILL).metadata();
+    const {width, height, pages = 1, delay, loop, space, hasProfile} = await sharp(source, STILL).metadata();
     if (pages === 1 || type === 'png') {
-        return write(type, await pixelsOf(fitDisplay(sharp(source, STILL))), target);
+        const decode = space === 'cmyk' && !hasProfile ? pixelsOfPlainInks : pixelsOf;
+        return write(type, await decode(fitDisplay(sharp(source, STILL))), target);
     }
     const layout = layOutSheet({width, height, frames: pages});
-    const facts = await write(type, await sheetOf(source, layout), target);
+    const bytes = await readFile(source);
+    const frames = type === 'gif' ? clearLikeBrowsers(bytes) : {bytes, pages: [...Array(pages).keys()]};
+    const facts = await write(type, await sheetOf(frames, layout), target);
     return {...facts, animation: {columns: layout.columns, rows: layout.rows, delays: delay, plays: loop}};
 }
 

@@ -37,25 +37,38 @@ const GIF = {extension: 0x21, control: 0xf9, image: 0x2c};
 
 const paletteBytes = (flags) => (flags & 0x80 ? 3 << ((flags & 7) + 1) : 0);
 
-function readGif(bytes, view) {
-    const facts = {width: view.getUint16(6, true), height: view.getUint16(8, true), hasAlpha: false, frames: 0};
+/** Each frame's place in the picture, where it starts and ends in the file, and whether it `hasAlpha` and `isCleared` afterwards. */
+export function gifFrames(bytes) {
+    const view = viewOf(bytes);
+    const frames = [];
     let at = 13 + paletteBytes(bytes[10]);
+    let control = 0;
     while (bytes[at] === GIF.extension || bytes[at] === GIF.image) {
-        if (bytes[at] === GIF.image) {
-            facts.frames += 1;
-            facts.width = Math.max(facts.width, view.getUint16(at + 5, true));
-            facts.height = Math.max(facts.height, view.getUint16(at + 7, true));
-            at += 11 + paletteBytes(bytes[at + 9]);
-        } else {
-            facts.hasAlpha ||= bytes[at + 1] === GIF.control && (bytes[at + 3] & 1) > 0;
-            at += 2;
-        }
+        const start = at;
+        at += bytes[start] === GIF.image ? 11 + paletteBytes(bytes[start + 9]) : 2;
         while (view.getUint8(at) > 0) {
             at += bytes[at] + 1;
         }
         at += 1;
+        if (bytes[start] === GIF.image) {
+            const [left, top, width, height] = [1, 3, 5, 7].map((offset) => view.getUint16(start + offset, true));
+            frames.push({left, top, width, height, start, end: at, hasAlpha: (control & 1) > 0, isCleared: ((control >> 2) & 7) === 2});
+            control = 0;
+        } else if (bytes[start + 1] === GIF.control) {
+            control = bytes[start + 3];
+        }
     }
-    return facts;
+    return frames;
+}
+
+function readGif(bytes, view) {
+    const frames = gifFrames(bytes);
+    return {
+        width: Math.max(view.getUint16(6, true), ...frames.map(({left, width}) => left + width)),
+        height: Math.max(view.getUint16(8, true), ...frames.map(({top, height}) => top + height)),
+        hasAlpha: frames.some(({hasAlpha}) => hasAlpha),
+        frames: frames.length,
+    };
 }
 
 const WEBP_HEADERS = {
