@@ -31,10 +31,7 @@ export function createLibrary(parts, sync) {
             await tx.put([{id, title, createdAt: now(), editedAt: now(), unsent: true, ...content}]);
             await tx.writeEdits(id, asAdded(retitled(entries ?? [], title)));
         });
-        if (thumbnail) {
-            // The scene is made, picture or not.
-            await thumbnails.set(id, thumbnail).catch(() => {});
-        }
+        await thumbnails.offer(id, thumbnail);
         if (entries) {
             sync.fetchFiles(id);
         }
@@ -140,7 +137,10 @@ export function createLibrary(parts, sync) {
         },
 
         /** The scenes with work that exists only on this device. */
-        unsent: async () => (await store.where('waiting')).map(summaryOf),
+        async unsent() {
+            const unstored = (await store.where('downloaded')).filter((row) => !row.waiting && activity.get(row.id).storeError);
+            return [...(await store.where('waiting')), ...unstored].map(summaryOf);
+        },
 
         /** Hears the ids of scenes whose summaries may have changed. */
         subscribe(listener) {

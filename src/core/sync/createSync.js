@@ -32,12 +32,12 @@ export function createSync(parts) {
             () => {},
         );
 
-    const pictures = lane(3, thumbnails.download);
+    const pictures = lane(3, thumbnails.refresh);
     const files = lane(
         2,
         reporting('fileError', (id) => downloadFiles(parts, id).then(downloaded.emit)),
     );
-    const fetchWanted = () => Promise.all([nudgeAll(files, 'lackingFiles'), nudgeAll(pictures, 'lackingThumbnail')]);
+    const fetchWanted = () => Promise.all([nudgeAll(files, 'lackingFiles'), nudgeAll(pictures, 'staleThumbnail')]);
     const scenes = lane(
         4,
         reporting('syncError', async (id) => {

@@ -3,8 +3,8 @@ import {nameOf} from '../scene/objects.js';
 
 const REFUSALS = [400, 404, 413, 415, 422];
 
-/** Whether sending the same again would only fail again. */
-export const isRefusal = (error) => REFUSALS.includes(error.status) || error.code === 'missing_file';
+/** Whether sending the same again would only fail again. An answer that isn't our server's, such as a proxy's, counts as being offline. */
+export const isRefusal = (error) => (REFUSALS.includes(error.status) && error.code !== 'offline') || error.code === 'missing_file';
 
 /** Rewords the refusal of an asset so that it names the object that uses it. */
 export function nameRefusedObject(error, records) {

@@ -15,6 +15,7 @@ export function createOpenScenes({store, activity, now, timers}) {
     const opened = new Map();
     const inTurn = createKeyedQueue();
     const stored = createSignal();
+    const closed = createSignal();
 
     // Edits that arrive during a write gather in `unstored`, and the next write takes only their latest values.
     async function storeEdits(id) {
@@ -45,6 +46,7 @@ export function createOpenScenes({store, activity, now, timers}) {
             await storeEdits(id);
             if (open.users === 0 && opened.get(id) === open) {
                 opened.delete(id);
+                closed.emit(id);
             }
         }).catch((error) => {
             if (!activity.get(id).storeError) {
@@ -84,6 +86,7 @@ export function createOpenScenes({store, activity, now, timers}) {
         isOpen: (id) => opened.has(id),
         /** Hears the id of each scene whose edits were stored. */
         onStored: stored.on,
+        onClosed: closed.on,
 
         acquire: (id) =>
             inTurn(id, async () => {

@@ -9,7 +9,7 @@ const fetchScene = ({api}, id, sinceVersion) => api.get(`/scenes/${id}`, {query:
 // A scene that was renamed or deleted without being downloaded needs the version that the user saw, to compare with.
 async function fetchBase(parts, row) {
     const answer = await parts.api.get(`/scenes/${row.id}/history/${row.baseVersion}`).catch((error) => {
-        if (error.status !== 404) {
+        if (error.code !== 'not_found') {
             throw error;
         }
         return fetchScene(parts, row.id);

@@ -80,22 +80,21 @@ export async function sendEdits(parts, {id}) {
 export async function sendDeletion(parts, row) {
     const {api, store, thumbnails} = parts;
     if (row.baseVersion === 0) {
-        await store.remove(row.id);
-    } else {
-        let answer;
-        try {
-            answer = await api.delete(`/scenes/${row.id}`, undefined, {query: {baseVersion: row.baseVersion}});
-        } catch (error) {
-            if (error.status === 409) {
-                return pullOtherSide(parts, row);
-            }
-            if (error.status !== 404) {
-                throw error;
-            }
-        }
-        await store.transaction(async (tx) => markGone(tx, await tx.get(row.id), answer?.version ?? row.serverVersion));
+        await thumbnails.discard(row.thumbnail);
+        return store.remove(row.id);
     }
-    await thumbnails.discard(row.thumbnail);
+    let answer;
+    try {
+        answer = await api.delete(`/scenes/${row.id}`, undefined, {query: {baseVersion: row.baseVersion}});
+    } catch (error) {
+        if (error.status === 409) {
+            return pullOtherSide(parts, row);
+        }
+        if (error.code !== 'not_found') {
+            throw error;
+        }
+    }
+    return store.transaction(async (tx) => markGone(tx, await tx.get(row.id), answer?.version ?? row.serverVersion));
 }
 
 /** Uploads to History the sides of conflicts that weren't chosen. */

@@ -25,8 +25,6 @@ export async function markGone(tx, row, version) {
         cause: null,
         baseVersion: version,
         serverVersion: Math.max(row.serverVersion, version),
-        thumbnail: null,
-        thumbnailKey: null,
         thumbnailUnsent: false,
     });
 }

@@ -13,6 +13,7 @@ export const summarize = (row, happening) => ({
     title: row.title,
     editedAt: row.editedAt,
     version: row.baseVersion,
+    conflictVersion: row.conflictVersion,
     syncState: syncStateOf(row, happening),
     problem: problemOf(happening),
     thumbnail: row.thumbnail,

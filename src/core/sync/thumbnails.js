@@ -19,14 +19,18 @@ export function createThumbnails({store, api, files, folder, newId}) {
         await discard(spare);
     }
 
+    async function set(id, bytes) {
+        const path = newPath();
+        await files.writeBytes(path, bytes);
+        await swapIn(id, path, () => ({thumbnailUnsent: true}));
+    }
+
     return {
+        set,
         discard,
 
-        async set(id, bytes) {
-            const path = newPath();
-            await files.writeBytes(path, bytes);
-            await swapIn(id, path, () => ({thumbnailUnsent: true}));
-        },
+        /** For an action that has succeeded with or without its picture. */
+        offer: async (id, bytes) => bytes && set(id, bytes).catch(() => {}),
 
         read: async (row) => (row.thumbnail && (await files.exists(row.thumbnail)) ? files.readBytes(row.thumbnail) : undefined),
 
@@ -41,9 +45,13 @@ export function createThumbnails({store, api, files, folder, newId}) {
             });
         },
 
-        async download(id) {
-            const {thumbnailKey, serverThumbnailKey} = (await store.get(id)) ?? {};
-            if (thumbnailKey !== serverThumbnailKey) {
+        /** Fetches the server's newer picture, or drops that of a deleted scene. */
+        async refresh(id) {
+            const {gone, thumbnail, thumbnailKey, serverThumbnailKey} = (await store.get(id)) ?? {};
+            if (gone) {
+                await discard(thumbnail);
+                await store.update(id, {thumbnail: null, thumbnailKey: null});
+            } else if (thumbnailKey !== serverThumbnailKey) {
                 const path = newPath();
                 await api.download(`/scenes/${id}/thumbnail`, {to: path});
                 await swapIn(id, path, (row) => !row.thumbnailUnsent && {thumbnailKey: serverThumbnailKey});

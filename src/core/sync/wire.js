@@ -1,12 +1,16 @@
 import * as z from 'zod';
 import {AppError} from '../errors.js';
 import {idField} from '../fields.js';
+import {LIMITS} from '../limits.js';
 import {addRecord, removeRecord} from '../scene/edits.js';
 import {COLLECTIONS, SCENE, titleField} from '../scene/schema.js';
 import {entriesFromWire, entriesToWire, splitWire} from '../scene/wire.js';
 import {asAdded, byId, withChanges} from './changes.js';
 
 export const HISTORY_DAYS = 30;
+
+/** Room for a whole scene, and for the ids of another that it replaces. */
+export const SAVE_BODY_BYTES = 1.5 * LIMITS.sceneRecordBytes;
 
 /** Why a version was made, when not for plain edits. History always lists it and the version before it. */
 export const CAUSES = ['keepMine', 'merge', 'restore', 'session'];
@@ -16,7 +20,7 @@ const OWN_FIELD = `${SCENE}.`;
 
 const versionField = z.int().min(0).max(2147483647);
 const versionParameter = z.coerce.number().pipe(versionField);
-const recordLists = Object.fromEntries([...COLLECTIONS.keys()].map((name) => [name, z.array(z.looseObject({id: idField})).optional()]));
+export const recordLists = Object.fromEntries([...COLLECTIONS.keys()].map((name) => [name, z.array(z.looseObject({id: idField})).optional()]));
 
 export const listQuery = z.object({
     since: z

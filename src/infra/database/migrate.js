@@ -15,3 +15,15 @@ export async function migrate(db, migrations) {
         });
     }
 }
+
+/** Empties a database, free pages included. op-sqlite's web build can't delete the file. */
+export async function dropEverything(db) {
+    await db.query('PRAGMA foreign_keys = OFF');
+    await db.transaction(async (tx) => {
+        for (const {name} of await tx.query("SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'")) {
+            await tx.query(`DROP TABLE "${name}"`);
+        }
+        await tx.query('PRAGMA user_version = 0');
+    });
+    await db.query('VACUUM');
+}

@@ -11,9 +11,8 @@ const FILTERS = {
     waiting: WAITING,
     outOfStep: `${WAITING} OR serverVersion > baseVersion`,
     lackingFiles: `${LISTED} AND NOT filesReady AND (keepOffline OR (downloaded AND usedAt > 0))`,
-    lackingThumbnail: `${LISTED} AND NOT ${WAITING} AND serverThumbnailKey IS NOT NULL AND thumbnailKey IS NOT serverThumbnailKey`,
+    staleThumbnail: `iif(gone, thumbnail IS NOT NULL, NOT ${WAITING} AND serverThumbnailKey IS NOT NULL AND thumbnailKey IS NOT serverThumbnailKey)`,
     downloaded: 'downloaded',
-    gone: 'gone',
 };
 
 const withSortTitle = (row) => (row.title === undefined ? row : {...row, sortTitle: foldText(row.title)});

@@ -10,6 +10,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {Button, Column, EmptyState, ErrorState, IconButton, Notice, Row, Screen, SearchField, useDialogs} from 'app/components';
 import {CardGrid} from 'app/components/CardGrid';
 import {useSettings} from 'app/store/settings';
+import {useOnline} from 'app/store/useOnline';
 import {LibraryCard} from './LibraryCard';
 import {NewSceneSheet} from './NewSceneSheet';
 import {useSceneActions} from './useSceneActions';
@@ -23,6 +24,7 @@ const SORTS = [
 
 export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse}) {
     const dialogs = useDialogs();
+    const online = useOnline();
     const {librarySort: sort = 'edited', update} = useSettings();
     const [search, setSearch] = useState('');
     const [creating, setCreating] = useState(false);
@@ -44,6 +46,9 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
                     <SearchField placeholder="Search my scenes" value={search} onChangeText={setSearch} style={styles.search} />
                     <IconButton icon={ArrowUpDown} variant="floating" label="Sort" onPress={chooseSort} />
                 </Row>
+            )}
+            {!online && (
+                <Notice icon={WifiOff} tone="warning" message="You’re offline" detail="Changes are saved on this device and sync when you reconnect." />
             )}
         </Column>
     );

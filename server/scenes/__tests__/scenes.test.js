@@ -1,0 +1,113 @@
+import {execFile} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {readdir} from 'node:fs/promises';
+import {join} from 'node:path';
+import {promisify} from 'node:util';
+import pg from 'pg';
+import {MB} from '../../../src/core/limits.js';
+import {makeJpeg} from '../../../test/support/fixtures.js';
+import {numberedId as id} from '../../../test/support/ids.js';
+import {createRemoteScene} from '../../../test/support/remoteScene.js';
+import {cube} from '../../../test/support/sceneParts.js';
+import {startTestServer} from '../../../test/support/server.js';
+import {startSyncDevice} from '../../../test/support/syncDevice.js';
+import {waitFor} from '../../../test/support/waitFor.js';
+import {connectionOptions} from '../../db/connect.js';
+
+let server;
+let ann;
+beforeAll(async () => {
+    server = await startTestServer();
+});
+beforeEach(async () => {
+    ann = await server.signUp();
+});
+afterAll(() => server.stop());
+
+const listSince = (since) => ann.must.get('/scenes', {query: {since}});
+
+test('the cursor can’t pass a save that is slow to commit', async () => {
+    const [slow, quick] = [await createRemoteScene(ann), await createRemoteScene(ann)];
+    const {cursor} = await listSince();
+    await server.sql(`CREATE FUNCTION stall() RETURNS trigger AS 'BEGIN PERFORM pg_advisory_xact_lock(7); RETURN NULL; END' LANGUAGE plpgsql`);
+    await server.sql(`CREATE TRIGGER stall AFTER UPDATE ON scenes FOR EACH ROW WHEN (NEW.title = 'Slow') EXECUTE FUNCTION stall()`);
+    const blocker = new pg.Client(connectionOptions(server.databaseUrl));
+    await blocker.connect();
+    await blocker.query('SELECT pg_advisory_lock(7)');
+    const blocked = async () => (await server.sql(`SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`)).length;
+
+    const saves = [slow.save({title: 'Slow'})];
+    await waitFor(async () => (await blocked()) === 1);
+    let overtook = false;
+    saves.push(quick.save({title: 'Quick'}).then(() => (overtook = true)));
+    await waitFor(async () => overtook || (await blocked()) === 2);
+    const during = await listSince(cursor);
+    await blocker.end();
+    await Promise.all(saves);
+
+    const seen = [...during.scenes, ...(await listSince(during.cursor)).scenes];
+    expect(seen.map(({title}) => title).sort()).toEqual(['Quick', 'Slow']);
+});
+
+test('a device gets a long list page by page', async () => {
+    await server.sql(
+        `INSERT INTO scenes (id, owner_id, title, version, tick) SELECT gen_random_uuid(), $1, 'Scene ' || n, 1, n FROM generate_series(1, 450) n`,
+        [ann.id],
+    );
+    expect(await listSince()).toMatchObject({hasMore: true, scenes: {length: 200}});
+    const device = await startSyncDevice(ann);
+    await device.sync.pull();
+    expect(await device.library.list()).toHaveLength(450);
+    device.stop();
+});
+
+test('records total at most 32 MB, counted across saves', async () => {
+    const heavy = (number, megabytes) => cube(number, {notes: 'é'.repeat((megabytes * MB) / 2)});
+    const scene = await createRemoteScene(ann, {objects: [heavy(1, 31)]});
+    const refused = await scene.put({baseVersion: 1, objects: [heavy(2, 1)]});
+    expect([refused.status, refused.body.error.code]).toEqual([400, 'limit']);
+    expect((await scene.put({baseVersion: 1, objects: [heavy(2, 1)], removed: [id(1)]})).body).toEqual({version: 2});
+});
+
+test('History thins a run of saves, but lists the version before a removal', async () => {
+    const scene = await createRemoteScene(ann, {objects: [cube(1), cube(2)]});
+    for (let baseVersion = 1; baseVersion < 40; baseVersion++) {
+        await scene.put({baseVersion, ...(baseVersion === 7 ? {removed: [id(2)]} : {objects: [cube(1, {position: [baseVersion, 0, 0]})]})});
+    }
+    const listed = (await scene.history()).items.map(({version}) => version);
+    expect(listed).toEqual(expect.arrayContaining([40, 21, 7]));
+    expect(listed.length).toBeLessThan(25);
+    expect((await ann.must.get(`${scene.path}/history/12`)).objects).toEqual([cube(1, {position: [11, 0, 0]})]);
+});
+
+test('after 30 days History lets go, and a device that was away that long still loses nothing', async () => {
+    const [aged, deleted] = [await createRemoteScene(ann, {objects: [cube(1), cube(2)]}), await createRemoteScene(ann, {objects: [cube(1)]})];
+    const device = await startSyncDevice(ann);
+    await device.sync.pull();
+    await Promise.all([aged, deleted].map((scene) => device.sync.fetchFiles(scene.id)));
+    device.setOnline(false);
+    await device.library.rename(deleted.id, 'Still wanted');
+
+    await ann.must.put(`${deleted.path}/thumbnail`, await makeJpeg());
+    await ann.must.post(`${aged.path}/history`, {saveId: randomUUID(), baseVersion: 1, title: 'Set aside'});
+    await Promise.all([aged.save({removed: [id(2)]}), deleted.remove()]);
+    for (const table of ['scene_versions', 'scene_sides']) {
+        await server.sql(`UPDATE ${table} SET created_at = now() - interval '31 days' WHERE scene_id = ANY($1)`, [[aged.id, deleted.id]]);
+    }
+    await aged.save({objects: [cube(3)]});
+    await promisify(execFile)(process.execPath, ['server/admin.js', 'prune-history'], {env: server.env});
+
+    expect((await aged.history()).items.map((item) => item.id)).toEqual(['3', '2']);
+    expect(await server.sql('SELECT id FROM scene_records WHERE scene_id = $1 OR (scene_id = $2 AND id = $3)', [deleted.id, aged.id, id(2)])).toEqual([]);
+    expect((await ann.must.get('/deleted-scenes')).scenes).toEqual([]);
+    expect(await readdir(join(server.mediaDir, 'thumbnails', ann.id))).toHaveLength(0);
+
+    device.setOnline(true);
+    await device.sync.pull();
+    await Promise.all([aged, deleted].map((scene) => device.sync.push(scene.id)));
+    expect((await device.store.entries(aged.id)).map(({record}) => record.id).sort()).toEqual([id(1), id(3), 'scene']);
+    await device.conflicts.resolve(deleted.id, {choice: 'keepMine', version: 2});
+    await device.sync.flush(deleted.id);
+    expect(await deleted.read()).toMatchObject({title: 'Still wanted', objects: [cube(1)]});
+    device.stop();
+});

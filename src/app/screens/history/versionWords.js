@@ -1,0 +1,12 @@
+import {countOf} from 'core/numbers';
+
+const CAUSE_WORDS = {notChosen: 'Set aside in a conflict', keepMine: 'Kept in a conflict', merge: 'Merged', restore: 'Restored', session: 'Live session'};
+
+export const isCurrent = (item, scene) => !scene.deleted && item.id === String(scene.version);
+
+/** What marks a version out, if anything. */
+export const tagsOf = (item, scene) => [isCurrent(item, scene) && 'Current', CAUSE_WORDS[item.cause]].filter(Boolean);
+
+export const originOf = ({device, objectCount}) => [device?.name, countOf(objectCount, 'object')].filter(Boolean).join(' · ');
+
+export const changesOf = ({changes: {lines, more}}) => lines.join(', ') + (more > 0 ? ` and ${more} more` : '');

@@ -1,0 +1,58 @@
+import {useMutation} from '@tanstack/react-query';
+import {MB} from 'core/limits';
+import {countOf, formatBytes} from 'core/numbers';
+import {agoOf} from 'core/sync/times';
+import {Button, Card, ChipGroup, ErrorState, ListRow, Screen, Section, Skeleton, useDialogs, useToast} from 'app/components';
+import {useServices} from 'app/providers/ServicesProvider';
+import {useSettings} from 'app/store/settings';
+import {CacheSwitch} from './CacheSwitch';
+import {UsageCard} from './UsageCard';
+import {useCacheUsage} from './useCacheUsage';
+
+const SIZES = [100, 250, 500, 1024, 2048, 5120].map((megabytes) => ({value: megabytes * MB, label: formatBytes(megabytes * MB)}));
+const LARGEST_SHOWN = 20;
+
+function hintOf({unsent, kept, collected, usedAt}) {
+    const state = (unsent && 'Unsent changes') || (kept && 'Kept offline') || (usedAt > 0 && `Opened ${agoOf(usedAt)}`);
+    return [collected && 'Collected', state].filter(Boolean).join(' · ');
+}
+
+export function StorageScreen({backLabel, onBack}) {
+    const {cache} = useServices();
+    const dialogs = useDialogs();
+    const toast = useToast();
+    const {update} = useSettings();
+    const {usage, limit, error, refetch} = useCacheUsage();
+    const clearing = useMutation({mutationFn: cache.clear, onError: toast.error, onSettled: () => refetch()});
+    const freeable = usage ? usage.used - usage.kept : 0;
+
+    async function clear() {
+        const message = 'The scenes stay in your Library, and download again when you open them with a connection.';
+        if (await dialogs.confirm({title: `Free up ${formatBytes(freeable)}?`, message, confirmLabel: 'Free up'})) {
+            clearing.mutate();
+        }
+    }
+
+    return (
+        <Screen scroll title="Storage" {...{backLabel, onBack}}>
+            {error && <ErrorState title="Storage couldn’t be measured" error={error} onRetry={refetch} />}
+            {usage ? <UsageCard {...usage} limit={limit} /> : !error && <Skeleton height={106} radius="card" />}
+            <Card>
+                <CacheSwitch hint="Past the limit, the scenes you opened longest ago leave this device first." />
+                {limit < Infinity && <ChipGroup label="Cache size" options={SIZES} value={limit} onChange={(cacheLimit) => update({cacheLimit})} />}
+            </Card>
+            {freeable > 0 && <Button variant="secondary" label={`Free up ${formatBytes(freeable)}`} busy={clearing.isPending} onPress={clear} />}
+            {usage?.items.length > 0 && (
+                <Section
+                    title="On this device"
+                    note={usage.items.length > LARGEST_SHOWN ? `Largest ${LARGEST_SHOWN} of ${usage.items.length}` : countOf(usage.items.length, 'scene')}>
+                    <Card rows>
+                        {usage.items.slice(0, LARGEST_SHOWN).map((item) => (
+                            <ListRow key={item.id} label={item.title} hint={hintOf(item)} detail={formatBytes(item.bytes)} />
+                        ))}
+                    </Card>
+                </Section>
+            )}
+        </Screen>
+    );
+}

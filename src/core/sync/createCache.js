@@ -1,0 +1,86 @@
+import {planEviction} from './eviction.js';
+import {createQueue} from './queue.js';
+import {NOT_DOWNLOADED} from './rows.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** Holds what the device stores to the user's limit. */
+export function createCache({store, openScenes, activity, assets, now}, {limit, collected}) {
+    const inTurn = createQueue();
+    const mustStay = (row) => Boolean(row.waiting || row.keepOffline || openScenes.isOpen(row.id) || activity.get(row.id).fetched !== undefined);
+
+    // Checked again as it is written, because the user may have opened or renamed the scene since the plan was made.
+    const evictOwn = (id) =>
+        openScenes.exclusive(id, () =>
+            store.transaction(async (tx) => {
+                const row = await tx.get(id);
+                if (row && !mustStay(row)) {
+                    await tx.dropRecords(id);
+                    await tx.update(id, NOT_DOWNLOADED);
+                }
+            }),
+        );
+
+    async function takeStock() {
+        const items = (await collected.cached()).map((item) => ({...item, collected: true}));
+        for (const row of await store.where('downloaded')) {
+            const {id, title, usedAt} = row;
+            items.push({
+                id,
+                title,
+                usedAt,
+                unsent: Boolean(row.waiting),
+                kept: mustStay(row),
+                bytes: await store.recordBytes(id),
+                assetIds: await store.assetIds(id),
+            });
+        }
+        // An unsent file that no scene names may still be wanted by an undo, a side set aside or an import under way.
+        const isBusy = items.some((item) => item.unsent || openScenes.isOpen(item.id));
+        const named = new Set(items.flatMap((item) => item.assetIds));
+        const files = (await assets.list()).map((asset) => ({
+            ...asset,
+            kept: Boolean(asset.pending) && (isBusy || named.has(asset.id) || now() - asset.usedAt < DAY_MS),
+        }));
+        return {items, files, named};
+    }
+
+    async function shrinkTo(bytes) {
+        const stock = await takeStock();
+        const plan = planEviction(stock.items, stock.files, bytes);
+        for (const item of plan.items) {
+            await (item.collected ? collected.evict(item.id) : evictOwn(item.id));
+        }
+        if (plan.assetIds.length > 0) {
+            const {files, named} = await takeStock();
+            await assets.evict(files.filter(({id, kept}) => plan.assetIds.includes(id) && !kept && !named.has(id)).map(({id}) => id));
+        }
+    }
+
+    let nextTrim = null;
+
+    return {
+        /** `used` is all that is stored, and `kept` the part that is never evicted. Each item's size includes its assets. */
+        usage: () =>
+            inTurn(async () => {
+                const {items, files} = await takeStock();
+                const sizes = new Map(files.map(({id, bytes}) => [id, bytes]));
+                const sized = items.map(({assetIds, ...item}) => ({...item, bytes: assetIds.reduce((total, id) => total + (sizes.get(id) ?? 0), item.bytes)}));
+                return {
+                    used: planEviction(items, files, Infinity).used,
+                    kept: planEviction(items, files, 0).used,
+                    items: sized.sort((a, b) => b.bytes - a.bytes),
+                };
+            }),
+
+        /** Evicts down to the limit. It never rejects, since the next trim tries again. */
+        trim: () =>
+            (nextTrim ??= inTurn(() => {
+                nextTrim = null;
+                return limit() < Infinity && shrinkTo(limit());
+            }).catch(() => {})),
+
+        /** Evicts all that may go. */
+        clear: () => inTurn(() => shrinkTo(0)),
+    };
+}
