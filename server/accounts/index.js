@@ -1,6 +1,10 @@
+import {addAccountRoutes} from './accountRoutes.js';
 import {addAuthRoutes} from './authRoutes.js';
+import {addRoleCommands} from './commands.js';
+import {addDeviceRoutes} from './deviceRoutes.js';
 import {createDevices} from './devices.js';
 import {defineAccountModels} from './models.js';
+import {addResetRoutes} from './resetRoutes.js';
 import {createTokens} from './tokens.js';
 import {createUsers} from './users.js';
 
@@ -10,7 +14,7 @@ export function setUpAccounts(context) {
     const devices = createDevices(context, tokens);
     const users = createUsers(context, devices);
 
-    for (const add of [addAuthRoutes]) {
+    for (const add of [addAuthRoutes, addResetRoutes, addAccountRoutes, addDeviceRoutes, addRoleCommands]) {
         add(context, {users, devices, tokens});
     }
     context.jobs.define('devices-sweep', devices.removeExpired, {cron: '17 3 * * *'});

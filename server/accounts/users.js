@@ -4,7 +4,7 @@ import {hashSecret, matchesHash} from './hashing.js';
 
 const MINUTE = 60;
 
-export function createUsers({sequelize, models: {User}, limits}, devices) {
+export function createUsers({sequelize, models: {ResetCode, User}, limits}, devices) {
     // Only wrong passwords count. One stranger can't lock an account, and one pupil can't lock out a class.
     const guessesAtAddress = limits.define('password-address', {points: 400, seconds: 15 * MINUTE});
     const guessesAtPair = limits.define('password-pair', {points: 10, seconds: 15 * MINUTE});
@@ -25,6 +25,11 @@ export function createUsers({sequelize, models: {User}, limits}, devices) {
             } catch (error) {
                 throw error instanceof UniqueConstraintError ? httpError(409, 'email_taken', 'This e-mail already has an account', {field: 'email'}) : error;
             }
+        },
+
+        async setPassword(user, password, transaction) {
+            await user.update({passwordHash: await hashSecret(password)}, {transaction});
+            await ResetCode.destroy({where: {userId: user.id}, transaction});
         },
 
         /** Runs `work(user, transaction)` if the password is right, and refuses with `status` if not. */

@@ -16,7 +16,7 @@ export function SignInScreen({farewell, onSignIn, onSignUp, onForgotPassword}) {
     const {wide} = useLayout();
     const [{creating, email}, setForm] = useState({creating: false, email: farewell?.email ?? ''});
     const switchForm = (typed) => setForm({creating: !creating, email: typed});
-    useBackButton(creating ? () => switchForm(email) : null);
+    useBackButton(() => switchForm(email), creating);
 
     return (
         <Screen scroll contentStyle={[styles.content, wide && styles.sideBySide]}>
