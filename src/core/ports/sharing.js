@@ -10,6 +10,7 @@
 /**
  * @typedef {object} Clipboard
  * @property {(text: string) => Promise<void>} copy
+ * @property {() => Promise<string>} paste empty when the clipboard holds no text
  */
 
 export {};

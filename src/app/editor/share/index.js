@@ -1,1 +1,7 @@
-export const shareTool = {};
+import Share from 'lucide-react-native/icons/share';
+import {SharePanel} from './SharePanel';
+
+export const shareTool = {
+    button: {label: 'Share', icon: Share, place: 'tabletHeader', panel: 'share', ownerOnly: true},
+    panels: {share: SharePanel},
+};

@@ -1,0 +1,56 @@
+import {readFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import express from 'express';
+import helmet from 'helmet';
+import * as z from 'zod';
+import {isGone} from '../../src/core/discovery/availability.js';
+import {idField} from '../../src/core/fields.js';
+import {httpError} from '../http/errors.js';
+import {gonePage, playerPage} from './playerPage.js';
+
+const BUILD_FOLDER = join(import.meta.dirname, '../../web/dist');
+
+// Only the page's own scripts run. Textures come as blobs, and a Web Panel is a frame.
+const playerPolicy = helmet.contentSecurityPolicy({
+    directives: {
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        mediaSrc: ["'self'", 'blob:'],
+        connectSrc: ["'self'", 'blob:', 'data:'],
+        frameSrc: ['https:', 'http:'],
+        upgradeInsecureRequests: null,
+    },
+});
+
+export function addPlayerRoutes({route, app, settings: {publicUrl}}, {listings, snapshots}) {
+    async function readSite() {
+        const manifest = await readFile(join(BUILD_FOLDER, 'player.json')).catch(() => {
+            throw httpError(503, 'not_built', 'The link player isn’t built on this server. Its operator can build it with "npm run build".');
+        });
+        return {publicUrl, base: new URL(publicUrl).pathname.replace(/\/$/, ''), files: JSON.parse(manifest)};
+    }
+
+    const find = (id) => idField.safeParse(id).success && listings.seenBy(null, id).catch((error) => (isGone(error) ? null : Promise.reject(error)));
+
+    app.use('/web', express.static(join(BUILD_FOLDER, 'web'), {immutable: true, maxAge: '1y', index: false}));
+
+    route({
+        method: 'get',
+        path: '/p/:id',
+        summary: 'Play a publication in a browser',
+        auth: 'none',
+        // A link that was cut short gets the page too.
+        params: z.object({id: z.string()}),
+        produces: 'text/html',
+        use: [playerPolicy],
+        async handler({params, res}) {
+            const [site, row] = await Promise.all([readSite(), find(params.id)]);
+            res.set('Cache-Control', 'no-cache');
+            if (row) {
+                const downloads = (await snapshots.assetsOf(row)).flatMap(({id, type, displayBytes}) => (type === 'mp4' ? [] : {id, bytes: displayBytes}));
+                res.send(playerPage(site, listings.toJson(row), downloads));
+            } else {
+                res.status(404).send(gonePage(site));
+            }
+        },
+    });
+}

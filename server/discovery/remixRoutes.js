@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import {remixSchema} from '../../src/core/discovery/schema.js';
+import {assetIdsOf, entriesFromWire} from '../../src/core/scene/index.js';
+import {httpError} from '../http/errors.js';
+import {withSceneFields} from './publisher.js';
+
+export function addRemixRoutes({route, sequelize, limits, scenes, assets, models}, {listings, snapshots, covers}) {
+    async function remix({user, device}, id, sceneId, transaction) {
+        // The lock keeps the snapshot, and so its assets, until they are copied.
+        const source = await listings.seenBy(null, id, transaction);
+        if (!source.allow_remix) {
+            throw httpError(403, 'remix_off', 'Remixing is turned off for this scene');
+        }
+        if ((await models.Scene.count({where: {id: sceneId, ownerId: user.id}, transaction})) === 0) {
+            const remixedFrom = {sceneId: source.scene_id, title: source.title, authorName: source.author_name};
+            const entries = withSceneFields(entriesFromWire(JSON.parse(await snapshots.readJson(id, transaction))), {remixedFrom});
+            await assets.copyTo(source.owner_id, user.id, assetIdsOf(entries), {transaction});
+            await scenes.create(user.id, sceneId, entries, {transaction, device});
+            await scenes.setThumbnail(user.id, sceneId, await covers.read(source), {transaction});
+        }
+        return {sceneId};
+    }
+
+    route({
+        method: 'post',
+        path: '/publications/:id/remix',
+        summary: "Copy a publication into a scene of the caller's own",
+        description: 'The scene gets its own copies of the assets, and credits its source in `remixedFrom`.',
+        limit: limits.define('remix', {points: 60, seconds: 600, message: 'You are remixing very fast'}),
+        body: remixSchema,
+        status: 201,
+        response: z.object({sceneId: z.uuid()}),
+        errors: {403: 'The author turned remixing off', 413: "The caller's storage is full"},
+        handler: ({params, body, ...caller}) => sequelize.transaction((transaction) => remix(caller, params.id, body.sceneId.toLowerCase(), transaction)),
+    });
+}

@@ -1,0 +1,90 @@
+import {View} from 'react-native';
+import {isGone} from 'core/discovery/availability';
+import {Column, Screen, Skeleton, useLayout} from 'app/components';
+import {ScenePicture} from 'app/components/ScenePicture';
+import {makeStyles} from 'app/theme';
+import {DownloadState} from './DownloadState';
+import {LoadFailure} from './LoadFailure';
+import {PublicationButtons} from './PublicationButtons';
+import {PublicationFacts} from './PublicationFacts';
+import {usePublication} from './queries';
+import {StandingNotice} from './StandingNotice';
+import {useCollected} from './useCollected';
+import {useCoverUri} from './useCoverUri';
+
+function Cover({publication}) {
+    const styles = useStyles();
+    const item = useCollected().find((collected) => collected.publication.id === publication.id);
+    return (
+        <ScenePicture uri={useCoverUri(publication)} style={styles.cover}>
+            {item && (
+                <View style={styles.download}>
+                    <DownloadState item={item} />
+                </View>
+            )}
+        </ScenePicture>
+    );
+}
+
+/** The cover stands above the rest, or beside it in landscape. */
+function Layout({cover, children, ...header}) {
+    const styles = useStyles();
+    const {width, height} = useLayout();
+    const landscape = width > height;
+    return (
+        <Screen scroll contentStyle={landscape && styles.landscape} {...header}>
+            <Column style={landscape && styles.coverSide}>{cover}</Column>
+            <Column gap={16} grow={landscape}>
+                {children}
+            </Column>
+        </Screen>
+    );
+}
+
+export function PublicationScreen({publicationId, backLabel, onBack, onOpen, onOpenAuthor, onOpenTag, onOpenScene, onPlay}) {
+    const styles = useStyles();
+    const {data: publication, error, refetch} = usePublication(publicationId);
+    const header = {title: 'Scene', backLabel, onBack};
+
+    if (error && (!publication || isGone(error))) {
+        return (
+            <Screen scroll {...header}>
+                <LoadFailure what="This page" error={error} onRetry={refetch} />
+            </Screen>
+        );
+    }
+    if (!publication) {
+        return (
+            <Layout cover={<Skeleton style={styles.cover} />} {...header}>
+                <Column role="progressbar" aria-label="Loading">
+                    <Skeleton width="60%" height={28} />
+                    <Skeleton width="45%" height={20} />
+                    <Skeleton height={60} />
+                    <Skeleton height={48} radius="pill" />
+                </Column>
+            </Layout>
+        );
+    }
+    return (
+        <Layout cover={<Cover publication={publication} />} {...header}>
+            {publication.status === 'hidden' && <StandingNotice standing="underReview" />}
+            <PublicationFacts {...{publication, onOpen, onOpenAuthor, onOpenTag}} />
+            <PublicationButtons {...{publication, onPlay, onOpenScene, onBack}} />
+        </Layout>
+    );
+}
+
+const useStyles = makeStyles(({colors, radius}) => ({
+    cover: {aspectRatio: 4 / 3, borderRadius: radius.card, borderWidth: 1, borderColor: colors.border},
+    download: {
+        position: 'absolute',
+        right: 10,
+        bottom: 10,
+        paddingHorizontal: 10,
+        paddingVertical: 6,
+        borderRadius: radius.pill,
+        backgroundColor: colors.surface,
+    },
+    landscape: {maxWidth: 1100, flexDirection: 'row', alignItems: 'flex-start', gap: 24, paddingTop: 24, paddingHorizontal: 24},
+    coverSide: {flex: 1.3},
+}));

@@ -1,0 +1,56 @@
+import {randomUUID} from 'node:crypto';
+import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {basename, join} from 'node:path';
+import {build} from 'esbuild';
+import layers from '../layers.js';
+
+const ROOT = join(import.meta.dirname, '..');
+const DIST = join(ROOT, 'web/dist');
+const ENTRIES = {script: 'web/player/main.js', style: 'web/player/page.css', logo: 'web/player/logo.svg'};
+
+/** How esbuild bundles our source for a browser page. */
+export const BROWSER_BUILD = {
+    absWorkingDir: ROOT,
+    bundle: true,
+    minify: true,
+    target: ['chrome94', 'safari16.4', 'firefox115'],
+    jsx: 'automatic',
+    loader: {'.js': 'jsx', '.ttf': 'file', '.svg': 'copy'},
+    alias: {'react-native': 'react-native-web', ...layers.aliases},
+    // Libraries ship their browser builds as `.web.js` files.
+    resolveExtensions: ['.web.js', '.mjs', '.js', '.json'],
+    define: {global: 'globalThis', __DEV__: 'false', 'process.env.NODE_ENV': '"production"'},
+};
+
+// A running server never reads half a file.
+async function writeWhole(path, contents) {
+    const temporary = join(DIST, randomUUID());
+    await writeFile(temporary, contents);
+    await rename(temporary, path);
+}
+
+const addressOf = (output) => `/web/${basename(output)}`;
+
+/** Builds the link player into web/dist. Names carry a hash, and player.json tells the server which are the latest. */
+export async function buildWeb() {
+    const {outputFiles, metafile} = await build({
+        ...BROWSER_BUILD,
+        entryPoints: Object.values(ENTRIES),
+        entryNames: '[name]-[hash]',
+        outdir: join(DIST, 'web'),
+        // Right both from a module in /web/ and from the page in /p/.
+        publicPath: '../web',
+        format: 'esm',
+        splitting: true,
+        metafile: true,
+        write: false,
+    });
+    const outputs = Object.keys(metafile.outputs);
+    const outputOf = (entry) => addressOf(outputs.find((output) => entry in metafile.outputs[output].inputs));
+    const named = Object.fromEntries(Object.entries(ENTRIES).map(([name, entry]) => [name, outputOf(entry)]));
+    const modules = outputs.map(addressOf).filter((address) => address.endsWith('.js') && address !== named.script);
+
+    await mkdir(join(DIST, 'web'), {recursive: true});
+    await Promise.all(outputFiles.map(({path, contents}) => writeWhole(path, contents)));
+    await writeWhole(join(DIST, 'player.json'), JSON.stringify({...named, modules}));
+}

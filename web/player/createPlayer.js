@@ -1,0 +1,41 @@
+import {createRoot} from 'react-dom/client';
+import WebGL from 'three/addons/capabilities/WebGL.js';
+import {AppError} from 'core/errors';
+import {createScene, entriesFromWire} from 'core/scene';
+import {AppFrame, OverlayHost} from 'app/components';
+import {PlayScreen} from 'app/play/PlayScreen';
+import {PortsProvider} from 'app/providers/PortsProvider';
+import {ThemeProvider} from 'app/theme';
+import {createHttpLoader} from '../adapters/httpLoader';
+import {loadFonts} from '../adapters/loadFonts';
+import {playerPorts} from './playerPorts';
+
+/** Gives the function that plays a snapshot in an element, on the app's own Play screen, and resolves at Stop. */
+export function createPlayer({snapshot, fetcher, downloaded}) {
+    if (!WebGL.isWebGL2Available()) {
+        throw new AppError('no_webgl', 'This browser can’t show 3D scenes. Open the link in another browser.');
+    }
+    const scene = createScene(entriesFromWire(snapshot));
+    const loader = createHttpLoader(fetcher);
+    // The fonts would take bandwidth from the scene. Until they come, page.css stands in for them.
+    downloaded.then(loadFonts).catch(console.warn);
+
+    return (element, {onReady}) => {
+        let root;
+        const stopped = new Promise((onExit, onUncaughtError) => {
+            root = createRoot(element, {onUncaughtError});
+            root.render(
+                <PortsProvider ports={playerPorts}>
+                    <ThemeProvider>
+                        <AppFrame>
+                            <OverlayHost>
+                                <PlayScreen title={snapshot.title} {...{scene, loader, onReady, onExit}} />
+                            </OverlayHost>
+                        </AppFrame>
+                    </ThemeProvider>
+                </PortsProvider>,
+            );
+        });
+        return stopped.finally(() => root.unmount());
+    };
+}

@@ -1,0 +1,7 @@
+import {browserSpeech} from '../adapters/browserSpeech';
+import {browserFonts} from '../adapters/fonts';
+import {pointerExtras} from '../adapters/pointerExtras';
+import {VideoView} from '../adapters/VideoView';
+
+/** The ports that Play needs, as a browser has them. */
+export const playerPorts = {fonts: browserFonts, speech: browserSpeech, pointerExtras, VideoView};
