@@ -1,4 +1,5 @@
 import {existsSync, mkdirSync} from 'node:fs';
+import {buildWeb} from '../web/buildWeb.js';
 import {fromRoot} from './root.js';
 import {SAMPLE_ACCOUNTS} from './seed/accounts.js';
 import {seedDatabase} from './seed/index.js';
@@ -30,6 +31,7 @@ async function start() {
     const previewPort = await portFrom('PREVIEW_PORT', 5173);
     const databaseUrl = devDatabaseUrl();
     await ensureDatabase(databaseUrl);
+    await buildWeb();
 
     const mail = await startMailCatcher(printMail);
     const env = {

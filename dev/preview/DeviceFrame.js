@@ -1,5 +1,5 @@
 import {useState, useSyncExternalStore} from 'react';
-import logo from './logo.svg';
+import logo from '../../web/player/logo.svg';
 import {otherPhoneUrl} from './singleTab';
 
 const DEVICES = {
@@ -27,6 +27,7 @@ export function DeviceFrame({children}) {
 
     return (
         <div className={framed ? `desk ${device}` : 'desk'}>
+            <link rel="icon" href={logo} />
             <main className="device">{children(framed ? DEVICES[device].insets : undefined)}</main>
             {framed && (
                 <aside className="controls">

@@ -4,11 +4,11 @@
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1, maximum-scale=1, viewport-fit=cover" />
         <title>Scenelark</title>
-        <link rel="icon" href="./logo.svg" />
-        <link rel="stylesheet" href="./frame.css" />
+        <link rel="icon" href="data:," />
+        <link rel="stylesheet" href="/frame.css" />
     </head>
     <body>
         <div id="root"></div>
-        <script type="module" src="./main.js"></script>
+        <script type="module" src="/main.js"></script>
     </body>
 </html>

@@ -27,7 +27,7 @@ export default ({mode}) => ({
             ...Object.entries(layers.aliases).map(([name, folder]) => ({find: new RegExp(`^${name}/`), replacement: `${fromRoot(folder)}/`})),
         ],
     },
-    server: {fs: {allow: ['dev', 'src', 'web', 'node_modules'].map((folder) => fromRoot(folder))}},
+    server: {warmup: {clientFiles: ['./main.js']}, fs: {allow: ['dev', 'src', 'web', 'node_modules'].map((folder) => fromRoot(folder))}},
     optimizeDeps: {
         // op-sqlite starts its worker, and SQLite finds its WebAssembly, by addresses that pre-bundling would break.
         exclude: ['@op-engineering/op-sqlite', '@sqlite.org/sqlite-wasm'],

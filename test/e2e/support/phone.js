@@ -37,6 +37,12 @@ export async function createPhone({browser, server, previewUrl}, {user, path = '
     const appFiles = ({origin, pathname}) => origin === previewUrl && /^\/(preview\/|$)/.test(pathname);
     const serveInstalled = async (route) => route.fulfill({response: await route.fetch()});
 
+    async function setOffline(offline) {
+        await context.setOffline(offline);
+        // Playwright's own switch leaves navigator.onLine true after a reload.
+        await cdp.send('Network.overrideNetworkState', {offline, latency: 0, downloadThroughput: -1, uploadThroughput: -1});
+    }
+
     const phone = {
         user: user === undefined ? await server.signUp() : user,
         page,
@@ -52,10 +58,10 @@ export async function createPhone({browser, server, previewUrl}, {user, path = '
         },
         async goOffline() {
             await context.route(appFiles, serveInstalled);
-            await context.setOffline(true);
+            await setOffline(true);
         },
         async goOnline() {
-            await context.setOffline(false);
+            await setOffline(false);
             await context.unroute(appFiles, serveInstalled);
         },
         /** Turns into another of DEVICES without reloading. */
