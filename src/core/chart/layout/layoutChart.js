@@ -78,7 +78,7 @@ export function layoutChart(chart, table, measure) {
         series.length === 0 && 'No numbers to show yet',
         series.length > 0 && choices.group !== null && `Height: ${table.columns[choices.values[0]].name}`,
         plot.away && `Depth: ${plot.away.name}`,
-        unplaced > 0 && `Not shown: ${countOf(unplaced, 'value')} with no position`,
+        unplaced > 0 && `Left out: ${countOf(unplaced, 'incomplete point')}`,
     ].filter(Boolean);
     const bottom = Math.max(FLOOR + PLOT_HEIGHT + TEXT, ...figures.map(({at}) => at[1] + TEXT * 0.7));
     const heading = headingLabels(
