@@ -1,5 +1,5 @@
 /** Any two stay apart for readers who lack red, green or blue cones; the palette's test measures that. */
-export const SERIES_COLORS = ['#148D86', '#86DCC8', '#F6B234', '#C4461C', '#82A0FF', '#6B3FA0', '#F7E9A8', '#802A3C'];
+export const SERIES_COLORS = ['#138A83', '#86DCC8', '#F6B234', '#C4461C', '#82A0FF', '#6B3FA0', '#F7E9A8', '#802A3C'];
 
 /** A chart brings its own board and plate for its words to stand on, so they can be read on any backdrop. */
 export const FRAME_COLORS = {

@@ -2,6 +2,8 @@ const MISSING = /^(|[-–—.?…]+|n\/?a|n\.a\.?|nan|null|none|nil|missing|no d
 const CURRENCY = '[A-Z]{0,2}[$£¥\\u20A0-\\u20BF]|USD|EUR|GBP|CHF|JPY|CNY|INR|CAD|AUD|NZD|SEK|NOK|DKK|PLN|BRL|MXN|ZAR|Rs\\.?|Rp|kr\\.?';
 const UNIT = '[%‰°$£¥\\u20A0-\\u20BFA-Za-z\\u00C0-\\u04FF][°/.A-Za-z\\u00C0-\\u04FF]{0,8}[23]?';
 const SPELLING = new RegExp(`^([-+]?) ?(${CURRENCY})? ?([-+]?)([.,]?\\d(?:[\\d.,' ]*\\d)?)\\.?([eE][-+]?\\d+)?(-?)( ?(?:${UNIT}))?$`);
+// Most cells, read the quick way. Three decimals could be a group of thousands.
+const SIMPLE = /^-?\d{1,15}(?:[.,](?:\d\d?|\d{4,}))?$/;
 const POWERS = {2: '²', 3: '³'};
 
 // Groups of two before the last are India's lakh and crore.
@@ -26,8 +28,9 @@ function valueOf(digits, pattern, exponent, negative) {
  * @returns {{point?: number, comma?: number, prefix: string, suffix: string} | null}
  */
 export function readNumber(cell) {
-    if (/^\d{1,15}$/.test(cell)) {
-        return {point: Number(cell), comma: Number(cell), prefix: '', suffix: ''};
+    if (SIMPLE.test(cell)) {
+        const value = Number(cell.replace(',', '.')) + 0;
+        return {point: cell.includes(',') ? undefined : value, comma: cell.includes('.') ? undefined : value, prefix: '', suffix: ''};
     }
     const plain = /^[ -~]*$/.test(cell) ? cell : cell.normalize('NFKC').replace(/[−–]/g, '-').replace(/’/g, "'");
     const match = SPELLING.exec(plain.replace(/^([^\d(]*)\(([^()]*\d[^()]*)\)/, '-$1$2'));
