@@ -6,7 +6,7 @@ const WRONG_PASSWORD = 403;
 const PASSWORD_ERRORS = {[WRONG_PASSWORD]: 'The password is wrong', 429: 'Too many wrong passwords'};
 
 export function addAccountRoutes(context, {users, devices}) {
-    const {route, sequelize, models, events} = context;
+    const {route, models} = context;
     const closeAccount = createClosing(context, devices);
 
     route({method: 'get', path: '/account', summary: 'Get the signed-in user', response: userSchema, handler: ({user}) => user});
@@ -17,12 +17,10 @@ export function addAccountRoutes(context, {users, devices}) {
         summary: 'Change the display name',
         body: profileSchema,
         response: userSchema,
-        handler: ({user, body: {displayName}}) =>
-            sequelize.transaction(async (transaction) => {
-                await models.User.update({displayName}, {where: {id: user.id}, transaction});
-                await events.emit('account.renamed', {userId: user.id, displayName}, transaction);
-                return {...user, displayName};
-            }),
+        async handler({user, body: {displayName}}) {
+            await models.User.update({displayName}, {where: {id: user.id}});
+            return {...user, displayName};
+        },
     });
 
     route({

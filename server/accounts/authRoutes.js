@@ -21,9 +21,10 @@ export function addAuthRoutes({route, limits, sequelize}, {users, devices, token
         path: '/auth/login',
         summary: 'Sign in',
         auth: 'none',
+        limit: limits.define('login', {points: 2000, seconds: 900}),
         body: signInSchema,
         response: signedInSchema,
-        errors: {401: 'The password is wrong, or the e-mail has no account', 429: 'Too many wrong passwords'},
+        errors: {401: 'The password is wrong, or the e-mail has no account', 429: 'Too many attempts'},
         handler: ({body: {email, password, device}, req}) =>
             users.withPassword({email, password, address: req.ip, status: 401}, (user, transaction) => devices.signIn(user, device, transaction)),
     });

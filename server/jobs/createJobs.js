@@ -41,9 +41,9 @@ export function createJobs({sidePool, sql}, log) {
             }
         },
 
-        /** Drops the history of finished jobs that mention an id. */
+        /** Drops every job, waiting or finished, whose data mentions an id. */
         async forget(id, transaction) {
-            await sql("DELETE FROM pgboss.job WHERE state > 'active' AND strpos(data::text, $1) > 0", [id], transaction);
+            await sql('DELETE FROM pgboss.job WHERE strpos(data::text, $1) > 0', [id], transaction);
             await sql('DELETE FROM pgboss.archive WHERE strpos(data::text, $1) > 0', [id], transaction);
         },
 

@@ -1,7 +1,7 @@
 import Box from 'lucide-react-native/icons/box';
 import Globe from 'lucide-react-native/icons/globe';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import {accountDeletionSchema} from 'core/account/schema';
 import {Button, Card, FieldError, ListRow, Screen, Text, useDialogs} from 'app/components';
 import {useSubmittedForm} from 'app/components/useSubmittedForm';
@@ -37,7 +37,7 @@ export function DeleteAccountScreen({onBack}) {
             </Card>
             <PasswordField form={form} />
             <FieldError message={form.error} />
-            <Button label="Delete my account" variant="danger" icon={Trash2} busy={form.busy} onPress={form.submit} />
+            <Button label="Delete my account" variant="danger" icon={Trash} busy={form.busy} onPress={form.submit} />
         </Screen>
     );
 }

@@ -1,29 +1,21 @@
 import {useQuery} from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
-import RectangleGoggles from 'lucide-react-native/icons/rectangle-goggles';
-import Smartphone from 'lucide-react-native/icons/smartphone';
-import Tablet from 'lucide-react-native/icons/tablet';
 import {messageOf} from 'core/errors';
 import {agoOf} from 'core/sync/times';
 import {Button, Card, ListRow, Section, Skeleton, useDialogs, useScreenFocused, useToast} from 'app/components';
+import {deviceIcon} from 'app/components/deviceIcon';
 import {usePorts} from 'app/providers/PortsProvider';
 import {useOnline} from 'app/store/useOnline';
 
 const REFRESH_MS = 30000;
 
-const KINDS = {
-    phone: {icon: Smartphone, word: 'Phone'},
-    tablet: {icon: Tablet, word: 'Tablet'},
-    headset: {icon: RectangleGoggles, word: 'Headset'},
-    other: {icon: MonitorSmartphone, word: 'Device'},
-};
+const KIND_NAMES = {phone: 'Phone', tablet: 'Tablet', headset: 'Headset'};
 
 function DeviceRow({device: {id, kind, name, lastSyncAt, current}, onSignedOut}) {
     const {api} = usePorts();
     const dialogs = useDialogs();
     const toast = useToast();
-    const {icon, word} = KINDS[kind] ?? KINDS.other;
+    const word = KIND_NAMES[kind] ?? 'Device';
 
     async function signOut() {
         const message = 'It stops syncing until someone signs in on it again. Its unsent work stays there.';
@@ -35,7 +27,7 @@ function DeviceRow({device: {id, kind, name, lastSyncAt, current}, onSignedOut})
 
     return (
         <ListRow
-            icon={icon}
+            icon={deviceIcon(kind)}
             label={name}
             hint={`${current ? `This ${word.toLowerCase()}` : word} · ${lastSyncAt ? `Synced ${agoOf(Date.parse(lastSyncAt))}` : 'Not synced yet'}`}
             trailing={!current && <Button small variant="plain" label="Sign out" aria-label={`Sign out ${name}`} onPress={signOut} />}
@@ -78,7 +70,7 @@ function DeviceList() {
             ))}
             {!devices.some(({kind}) => kind === 'headset') && (
                 <ListRow
-                    icon={RectangleGoggles}
+                    icon={deviceIcon('headset')}
                     tone="textMuted"
                     label="No headset is signed in"
                     hint="One that signs in to this account shares your scenes and appears here."

@@ -2,10 +2,12 @@ import {useEffect} from 'react';
 import {format} from 'date-fns/format';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {Avatar, Card, Column, ListRow, Row, Screen, Section, Text} from 'app/components';
 import {useSession} from 'app/store/session';
+import {DiscoverySettings} from '../discovery/DiscoverySettings';
+import {StorageSettings} from '../storage/StorageSettings';
 import {AppearanceSection} from './AppearanceSection';
 import {DevicesSection} from './DevicesSection';
 import {useSignOut} from './useSignOut';
@@ -49,10 +51,12 @@ export function SettingsScreen({onOpen, onBack}) {
                     </Card>
                 </Section>
                 <DevicesSection />
+                <StorageSettings onOpen={opener('Storage')} />
                 <AppearanceSection />
+                <DiscoverySettings onOpenPublished={opener('Published')} onOpenBlocked={opener('Blocked')} onOpenModeration={opener('Moderation')} />
                 <Card rows>
                     <ListRow icon={LogOut} label="Sign out" onPress={signOut} />
-                    <ListRow icon={Trash2} tone="danger" label="Delete account" chevron onPress={opener('DeleteAccount')} />
+                    <ListRow icon={Trash} tone="danger" label="Delete account" chevron onPress={opener('DeleteAccount')} />
                 </Card>
             </Column>
         </Screen>
