@@ -133,7 +133,7 @@ test('a long feed scrolls to its end, the fifth report hides a scene, a moderato
     await expect(page.getByText('Report sent')).toBeVisible();
     expect((await server.anonymous.get(publication.path)).status).toBe(404);
 
-    await press('Back', 'Back', /Settings|Profile/, 'Moderation');
+    await press('Back', 'Back', 'Profile and settings', 'Moderation');
     await expect(page.getByText('Spam 4 · Offensive 1')).toBeVisible();
     await press('Loud banner');
     await expect(page.getByText('Under review')).toBeVisible();
