@@ -12,6 +12,8 @@ function LibraryRoute({navigation: {navigate}}) {
             onResolve={(sceneId) => navigate('Conflict', {sceneId, backLabel: 'Library'})}
             onHistory={(sceneId) => navigate('History', {sceneId, backLabel: 'Library'})}
             onDeleted={() => navigate('RecentlyDeleted')}
+            onShowPublication={(publicationId) => navigate('Publication', {publicationId})}
+            onPlayPublication={(publicationId) => navigate('Player', {publicationId})}
             onBrowse={() => navigate('Discovery')}
             onProfile={() => navigate('Settings')}
         />

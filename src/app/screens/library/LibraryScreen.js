@@ -1,11 +1,27 @@
-import {Screen} from 'app/components';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {Screen, Segmented} from 'app/components';
+import {CollectedTab} from '../discovery/CollectedTab';
 import {LibraryHeader} from './LibraryHeader';
 import {MyScenesTab} from './MyScenesTab';
 
-export function LibraryScreen({onBrowse, onProfile, ...sceneCallbacks}) {
+const TABS = [
+    {value: 'mine', label: 'My Scenes'},
+    {value: 'collected', label: 'Collected'},
+];
+
+export function LibraryScreen({onBrowse, onProfile, onShowPublication, onPlayPublication, ...sceneCallbacks}) {
+    const [tab, setTab] = useState('mine');
     return (
         <Screen header={<LibraryHeader {...{onBrowse, onProfile}} />}>
-            <MyScenesTab onBrowse={onBrowse} {...sceneCallbacks} />
+            <Segmented tabs label="Library" options={TABS} value={tab} onChange={setTab} style={styles.tabs} />
+            {tab === 'mine' ? (
+                <MyScenesTab onBrowse={onBrowse} {...sceneCallbacks} />
+            ) : (
+                <CollectedTab onOpen={onShowPublication} onPlay={onPlayPublication} onBrowse={onBrowse} />
+            )}
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({tabs: {marginHorizontal: 16, marginTop: 12, marginBottom: 2}});
