@@ -2,7 +2,7 @@ import {Group, NeutralToneMapping, PCFShadowMap, Scene} from 'three';
 import {SCENE} from 'core/scene';
 import {createSignal} from 'core/signal';
 import {createCameraRig} from './cameraRig';
-import {DECOR, MARKER} from './layers';
+import {DECOR, GUIDE, MARKER} from './layers';
 import {createOutline} from './outline';
 import {createQueries} from './queries';
 import {createSceneGraph} from './sceneGraph';
@@ -34,7 +34,7 @@ export function createStage({loader, fonts, scheme = 'light'}) {
         const settings = stage.scene.settings();
         const palette = paletteOf(settings.backdrop, look.scheme);
         setting.paint({palette, settings, seeThrough: look.seeThrough, reflective: !surface || canReflect(surface.renderer)});
-        view.camera.layers[look.editing && !stage.playing ? 'enable' : 'disable'](MARKER);
+        [MARKER, GUIDE].forEach((layer) => view.camera.layers[look.editing && !stage.playing ? 'enable' : 'disable'](layer));
         if (palette !== stage.palette) {
             stage.palette = palette;
             signals.palette.emit(palette);

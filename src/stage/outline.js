@@ -1,6 +1,6 @@
 import {Box2, Color, DoubleSide, Mesh, MeshBasicMaterial, PlaneGeometry, Scene, ShaderMaterial, Vector2, Vector4, WebGLRenderTarget} from 'three';
 import {disposeTree} from './dispose';
-import {DECOR} from './layers';
+import {DECOR, GUIDE} from './layers';
 
 const WIDTH_POINTS = 2.4;
 const MASK_PIXELS_PER_POINT = 2;
@@ -65,9 +65,10 @@ export function createOutline() {
             contents.forEach((content) => content.updateWorldMatrix(true, true));
             // They are listed here for one pass and keep their own parents.
             silhouettes.children = contents;
-            camera.layers.disable(DECOR);
+            const {mask} = camera.layers;
+            [DECOR, GUIDE].forEach((layer) => camera.layers.disable(layer));
             renderTo(target, silhouettes, camera);
-            camera.layers.enable(DECOR);
+            camera.layers.mask = mask;
             silhouettes.children = [];
         },
         dispose() {

@@ -3,8 +3,10 @@ import {beginTransform, withAttached} from 'core/scene';
 
 const DOWN = new Vector3(0, -1, 0);
 const GAP = 0.12;
-const GOLDEN_ANGLE = 2.39996;
 const FOOTING = [0.5, 0.15, 0.85];
+
+// Spots are tried to the viewer's left and right, where a new object neither hides nor is hidden.
+const sideways = (step) => (step % 2 ? 1 : -1) * (1 + ((step * 0.618) % 0.9));
 
 /** The middle of a free patch of floor near what the viewer looks at, for something of this `size` in metres. */
 export function freeFloorSpot(stage, [width, height, depth]) {
@@ -17,9 +19,7 @@ export function freeFloorSpot(stage, [width, height, depth]) {
         return taken.filter((box) => box.intersectsBox(room));
     };
     for (let step = 0; step < 200; step++) {
-        const spot = new Vector3()
-            .setFromCylindricalCoords(0.3 * Math.max(span, 0.6) * Math.sqrt(step), theta + Math.PI / 2 + step * GOLDEN_ANGLE, 0)
-            .add(target);
+        const spot = new Vector3().setFromCylindricalCoords(0.3 * Math.max(span, 0.6) * Math.sqrt(step), theta + sideways(step), 0).add(target);
         if (inTheWay(spot).length === 0) {
             return spot;
         }

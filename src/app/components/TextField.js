@@ -12,7 +12,7 @@ import {Column, Row} from './Stack';
 import {MAX_SYSTEM_TEXT_SCALE, Text} from './Text';
 
 /** A labelled text input with its error beneath. `note` stands opposite the label; other props go to the TextInput. */
-export function TextField({label, hideLabel, note, hint, error, icon, secret, trailing, quiet, style, inputStyle, onBlur, onFocus, ...input}) {
+export function TextField({label, hideLabel, hideError, note, hint, error, icon, secret, trailing, quiet, style, inputStyle, onBlur, onFocus, ...input}) {
     const styles = useStyles();
     const {colors, scheme} = useTheme();
     const [focused, setFocused] = useState(false);
@@ -57,7 +57,7 @@ export function TextField({label, hideLabel, note, hint, error, icon, secret, tr
                 )}
                 {trailing}
             </Row>
-            <FieldError message={error} />
+            {!hideError && <FieldError message={error} />}
             {Boolean(hint) && !error && (
                 <Text variant="caption" tone="textMuted">
                     {hint}

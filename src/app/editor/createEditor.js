@@ -73,7 +73,7 @@ export function createEditor({scene, stage, ports, onRefusal, ...host}) {
             if (!editor.change([addRecord('objects', object), ...also])) {
                 return null;
             }
-            editor.select([object.id]);
+            store.setState({selection: [object.id], handle: 'move'});
             stage.whenReady().then(() => editor.reveal([object.id]));
             return object.id;
         },

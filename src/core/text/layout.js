@@ -3,7 +3,7 @@ import {fontWith, linesOf} from './fonts.js';
 export const LINE_HEIGHT = 1.25;
 export const CAP_HEIGHT = 0.72;
 
-const ALIGN_SHARES = {left: 0, center: 0.5, right: 1};
+export const ALIGN_SHARES = {left: 0, center: 0.5, right: 1};
 
 /** One line's glyphs (`{glyph, font, x}`) and width, in ems. A character that no font has is drawn as the first font's empty box. */
 export function layOutLine(fonts, characters) {

@@ -1,5 +1,5 @@
 import {BackSide, BufferGeometry, LineBasicMaterial, LineSegments, MathUtils, Mesh, MeshBasicMaterial, SphereGeometry, Vector3} from 'three';
-import {MARKER, putOnLayer} from '../layers';
+import {GUIDE, MARKER, putOnLayer} from '../layers';
 
 const RAY_LENGTH = 0.6;
 const RAY_COLOR = '#C9952B';
@@ -20,7 +20,7 @@ export function createLightMarker(type) {
     const rim = new Mesh(new SphereGeometry(0.085, 20, 12), new MeshBasicMaterial({color: RAY_COLOR, side: BackSide, toneMapped: false}));
     const rays = new LineSegments(new BufferGeometry().setFromPoints(RAYS[type]()), new LineBasicMaterial({color: RAY_COLOR, toneMapped: false}));
     return {
-        object3d: putOnLayer(bulb.add(rim, rays), MARKER),
+        object3d: putOnLayer(bulb.add(rim), MARKER).add(putOnLayer(rays, GUIDE)),
         paint({color, spread}) {
             const half = MathUtils.degToRad(type === 'spot' ? spread / 2 : 13);
             bulb.material.color.set(color);

@@ -51,7 +51,7 @@ const fragmentShader = `
     void main() {
         vec2 cells = ground / cell;
         vec2 width = fwidth(cells);
-        vec2 toLine = abs(fract(cells - 0.5) - 0.5) / max(width, 0.012);
+        vec2 toLine = abs(fract(cells - 0.5) - 0.5) / max(width, 0.004);
         float line = (1.0 - min(min(toLine.x, toLine.y), 1.0)) * (1.0 - smoothstep(0.15, 0.6, max(width.x, width.y)));
         float away = length(fromMiddle);
         vec4 color = mix(linearToOutputTexel(vec4(floorColor, 1.0)) * 0.6, linearToOutputTexel(vec4(gridColor, 1.0)), 0.3 * line);

@@ -17,7 +17,7 @@ function paintStudio() {
         const longitude = (((index % WIDTH) + 0.5) / WIDTH - 0.5) * 2 * Math.PI;
         direction.set(Math.cos(latitude) * Math.cos(longitude), Math.sin(latitude), Math.cos(latitude) * Math.sin(longitude));
         const lamps = SOFTBOXES.reduce((sum, softbox) => sum + MathUtils.smoothstep(direction.dot(softbox), 0.93, 0.97), 0);
-        color.lerpColors(GROUND, SKY, MathUtils.smoothstep(direction.y, -0.15, 0.25)).multiplyScalar(0.8 + 3 * lamps);
+        color.lerpColors(GROUND, SKY, MathUtils.smoothstep(direction.y, -0.15, 0.25)).multiplyScalar(1.05 + 3 * lamps);
         data.set([color.r, color.g, color.b, 1].map(DataUtils.toHalfFloat), index * 4);
     }
     return data;

@@ -12,7 +12,9 @@ export function useHandles() {
     const {stage, scene, store} = useEditor();
     const selection = useEditorState((state) => state.selection);
     const kind = useEditorState((state) => state.handle);
-    const ids = useSelectedObjects().flatMap(({id, locked}) => (locked ? [] : id));
+    // Outline and handles would hide the letters that are being written.
+    const writing = useEditorState((state) => state.panel?.key === 'text');
+    const ids = useSelectedObjects().flatMap(({id, locked}) => (locked || writing ? [] : id));
     const idList = ids.join();
     const handles = useRef(null);
 
@@ -22,9 +24,9 @@ export function useHandles() {
     }, [stage]);
     useEffect(() => handles.current.show(idList ? idList.split(',') : [], kind), [idList, kind]);
     useEffect(() => {
-        stage.setLook({editing: true, selection});
+        stage.setLook({editing: true, selection: writing ? [] : selection});
         return () => stage.setLook({editing: false, selection: []});
-    }, [stage, selection]);
+    }, [stage, selection, writing]);
 
     function heldObjectAt(point) {
         const hit = ids.length > 0 && stage.pick(point, {reach: 8});

@@ -33,7 +33,7 @@ export function EditorHeader({status, onBack}) {
 
     return (
         <HeaderBar style={styles.bar}>
-            <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+            <IconButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.back} />
             <Touchable accessibilityHint="Renames the scene" onPress={rename} style={[styles.title, wide && styles.wideTitle]}>
                 <Text variant={wide ? 'heading' : 'button'} numberOfLines={1}>
                     {title}
@@ -56,7 +56,8 @@ export function EditorHeader({status, onBack}) {
 
 const styles = StyleSheet.create({
     bar: {paddingLeft: 0, paddingRight: 8},
-    title: {flex: 1, minHeight: 44, justifyContent: 'center'},
+    back: {marginRight: -6, zIndex: 1},
+    title: {flex: 1, marginRight: -6, minHeight: 44, justifyContent: 'center'},
     wideTitle: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 12},
     tool: {marginRight: 8},
     play: {paddingHorizontal: 11, gap: 4},

@@ -27,7 +27,7 @@ function OrbitCentre({object, around}) {
     const {scene} = useEditor();
     const chooseObject = useObjectChooser();
     const parent = object.parentId && scene.get(object.parentId);
-    const usual = {value: 'usual', label: parent ? nameOf(parent) : 'The middle of the scene', icon: Crosshair};
+    const usual = {value: 'usual', label: parent ? nameOf(parent) : 'Scene centre', icon: Crosshair};
     const centre = around.value && scene.get(around.value);
     async function choose() {
         const accept = ({id}) => id !== object.id && id !== object.parentId;

@@ -7,6 +7,7 @@ import {LIMITS} from 'core/limits';
 import {Button, IconButton, Row, Text, useLayout} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {useEditor, useScene, useSelectedObjects} from '../hooks';
+import {SceneMeter} from '../media/SceneMeter';
 import {Panel, selectionLabel} from '../Panel';
 import {ObjectList} from './ObjectList';
 import {useObjectActions} from './useObjectActions';
@@ -37,6 +38,7 @@ export function ObjectsPanel() {
                 all.length > 0 && <Button small variant="plain" label={whole ? 'Select none' : 'Select all'} onPress={() => editor.select(whole ? [] : all)} />
             }>
             <ObjectList several />
+            {!footer && <SceneMeter />}
         </Panel>
     );
 }
@@ -57,6 +59,7 @@ export function ObjectSidebar() {
                 </Text>
             </Row>
             <ObjectList />
+            <SceneMeter />
         </View>
     );
 }

@@ -1,25 +1,10 @@
-import {useEffect, useState} from 'react';
-import {missingCharacters} from 'core/text/fonts';
 import {MAX_TEXT_LENGTH} from 'core/text/schema';
-import {loadFonts} from 'stage/text/loadFonts';
 import {Button, Notice, TextField} from 'app/components';
 import {useEditor} from '../hooks';
 import {Panel} from '../Panel';
 import {TextStyleFields} from './TextStyleFields';
+import {useMissingCharacters} from './useMissingCharacters';
 import {useTextDraft} from './useTextDraft';
-
-function useMissingCharacters(font, content) {
-    const {stage, onRefusal} = useEditor();
-    const [missing, setMissing] = useState('');
-    useEffect(() => {
-        let wanted = true;
-        loadFonts(stage.fonts, {font, content}).then((fonts) => wanted && setMissing(missingCharacters(fonts, content).join(' ')), onRefusal);
-        return () => {
-            wanted = false;
-        };
-    }, [stage, font, content, onRefusal]);
-    return missing;
-}
 
 function TextEditor(subject) {
     const {closePanel} = useEditor();

@@ -6,7 +6,7 @@ import {textSchema} from 'core/text/schema';
 import {PAINTS} from 'app/theme/paints';
 import {useEditor, useScene} from '../hooks';
 
-const SAMPLE = 'Text';
+const SAMPLE = textSchema.parse({content: 'Text'});
 const PREVIEW = 'text';
 
 const firstLine = (content) => content.trim().split('\n')[0];
@@ -14,7 +14,7 @@ const firstLine = (content) => content.trim().split('\n')[0];
 function startingObject({scene, stage, freePose, newId}, labelFor) {
     const fields = {id: newId(), kind: 'text', order: nextOrder(scene, 'objects')};
     if (!labelFor) {
-        return newObject({...fields, ...freePose({size: [1, 0.5, 0.2], lift: 0.3, facing: true}), textProps: textSchema.parse({content: SAMPLE})});
+        return newObject({...fields, ...freePose({size: [1, 0.5, 0.2], lift: 0.3, facing: true}), textProps: SAMPLE});
     }
     const box = stage.boundsOf([labelFor]).expandByPoint(stage.node(labelFor).getWorldPosition(new Vector3()));
     const top = box.getCenter(new Vector3()).setY(box.max.y);
@@ -40,7 +40,7 @@ export function useTextDraft({id: editedId, labelFor}) {
     const typing = useRef(editor.newId());
     const {id} = draft;
     const stored = scene.stored(id) && scene.get(id);
-    const props = stored?.textProps ?? draft.textProps ?? textSchema.parse({content: SAMPLE});
+    const props = stored?.textProps ?? draft.textProps ?? SAMPLE;
     const read = typed !== null && textSchema.shape.content.safeParse(typed);
     // An undo changes the stored text under the field.
     const content = read && (!read.success || read.data === stored?.textProps?.content) ? typed : (stored?.textProps?.content ?? '');
@@ -67,14 +67,15 @@ export function useTextDraft({id: editedId, labelFor}) {
 
     const started = useRef(false);
     useEffect(() => {
-        if (!started.current) {
+        if (labelFor && !started.current) {
             started.current = true;
-            if (labelFor) {
-                write(props.content);
-            }
-            editor.stage.whenReady().then(() => editor.reveal([id]));
+            write(props.content);
         }
     });
+
+    useEffect(() => {
+        editor.stage.whenReady().then(() => editor.reveal([id]));
+    }, [editor, id, props]);
 
     function bind(field) {
         const restyle = (value) => setDraft({...draft, textProps: {...props, [field]: value}});
