@@ -21,5 +21,5 @@
  * @property {(user: object) => Promise<void>} keepUser
  * @property {() => Promise<void>} end Works offline. Calls under way are stopped, and the server is told when it can be.
  * @property {() => Promise<void>} revokeEnded Tells the server of the sign-outs that it missed. Never rejects.
- * @property {(listener: () => void) => () => void} onExpired The server refused the refresh, so the session has ended.
+ * @property {(listener: () => void) => () => void} onExpired The server no longer takes the tokens, so the session has ended.
  */

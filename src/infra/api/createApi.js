@@ -16,25 +16,24 @@ export function createApi({serverUrl, secrets, transfers}) {
         const controller = new AbortController();
         const abort = () => controller.abort();
 
-        function attempt() {
+        /** Sends the request. If the token is refused and no other call has replaced it meanwhile, waits for `onRefused`. */
+        async function attempt(onRefused) {
             if (signal?.aborted || ended()) {
                 throw cancelled();
             }
-            return send({...request, url: urlOf(serverUrl, path, query), headers: bearer(held), signal: controller.signal});
+            const sentToken = held?.accessToken;
+            const answer = await send({...request, url: urlOf(serverUrl, path, query), headers: bearer(held), signal: controller.signal});
+            if (answer.status === 401 && held && !ended() && held.accessToken === sentToken) {
+                await onRefused(held);
+            }
+            return answer;
         }
 
         signal?.addEventListener('abort', abort);
         held?.calls.add(controller);
         try {
-            const sentToken = held?.accessToken;
-            const answer = await attempt();
-            if (answer.status !== 401 || !held) {
-                return accepted(answer);
-            }
-            if (held.accessToken === sentToken) {
-                await session.refresh(held);
-            }
-            return accepted(await attempt());
+            const answer = await attempt(session.refresh);
+            return accepted(answer.status === 401 && held ? await attempt(session.expire) : answer);
         } catch (error) {
             throw ended() ? signedOut() : error;
         } finally {

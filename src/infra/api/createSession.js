@@ -23,15 +23,19 @@ export function createSession({serverUrl, secrets}) {
         return inTurn(() => secrets.remove(SESSION));
     }
 
+    function expire() {
+        const closing = close();
+        expired.emit();
+        return closing;
+    }
+
     async function refresh(held) {
         const answer = await trade(held.refreshToken);
         if (held !== current) {
             return;
         }
         if (answer.status === 401 && answer.body?.error) {
-            const closing = close();
-            expired.emit();
-            await closing;
+            await expire();
             return;
         }
         // Stored before it is used, because its first use ends the pair that a restart would find.
@@ -56,6 +60,7 @@ export function createSession({serverUrl, secrets}) {
 
     return {
         held: () => current,
+        expire,
         refresh: (held) => (held.refreshing ??= refresh(held).finally(() => (held.refreshing = null))),
         port: {
             restore: async () => open(await inTurn(() => secrets.get(SESSION)))?.user ?? null,

@@ -69,12 +69,7 @@ function DeviceList() {
                 <DeviceRow key={device.id} device={device} onSignedOut={refetch} />
             ))}
             {!devices.some(({kind}) => kind === 'headset') && (
-                <ListRow
-                    icon={deviceIcon('headset')}
-                    tone="textMuted"
-                    label="No headset is signed in"
-                    hint="One that signs in to this account shares your scenes and appears here."
-                />
+                <ListRow icon={deviceIcon('headset')} tone="textMuted" label="No headset is signed in" hint="Use this account on it, and it appears here." />
             )}
         </Card>
     );

@@ -35,10 +35,19 @@ function EnterCode({email, onSubmit, onRequestCode, onChangeEmail}) {
     return (
         <>
             <Lead title="Check your e-mail">
-                If <Text weight={600}>{email}</Text> has an account, a {RESET_CODE.digits}-digit code is on its way. It works once, for {RESET_CODE.minutes}{' '}
-                minutes.
+                If <Text weight={600}>{email}</Text> has an account, a code is on its way. It works once, for {RESET_CODE.minutes} minutes.
             </Lead>
-            <ChainedField form={form} name="code" next="password" label="Code" icon={KeyRound} inputMode="numeric" autoComplete="one-time-code" autoFocus />
+            <ChainedField
+                form={form}
+                name="code"
+                next="password"
+                label="Code"
+                note={`${RESET_CODE.digits} digits`}
+                icon={KeyRound}
+                inputMode="numeric"
+                autoComplete="one-time-code"
+                autoFocus
+            />
             <NewPasswordField form={form} label="New password" />
             <FieldError message={form.error} />
             <Button label="Set password and sign in" busy={form.busy} onPress={form.submit} />

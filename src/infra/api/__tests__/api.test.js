@@ -58,8 +58,11 @@ test.each([
     expect(await api.get('/thing')).toEqual({ok: true});
 });
 
-test('a refused refresh ends the session, once', async () => {
-    answers['/auth/refresh'] = () => REFUSED;
+test.each([
+    ['a refused refresh', '/auth/refresh'],
+    ['a 401 after the refresh', '/thing'],
+])('%s ends the session, once', async (_, path) => {
+    answers[path] = () => REFUSED;
     const onExpired = jest.fn();
     api.session.onExpired(onExpired);
     const results = await Promise.allSettled([api.get('/thing'), api.get('/thing')]);
