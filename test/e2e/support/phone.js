@@ -7,8 +7,8 @@ export const DEVICES = {
     tablet: {viewport: {width: 1180, height: 820}, insets: {top: 24, bottom: 20}},
 };
 
-// Chromium logs each refused or failed request, and tests cause those on purpose.
-const NETWORK_NOISE = [/^Failed to load resource/, /^WebSocket connection to/];
+// Chromium logs each refused or failed request, and tests cause those on purpose. A server's crash is never expected.
+const NETWORK_NOISE = [/^Failed to load resource(?!.*status of 500)/, /^WebSocket connection to/];
 
 /**
  * Opens the app in a browser context with storage of its own, which stands for one phone. It is signed in as `user`:
