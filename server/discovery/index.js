@@ -41,9 +41,5 @@ export function setUpDiscovery(context) {
     events.on('account.closing', ({userId}, transaction) => publisher.withdraw({ownerId: userId, withdrawn: false}, transaction));
     events.on('account.purge', ({userId}) => covers.removeAll(userId));
 
-    async function sweep() {
-        await sql(`DELETE FROM collect_changes WHERE changed_at < now() - interval '7 days'`);
-        await searchIndex.sweep();
-    }
-    jobs.define('discovery-sweep', sweep, {cron: '41 3 * * *'});
+    jobs.define('discovery-sweep', () => sql(`DELETE FROM collect_changes WHERE changed_at < now() - interval '7 days'`), {cron: '41 3 * * *'});
 }

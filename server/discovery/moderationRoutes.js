@@ -8,7 +8,7 @@ import {PAGE_LIMIT, pageSchema, readCursor, toPage} from './paging.js';
 
 const caseSchema = listingSchema.extend({reports: z.partialRecord(z.enum(REPORT_REASONS), z.int()).describe('Open reports, by reason')});
 
-export function addModerationRoutes({route, sql, sequelize, limits, log}, {Publication, listings}) {
+export function addModerationRoutes({route, sql, sequelize, limits, log}, {Publication, listings, publisher}) {
     async function report(userId, {publicationId, reason}, transaction) {
         const publication = await Publication.findByPk(publicationId, {transaction, lock: true});
         if (!publication || publication.withdrawn || publication.review === 'removed') {
@@ -39,6 +39,9 @@ export function addModerationRoutes({route, sql, sequelize, limits, log}, {Publi
         await listings.seenBy(moderator, id, transaction);
         await Publication.update({review: decision === 'remove' ? 'removed' : null}, {where: {id}, transaction});
         await sql('UPDATE reports SET reviewed_at = now() WHERE publication_id = $1 AND reviewed_at IS NULL', [id], transaction);
+        if (decision === 'remove') {
+            await publisher.withdraw({id}, transaction);
+        }
         log.info({moderatorId: moderator.id, decision}, 'Reviewed a publication');
     }
 

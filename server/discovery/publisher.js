@@ -43,11 +43,14 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
             // A scene that was shared by link is new to Discovery.
             ...(earlier?.visibility === 'link' && {position: sequelize.fn('nextval', 'publications_position_seq')}),
         };
-        await (earlier && covers.removeAfter(transaction, earlier));
+        const dropped = earlier?.words;
+        if (earlier) {
+            await covers.removeAfter(transaction, earlier);
+        }
         const publication = await (earlier?.update(fields, {transaction}) ?? Publication.create({ownerId, sceneId, ...fields}, {transaction}));
         const frozen = withSceneFields(entries, {title: listing.title, viewpoint: viewpoint ?? own.viewpoint});
         await snapshots.write(publication, {version, entries: frozen}, transaction);
-        await searchIndex.add(listing.visibility === 'public' ? fields.words : [], transaction);
+        await searchIndex.update({added: listing.visibility === 'public' ? fields.words : [], dropped}, transaction);
     }
 
     return {
@@ -68,6 +71,9 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
             for (const publication of withdrawn) {
                 await snapshots.remove(publication.id, transaction);
                 await covers.removeAfter(transaction, publication);
+            }
+            if (count > 0) {
+                await searchIndex.update({dropped: withdrawn.flatMap(({words}) => words)}, transaction);
             }
             return count;
         },

@@ -15,11 +15,18 @@ function typoKeys(word) {
 /** Any part of a word is the start of one of its endings. */
 const keysOf = (word) => [...Array.from(word).map((_, index, letters) => partKey(letters.slice(index))), ...typoKeys(word)];
 
+const ROWS = 'SELECT * FROM unnest($1::text[], $2::text[])';
+
+function columnsOf(words) {
+    const rows = words.flatMap((word) => keysOf(word).map((key) => ({key, word})));
+    return [rows.map(({key}) => key), rows.map(({word}) => word)];
+}
+
 /**
  * Finds the published words that a search term stands for. It indexes the vocabulary and not the publications,
  * so a look-up costs the same however many publications use a word.
  */
-export function createSearchIndex({sql, sequelize}) {
+export function createSearchIndex({sql}) {
     async function wordsFor(term, {loose}) {
         const rows = await sql(
             `(SELECT word, true AS part FROM search_keys WHERE key >= $1 AND key < $1 || chr(1114111) ORDER BY key LIMIT ${MAX_WORDS + 1})
@@ -34,27 +41,19 @@ export function createSearchIndex({sql, sequelize}) {
         /** For each term, its `words`; or `common`, when it is part of so many that reading listings in order finds it sooner. */
         expand: (terms, options) => Promise.all(terms.map((term) => wordsFor(term, options))),
 
-        add(words, transaction) {
-            const pairs = words.flatMap((word) => keysOf(word).map((key) => ({key, word})));
-            // In one order, so that two publishers can't deadlock.
-            return sql(
-                'INSERT INTO search_keys SELECT * FROM unnest($1::text[], $2::text[]) ORDER BY 1, 2 ON CONFLICT DO NOTHING',
-                [pairs.map(({key}) => key), pairs.map(({word}) => word)],
+        /** Call it last, once the publications are changed. `dropped` words stay while another publication has them. */
+        async update({added = [], dropped = []}, transaction) {
+            // Otherwise one author could drop a word that another is adding at that moment.
+            await sql(`SELECT pg_advisory_xact_lock(hashtext('search_keys'))`, [], transaction);
+            const unused = await sql(
+                `SELECT word FROM unnest($1::text[]) AS word
+                 WHERE NOT EXISTS (SELECT FROM publications WHERE listed AND words @> ARRAY[word])
+                    AND NOT EXISTS (SELECT FROM publications WHERE review = 'pending' AND NOT withdrawn AND words @> ARRAY[word])`,
+                [dropped.filter((word) => !added.includes(word))],
                 transaction,
             );
+            await sql(`DELETE FROM search_keys WHERE (key, word) IN (${ROWS})`, columnsOf(unused.map(({word}) => word)), transaction);
+            await sql(`INSERT INTO search_keys ${ROWS} ON CONFLICT DO NOTHING`, columnsOf(added), transaction);
         },
-
-        /** Forgets the words that no publication has any more. */
-        sweep: () =>
-            sequelize.transaction(async (transaction) => {
-                // A publish under way relies on keys that it found already there.
-                await sql('LOCK TABLE search_keys IN SHARE ROW EXCLUSIVE MODE', [], transaction);
-                await sql(
-                    `WITH used AS MATERIALIZED (SELECT DISTINCT unnest(words) AS word FROM publications WHERE NOT withdrawn)
-                     DELETE FROM search_keys k WHERE NOT EXISTS (SELECT FROM used WHERE used.word = k.word)`,
-                    [],
-                    transaction,
-                );
-            }),
     };
 }

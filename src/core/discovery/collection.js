@@ -58,7 +58,9 @@ export async function openCollection({api, files, assets, repository, folder, on
             await note(publication);
             return publication;
         } catch (error) {
-            await (isGone(error) && note({id, status: 'removed'}));
+            if (isGone(error)) {
+                await note({id, status: 'removed'});
+            }
             throw error;
         }
     }

@@ -1,5 +1,8 @@
 import {format} from 'date-fns/format';
 import {isSameYear} from 'date-fns/isSameYear';
+import {countOf} from '../numbers.js';
+
+export const timesCollected = (count) => (count === 0 ? 'not collected yet' : `collected ${countOf(count, 'time')}`);
 
 /** 864, 2.4k, 31k, 1.2M. It rounds down, so a count is never overstated. */
 export function shortCount(count) {

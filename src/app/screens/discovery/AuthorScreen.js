@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import Shapes from 'lucide-react-native/icons/shapes';
+import {timesCollected} from 'core/discovery/wording';
 import {countOf} from 'core/numbers';
 import {Avatar, Button, Column, EmptyState, Row, Screen, Skeleton, Text} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
@@ -19,7 +20,7 @@ function Profile({author}) {
                         {author.displayName}
                     </Text>
                     <Text tone="textMuted">
-                        {countOf(author.sceneCount, 'scene')} · collected {countOf(author.collectCount, 'time')}
+                        {countOf(author.sceneCount, 'scene')} · {timesCollected(author.collectCount)}
                     </Text>
                 </Column>
             )}

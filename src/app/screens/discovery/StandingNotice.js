@@ -1,12 +1,11 @@
-import {shortDate} from 'core/discovery/wording';
-import {countOf} from 'core/numbers';
+import {shortDate, timesCollected} from 'core/discovery/wording';
 import {Notice} from 'app/components';
 
 const NOTICES = {
     published: ({visibility, publishedAt, collectCount}) => ({
         tone: 'success',
         message: visibility === 'link' ? 'Published by link' : 'Published in Discovery',
-        detail: `${shortDate(publishedAt)} · collected ${countOf(collectCount, 'time')}`,
+        detail: `${shortDate(publishedAt)} · ${timesCollected(collectCount)}`,
     }),
     changed: () => ({
         tone: 'warning',
