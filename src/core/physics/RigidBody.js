@@ -122,25 +122,28 @@ export class RigidBody extends Body {
         motion.x = position.x;
         motion.y = position.y;
         motion.z = position.z;
-        motion.vx = velocity.x;
-        motion.vy = velocity.y;
-        motion.vz = velocity.z;
-        motion.wx = spin.x;
-        motion.wy = spin.y;
-        motion.wz = spin.z;
+        motion.vx = motion.vx0 = velocity.x;
+        motion.vy = motion.vy0 = velocity.y;
+        motion.vz = motion.vz0 = velocity.z;
+        motion.wx = motion.wx0 = spin.x;
+        motion.wy = motion.wy0 = spin.y;
+        motion.wz = motion.wz0 = spin.z;
         const x = (motion.travelX = velocity.x * dt);
         const y = (motion.travelY = (velocity.y + (this.touches.size > 0 ? 0 : (motion.gravity * dt) / 2)) * dt);
         const z = (motion.travelZ = velocity.z * dt);
         motion.travel = sqrt(x * x + y * y + z * z);
         motion.dx = motion.dy = motion.dz = motion.rx = motion.ry = motion.rz = 0;
-        setAxes(axes, this.quaternion);
-        setInertia(motion, isDynamic ? this.invMass : 0, this.unitInverseInertia, axes);
+        const invMass = isDynamic ? this.invMass : 0;
+        if (!this.isBall || motion.invMass !== invMass) {
+            setAxes(axes, this.quaternion);
+            setInertia(motion, invMass, this.unitInverseInertia, axes);
+        }
         return true;
     }
 
     integrate(dt) {
         const {motion, position, quaternion} = this;
-        if (!motion.isMoving || this.sleepState === Body.SLEEPING) {
+        if (!motion.isMoving) {
             motion.lastTravel = motion.lastTurn = motion.travel = motion.turn = motion.travelX = motion.travelY = motion.travelZ = 0;
             return;
         }
@@ -149,8 +152,10 @@ export class RigidBody extends Body {
         }
         const {dx, dy, dz, rx, ry, rz} = motion;
         const angle = sqrt(rx * rx + ry * ry + rz * rz);
-        this.velocity.set(motion.vx, motion.vy, motion.vz);
-        this.angularVelocity.set(motion.wx, motion.wy, motion.wz);
+        if (this.sleepState !== Body.SLEEPING) {
+            this.velocity.set(motion.vx, motion.vy, motion.vz);
+            this.angularVelocity.set(motion.wx, motion.wy, motion.wz);
+        }
         position.set(position.x + dx, position.y + dy, position.z + dz);
         // A series for tan(angle / 2) / angle: sines differ from one JavaScript engine to the next.
         const scale = 0.5 + (angle * angle) / 24 + (angle * angle * angle * angle) / 240;

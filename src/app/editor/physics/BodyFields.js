@@ -5,7 +5,7 @@ import {bodyOwnerOf} from 'core/physics/bodyPlans';
 import {MATERIALS, materialFields, materialOf} from 'core/physics/materials';
 import {PHYSICS_RANGES} from 'core/physics/schema';
 import {nameOf, withAttached} from 'core/scene';
-import {ChipGroup, Column, Row, Segmented, SliderRow, Text, ToggleRow} from 'app/components';
+import {ChipGroup, Column, Row, Segmented, SliderRow, Text, ToggleRow, useLayout} from 'app/components';
 import {useEditor} from '../hooks';
 import {capitalised, optionsOf} from '../options';
 
@@ -16,6 +16,7 @@ const THINNEST = 0.01;
 /** The body type, presets, mass, friction, bounciness and gravity. */
 export function BodyFields({objects, fields: {physics, shared, set, setEach, bind}}) {
     const {scene, stage} = useEditor();
+    const {wide} = useLayout();
     const body = shared('body');
     const owner = bodyOwnerOf(scene, objects[0].id);
     const material = materialOf({friction: shared('friction'), bounciness: shared('bounciness')});
@@ -39,7 +40,7 @@ export function BodyFields({objects, fields: {physics, shared, set, setEach, bin
             )}
             <Segmented label="Body type" options={BODIES} value={body} onChange={(next) => set({body: next, ...(next === 'dynamic' && {zone: undefined})})} />
             <ChipGroup
-                scroll
+                scroll={!wide}
                 label="Material"
                 options={materials}
                 value={material}

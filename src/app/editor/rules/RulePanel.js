@@ -2,6 +2,8 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import {useRef} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {ACTIONS} from 'core/play/actions';
 import {draftPart} from 'core/play/rules/drafts';
 import {TRIGGERS} from 'core/play/rules/triggers';
@@ -18,6 +20,8 @@ function RuleFields({rule: {id, when, actions, once}}) {
     const {scene, store, change, openPanel} = useEditor();
     const dialogs = useDialogs();
     const choosePart = usePartChooser();
+    const scroller = useRef(null);
+    const hasNewAction = useRef(false);
     const backToList = () => openPanel('rules');
 
     // A typed number is committed late, on blur, so each change starts from the rule as it is by then.
@@ -39,7 +43,14 @@ function RuleFields({rule: {id, when, actions, once}}) {
         const type = await choosePart('Do', ACTIONS);
         if (type) {
             const {part, edits} = draftPart(scene, ACTIONS, type, {when, objectIds: store.getState().selection});
-            editActions((list) => list.push(part), edits);
+            hasNewAction.current = editActions((list) => list.push(part), edits);
+        }
+    }
+
+    function revealNewAction() {
+        if (hasNewAction.current) {
+            hasNewAction.current = false;
+            scroller.current.scrollToEnd({animated: false});
         }
     }
 
@@ -66,29 +77,31 @@ function RuleFields({rule: {id, when, actions, once}}) {
     );
     const remove = <IconButton icon={Trash} label="Delete rule" tone="textMuted" onPress={() => change([removeRecord(id)]) && backToList()} />;
     return (
-        <Panel tall title="Rule" actions={remove} footer={footer} onClose={backToList} gap={12}>
-            <Section title="When">
-                <PartCard table={TRIGGERS} part={when} when={when} menuLabel="Change when" onMenu={replaceTrigger} onChange={changeTrigger} />
-            </Section>
-            <Section title="Do" note={actions.length === 0 && 'Nothing yet'}>
-                {actions.map((action, index) => (
-                    <PartCard
-                        key={`${index} ${action.type}`}
-                        table={ACTIONS}
-                        part={action}
-                        when={when}
-                        menuLabel="Move or remove"
-                        onMenu={() => showActionMenu(index)}
-                        onChange={(fields) => changeAction(index, fields)}
-                    />
-                ))}
-            </Section>
-            <ToggleRow
-                label="Only once"
-                hint={when?.objectIds?.length > 1 && 'Once for each of its objects.'}
-                value={once}
-                onChange={(value) => change([setField(id, 'once', value)])}
-            />
+        <Panel tall title="Rule" actions={remove} footer={footer} onClose={backToList} scroll={false}>
+            <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onContentSizeChange={revealNewAction} contentContainerStyle={styles.body}>
+                <Section title="When">
+                    <PartCard table={TRIGGERS} part={when} when={when} menuLabel="Change when" onMenu={replaceTrigger} onChange={changeTrigger} />
+                </Section>
+                <Section title="Do" note={actions.length === 0 && 'Nothing yet'}>
+                    {actions.map((action, index) => (
+                        <PartCard
+                            key={`${index} ${action.type}`}
+                            table={ACTIONS}
+                            part={action}
+                            when={when}
+                            menuLabel="Move or remove"
+                            onMenu={() => showActionMenu(index)}
+                            onChange={(fields) => changeAction(index, fields)}
+                        />
+                    ))}
+                </Section>
+                <ToggleRow
+                    label="Only once"
+                    hint={when?.objectIds?.length > 1 && 'Once for each of its objects.'}
+                    value={once}
+                    onChange={(value) => change([setField(id, 'once', value)])}
+                />
+            </ScrollView>
         </Panel>
     );
 }
@@ -98,3 +111,5 @@ export function RulePanel({id}) {
     const rule = useScene().get(id);
     return rule ? <RuleFields rule={rule} /> : <RulesPanel />;
 }
+
+const styles = StyleSheet.create({body: {paddingHorizontal: 16, paddingBottom: 12, gap: 12}});

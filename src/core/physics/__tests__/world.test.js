@@ -48,6 +48,13 @@ describe('motion', () => {
         expect([first.velocity.x, second.velocity.x]).toEqual([expect.closeTo(0), expect.closeTo(4)]);
     });
 
+    test('Newton’s cradle sends only its last ball on', () => {
+        const lab = createLab({gravity: 'none'});
+        const balls = [-1, 0, 0.2, 0.4, 0.6].map((x) => lab.ball(0.2, [x, 1, 0], {bounciness: 1, velocity: [x < 0 ? 2 : 0, 0, 0]}));
+        lab.run(1);
+        expect(balls.map((ball) => ball.velocity.x)).toEqual([0, 0, 0, 0, 2].map((speed) => expect.closeTo(speed)));
+    });
+
     test('a sleeping stack falls when the box under it is taken away', () => {
         const lab = createLab();
         const [bottom, , top] = [0.25, 0.75, 1.25].map((height) => lab.box([0.5, 0.5, 0.5], [0, height, 0]));

@@ -1,4 +1,5 @@
 import {Narrowphase} from 'cannon-es';
+import {pushEachOther} from '../solver/motion.js';
 import {axis} from './axis.js';
 import {CONTACT_MARGIN} from './colliders.js';
 import {createFrame, relateAxes, turnIn} from './frames.js';
@@ -10,6 +11,9 @@ import {approach, patchReach, sweep} from './sweep.js';
 
 const MOST_SPOTS = 4;
 const TOUCHING_GAP = 0.0002;
+// How far touching bodies may move on the same contact points: in metres, and as a share of their thickness.
+const MOST_DRIFT = 0.001;
+const DRIFT_SHARE = 0.03;
 
 const frame = createFrame();
 const travel = {x: 0, y: 0, z: 0};
@@ -31,7 +35,7 @@ function findManifolds(pair, margin) {
         return meshManifolds(pair, frame, travel, margin);
     }
     if (!sweep(pair.test, a, b, frame, travel, margin)) {
-        pair.clearance = approach.share === 0 ? axis.gap : 0;
+        pair.slack = approach.share === 0 ? axis.gap : 0;
         return NO_MANIFOLDS;
     }
     const patch = pair.findPatch(a, b, frame, patchReach(margin));
@@ -47,7 +51,7 @@ const wasPushed = (manifold) => manifold.pushed;
 
 /** Nothing stops a body at a zone, so it touches if it gets there at any moment of the step. */
 function touches({a, b, x, y, z, points, count}) {
-    const passes = a.isZone || b.isZone || a.invMass + b.invMass === 0;
+    const passes = !pushEachOther(a, b);
     const closes = passes ? (a.travelX - b.travelX) * x + (a.travelY - b.travelY) * y + (a.travelZ - b.travelZ) * z : 0;
     for (let i = 0; i < count; i++) {
         if (points[i].row.gap < TOUCHING_GAP + (closes > 0 ? closes : 0)) {
@@ -75,11 +79,12 @@ export class SweptNarrowphase extends Narrowphase {
                 continue;
             }
             const margin = CONTACT_MARGIN + first.turn * a.swing + second.turn * b.swing;
-            // A pair that was far apart is left alone until its bodies have moved enough to meet.
-            pair.clearance -= first.lastTravel + second.lastTravel + first.lastTurn * a.swing + second.lastTurn * b.swing;
-            if (pair.clearance > margin + first.travel + second.travel) {
+            pair.drift += first.lastTravel + second.lastTravel + first.lastTurn * a.swing + second.lastTurn * b.swing;
+            if (pair.drift + margin + first.travel + second.travel < pair.slack) {
                 continue;
             }
+            pair.drift = 0;
+            pair.slack = 0;
             const bounced = !pair.isTouching && pair.manifolds.some(wasPushed);
             pair.manifolds = findManifolds(pair, margin);
             if (!pair.isTouching && (bounced || pair.manifolds.some(touches)) && a.body.noteTouch(pair, true)) {
@@ -87,6 +92,9 @@ export class SweptNarrowphase extends Narrowphase {
             }
             if (pair.manifolds.length === 0) {
                 a.body.noteTouch(pair, false);
+            } else if (pair.isTouching && pushEachOther(first, second)) {
+                // The solver keeps these gaps up to date, and the points hardly move.
+                pair.slack = CONTACT_MARGIN + Math.min(MOST_DRIFT, DRIFT_SHARE * first.leeway, DRIFT_SHARE * second.leeway);
             }
         }
     }

@@ -55,20 +55,30 @@ export function placeCollider({body: {position, quaternion}, offset, orientation
     }
 }
 
-function reachOf({radius, polytope, shape}, x, y, z) {
-    if (!polytope) {
-        return radius || shape.boundingSphereRadius;
-    }
-    const tip = farthest(polytope.start, x, y, z);
+function reachOf({start}, x, y, z) {
+    const tip = farthest(start, x, y, z);
     return tip.x * x + tip.y * y + tip.z * z;
 }
 
 /** Writes the corners of the box around a collider posed by `frame`. */
-export function measureBounds(collider, {x, y, z, xx, xy, xz, yx, yy, yz, zx, zy, zz}, min, max) {
-    min.x = x - reachOf(collider, -xx, -yx, -zx);
-    min.y = y - reachOf(collider, -xy, -yy, -zy);
-    min.z = z - reachOf(collider, -xz, -yz, -zz);
-    max.x = x + reachOf(collider, xx, yx, zx);
-    max.y = y + reachOf(collider, xy, yy, zy);
-    max.z = z + reachOf(collider, xz, yz, zz);
+export function measureBounds({polytope, shape}, frame, min, max) {
+    const {x, y, z} = frame;
+    if (polytope) {
+        const {xx, xy, xz, yx, yy, yz, zx, zy, zz} = frame;
+        const isBox = shape.type === SHAPE_TYPES.BOX;
+        max.x = x + reachOf(polytope, xx, yx, zx);
+        max.y = y + reachOf(polytope, xy, yy, zy);
+        max.z = z + reachOf(polytope, xz, yz, zz);
+        min.x = isBox ? 2 * x - max.x : x - reachOf(polytope, -xx, -yx, -zx);
+        min.y = isBox ? 2 * y - max.y : y - reachOf(polytope, -xy, -yy, -zy);
+        min.z = isBox ? 2 * z - max.z : z - reachOf(polytope, -xz, -yz, -zz);
+    } else {
+        const radius = shape.boundingSphereRadius;
+        min.x = x - radius;
+        min.y = y - radius;
+        min.z = z - radius;
+        max.x = x + radius;
+        max.y = y + radius;
+        max.z = z + radius;
+    }
 }

@@ -21,10 +21,13 @@ export function createManifold({a, b}) {
         points: [createPoint()],
         friction: Math.sqrt(first.friction * second.friction),
         bounciness: Math.max(first.restitution, second.restitution),
+        firstRow: null,
         grip: null,
+        spread: 0,
         hasGrip: false,
         substep: 1,
         isImpact: false,
+        isSettled: false,
         pushed: false,
     };
 }

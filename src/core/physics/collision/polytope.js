@@ -5,7 +5,7 @@ function direction(x, y, z) {
 
 const dot = (a, b) => a.x * b.x + a.y * b.y + a.z * b.z;
 
-function normalOf(corners) {
+export function normalOf(corners) {
     let [x, y, z] = [0, 0, 0];
     corners.forEach((from, index) => {
         const to = corners[(index + 1) % corners.length];
@@ -27,7 +27,9 @@ export function createPolytope(points, loops) {
     const faces = loops.map((loop) => {
         const corners = loop.map((index) => vertices[index]);
         const normal = normalOf(corners);
-        const face = {x: normal.x, y: normal.y, z: normal.z, offset: dot(normal, corners[0]), corners, sides: []};
+        // A sliver's normal is unsure, so each plane is pushed out until the whole solid is behind it.
+        const offset = vertices.reduce((most, vertex) => Math.max(most, dot(normal, vertex)), -Infinity);
+        const face = {x: normal.x, y: normal.y, z: normal.z, offset, corners, sides: []};
         loop.forEach((start, index) => {
             const end = loop[(index + 1) % loop.length];
             const from = vertices[start];

@@ -1,6 +1,7 @@
 import {ConvexPolyhedron, Vec3} from 'cannon-es';
 import {Box3, Vector3} from 'three';
 import {ConvexHull} from 'three/examples/jsm/math/ConvexHull.js';
+import {normalOf} from '../collision/polytope.js';
 
 /** A flat object is given this thickness, in metres. */
 export const LEAST_THICKNESS = 0.004;
@@ -64,6 +65,8 @@ function thicken(points) {
     return thick;
 }
 
+const edgesOf = ({edge}) => [edge, edge.next, edge.prev];
+
 /** The outlines of a hull's flat sides, each made of one or more of its triangles. */
 function outlinesOf({faces}) {
     const sideOf = new Map();
@@ -77,7 +80,7 @@ function outlinesOf({faces}) {
         sideOf.set(face, side);
     });
     faces.forEach((face) =>
-        [face.edge, face.edge.next, face.edge.prev]
+        edgesOf(face)
             .filter((edge) => sideOf.get(edge.twin.face) !== sideOf.get(face))
             .forEach((edge) => sideOf.get(face).next.set(edge.tail().point, edge.head().point)),
     );
@@ -90,21 +93,31 @@ function outlinesOf({faces}) {
     });
 }
 
+/** A point that only two sides share lies along an edge, and is no corner. */
+function withoutEdgePoints(outlines) {
+    const uses = new Map();
+    outlines.flat().forEach((point) => uses.set(point, (uses.get(point) ?? 0) + 1));
+    return outlines.map((outline) => outline.filter((point) => uses.get(point) > 2));
+}
+
+/** Euler's formula for a solid: corners − edges + sides = 2. */
+const isClosed = (outlines) =>
+    outlines.every((outline) => new Set(outline).size === outline.length && outline.length > 2) &&
+    new Set(outlines.flat()).size - outlines.flat().length / 2 + outlines.length === 2;
+
 /**
  * The convex shape around some points (Vector3), with a bounded number of corners.
  * @returns {{shape: ConvexPolyhedron, position: Vector3}} the shape is centred, and belongs at `position`
  */
 export function hullAround(points) {
     const size = new Box3().setFromPoints(points).getSize(new Vector3()).addScalar(LEAST_THICKNESS);
-    const outlines = outlinesOf(new ConvexHull().setFromPoints(thicken(points.length > MOST_CORNERS ? outermost(points, size) : points)));
-    const uses = new Map();
-    outlines.flat().forEach((point) => uses.set(point, (uses.get(point) ?? 0) + 1));
-    // A point that only two sides share lies along an edge.
-    const corners = Array.from(uses.keys()).filter((point) => uses.get(point) > 2);
+    const hull = new ConvexHull().setFromPoints(thicken(points.length > MOST_CORNERS ? outermost(points, size) : points));
+    const sides = withoutEdgePoints(outlinesOf(hull));
+    // Slivers can merge into sides that don't fit together. The triangles always do.
+    const outlines = isClosed(sides) ? sides : hull.faces.map((face) => edgesOf(face).map((edge) => edge.head().point));
+    const corners = Array.from(new Set(outlines.flat()));
     const position = corners.reduce((sum, corner) => sum.add(corner), new Vector3()).divideScalar(corners.length);
-    const shape = new ConvexPolyhedron({
-        vertices: corners.map((corner) => new Vec3().copy(corner).vsub(position)),
-        faces: outlines.map((outline) => outline.map((point) => corners.indexOf(point)).filter((index) => index >= 0)).filter((loop) => loop.length > 2),
-    });
-    return {shape, position};
+    const vertices = corners.map((corner) => new Vec3().copy(corner).vsub(position));
+    const faces = outlines.map((outline) => outline.map((point) => corners.indexOf(point)));
+    return {shape: new ConvexPolyhedron({vertices, faces, normals: outlines.map((outline) => new Vec3().copy(normalOf(outline)))}), position};
 }

@@ -1,15 +1,17 @@
 import {Solver} from 'cannon-es';
-import {bounceContact, prepareContact, solveContact, warmContact} from './contacts.js';
+import {bounceContact, prepareContact, settleImpact, warmContact} from './contacts.js';
 import {findIslands, sleepIfStill} from './islands.js';
+import {isBetweenLivelyBalls, passKnocks} from './knocks.js';
 import {fly, weighDown} from './motion.js';
+import {FIRMNESS, RELAXED, solveContact} from './solveContact.js';
+import {advance, beginSubstep, resistRolling, wouldStray} from './substeps.js';
+import {calmIfWedged, isJolted, startCold} from './wedges.js';
 
 // More substeps make contacts stiffer. A scene with few contacts can afford more; a tower, or heavy on light, needs more.
 const SUBSTEPS = {least: 4, spare: 12, most: 24};
 const SPARE_PASSES = 360;
 // No body acts lighter than this share of the heaviest one that presses on it.
 const LIGHTEST_SHARE = 1 / 150;
-// Rolling resistance as a share of friction, so that a ball comes to rest.
-const ROLLING = 0.015;
 
 /** Evens out masses too far apart to solve, and returns the widest ratio that is left. */
 function evenMasses({motions, manifolds}) {
@@ -26,90 +28,55 @@ function evenMasses({motions, manifolds}) {
     return Math.min(most, limit) / least;
 }
 
-function resistRolling(motion, dt) {
-    const {body, turn} = motion;
-    if (body.isBall && turn > 0) {
-        const braking = (-2.5 * ROLLING * body.material.friction * motion.gravity * dt * dt) / body.boundingRadius;
-        const kept = turn > braking ? 1 - braking / turn : 0;
-        motion.wx *= kept;
-        motion.wy *= kept;
-        motion.wz *= kept;
-    }
-}
-
-/** Notes the velocity, and adds `repeat` times what the last substep added: its gravity and all its impulses in one go. */
-function beginSubstep(motion, repeat) {
-    const {vx, vy, vz, wx, wy, wz} = motion;
-    motion.vx += (vx - motion.vx0) * repeat;
-    motion.vy += (vy - motion.vy0) * repeat;
-    motion.vz += (vz - motion.vz0) * repeat;
-    motion.wx += (wx - motion.wx0) * repeat;
-    motion.wy += (wy - motion.wy0) * repeat;
-    motion.wz += (wz - motion.wz0) * repeat;
-    motion.vx0 = vx;
-    motion.vy0 = vy;
-    motion.vz0 = vz;
-    motion.wx0 = wx;
-    motion.wy0 = wy;
-    motion.wz0 = wz;
-}
-
-function advance(motions, substep) {
-    for (let i = 0; i < motions.length; i++) {
-        const motion = motions[i];
-        motion.dx += motion.vx * substep;
-        motion.dy += motion.vy * substep;
-        motion.dz += motion.vz * substep;
-        motion.rx += motion.wx * substep;
-        motion.ry += motion.wy * substep;
-        motion.rz += motion.wz * substep;
-    }
-}
-
-/** Whether a blow is about to send a body off the path on which its contacts were looked for. */
-function wouldStray(motions, substep) {
-    for (let i = 0; i < motions.length; i++) {
-        const motion = motions[i];
-        const x = motion.dx + motion.vx * substep;
-        const y = motion.dy + motion.vy * substep;
-        const z = motion.dz + motion.vz * substep;
-        const {leeway} = motion;
-        if (x * x + y * y + z * z > leeway * leeway) {
-            const {travelX, travelY, travelZ, travel} = motion;
-            const share = Math.min(1, Math.max(0, (x * travelX + y * travelY + z * travelZ) / (travel * travel) || 0));
-            if (Math.hypot(x - travelX * share, y - travelY * share, z - travelZ * share) > leeway) {
-                return true;
-            }
-        }
-    }
-    return false;
-}
-
 function each(items, work, argument) {
     for (let i = 0, count = items.length; i < count; i++) {
         work(items[i], argument);
     }
 }
 
+const isImpact = (manifold) => manifold.isImpact;
+
+function countSubsteps({motions, manifolds}, massRatio, affordable) {
+    if (motions.length === 1) {
+        return SUBSTEPS.least;
+    }
+    const forTower = Math.min(motions.length, SUBSTEPS.spare, SPARE_PASSES / manifolds.length);
+    const forMasses = 2 * Math.sqrt(massRatio);
+    return Math.floor(Math.min(SUBSTEPS.most, Math.max(affordable, forTower, forMasses)));
+}
+
 function solveIsland(island, dt, affordable) {
     const {motions, manifolds, drivers} = island;
-    const forTower = Math.min(motions.length, SUBSTEPS.spare, SPARE_PASSES / manifolds.length);
-    const forMasses = 2 * Math.sqrt(evenMasses(island));
-    const substeps = Math.floor(Math.min(SUBSTEPS.most, Math.max(affordable, forTower, forMasses)));
-    const substep = dt / substeps;
+    const massRatio = motions.length > 1 ? evenMasses(island) : 1;
+    // A driver may have pushed another island already, so it goes back to the start of the step.
     each(drivers, fly, 0);
     each(manifolds, prepareContact);
-    motions.forEach((motion) => {
+    const impacts = manifolds.filter(isImpact);
+    const lively = impacts.some(isBetweenLivelyBalls) && manifolds.filter(isBetweenLivelyBalls);
+    // One point under one body, as for a rolling ball, has an exact answer.
+    const isPlain = motions.length === 1 && manifolds.length === 1 && manifolds[0].count === 1 && impacts.length === 0;
+    const substeps = isPlain ? 1 : countSubsteps(island, massRatio, affordable);
+    const firmness = isPlain ? FIRMNESS.rigid : FIRMNESS.springy;
+    const substep = dt / substeps;
+    for (let i = 0; i < motions.length; i++) {
+        const motion = motions[i];
         resistRolling(motion, dt);
         beginSubstep(motion, 0);
         motion.vy += motion.gravity * substep;
-    });
+    }
     each(manifolds, warmContact, substep);
+    if (motions.some(isJolted)) {
+        startCold(island, substep);
+    }
     for (let done = 0; done < substeps; done++) {
         if (done > 0) {
             each(motions, beginSubstep, 1);
         }
-        each(manifolds, solveContact, true);
+        if (lively) {
+            passKnocks(lively);
+        }
+        each(manifolds, solveContact, firmness);
+        each(impacts, settleImpact, firmness);
         // Waiting out the step loses a few milliseconds; going on could pass through a wall.
         if (drivers.length === 0 && wouldStray(motions, substep)) {
             break;
@@ -117,8 +84,9 @@ function solveIsland(island, dt, affordable) {
         advance(motions, substep);
         advance(drivers, substep);
     }
-    each(manifolds, solveContact, false);
-    manifolds.forEach((manifold) => manifold.isImpact && manifold.pushed && bounceContact(manifold));
+    each(manifolds, solveContact, RELAXED);
+    each(impacts, bounceContact);
+    each(motions, calmIfWedged, dt);
 }
 
 /** Solves each island's contacts in small steps, and leaves in each body's `motion` how it moved. */

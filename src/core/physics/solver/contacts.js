@@ -1,15 +1,12 @@
-import {prepareFriction, solveFriction} from './friction.js';
+import {prepareFriction} from './friction.js';
 import {aimRow, pushAlong, speedAlong} from './rows.js';
+import {solveContact} from './solveContact.js';
 
-// A contact is a heavily damped spring that swings SWING radians a substep. From 1 up, tall or heavy stacks shake.
-const SWING = 0.9;
-const DAMPING = 9;
-const GIVE = 1 / (1 + SWING * (2 * DAMPING + SWING));
-const RECOVERY = SWING / (2 * DAMPING + SWING);
+// Nothing slower than this bounces, in metres a second.
+export const BOUNCE_SPEED = 0.35;
 
-// In metres a second: overlapping bodies part no faster than the first, and nothing slower than the second bounces.
-const PARTING_SPEED = 1;
-const BOUNCE_SPEED = 0.35;
+// In metres. No collision sinks this deep, so the bodies must have been put inside each other.
+const WEDGED_DEPTH = 0.02;
 
 // The points of a face that lands flat must agree at once, or it spins away.
 const IMPACT_ROUNDS = 6;
@@ -19,6 +16,8 @@ export function prepareContact(manifold) {
     const {a, b, x, y, z, points, count, bounciness} = manifold;
     manifold.isImpact = false;
     manifold.pushed = false;
+    manifold.isSettled = count === 1;
+    manifold.firstRow = points[0].row;
     for (let i = 0; i < count; i++) {
         const point = points[i];
         const {row} = point;
@@ -26,7 +25,11 @@ export function prepareContact(manifold) {
         const speed = speedAlong(row, a, b);
         row.rebound = 0;
         row.wasHit = false;
-        if (speed < -BOUNCE_SPEED) {
+        row.next = i + 1 < count ? points[i + 1].row : null;
+        if (row.gap < -WEDGED_DEPTH) {
+            a.isWedged = true;
+            b.isWedged = true;
+        } else if (speed < -BOUNCE_SPEED) {
             // It goes on falling until the gap is closed.
             const squared = speed * speed + 2 * (a.gravity - b.gravity) * y * row.gap;
             row.rebound = squared > 0 ? bounciness * Math.sqrt(squared) : 0;
@@ -55,49 +58,13 @@ export function warmContact(manifold, substep) {
     }
 }
 
-/** One pass over a manifold. Overlap is pushed out only while `isSpringy`; a last pass without it takes that speed back. */
-export function solveContact(manifold, isSpringy) {
-    const {a, b, points, count, substep} = manifold;
-    const {rx: arx, ry: ary, rz: arz} = a;
-    const {rx: brx, ry: bry, rz: brz} = b;
-    const parted = (b.dx - a.dx) * manifold.x + (b.dy - a.dy) * manifold.y + (b.dz - a.dz) * manifold.z;
-    let load = 0;
-    for (let rounds = manifold.isImpact && count > 1 ? IMPACT_ROUNDS : 1; rounds > 0; rounds--) {
-        let changes = 0;
-        load = 0;
-        for (let i = 0; i < count; i++) {
-            const {row} = points[i];
-            const held = row.impulse;
-            if (held === 0 && !isSpringy) {
-                continue;
-            }
-            const gap = row.gap + parted + brx * row.bx + bry * row.by + brz * row.bz - arx * row.ax - ary * row.ay - arz * row.az;
-            let impulse = held - row.mass * speedAlong(row, a, b);
-            if (gap > 0) {
-                impulse -= (row.mass * gap) / substep;
-            } else if (isSpringy) {
-                const parting = (-gap * RECOVERY) / substep;
-                impulse = (impulse + row.mass * (parting < PARTING_SPEED ? parting : PARTING_SPEED)) * (1 - GIVE);
-            }
-            impulse = impulse > 0 ? impulse : 0;
-            if (impulse !== held) {
-                pushAlong(row, a, b, impulse - held);
-                row.impulse = impulse;
-                row.wasHit = true;
-                changes++;
-            }
-            load += impulse;
+/** More passes over a manifold of several points, in the substep in which it is struck. */
+export function settleImpact(manifold, firmness) {
+    if (manifold.pushed && !manifold.isSettled) {
+        manifold.isSettled = true;
+        for (let round = 0; round < IMPACT_ROUNDS; round++) {
+            solveContact(manifold, firmness);
         }
-        rounds = changes > 1 ? rounds : 0;
-    }
-    if (load > 0) {
-        manifold.pushed = true;
-        if (!manifold.hasGrip) {
-            prepareFriction(manifold, 0);
-        }
-    }
-    if (manifold.hasGrip) {
-        solveFriction(manifold, load);
     }
 }
 

@@ -1,9 +1,11 @@
-import {aimRow, createRow, pushAlong, setRow, speedAlong} from './rows.js';
+import {SLIDING, SWERVING, TWISTING, aimRow, createRow, pushAlong, setRow} from './rows.js';
 
 const {sqrt} = Math;
 
 // A point this much farther from touching than the deepest has half its say in where friction acts.
 const HALF_SAY_GAP = 0.0005;
+// What friction held back counts for this many substeps, so that its direction stays steady on the verge of sliding.
+const HOLD_WEIGHT = 4;
 
 const centre = {ax: 0, ay: 0, az: 0, bx: 0, by: 0, bz: 0, row: null};
 
@@ -35,64 +37,56 @@ function findCentre({points, count}) {
     return variance > 0 ? sqrt(variance) : 0;
 }
 
+const slip = {x: 0, y: 0, z: 0};
+
+/** The direction in which the surfaces would slide at a point without the impulse that held them, or else any direction along them. */
+function findSlip({a, b, x, y, z}, {ax, ay, az, bx, by, bz}, heldX, heldY, heldZ) {
+    const freed = HOLD_WEIGHT * (a.invMass + b.invMass);
+    const vx = b.vx0 + b.wy0 * bz - b.wz0 * by - a.vx0 - a.wy0 * az + a.wz0 * ay - heldX * freed;
+    const vy = b.vy0 + b.wz0 * bx - b.wx0 * bz - a.vy0 - a.wz0 * ax + a.wx0 * az - heldY * freed;
+    const vz = b.vz0 + b.wx0 * by - b.wy0 * bx - a.vz0 - a.wx0 * ay + a.wy0 * ax - heldZ * freed;
+    const parting = vx * x + vy * y + vz * z;
+    const isSliding = vx * vx + vy * vy + vz * vz - parting * parting > 1e-6;
+    const isLevel = y > 0.7 || y < -0.7;
+    const sx = isSliding ? vx - x * parting : isLevel ? y : z;
+    const sy = isSliding ? vy - y * parting : isLevel ? -x : 0;
+    const sz = isSliding ? vz - z * parting : isLevel ? 0 : -x;
+    const length = sqrt(sx * sx + sy * sy + sz * sz);
+    slip.x = sx / length;
+    slip.y = sy / length;
+    slip.z = sz / length;
+    return slip;
+}
+
 /**
- * Friction acts once for a whole manifold: two rows against sliding and one against twisting. Sets them up, and
- * applies the last step's impulses times `carry`.
+ * Friction acts once for a whole manifold: one row against sliding, one across that, and one against twisting.
+ * Adds them to its rows, and applies the last step's impulses times `carry`.
  */
 export function prepareFriction(manifold, carry) {
-    const {a, b, x, y, z, count} = manifold;
-    manifold.grip ??= {along: createRow(), across: createRow(), twist: createRow(), spread: 0};
-    const {grip} = manifold;
-    const {along, across, twist} = grip;
-    const heldX = (along.x * along.impulse + across.x * across.impulse) * carry;
-    const heldY = (along.y * along.impulse + across.y * across.impulse) * carry;
-    const heldZ = (along.z * along.impulse + across.z * across.impulse) * carry;
+    manifold.grip ??= {along: createRow(SLIDING), across: createRow(SWERVING), twist: createRow(TWISTING)};
+    const {a, b, x, y, z, count, points} = manifold;
+    const {along, across, twist} = manifold.grip;
+    const first = along.impulse * carry;
+    const second = across.impulse * carry;
+    const heldX = along.x * first + across.x * second;
+    const heldY = along.y * first + across.y * second;
+    const heldZ = along.z * first + across.z * second;
+    const spread = count > 1 ? findCentre(manifold) : 0;
+    const point = count > 1 ? centre : points[0];
+    const {x: ux, y: uy, z: uz} = findSlip(manifold, point, heldX, heldY, heldZ);
 
-    const isLevel = y > 0.7 || y < -0.7;
-    const scale = 1 / sqrt(isLevel ? x * x + y * y : x * x + z * z);
-    const ux = (isLevel ? y : z) * scale;
-    const uy = isLevel ? -x * scale : 0;
-    const uz = isLevel ? 0 : -x * scale;
-    grip.spread = count > 1 ? findCentre(manifold) : 0;
-    const point = count > 1 ? centre : manifold.points[0];
     aimRow(along, a, b, ux, uy, uz, point);
     aimRow(across, a, b, y * uz - z * uy, z * ux - x * uz, x * uy - y * ux, point);
-    along.impulse = heldX * ux + heldY * uy + heldZ * uz;
-    across.impulse = heldX * across.x + heldY * across.y + heldZ * across.z;
-    pushAlong(along, a, b, along.impulse);
-    pushAlong(across, a, b, across.impulse);
-    twist.impulse *= grip.spread > 0 ? carry : 0;
-    if (grip.spread > 0) {
+    pushAlong(along, a, b, (along.impulse = heldX * ux + heldY * uy + heldZ * uz));
+    pushAlong(across, a, b, (across.impulse = heldX * across.x + heldY * across.y + heldZ * across.z));
+    twist.impulse *= spread > 0 ? carry : 0;
+    if (spread > 0) {
         setRow(twist, a, b, 0, 0, 0, x, y, z, x, y, z);
         pushAlong(twist, a, b, twist.impulse);
     }
+    points[count - 1].row.next = along;
+    along.next = across;
+    across.next = spread > 0 ? twist : null;
+    manifold.spread = spread;
     manifold.hasGrip = true;
-}
-
-/** Coulomb's law: resists sliding with at most the friction times the `load` that presses the bodies together. */
-export function solveFriction({a, b, friction, grip: {along, across, twist, spread}}, load) {
-    const limit = friction * load;
-    const slipAlong = speedAlong(along, a, b);
-    const slipAcross = speedAlong(across, a, b);
-    // One mass for both rows, so that a sliding body is braked straight against its movement.
-    const mass = along.mass < across.mass ? along.mass : across.mass;
-    let first = along.impulse - mass * slipAlong;
-    let second = across.impulse - mass * slipAcross;
-    const squared = first * first + second * second;
-    if (squared > limit * limit) {
-        const scale = limit / sqrt(squared);
-        first *= scale;
-        second *= scale;
-    }
-    pushAlong(along, a, b, first - along.impulse);
-    pushAlong(across, a, b, second - across.impulse);
-    along.impulse = first;
-    across.impulse = second;
-    if (spread > 0) {
-        const most = limit * spread;
-        const wanted = twist.impulse - twist.mass * speedAlong(twist, a, b);
-        const impulse = wanted > most ? most : wanted < -most ? -most : wanted;
-        pushAlong(twist, a, b, impulse - twist.impulse);
-        twist.impulse = impulse;
-    }
 }

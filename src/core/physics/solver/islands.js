@@ -1,3 +1,5 @@
+import {pushEachOther} from './motion.js';
+
 /** A body slower than this (m/s, at its surface) for this long (s) may sleep. */
 export const SLEEP = {speed: 0.03, seconds: 0.5};
 
@@ -21,7 +23,7 @@ function findPushing({broadphase: {pairs}, dt, gravity}) {
         for (let j = 0; j < manifolds.length; j++) {
             const manifold = manifolds[j];
             const {a, b} = manifold;
-            if (!a.isZone && !b.isZone && a.invMass + b.invMass > 0) {
+            if (pushEachOther(a, b)) {
                 pushing.push(manifold);
                 const other = a.isMoving ? b : a;
                 if (a.isMoving !== b.isMoving && other.invMass > 0) {

@@ -45,12 +45,15 @@ export const createMotion = (body) => ({
     // How far it can stray from that path without passing through anything unseen.
     leeway: 0,
     isMoving: false,
+    isWedged: false,
     isZone: body.isTrigger,
     stillFor: 0,
     leader: null,
     island: null,
     body,
 });
+
+export const pushEachOther = (a, b) => !a.isZone && !b.isZone && a.invMass + b.invMass > 0;
 
 /** Sets the inverse mass and inertia. `local` is the inverse inertia of one kilogram in the body’s own axes. */
 export function setInertia(motion, invMass, local, {xx, xy, xz, yx, yy, yz, zx, zy, zz}) {

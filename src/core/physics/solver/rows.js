@@ -1,8 +1,15 @@
+export const PRESSING = 0;
+export const SLIDING = 1;
+export const SWERVING = 2;
+export const TWISTING = 3;
+
 /**
  * One direction in which a contact can push two bodies. `ax…` and `bx…` are the levers about each centre of mass,
  * `sax…` and `sbx…` the spin that a unit of impulse gives each body, and `mass` what the impulse has to move.
  */
-export const createRow = () => ({
+export const createRow = (kind = PRESSING) => ({
+    kind,
+    next: null,
     impulse: 0,
     gap: 0,
     mass: 0,

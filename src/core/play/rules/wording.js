@@ -22,9 +22,9 @@ export function standInsFor(param, when) {
     ].filter(Boolean);
 }
 
-function wordObjects(scene, {ifNone = '…'}, ids = []) {
+function wordObjects(scene, {ifNone = '…', offersCause}, ids = []) {
     const names = ids.map((id) => STAND_INS.get(id) ?? (scene.get(id) ? nameOf(scene.get(id)) : 'a deleted object'));
-    return names.length > 2 ? `${names[0]} (+${names.length - 1} more)` : names.join(', ') || ifNone;
+    return names.length > 2 ? `${names[0]} (+${names.length - 1} more)` : names.join(offersCause ? ' and ' : ' or ') || ifNone;
 }
 
 const WORDS = new Map(
