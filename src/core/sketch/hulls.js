@@ -1,10 +1,11 @@
 import {Box3, Vector3} from 'three';
 import {brushNamed} from './brushes.js';
+import {packNormal} from './mesh/pieces.js';
 
 /**
  * The space that a stroke takes up, as a chain of capsules. Rays test this instead of the triangles.
- * @typedef {{line: Float32Array, box: Box3, center: Vector3, radius: number, flat: boolean}} Hull
- * `line` holds x, y, z and radius for each knot.
+ * @typedef {{line: Float32Array, box: Box3, center: Vector3, radius: number, facings: ?Int32Array}} Hull
+ * `line` holds x, y, z and radius for each knot. A flat stroke's `facings` holds each knot's packed normal.
  */
 
 /** @returns {Hull} */
@@ -28,7 +29,8 @@ export function hullOf(knots, brushName) {
         max.y = y + radius > max.y ? y + radius : max.y;
         max.z = z + radius > max.z ? z + radius : max.z;
     }
-    return {line, box, center: box.getCenter(new Vector3()), radius: box.getSize(new Vector3()).length() / 2, flat: Boolean(brush.thickness)};
+    const facings = brush.thickness ? Int32Array.from(knots.map(({nx, ny, nz}) => packNormal(127 * nx, 127 * ny, 127 * nz))) : null;
+    return {line, box, center: box.getCenter(new Vector3()), radius: box.getSize(new Vector3()).length() / 2, facings};
 }
 
 /** Whether a ray, widened by `slack`, touches a sphere. */
@@ -46,13 +48,13 @@ export const isBetterHit = (hit, other) => !other || hit.miss < other.miss || (h
 
 /**
  * Where a ray meets a hull. `slack` widens the ray into a cone, in metres for each metre that it travels.
- * @returns {?{distance: number, miss: number, core: Vector3}} `core` is on the stroke's centre line; `miss` is the slack used
+ * @returns {?{distance: number, miss: number, core: Vector3, facing: ?Vector3}} `core` is on the stroke's centre line; `miss` is the slack used
  */
 export function hitHull(hull, ray, slack = 0) {
     if (!passesNear(hull, ray, slack)) {
         return null;
     }
-    const {line, flat} = hull;
+    const {line, facings} = hull;
     const {x: ox, y: oy, z: oz} = ray.origin;
     const {x: dx, y: dy, z: dz} = ray.direction;
     let best = null;
@@ -80,11 +82,11 @@ export function hitHull(hull, ray, slack = 0) {
         if (depth > 0 && gapSquared <= reach * reach) {
             const inside = radius * radius - gapSquared;
             const hit = {
-                distance: inside > 0 && !flat ? depth - Math.sqrt(inside) : depth,
+                distance: inside > 0 && !facings ? depth - Math.sqrt(inside) : depth,
                 miss: inside > 0 ? 0 : (Math.sqrt(Math.abs(gapSquared)) - radius) / depth,
             };
             if (isBetterHit(hit, best)) {
-                best = {...hit, core: new Vector3(x + ox, y + oy, z + oz)};
+                best = {...hit, core: new Vector3(x + ox, y + oy, z + oz), facing: facings && new Vector3().fromArray(new Int8Array(facings.buffer), at)};
             }
         }
         ax += ex;

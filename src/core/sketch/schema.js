@@ -20,6 +20,7 @@ export const strokeFields = {
     brush: z.string().min(1).max(60),
     color: colorField,
     size: numberField(STROKE_SIZE),
+    coat: z.int().min(1).optional(),
     // The length comes first, so that a huge list is refused before its points are read.
     points: z.array(z.unknown()).min(1, POINT_COUNT).max(LIMITS.strokePoints, POINT_COUNT).pipe(z.array(positionField)).optional(),
     packed: z

@@ -57,9 +57,9 @@ export function createBatches(group, materials) {
             }
             batchesOf.delete(id);
         },
-        hit(ray, slack) {
+        hit(ray, slack, throughFoliage) {
             group.updateWorldMatrix(true, false);
-            return hitStrokes(batches, group.matrixWorld, ray, slack);
+            return hitStrokes(throughFoliage ? batches.filter(({finish}) => finish !== 'leaf') : batches, group.matrixWorld, ray, slack);
         },
         flush() {
             stale.forEach((batch) => batch.mesh && disposeMesh(batch.mesh));

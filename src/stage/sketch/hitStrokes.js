@@ -13,7 +13,7 @@ export function hitStrokes(batches, matrix, worldRay, slack = 0) {
         for (let index = 0; index < count; index++) {
             const hit = hitHull(slots[index].hull, ray, slack);
             if (hit && isBetterHit(hit, best)) {
-                best = {...hit, id: slots[index].id, flat: slots[index].hull.flat};
+                best = {...hit, id: slots[index].id};
             }
         }
     }
@@ -22,6 +22,10 @@ export function hitStrokes(batches, matrix, worldRay, slack = 0) {
     }
     const point = ray.at(best.distance, new Vector3()).applyMatrix4(matrix);
     const core = best.core.applyMatrix4(matrix);
-    const normal = best.flat ? worldRay.direction.clone().negate() : point.clone().sub(core).normalize();
-    return {...best, point, core, normal, distance: point.distanceTo(worldRay.origin)};
+    const outward = best.facing?.transformDirection(matrix) ?? point.clone().sub(core).normalize();
+    const normal = outward.lengthSq() > 0 ? outward : worldRay.direction.clone();
+    if (normal.dot(worldRay.direction) > 0) {
+        normal.negate();
+    }
+    return {id: best.id, miss: best.miss, flat: Boolean(best.facing), point, core, normal, distance: point.distanceTo(worldRay.origin)};
 }

@@ -5,24 +5,24 @@ import {createSharedResources} from '../sharedResources';
 // because added light can't be seen against a pale backdrop.
 const HALO = {
     vertexShader: `
-        varying vec3 vTint;
-        varying vec3 vFacing;
-        varying vec3 vToEye;
+        attribute vec3 ahead;
+        varying vec3 tint, facing, toEye;
         void main() {
             vec4 seen = modelViewMatrix * vec4(position, 1.0);
-            vTint = color.rgb;
-            vFacing = normalize(normalMatrix * normal);
-            vToEye = -seen.xyz;
+            vec3 along = mat3(modelViewMatrix) * (ahead - position);
+            facing = normalize(normalMatrix * normal);
+            along -= facing * dot(along, facing);
+            along /= max(length(along), 1e-9);
+            // Most of the view's slant along the line is left out, or a line that runs away from the eye would go dark.
+            toEye = 0.7 * along * dot(seen.xyz, along) - seen.xyz;
+            tint = color.rgb;
             gl_Position = projectionMatrix * seen;
         }`,
     fragmentShader: `
-        varying vec3 vTint;
-        varying vec3 vFacing;
-        varying vec3 vToEye;
+        varying vec3 tint, facing, toEye;
         void main() {
-            float headOn = max(0.0, dot(normalize(vFacing), normalize(vToEye)));
-            gl_FragColor = vec4(vTint, 0.6 * pow(headOn, 6.0));
-            #include <colorspace_fragment>
+            float headOn = abs(dot(normalize(facing), normalize(toEye)));
+            gl_FragColor = linearToOutputTexel(vec4(tint, 0.42 * pow(headOn, 5.0)));
         }`,
 };
 
@@ -30,7 +30,7 @@ const HALO = {
 function letLightThrough(shader) {
     shader.fragmentShader = shader.fragmentShader.replace(
         '#include <emissivemap_fragment>',
-        'totalEmissiveRadiance += 0.2 * diffuseColor.rgb; diffuseColor.rgb *= 0.82;',
+        'totalEmissiveRadiance += 0.36 * diffuseColor.rgb; diffuseColor.rgb *= 0.66;',
     );
 }
 
@@ -39,7 +39,7 @@ function createMaterials() {
         lit: new MeshStandardMaterial({vertexColors: true, roughness: 0.6}),
         leaf: Object.assign(new MeshStandardMaterial({vertexColors: true, roughness: 0.8, side: DoubleSide}), {onBeforeCompile: letLightThrough}),
         flat: new MeshBasicMaterial({vertexColors: true, toneMapped: false}),
-        halo: new ShaderMaterial({...HALO, vertexColors: true, transparent: true, depthWrite: false}),
+        halo: new ShaderMaterial({...HALO, vertexColors: true, transparent: true, depthWrite: false, side: DoubleSide, forceSinglePass: true}),
     };
     return {...byFinish, dispose: () => Object.values(byFinish).forEach((material) => material.dispose())};
 }

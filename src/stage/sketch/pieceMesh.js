@@ -1,5 +1,5 @@
 import {BufferAttribute, BufferGeometry, Mesh, Sphere} from 'three';
-import {indexOf} from 'core/sketch/mesh/pieces';
+import {BLOCK, indexOf} from 'core/sketch/mesh/pieces';
 import {DECOR, putOnLayer} from '../layers';
 
 /** A piece as three's geometry. Its `box` is given, because measuring the vertices would cost more than making them. */
@@ -10,6 +10,11 @@ export function geometryOf(piece, box) {
         .setAttribute('position', new BufferAttribute(positions, 3))
         .setAttribute('normal', new BufferAttribute(new Int8Array(normals.buffer, normals.byteOffset, normals.byteLength), 4, true))
         .setAttribute('color', new BufferAttribute(colors, 4, true));
+    if (piece.finish === 'halo') {
+        const ahead = new Float32Array(positions.length);
+        ahead.set(positions.subarray(3 * BLOCK));
+        geometry.setAttribute('ahead', new BufferAttribute(ahead, 3));
+    }
     return Object.assign(geometry, {boundingBox: box, boundingSphere: box.getBoundingSphere(new Sphere())});
 }
 

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {STROKE_SIZE} from 'core/sketch';
-import {ColorPicker, Divider, FieldError, IconButton, NumberField, Row, Section, Slider, Swatch, Text, useLayout} from 'app/components';
+import {ColorPicker, Divider, FieldError, IconButton, NumberField, Row, Slider, Swatch, Text, useLayout} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {PAINTS} from 'app/theme/paints';
 import {BrushPicker} from './BrushPicker';
@@ -18,13 +18,14 @@ function Colors({color, recentColors, onChange}) {
     return (
         <ColorPicker value={color} paints={paints} onChange={onChange} onCommit={onChange}>
             {recentColors.length > 0 && (
-                <Section title="Recent" gap={2}>
-                    <Row wrap gap={0} role="radiogroup" aria-label="Recent colours">
+                <Row>
+                    <Text>Recent</Text>
+                    <Row wrap grow gap={0} role="radiogroup" aria-label="Recent colours">
                         {recentColors.map((recent) => (
                             <Swatch key={recent} color={recent} selected={recent === color} onPress={() => onChange(recent)} />
                         ))}
                     </Row>
-                </Section>
+                </Row>
             )}
         </ColorPicker>
     );

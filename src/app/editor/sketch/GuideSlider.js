@@ -54,7 +54,7 @@ const useStyles = makeStyles(({colors, radius, textScale}) => ({
     capsule: {
         flex: 1,
         maxHeight: 244,
-        minWidth: 48 * textScale,
+        minWidth: 52 * textScale,
         paddingVertical: 14,
         alignItems: 'center',
         backgroundColor: colors.surface,

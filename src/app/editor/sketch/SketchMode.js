@@ -10,6 +10,10 @@ import {SketchHints} from './SketchHints';
 import {SymmetryPanel} from './SymmetryPanel';
 import {ToolButtons, ToolPills} from './Tools';
 import {useSitting} from './useSitting';
+import {ViewButton} from './ViewButton';
+
+// In points of height. With less, as under the colour mixer or the keyboard, the side controls step aside.
+const ROOM_FOR = {tools: 180, viewButton: 244};
 
 const PANELS = {guide: GuidePanel, symmetry: SymmetryPanel, options: OptionsPanel};
 
@@ -17,6 +21,7 @@ const PANELS = {guide: GuidePanel, symmetry: SymmetryPanel, options: OptionsPane
 export function SketchMode({objectId}) {
     const sitting = useSitting(objectId);
     const [panel, setPanel] = useState(null);
+    const [room, setRoom] = useState(Infinity);
     if (!sitting) {
         return null;
     }
@@ -29,9 +34,9 @@ export function SketchMode({objectId}) {
             header={<SketchHeader pad={pad} />}
             panel={OpenPanel ? <OpenPanel easel={easel} onClose={() => setPanel(null)} /> : <BrushPanel easel={easel} onOptions={() => setPanel('options')} />}>
             <ToolPills easel={easel} onPanel={togglePanel} />
-            <View style={styles.sides}>
-                <ToolButtons easel={easel} sketchId={pad.objectId} />
-                <GuideSlider easel={easel} />
+            <View style={styles.sides} onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.height)}>
+                {room >= ROOM_FOR.tools && <ToolButtons easel={easel}>{room >= ROOM_FOR.viewButton && <ViewButton sketchId={pad.objectId} />}</ToolButtons>}
+                {room >= ROOM_FOR.tools && <GuideSlider easel={easel} />}
             </View>
             <SketchHints easel={easel} pad={pad} />
         </EditorLayout>

@@ -9,7 +9,6 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import {Icon, IconButton, Text, Touchable, useLayout} from 'app/components';
 import {makeStyles, useTheme} from 'app/theme';
 import {useEaselState} from './useSitting';
-import {ViewButton} from './ViewButton';
 
 /** The props of a button that takes up a tool, and puts it down again for the brush. */
 function useToolSwitch(easel) {
@@ -45,7 +44,7 @@ export function ToolPills({easel, onPanel}) {
     );
 }
 
-export function ToolButtons({easel, sketchId}) {
+export function ToolButtons({easel, children}) {
     const styles = useStyles();
     const {straight} = useEaselState(easel);
     const toolSwitch = useToolSwitch(easel);
@@ -61,7 +60,7 @@ export function ToolButtons({easel, sketchId}) {
             <IconButton variant="floating" icon={PaintBucket} label="Recolour" {...toolSwitch('recolor')} />
             <IconButton variant="floating" icon={Pipette} label="Eyedropper" {...toolSwitch('eyedropper')} />
             <IconButton variant="floating" icon={Hand} label="Move the view" {...toolSwitch('view')} />
-            <ViewButton sketchId={sketchId} />
+            {children}
         </View>
     );
 }
@@ -81,5 +80,5 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
         backgroundColor: colors.surface,
     },
     active: {backgroundColor: colors.accentSoft},
-    buttons: {flexWrap: 'wrap', justifyContent: 'center', alignContent: 'flex-start', flexGrow: 1, gap: 6, pointerEvents: 'box-none'},
+    buttons: {justifyContent: 'center', gap: 6, pointerEvents: 'box-none'},
 }));

@@ -9,8 +9,8 @@ import {createWidthTracker, travelBetween} from './widths.js';
  * @typedef {{ray: Ray, pointAngle: number, time: number, pressure?: number}} Touch
  * `pointAngle` is what one point of the screen spans, in radians. Only a stylus has a `pressure`.
  * @typedef {object} Probe finds what a ray meets, in the world's space, or null
- * @property {(ray: Ray, slack: number, sketchId?: string) => ?{id, point, core, normal, flat}} stroke
- * @property {(ray: Ray) => ?{point, normal}} surface any object, stroke or the floor
+ * @property {(ray: Ray, slack: number, only?: {sketchId?: string, throughFoliage?: boolean}) => ?{id, point, core, normal, flat}} stroke
+ * @property {(ray: Ray, underPaint: boolean) => ?{point, normal}} surface any object, stroke or the floor; or what flat strokes are painted on
  */
 
 /** How near to a stroke a touch must be to count as on it, in points. */
@@ -34,7 +34,7 @@ export function startBrushGesture({pad, probe, guideNow, symmetry, varyWidth, jo
     function hitFor({ray}) {
         const guide = guideNow();
         if (guide.shape === 'surface') {
-            return probe.surface(ray);
+            return probe.surface(ray, Boolean(thickness));
         }
         return hitGuide(shift ? {...guide, center: normalOfPlane(guide).multiplyScalar(shift).add(guide.center)} : guide, ray);
     }
@@ -43,7 +43,7 @@ export function startBrushGesture({pad, probe, guideNow, symmetry, varyWidth, jo
     function firstHitFor(touch) {
         const guide = guideNow();
         const slack = TOUCH_SLACK * touch.pointAngle;
-        const earlier = joinStrokes && guide.shape !== 'surface' && probe.stroke(touch.ray, slack);
+        const earlier = joinStrokes && guide.shape !== 'surface' && probe.stroke(touch.ray, slack, {throughFoliage: true});
         const root = earlier && (thickness ? earlier.point : earlier.core);
         shift = root && guide.loose ? normalOfPlane(guide).dot(root.clone().sub(guide.center)) : 0;
         shift = earlier?.flat && shift > 0 && shift < TALLEST_PILE ? 0 : shift;

@@ -26,7 +26,7 @@ const firstPoints = ({positions, widths, normals}, count) => ({
  * @param {{brush, color, size, smoothing, straight, copies: Matrix4[], metresPerPoint: number, gesture}} options
  */
 export function startLine(pad, start, {brush, color, size, smoothing, straight, copies, metresPerPoint, gesture}) {
-    const {thickness, scatter} = brushNamed(brush);
+    const {thickness, faces, scatter} = brushNamed(brush);
     const frame = pad.frameAt(start.point);
     const unframe = frame.clone().invert();
     const unturn = new Matrix3().getNormalMatrix(unframe);
@@ -40,7 +40,7 @@ export function startLine(pad, start, {brush, color, size, smoothing, straight, 
     const sampleOf = ({point, normal, width}) => [
         ...point.clone().applyMatrix4(unframe).toArray(),
         straight ? 1 : width,
-        ...(thickness ? normal.clone().applyNormalMatrix(unturn).toArray() : [0, 0, 0]),
+        ...(faces ? normal.clone().applyNormalMatrix(unturn).toArray() : [0, 0, 0]),
     ];
     const newPen = () => createPen(sampleOf(start), {spacing, smoothing: straight ? 0 : smoothing, longestGap});
     const room = () => Math.floor(pad.pointsLeft() / copies.length);
@@ -54,7 +54,7 @@ export function startLine(pad, start, {brush, color, size, smoothing, straight, 
         const fitting = Math.min(path.widths.length, room());
         if (fitting > 0) {
             const strokes = strokesAlong(firstPoints(path, fitting));
-            pad.add(thickness ? strokes.map((stroke) => ({...stroke, path: pad.coats.lay(stroke.path, style.size)})) : strokes, start.point, gesture);
+            pad.add(thickness ? strokes.map(pad.coats.lay) : strokes, start.point, gesture);
             ids = copies.map(() => pad.newId());
         }
         if (fitting < path.widths.length) {

@@ -16,7 +16,7 @@ export function startRubGesture({pad, probe, onStrokes}) {
             for (let step = 0; step < steps; step++) {
                 const ray = touch.ray.clone();
                 ray.direction.lerp((last ?? touch).ray.direction, step / steps).normalize();
-                ids.add(probe.stroke(ray, TOUCH_SLACK * touch.pointAngle, pad.objectId)?.id);
+                ids.add(probe.stroke(ray, TOUCH_SLACK * touch.pointAngle, {sketchId: pad.objectId})?.id);
             }
             last = steps > 0 ? touch : last;
             onStrokes([...ids].filter(Boolean), gesture);

@@ -14,7 +14,7 @@ export function openSketchpad({scene, history, newId, objectId = newId()}) {
     const originals = new Map();
     const strokes = scene.ownedBy(objectId, 'strokes');
     const counts = {strokes: strokes.length, done: 0, undone: 0};
-    let order = strokes.pop()?.order;
+    let order = strokes[strokes.length - 1]?.order;
     let lastGesture;
 
     const stopListening = scene.subscribe(({changes, source}) => {
@@ -58,7 +58,7 @@ export function openSketchpad({scene, history, newId, objectId = newId()}) {
     return {
         objectId,
         newId,
-        coats: createCoats(),
+        coats: createCoats(strokes),
         subscribe: changed.on,
         strokeCount: () => counts.strokes,
         pointsLeft: () => LIMITS.scenePoints - scene.totals().points,

@@ -91,20 +91,23 @@ export function growLeaves(spots, color, random) {
     return piece;
 }
 
-/** A five-petalled flower near each spot, from the full colour to nearly white. The first is exactly on its spot. */
+/** A five-petalled flower near each spot, from the full colour to nearly white. Most open towards the artist, and the first is exactly on its spot. */
 export function growBlossom(spots, color, random) {
     const piece = newPiece('leaf', spots.length * (PETALS + 1));
     const writeBlade = createBladeWriter(piece);
     const deep = color.clone().multiply(color).lerp(color, 0.1);
     spots.forEach((spot, index) => {
         const outward = outwardFrom(spot, random);
-        const root = new Vector3().copy(spot).addScaledVector(outward, index && 1.8 * spot.radius * Math.sqrt(random()));
+        const root = new Vector3().copy(spot).addScaledVector(outward, index && spot.radius * (0.5 + 1.5 * random()));
+        const front = new Vector3(spot.nx, spot.ny, spot.nz).multiplyScalar(index % 3 === 2 ? -1 : 1);
         const facing = skyward(random)
-            .addScaledVector(outward, index ? 1 : 0.2)
+            .multiplyScalar(0.7)
+            .add(front)
+            .addScaledVector(outward, index ? 0.9 : 0.2)
             .normalize();
         const forward = squareTo(facing).applyAxisAngle(facing, 2 * Math.PI * random());
         const length = spot.radius * (0.75 + 0.45 * random());
-        const paleness = 1.3 * random() - 0.55;
+        const paleness = 1.35 * random() - 0.5;
         const outer = color.clone().lerp(paleness > 0 ? WHITE : deep, Math.abs(paleness));
         for (let petal = 0; petal < PETALS; petal++) {
             writeBlade(PETAL, root, forward.applyAxisAngle(facing, (2 * Math.PI) / PETALS), facing, length, deep, outer);

@@ -89,6 +89,6 @@ function withProfile(knots, profile, size) {
 
 /** @returns {Knot[]} a path without its repeated points, and with the brush's widths */
 export function knotsOf(path, brush, size) {
-    const knots = distinctKnots(brush.thickness ? path : {...path, normals: null}, size / 2);
+    const knots = distinctKnots(brush.faces ? path : {...path, normals: null}, size / 2);
     return brush.profile && knots.length > 1 ? withProfile(knots, brush.profile, size) : knots;
 }

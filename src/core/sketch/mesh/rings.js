@@ -51,7 +51,7 @@ export function createRingWriter(piece, {thickness, scale, facing}) {
         const x = +knot.x + tx * out * scale;
         const y = +knot.y + ty * out * scale;
         const z = +knot.z + tz * out * scale;
-        const tilt = thickness && radius > 0 ? 0 : 126 * lean;
+        const tilt = thickness ? 0 : 126 * lean;
         const upward = tilt === 0 ? 126 : +sqrt(126 * 126 - tilt * tilt);
         const sideways = thickness ? upward * FLAT_EDGE_SHADING : upward;
 

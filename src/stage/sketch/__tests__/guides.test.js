@@ -64,10 +64,13 @@ test('on objects, a line follows the surface and breaks where it falls to the fl
     expectAll([onFloor], ({y}) => y, 0);
 });
 
-test('a branch starts in the middle of its trunk, wherever the plane is', () => {
+test('a branch starts in the middle of its trunk, wherever the plane is and whatever leaves hide it', () => {
     const {easel, draw} = open({brush: 'tube'});
     draw(across({x: 195, y: 600}, {x: 195, y: 200}));
     easel.setDepth(1);
+    easel.set({brush: 'leaves'});
+    draw(across({x: 100, y: 400}, {x: 300, y: 400}));
+    easel.set({brush: 'taper'});
     const [[root]] = draw(across({x: 203, y: 400}, {x: 300, y: 300}));
     expect(Math.hypot(root.x, root.z)).toBeLessThan(0.001);
 });
@@ -89,9 +92,22 @@ test('a straight line ignores the way that the finger took', () => {
     expectAll(draw([...across({x: 100, y: 422}, {x: 200, y: 200}), {x: 300, y: 422}]), ({y}) => y, 1);
 });
 
-test('a flat stroke lies just above the one that it crosses', () => {
-    const {draw} = open({brush: 'marker'});
+test('a flat stroke lies just above the one that it crosses, also after reopening', () => {
+    const {draw, scene, pad} = open({brush: 'ribbon'});
     const [under, over, apart] = [SHORT, SHORT, across({x: 10, y: 10}, {x: 90, y: 10})].map((points) => draw(points)[0][0].z);
-    expect(over - under).toBeCloseTo(0.0003, 4);
+    expect(over - under).toBeCloseTo(0.0002, 4);
     expect(apart).toBeCloseTo(under, 4);
+    const [[later]] = open({brush: 'ribbon', entries: scene.entries(), objectId: pad.objectId}).draw(SHORT);
+    expect(later.z - over).toBeCloseTo(0.0002, 4);
+});
+
+test('marker on an object takes one coat for each colour', () => {
+    const cube = newObject({id: numberedId(1), kind: 'shape', position: [0, 1, 0]});
+    const {easel, draw} = open({brush: 'marker', entries: [{collection: 'objects', record: cube}]});
+    easel.chooseGuide('surface');
+    const heights = ['#111111', '#111111', '#222222'].map((color) => {
+        easel.set({color});
+        return Math.max(...draw(SHORT)[0].map(({z}) => z));
+    });
+    expect(heights).toEqual([0.5002, 0.5002, 0.5004].map((z) => expect.closeTo(z, 4)));
 });

@@ -27,7 +27,7 @@ const fragmentShader = `
     void main() {
         vec2 cell = place * cells;
         float grid = lineAt(fract(cell - 0.5) - 0.5, fwidth(cell));
-        float edge = lineAt(min(place, 1.0 - place) + 1.0 - edges, 3.0 * fwidth(place));
+        float edge = lineAt(min(place, 1.0 - place) + 1.0 - edges, 2.0 * fwidth(place));
         float floorCut = lineAt(vec2(height), vec2(2.0 * fwidth(height)));
         float slant = 1.0 - abs(dot(normalize(facing), normalize(toEye)));
         gl_FragColor = linearToOutputTexel(vec4(tint, max(0.06 + 0.14 * slant * slant + 0.16 * grid, 0.7 * max(edge, floorCut))));

@@ -6,7 +6,7 @@ const NEAREST = 0.25;
 const FARTHEST = 1.75;
 
 // How much of the clear area a new plane, sphere or cylinder takes up.
-const FILL = {plane: [0.74, 0.72], sphere: 0.62, cylinder: 0.4};
+const FILL = {plane: [0.66, 0.74], sphere: 0.62, cylinder: 0.4};
 
 export const headingOf = (camera) => new Euler().setFromQuaternion(camera.quaternion, 'YXZ').y;
 
