@@ -129,7 +129,7 @@ export const describeContract = (server) =>
                 scene: {version: 2},
                 cursor: null,
                 items: [
-                    {id: side.saveId, cause: 'notChosen', changes: {lines: ['Removed Cube 1', 'Added Cube 3']}},
+                    {id: side.saveId, cause: 'notChosen', changes: {lines: ['Added Cube 3', 'Removed Cube 1']}},
                     {id: '2', cause: 'merge', objectCount: 2, device: {name: 'Studio headset'}, changes: {lines: ['Added Cube 2', 'Moved Cube 1'], more: 0}},
                     {id: '1', cause: null},
                 ],

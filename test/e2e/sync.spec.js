@@ -18,7 +18,7 @@ test('a new scene syncs, an offline edit waits and then syncs, and the second of
         await expect(first.page.getByText('No scenes yet')).toBeVisible();
         await expect(first.editor.button('Browse Discovery')).toBeVisible();
         await first.editor.create('Desk');
-        await first.editor.press('Add', 'Cube', 'Save', 'Back');
+        await first.editor.press('Add', 'Shapes', 'Cube', 'Save', 'Back');
         await expect(first.library.card('Desk')).toContainText('Synced');
         const picture = await readPixels(await user.must.get(`/scenes/${(await onServer()).id}/thumbnail`));
         expect(picture.find(([red, green]) => green > red + 50).share).toBeGreaterThan(0.05);
@@ -48,7 +48,7 @@ test('a new scene syncs, an offline edit waits and then syncs, and the second of
         ]) {
             await phone.editor.open('Desk');
             await phone.goOffline();
-            await phone.editor.press('Add', added, 'Back');
+            await phone.editor.press('Add', 'Shapes', added, 'Back');
             await expect(phone.library.card('Desk')).toContainText('Pending');
         }
         await first.goOnline();

@@ -21,6 +21,12 @@ export function createCache({store, openScenes, activity, assets, now}, {limit, 
             }),
         );
 
+    // Measuring walks a scene's records, so it is done again only after the scene has changed.
+    const measured = new Map();
+    store.subscribe((ids) => ids.forEach((id) => measured.delete(id)));
+    const measure = (id) =>
+        measured.get(id) ?? store.transaction(async (tx) => measured.set(id, {bytes: await tx.recordBytes(id), assetIds: await tx.assetIds(id)}).get(id));
+
     async function takeStock() {
         const items = (await collected.cached()).map((item) => ({...item, collected: true}));
         for (const row of await store.where('downloaded')) {
@@ -31,8 +37,7 @@ export function createCache({store, openScenes, activity, assets, now}, {limit, 
                 usedAt,
                 unsent: Boolean(row.waiting),
                 kept: mustStay(row),
-                bytes: await store.recordBytes(id),
-                assetIds: await store.assetIds(id),
+                ...(await measure(id)),
             });
         }
         // An unsent file that no scene names may still be wanted by an undo, a side set aside or an import under way.

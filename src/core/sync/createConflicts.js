@@ -19,7 +19,7 @@ function describeSide(base, side, {deleted, ...about}) {
 }
 
 /** Shows and settles conflicts. Both sides are on the device, so neither needs a connection. */
-export function createConflicts({store, openScenes, assets, newId, now}, sync) {
+export function createConflicts({store, openScenes, thumbnails, assets, newId, now}, sync) {
     const readSides = (id) =>
         store.transaction(async (tx) => {
             const answer = await tx.otherSide(id);
@@ -71,16 +71,16 @@ export function createConflicts({store, openScenes, assets, newId, now}, sync) {
                 version: answer.version,
                 mine: describeSide(base, mine, {deleted: row.deleting, editedAt: row.editedAt}),
                 other: describeSide(base, other, {deleted: answer.deleted, editedAt: Date.parse(answer.updatedAt), device: answer.updatedBy}),
-                merge: merge && (merge.refusal ? {refusal: merge.refusal} : describeMerge(merge)),
+                merge: merge && (merge.refusal ? {refusal: merge.refusal} : {...describeMerge(merge), entries: [...merge.entries.values()]}),
             };
         },
 
         /**
          * Moves the scene onto the other side's version, with the chosen records. Mine is set aside for History in the
          * same transaction that replaces it; the other side is there already.
-         * @param {{choice: 'keepMine' | 'keepOther' | 'merge', version: number}} decision `version` is the one that was shown
+         * @param {{choice: 'keepMine' | 'keepOther' | 'merge', version: number, thumbnail?: Uint8Array}} decision `version` is the one that was shown
          */
-        async resolve(id, {choice, version}) {
+        async resolve(id, {choice, version, thumbnail}) {
             await openScenes.change(id, async () => {
                 const sides = await readSides(id);
                 if (sides?.answer.version !== version) {
@@ -107,12 +107,13 @@ export function createConflicts({store, openScenes, assets, newId, now}, sync) {
                             title: entries.get(SCENE).record.title,
                             baseVersion: version,
                             conflictVersion: 0,
-                            filesReady: assetIdsOf([...entries.values()]).length === 0,
+                            filesReady: false,
                             setAside: fresh.setAside + Number(setsAside),
                         });
                     },
                 };
             });
+            await thumbnails.offer(id, thumbnail);
             sync.push(id);
             sync.fetchFiles(id);
         },

@@ -1,11 +1,11 @@
 import {AppError} from '../errors.js';
 import {parseInput} from '../fields.js';
 import {createScene} from '../scene/createScene.js';
-import {assetIdsOf, blankEntries} from '../scene/objects.js';
+import {blankEntries} from '../scene/objects.js';
 import {SCENE, titleField} from '../scene/schema.js';
 import {asAdded, byId, editsFor, retitled} from './changes.js';
 import {downloadRecords} from './pullScene.js';
-import {missingScene} from './rows.js';
+import {downloadedWith, missingScene} from './rows.js';
 import {summarize} from './summary.js';
 import {copyTitle} from './titles.js';
 
@@ -26,7 +26,7 @@ export function createLibrary(parts, sync) {
 
     async function add({title, entries, copyOf, thumbnail}) {
         const id = newId();
-        const content = entries ? {downloaded: true, filesReady: assetIdsOf(entries).length === 0, usedAt: now()} : {copyOf};
+        const content = entries ? {...downloadedWith(entries), usedAt: now()} : {copyOf};
         await store.transaction(async (tx) => {
             await tx.put([{id, title, createdAt: now(), editedAt: now(), unsent: true, ...content}]);
             await tx.writeEdits(id, asAdded(retitled(entries ?? [], title)));
@@ -65,6 +65,7 @@ export function createLibrary(parts, sync) {
             // A full disk mustn't stop anyone looking at a scene.
             await store.update(id, {usedAt: now()}).catch(() => {});
             sync.wake();
+            sync.fetchFiles(id);
             const startSync = () => {
                 sync.push(id);
             };

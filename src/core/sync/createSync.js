@@ -1,6 +1,6 @@
 import {AppError} from '../errors.js';
 import {createSignal} from '../signal.js';
-import {isRefusal} from './failures.js';
+import {isRefusal, worthTelling} from './failures.js';
 import {createLane} from './lane.js';
 import {pauseScene} from './pauseScene.js';
 import {pullList} from './pullList.js';
@@ -21,7 +21,7 @@ export function createSync(parts) {
             await run(id);
             activity.set(id, {[name]: undefined});
         } catch (error) {
-            activity.set(id, {[name]: error});
+            activity.set(id, {[name]: worthTelling(error, network.isOnline())});
             throw error;
         }
     };
@@ -32,12 +32,12 @@ export function createSync(parts) {
             () => {},
         );
 
-    const pictures = lane(3, thumbnails.refresh);
+    const pictures = createLane({width: 3, run: thumbnails.refresh, timers, shouldRetry: () => false});
     const files = lane(
         2,
         reporting('fileError', (id) => downloadFiles(parts, id).then(downloaded.emit)),
     );
-    const fetchWanted = () => Promise.all([nudgeAll(files, 'lackingFiles'), nudgeAll(pictures, 'staleThumbnail')]);
+    const fetchWanted = () => network.isOnline() && Promise.all([nudgeAll(files, 'lackingFiles'), nudgeAll(pictures, 'staleThumbnail')]);
     const scenes = lane(
         4,
         reporting('syncError', async (id) => {
@@ -50,8 +50,8 @@ export function createSync(parts) {
             await pullList(parts);
         } finally {
             nudgeAll(scenes, 'outOfStep');
-            fetchWanted();
         }
+        fetchWanted();
     });
 
     const stops = [

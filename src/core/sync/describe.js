@@ -78,8 +78,8 @@ export function describeChanges(changes, recordOf) {
     const distinct = new Map();
     lines.forEach((line) => distinct.set(line.text, {...line, count: (distinct.get(line.text)?.count ?? 0) + 1}));
     const worded = [...distinct.values()].map(({kind, text, verb, noun, count}) => ({kind, text: noun ? `${verb} ${countOf(count, noun)}` : text}));
-    const comesFirst = ({kind}) => kind === 'added' || kind === 'removed';
-    return [...worded.filter(comesFirst), ...worded.filter((line) => !comesFirst(line))];
+    const rankOf = ({kind}) => ['added', 'removed', kind].indexOf(kind);
+    return [0, 1, 2].flatMap((rank) => worded.filter((line) => rankOf(line) === rank));
 }
 
 const LINES_KEPT = 3;

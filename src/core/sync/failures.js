@@ -1,4 +1,4 @@
-import {AppError, messageOf} from '../errors.js';
+import {AppError} from '../errors.js';
 import {nameOf} from '../scene/objects.js';
 
 const REFUSALS = [400, 404, 413, 415, 422];
@@ -15,8 +15,10 @@ export function nameRefusedObject(error, records) {
     return new AppError(error.code, `“${nameOf(object)}” can’t be uploaded. ${error.reason ?? error.message}`, {status: error.status, objectId: object.id});
 }
 
-/** Why a scene isn't moving, for its card. Being offline needs no explaining. */
-export function problemOf({storeError, syncError, fileError}) {
-    const error = [storeError, syncError, fileError].find((found) => found && found.code !== 'offline');
-    return error ? messageOf(error) : null;
+/** The error to show on a card, if any. Being offline needs no explaining, but a server that doesn't answer does. */
+export function worthTelling(error, online) {
+    if (error.code !== 'offline') {
+        return error;
+    }
+    return online ? new AppError('offline', 'Can’t reach the server. It will be tried again.') : undefined;
 }

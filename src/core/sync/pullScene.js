@@ -1,7 +1,7 @@
 import {SCENE} from '../scene/schema.js';
 import {entriesFromWire} from '../scene/wire.js';
 import {asAdded, byId, changesBetween, retitled} from './changes.js';
-import {hasOwnChanges, inStepWith, markGone, newestVersion} from './rows.js';
+import {downloadedWith, hasOwnChanges, inStepWith, markGone, newestVersion} from './rows.js';
 import {changesFromDelta} from './wire.js';
 
 const fetchScene = ({api}, id, sinceVersion) => api.get(`/scenes/${id}`, {query: {includeDeleted: true, sinceVersion}});
@@ -21,6 +21,7 @@ async function fetchBase(parts, row) {
 export async function downloadRecords(parts, row, {revive = false} = {}) {
     const answer = await (hasOwnChanges(row) && !row.copyOf ? fetchBase(parts, row) : fetchScene(parts, row.copyOf ?? row.id));
     const entries = entriesFromWire(answer);
+    const here = downloadedWith(entries);
     await parts.store.transaction(async (tx) => {
         const fresh = await tx.get(row.id);
         if (!fresh || fresh.downloaded || (fresh.gone && !row.gone)) {
@@ -29,7 +30,7 @@ export async function downloadRecords(parts, row, {revive = false} = {}) {
         const renamed = asAdded(retitled(entries, fresh.title));
         if (fresh.copyOf) {
             await tx.writeEdits(row.id, renamed);
-            await tx.update(row.id, {downloaded: true, copyOf: null});
+            await tx.update(row.id, {...here, copyOf: null});
         } else if (answer.deleted && !revive && !fresh.unsent) {
             await markGone(tx, fresh, answer.version);
         } else {
@@ -39,7 +40,7 @@ export async function downloadRecords(parts, row, {revive = false} = {}) {
                 ...(hasOwnChanges(fresh) ? {baseVersion: answer.version} : inStepWith(answer)),
                 ...(answer.deleted && {unsent: true, cause: 'restore'}),
                 serverVersion: newestVersion(row, fresh, answer),
-                downloaded: true,
+                ...here,
                 gone: false,
             });
         }

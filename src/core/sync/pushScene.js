@@ -60,6 +60,10 @@ export async function sendFrozen(parts, row) {
 
 /** Freezes the unsent records as one save, and sends it. */
 export async function sendEdits(parts, {id}) {
+    // Once frozen a save must be sent, even if the user goes on to delete the large file that it names.
+    if (!parts.network.isOnline()) {
+        throw new AppError('offline', 'No connection');
+    }
     const row = await parts.store.transaction(async (tx) => {
         const {cause, baseVersion, serverVersion} = await tx.get(id);
         if (!(await tx.dropEmptyEdits(id)) && !cause) {

@@ -1,4 +1,5 @@
 import {AppError} from '../errors.js';
+import {assetIdsOf} from '../scene/objects.js';
 
 export const missingScene = () => new AppError('missing', 'This scene is no longer in your Library');
 
@@ -11,6 +12,8 @@ export const newestVersion = (asked, fresh, answer) =>
 
 /** A row's fields once it stands at the server's version. */
 export const inStepWith = (summary) => ({title: summary.title, editedAt: Date.parse(summary.updatedAt), baseVersion: summary.version});
+
+export const downloadedWith = (entries) => ({downloaded: true, filesReady: assetIdsOf(entries).length === 0});
 
 export const NOT_DOWNLOADED = {downloaded: false, filesReady: false, keepOffline: false, usedAt: 0};
 

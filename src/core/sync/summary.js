@@ -1,4 +1,9 @@
-import {problemOf} from './failures.js';
+import {messageOf} from '../errors.js';
+
+function problemOf({storeError, syncError, fileError}) {
+    const error = storeError ?? syncError ?? fileError;
+    return error ? messageOf(error) : null;
+}
 
 function syncStateOf(row, {storeError}) {
     if (row.conflictVersion) {

@@ -37,8 +37,8 @@ export async function downloadFiles(parts, id) {
     }
     const onProgress = (fraction) => activity.set(id, {fetched: Math.floor(fraction * 100) / 100});
     try {
-        onProgress(0);
         if (!row.downloaded) {
+            onProgress(0);
             await downloadRecords(parts, row);
         }
         const ids = await store.assetIds(id);

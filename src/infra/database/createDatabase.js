@@ -1,3 +1,4 @@
+import {cancelled} from 'core/cancel';
 import {AppError} from 'core/errors';
 import {createQueue} from 'core/sync/queue';
 
@@ -16,7 +17,10 @@ const explain = (error) =>
  * @returns {Promise<import('core/ports/database').Database>}
  */
 export async function createDatabase(connection) {
-    const inTurn = createQueue();
+    const queue = createQueue();
+    let closed = false;
+    // Work that outlives a sign-out must never reach the closed native connection.
+    const inTurn = (work) => queue(() => (closed ? Promise.reject(cancelled()) : work()));
 
     async function query(sql, params = []) {
         try {
@@ -48,6 +52,10 @@ export async function createDatabase(connection) {
     return {
         query: (sql, params) => inTurn(() => query(sql, params)),
         transaction: (work) => inTurn(() => transact(work)),
-        close: () => inTurn(() => (connection.closeAsync ? connection.closeAsync() : connection.close())),
+        close: () =>
+            inTurn(() => {
+                closed = true;
+                return connection.closeAsync ? connection.closeAsync() : connection.close();
+            }),
     };
 }

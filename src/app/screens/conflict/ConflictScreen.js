@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {keepPreviousData, useMutation, useQuery} from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -21,7 +22,7 @@ function storyOf({title, mine, other}, here, there) {
     return ['Edited in two places', `“${title}” changed on ${here} and on ${there}.`];
 }
 
-function Choice({conflict, chosen, onChoose}) {
+function Choice({conflict, chosen, pictureRef, onChoose}) {
     const {kind} = usePorts().deviceInfo;
     const {mine, other, merge} = conflict;
     const [headline, story] = storyOf(conflict, `this ${kind}`, other.device?.name ?? 'another device');
@@ -35,8 +36,14 @@ function Choice({conflict, chosen, onChoose}) {
                 <Text tone="textMuted">{`${story} Choose what to keep.`}</Text>
             </Column>
             <Row gap={12} style={styles.sides}>
-                <SideCard title="Mine" side={mine} deviceKind={kind} deviceName={`This ${kind}`} />
-                <SideCard title="Other" side={other} deviceKind={other.device?.kind} deviceName={other.device?.name ?? 'Another device'} />
+                <SideCard pictureRef={pictureRef} title="Mine" side={mine} deviceKind={kind} deviceName={`This ${kind}`} />
+                <SideCard
+                    pictureRef={pictureRef}
+                    title="Other"
+                    side={other}
+                    deviceKind={other.device?.kind}
+                    deviceName={other.device?.name ?? 'Another device'}
+                />
             </Row>
             <Row gap={12}>
                 <Button grow variant="secondary" label="Keep mine" onPress={() => onChoose('keepMine')} {...stateOf('keepMine')} />
@@ -58,11 +65,15 @@ export function ConflictScreen({sceneId, backLabel, onBack, onResolved}) {
     const {conflicts} = useServices();
     const toast = useToast();
     const summary = useSceneSummary(sceneId);
+    const takePicture = useRef(null);
     const choosing = useMutation({
-        mutationFn: ({choice, version}) => conflicts.resolve(sceneId, {choice, version}),
-        onSuccess(_result, {choice, mine, other}) {
+        async mutationFn({choice, version, kept}) {
+            const thumbnail = kept.deleted ? null : await takePicture.current?.(kept.entries).catch(() => null);
+            await conflicts.resolve(sceneId, {choice, version, thumbnail});
+        },
+        onSuccess(_result, {choice, kept}) {
             toast.show(OUTCOMES[choice]);
-            onResolved({deleted: (choice === 'keepOther' ? other : mine).deleted});
+            onResolved({deleted: kept.deleted});
         },
         onError: toast.error,
     });
@@ -80,12 +91,17 @@ export function ConflictScreen({sceneId, backLabel, onBack, onResolved}) {
         gcTime: 0,
     });
 
+    function choose(choice) {
+        const {version, mine, other, merge} = conflict;
+        choosing.mutate({choice, version, kept: {keepMine: mine, keepOther: other, merge}[choice]});
+    }
+
     return (
         <Screen scroll title="Sync conflict" {...{backLabel, onBack}}>
             {error && <ErrorState title="The two sides couldn’t be read" error={error} onRetry={refetch} />}
             {conflict === undefined && !error && <LoadingState />}
             {conflict === null && <EmptyState icon={CircleCheck} title="Nothing to choose" message="This scene has no conflict any more." />}
-            {conflict && <Choice key={conflict.version} conflict={conflict} chosen={chosen} onChoose={(choice) => choosing.mutate({...conflict, choice})} />}
+            {conflict && <Choice key={conflict.version} conflict={conflict} chosen={chosen} pictureRef={takePicture} onChoose={choose} />}
         </Screen>
     );
 }

@@ -7,7 +7,7 @@ import {useTheme} from 'app/theme';
 import {ChangeList} from './ChangeList';
 import {SidePicture} from './SidePicture';
 
-export function SideCard({title, side, deviceKind, deviceName}) {
+export function SideCard({title, side, deviceKind, deviceName, pictureRef}) {
     const {colors} = useTheme();
     return (
         <Card role="group" aria-label={title} style={styles.card}>
@@ -15,7 +15,7 @@ export function SideCard({title, side, deviceKind, deviceName}) {
                 {side.deleted ? (
                     <Icon as={Trash} size={32} tone="textMuted" />
                 ) : (
-                    <SidePicture label={`Picture of ${title.toLowerCase()}`} entries={side.entries} />
+                    <SidePicture ref={pictureRef} label={`Picture of ${title.toLowerCase()}`} entries={side.entries} />
                 )}
             </Column>
             <Column gap={2} style={styles.part}>

@@ -1,5 +1,5 @@
 import {SectionList, StyleSheet} from 'react-native';
-import {useInfiniteQuery} from '@tanstack/react-query';
+import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 import {dayOf} from 'core/sync/times';
 import {HISTORY_DAYS} from 'core/sync/wire';
 import {Column, ErrorState, Screen, Text, useLayout} from 'app/components';
@@ -25,6 +25,7 @@ export function HistoryScreen({sceneId, backLabel, onBack, onView}) {
         queryFn: ({pageParam}) => history.list(sceneId, pageParam),
         initialPageParam: undefined,
         getNextPageParam: (page) => page.cursor,
+        placeholderData: keepPreviousData,
         gcTime: 0,
     });
     const scene = data?.pages[0].scene;

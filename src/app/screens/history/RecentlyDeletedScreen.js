@@ -43,7 +43,7 @@ export function RecentlyDeletedScreen({onBack, onHistory}) {
                             trailing={
                                 <Button
                                     small
-                                    variant="soft"
+                                    variant="plain"
                                     label="Restore"
                                     aria-label={`Restore ${scene.title}`}
                                     busy={restore.isPending && restore.variables === scene}

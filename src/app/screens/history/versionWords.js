@@ -9,4 +9,4 @@ export const tagsOf = (item, scene) => [isCurrent(item, scene) && 'Current', CAU
 
 export const originOf = ({device, objectCount}) => [device?.name, countOf(objectCount, 'object')].filter(Boolean).join(' · ');
 
-export const changesOf = ({changes: {lines, more}}) => lines.join(', ') + (more > 0 ? ` and ${more} more` : '');
+export const changesOf = ({changes: {lines, more}}) => [...lines, more > 0 && `${more} more`].filter(Boolean).join(' · ');

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {Screen, Segmented} from 'app/components';
+import {Screen, Segmented, useLayout} from 'app/components';
 import {CollectedTab} from '../discovery/CollectedTab';
 import {LibraryHeader} from './LibraryHeader';
 import {MyScenesTab} from './MyScenesTab';
@@ -12,9 +12,10 @@ const TABS = [
 
 export function LibraryScreen({onBrowse, onProfile, onShowPublication, onPlayPublication, ...sceneCallbacks}) {
     const [tab, setTab] = useState('mine');
+    const {wide} = useLayout();
     return (
         <Screen header={<LibraryHeader {...{onBrowse, onProfile}} />}>
-            <Segmented tabs label="Library" options={TABS} value={tab} onChange={setTab} style={styles.tabs} />
+            <Segmented tabs label="Library" options={TABS} value={tab} onChange={setTab} style={[styles.tabs, wide && styles.narrowed]} />
             {tab === 'mine' ? (
                 <MyScenesTab onBrowse={onBrowse} {...sceneCallbacks} />
             ) : (
@@ -24,4 +25,4 @@ export function LibraryScreen({onBrowse, onProfile, onShowPublication, onPlayPub
     );
 }
 
-const styles = StyleSheet.create({tabs: {marginHorizontal: 16, marginTop: 12, marginBottom: 2}});
+const styles = StyleSheet.create({tabs: {marginHorizontal: 16, marginTop: 12, marginBottom: 2}, narrowed: {width: 400, maxWidth: '90%', alignSelf: 'center'}});

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Compass from 'lucide-react-native/icons/compass';
 import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Trash from 'lucide-react-native/icons/trash';
@@ -53,6 +54,13 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
         </Column>
     );
 
+    const links = (
+        <Row center wrap>
+            <Button small icon={RefreshCw} variant="plain" tone="textMuted" label="Sync now" busy={refreshing} onPress={refresh} />
+            <Button small icon={Trash} variant="plain" tone="textMuted" label="Recently deleted" onPress={() => onDeleted()} />
+        </Row>
+    );
+
     function empty() {
         if (failure) {
             return <ErrorState title="Your scenes couldn’t be listed" error={failure} onRetry={refresh} />;
@@ -74,19 +82,7 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
                 data={scenes}
                 renderCard={(scene) => <LibraryCard {...{scene, now, actions}} />}
                 empty={empty()}
-                footer={
-                    loading ? null : (
-                        <Button
-                            small
-                            icon={Trash}
-                            variant="plain"
-                            tone="textMuted"
-                            label="Recently deleted"
-                            onPress={() => onDeleted()}
-                            style={styles.deleted}
-                        />
-                    )
-                }
+                footer={loading ? null : links}
                 aboveFooter={!isBare}
                 onRefresh={refresh}
                 onEndReached={showMore}
@@ -97,4 +93,4 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
     );
 }
 
-const styles = StyleSheet.create({search: {flex: 1}, deleted: {alignSelf: 'center'}});
+const styles = StyleSheet.create({search: {flex: 1}});

@@ -5,7 +5,7 @@ import {useServices} from 'app/providers/ServicesProvider';
 import {useLibraryQuery} from 'app/store/useLibraryQuery';
 
 const PAGE = 30;
-const MINUTE = 60000;
+const REFRESH_MS = 60000;
 
 /** The Library's cards, a page at a time. It rests while another screen covers it, so autosave never redraws it. */
 export function useSceneList({search, sort}) {
@@ -24,9 +24,11 @@ export function useSceneList({search, sort}) {
         if (!focused) {
             return undefined;
         }
-        sync.pull().catch(setPullFailure);
-        const tick = () => setNow(Date.now());
-        const clock = setInterval(tick, MINUTE);
+        function tick() {
+            setNow(Date.now());
+            sync.pull().catch(setPullFailure);
+        }
+        const clock = setInterval(tick, REFRESH_MS);
         tick();
         return () => clearInterval(clock);
     }, [focused, sync]);
