@@ -8,7 +8,6 @@ import {createQueries} from './queries';
 import {createSceneGraph} from './sceneGraph';
 import {createSetting} from './setting/createSetting';
 import {paletteOf} from './setting/palettes';
-import {canReflect} from './setting/reflections';
 import {createTouchRouter} from './touchRouter';
 
 /**
@@ -33,7 +32,7 @@ export function createStage({loader, fonts, scheme = 'light'}) {
         }
         const settings = stage.scene.settings();
         const palette = paletteOf(settings.backdrop, look.scheme);
-        setting.paint({palette, settings, seeThrough: look.seeThrough, reflective: !surface || canReflect(surface.renderer)});
+        setting.paint({palette, settings, seeThrough: look.seeThrough});
         [MARKER, GUIDE].forEach((layer) => view.camera.layers[look.editing && !stage.playing ? 'enable' : 'disable'](layer));
         if (palette !== stage.palette) {
             stage.palette = palette;

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {QUADRANTS, makeGlb, makeJpeg} from '../support/fixtures.js';
 import {readPixels} from '../support/pixels.js';
 import {editorOf} from './support/editor.js';
@@ -6,12 +7,17 @@ import {expect, test} from './support/index.js';
 const isModel = ([red, green, blue]) => red > green + 60 && blue > green + 60;
 const strongestChannel = (colour) => colour.indexOf(Math.max(...colour));
 
-test('acceptance 1, 4 and 9: a scene is made, synced and published, and someone else collects and plays it', async ({phone: maker, openPhone}) => {
+test('acceptance 1, 4 and 9: a scene is made, synced and published, and someone else collects and plays it', async ({openPhone}) => {
+    const maker = await openPhone({user: null});
+    const account = {email: `${randomUUID()}@example.com`, password: randomUUID()};
     const editor = editorOf(maker);
     const cubeHeight = async (where) => (await where.bounds('Cube')).centre[1];
     let lifted;
 
     await test.step('a new account makes a scene', async () => {
+        await editor.press('Create account');
+        await editor.field('Display name').fill('Maker');
+        await maker.signIn(account);
         await expect(maker.page.getByText('No scenes yet')).toBeVisible();
         await editor.create('Desk');
         await editor.press('Dismiss');
@@ -74,7 +80,7 @@ test('acceptance 1, 4 and 9: a scene is made, synced and published, and someone 
         await maker.page.reload();
         await expectDesk(maker);
 
-        const tablet = await openPhone({user: maker.user});
+        const tablet = await openPhone({user: account});
         await expectDesk(tablet);
         await editorOf(tablet).open('Desk');
         expect(await cubeHeight(editorOf(tablet))).toBe(lifted);

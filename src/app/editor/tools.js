@@ -29,6 +29,7 @@ import {textTool} from './text';
  * @property {Object<string, Function>} [inspectors] by kind: a part of the Edit panel, given `{objects}`
  * @property {Object<string, {label: string, run: Function}>} [openers] by kind: reopens an object in its tool, by `run(editor, id)`
  * @property {Function} [ViewButton] a round button at the scene's right edge
+ * @property {Function} [Notices] banners under the selection's name
  * @property {Function} [Overlay] always mounted, above everything
  * @property {Function} [Underlay] always mounted, behind the scene
  */
@@ -62,6 +63,7 @@ export const toolbox = {
     buttons: listed('button'),
     addTiles: listed('addTiles'),
     viewButtons: listed('ViewButton'),
+    notices: listed('Notices'),
     overlays: listed('Overlay'),
     underlays: listed('Underlay'),
     panels: keyed('panels'),

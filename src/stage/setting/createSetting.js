@@ -2,7 +2,7 @@ import {DirectionalLight, Group, HemisphereLight, Vector3} from 'three';
 import {disposeTree} from '../dispose';
 import {createBackdrop} from './backdrop';
 import {createFloor} from './floor';
-import {createReflections} from './reflections';
+import {REFLECTION_RANGE, createReflections} from './reflections';
 
 const TOWARDS_KEY = new Vector3(-3, 8, 6).normalize();
 const KEY_INTENSITY = 2.2;
@@ -19,10 +19,11 @@ export function createSetting(root) {
     Object.assign(key.shadow, {radius: 5, autoUpdate: false});
     const group = new Group().add(backdrop.object3d, floor.object3d, fill, key, key.target);
     root.add(group);
+    root.environment = reflections;
 
     return {
         /** With `seeThrough` only shadows and lamplight are drawn, to lie over a camera feed. */
-        paint({palette, settings, seeThrough, reflective}) {
+        paint({palette, settings, seeThrough}) {
             const daylight = Math.min(1, settings.ambient);
             const light = palette.fill * settings.ambient;
             backdrop.paint(palette);
@@ -32,9 +33,8 @@ export function createSetting(root) {
             key.color.set(palette.key);
             key.intensity = KEY_INTENSITY * daylight;
             fill.groundColor.set(palette.ground);
-            fill.intensity = reflective ? light * (1 - REFLECTED_SHARE) : light;
-            root.environment = reflective ? reflections : null;
-            root.environmentIntensity = (light * REFLECTED_SHARE) / Math.PI;
+            fill.intensity = light * (1 - REFLECTED_SHARE);
+            root.environmentIntensity = (light * REFLECTED_SHARE * REFLECTION_RANGE) / Math.PI;
         },
         /** Centres floor and shadows on what a camera looks at. They move in steps, so orbiting reuses the shadow map. */
         follow(camera, target, sceneChanged) {

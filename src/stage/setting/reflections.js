@@ -1,34 +1,51 @@
-import {Color, DataTexture, DataUtils, EquirectangularReflectionMapping, HalfFloatType, LinearFilter, MathUtils, RGBAFormat, Vector3} from 'three';
+import {Color, CubeTexture, DataTexture, MathUtils, SRGBColorSpace, Vector3} from 'three';
 
-const WIDTH = 128;
-const HEIGHT = 64;
-const SKY = new Color('#EAF4FF');
-const GROUND = new Color('#A9A49E');
+const {lerp, smoothstep} = MathUtils;
+
+/** The texture holds light divided by this, so that the softboxes fit in eight bits. */
+export const REFLECTION_RANGE = 4;
+
+const SKY = new Color('#EAF4FF').toArray();
+const GROUND = new Color('#A9A49E').toArray();
 const SOFTBOXES = [new Vector3(-3, 5, 6), new Vector3(7, 3, 1), new Vector3(-3, 3, -6)].map((direction) => direction.normalize());
 
-let pixels;
+// From a mirror to fully matte: how wide the horizon and a softbox's edge are, and how bright that leaves the softbox.
+const MATTE = {horizon: 1.25, edge: [-0.3, 1.2], peak: 0.32};
+const LEVELS = [
+    {horizon: 0.15, edge: [0.93, 0.97], peak: 3},
+    {horizon: 0.25, edge: [0.9, 0.99], peak: 2.7},
+    {horizon: 0.6, edge: [0.65, 1.05], peak: 1.05},
+    MATTE,
+    MATTE,
+];
 
-function paintStudio() {
-    const data = new Uint16Array(WIDTH * HEIGHT * 4);
+const FACES = [(u, v) => [1, -v, -u], (u, v) => [-1, -v, u], (u, v) => [u, 1, v], (u, v) => [u, -1, -v], (u, v) => [u, -v, 1], (u, v) => [-u, -v, -1]];
+
+function paintFace(directionAt, size, {horizon, edge, peak}) {
+    const pixels = new Uint8Array(size * size * 4).fill(255);
     const direction = new Vector3();
-    const color = new Color();
-    for (let index = 0; index < WIDTH * HEIGHT; index++) {
-        const latitude = ((Math.floor(index / WIDTH) + 0.5) / HEIGHT - 0.5) * Math.PI;
-        const longitude = (((index % WIDTH) + 0.5) / WIDTH - 0.5) * 2 * Math.PI;
-        direction.set(Math.cos(latitude) * Math.cos(longitude), Math.sin(latitude), Math.cos(latitude) * Math.sin(longitude));
-        const lamps = SOFTBOXES.reduce((sum, softbox) => sum + MathUtils.smoothstep(direction.dot(softbox), 0.93, 0.97), 0);
-        color.lerpColors(GROUND, SKY, MathUtils.smoothstep(direction.y, -0.15, 0.25)).multiplyScalar(1.05 + 3 * lamps);
-        data.set([color.r, color.g, color.b, 1].map(DataUtils.toHalfFloat), index * 4);
+    for (let index = 0; index < size * size; index++) {
+        direction.fromArray(directionAt((2 * (index % size) + 1) / size - 1, (2 * Math.floor(index / size) + 1) / size - 1)).normalize();
+        const skyShare = smoothstep(direction.y, -horizon, horizon);
+        let light = 1;
+        for (let box = 0; box < SOFTBOXES.length; box++) {
+            light += peak * smoothstep(direction.dot(SOFTBOXES[box]), edge[0], edge[1]);
+        }
+        for (let channel = 0; channel < 3; channel++) {
+            pixels[4 * index + channel] = 255 * ((lerp(GROUND[channel], SKY[channel], skyShare) * light) / REFLECTION_RANGE) ** (1 / 2.2);
+        }
     }
-    return data;
+    return new DataTexture(pixels, size, size);
 }
 
-/** A small photo studio for metal and gloss to reflect. */
+let painted;
+
+/**
+ * A small photo studio for metal and gloss to reflect. Its blurred levels are painted directly: three's own filter
+ * needs float targets, which not every phone has, and would run again for each GL context.
+ */
 export function createReflections() {
-    pixels ??= paintStudio();
-    const texture = new DataTexture(pixels, WIDTH, HEIGHT, RGBAFormat, HalfFloatType, EquirectangularReflectionMapping);
-    return Object.assign(texture, {magFilter: LinearFilter, minFilter: LinearFilter, needsUpdate: true});
+    painted ??= LEVELS.map((level, index) => FACES.map((face) => paintFace(face, 64 >> index, level)));
+    const [sharp, ...blurred] = painted.map((faces) => new CubeTexture(faces));
+    return Object.assign(sharp, {mipmaps: blurred, generateMipmaps: false, isPMREMTexture: true, colorSpace: SRGBColorSpace, needsUpdate: true});
 }
-
-/** Blurring reflections needs half-float targets, which not every phone has. */
-export const canReflect = (renderer) => renderer.extensions.has('EXT_color_buffer_half_float') || renderer.extensions.has('EXT_color_buffer_float');

@@ -61,6 +61,9 @@ export function ArrangeMode({status, notice, onBack}) {
                         )}
                         {!OpenPanel && <SelectionChip />}
                     </View>
+                    {toolbox.notices.map((Notices, index) => (
+                        <Notices key={index} />
+                    ))}
                     {notice || (!OpenPanel && <FirstHints />)}
                 </View>
                 {(wide || !OpenPanel) && <ViewButtons />}
