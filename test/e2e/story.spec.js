@@ -100,7 +100,7 @@ test('unclear cells are asked about, and typed ones aren’t lost', async ({open
     await expect(editor.button('Make chart')).toBeDisabled();
     await editor.press('Close', 'Keep editing');
     await editor.field('Cells').fill('Town;People\nAlta;980\nBodø;1,250');
-    await editor.press('1250 (marks thousands)', 'Make chart', 'Edit data');
+    await editor.press('Thousands: it is 1250', 'Make chart', 'Edit data');
     await expect(editor.button('People, row 2: 1250')).toBeVisible();
 
     const rows = Array.from({length: 5000}, (_, row) => `${row % 97}\t${row % 89}\t${row % 83}`);

@@ -7,7 +7,7 @@ import {tableOf} from './series.js';
  * other `fields` are the object's own.
  */
 export function addChart({columns, rows, title = ''}, {id, tableId, chartProps, ...fields}) {
-    const chart = {...suggestChart({columns, rows}), title, ...chartProps, tableId};
+    const chart = {...suggestChart({columns, rows}), title, ...chartProps};
     return [
         addRecord('objects', newObject({id, kind: 'chart', chartProps: chart, ...fields})),
         addRecord('tables', {id: tableId, objectId: id, columns, rows}),
@@ -26,6 +26,6 @@ export function replaceTable(scene, object, {columns, rows}, newId) {
     const tableId = old.id ?? newId();
     return [
         addRecord('tables', {...scene.stored(tableId), id: tableId, objectId: object.id, columns, rows}),
-        ...setChart(object.id, {tableId, ...carryColumns(object.chartProps, old.columns, {columns, rows})}),
+        ...setChart(object.id, carryColumns(object.chartProps, old.columns, {columns, rows})),
     ];
 }

@@ -23,7 +23,8 @@ export const groupColumns = (table) =>
 function suggestScatter(table) {
     const numbers = numberColumns(table);
     const group = groupColumns(table).find((index) => table.columns[index].type === 'text') ?? null;
-    return {across: numbers[0], values: [numbers[1]], depth: numbers[2] ?? null, group};
+    const [label = null] = indexesOf(table, ({type}, index) => type !== 'number' && index !== group);
+    return {across: numbers[0], values: [numbers[1]], depth: numbers[2] ?? null, label, group};
 }
 
 /** Which columns a chart of a type starts with. */
@@ -43,7 +44,7 @@ export function suggestColumns(table, type) {
     const repeats = across !== null && distinct(table, across) < table.rows.length;
     const completes = (index) => index !== across && index !== values[0] && distinct(table, across, index) === table.rows.length;
     const group = repeats ? (groupColumns(table).find(completes) ?? null) : null;
-    return {across, values: group === null ? values : values.slice(0, 1), depth: null, group};
+    return {across, values: group === null ? values : values.slice(0, 1), depth: null, label: null, group};
 }
 
 /** The chart that suits a table: bars for a few rows, lines along a long run of dates or rising numbers, else a scatter. */
@@ -67,5 +68,7 @@ export function carryColumns(chart, oldColumns, table) {
     const find = (index) => indexesOf(table, ({name}) => name === oldColumns[index]?.name)[0] ?? null;
     const values = chart.values.map(find).filter((index) => table.columns[index]?.type === 'number');
     const fresh = suggestColumns(table, chart.type);
-    return values.length > 0 ? {values, across: find(chart.across) ?? fresh.across, depth: find(chart.depth), group: find(chart.group)} : fresh;
+    return values.length > 0
+        ? {values, across: find(chart.across) ?? fresh.across, depth: find(chart.depth), label: find(chart.label), group: find(chart.group)}
+        : fresh;
 }

@@ -15,11 +15,11 @@ const columnIndex = z
 
 export const chartSchema = z.looseObject({
     type: z.enum(CHART_TYPES).default('bars'),
-    tableId: idField.nullish(),
     title: chartTitleField.default(''),
     across: columnIndex.nullish(),
     values: z.array(columnIndex).max(CHART_LIMITS.series, `A chart shows at most ${CHART_LIMITS.series} columns`).default([]),
     depth: columnIndex.nullish(),
+    label: columnIndex.nullish(),
     group: columnIndex.nullish(),
     showValues: z.boolean().default(true),
 });

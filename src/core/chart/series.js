@@ -2,13 +2,13 @@ import {canGroupBy} from './choices.js';
 import {formatCell} from './format.js';
 import {SERIES_COLORS} from './palette.js';
 
+const EMPTY_TABLE = {columns: [], rows: []};
+
 /** A chart's table, or an empty one while it is on its way from another device. */
 export function tableOf(scene, object) {
-    const table = scene.get(object.chartProps?.tableId) ?? scene.ownedBy(object.id, 'tables')[0];
+    const [table] = scene.ownedBy(object.id, 'tables');
     return table?.rows && table.columns ? table : EMPTY_TABLE;
 }
-
-const EMPTY_TABLE = {columns: [], rows: []};
 
 /** A chart's choices, without any that its table can't meet. Two people's edits can combine into such a pair. */
 export function usableChoices(chart, table) {
@@ -19,6 +19,7 @@ export function usableChoices(chart, table) {
         across: present(chart.across),
         values: chart.values.filter(isNumber).slice(0, group === null ? undefined : 1),
         depth: chart.type === 'scatter' && isNumber(chart.depth) ? chart.depth : null,
+        label: chart.type === 'scatter' ? present(chart.label) : null,
         group,
     };
 }
@@ -43,14 +44,16 @@ export function seriesOf({values, group}, {columns, rows}) {
 
 /** What a tap on a mark says: `{title, color, lines: [{name, value}]}`. */
 export function describeMark(chart, table, {row, column, color}) {
-    const {across, depth, group} = usableChoices(chart, table);
+    const {across, depth, label, group} = usableChoices(chart, table);
     const cellAt = (index) => formatCell(table.rows[row][index], table.columns[index]);
     const isMeasured = chart.type === 'scatter' && table.columns[across]?.type === 'number';
-    const named = isMeasured ? table.columns.findIndex(({type}, index) => type !== 'number' && index !== group) : across;
     const known = (indexes) => [...new Set(indexes)].filter((index) => table.columns[index]);
     return {
         color,
-        title: known([named, group]).map(cellAt).join(' · ') || `Row ${row + 1}`,
+        title:
+            known([label, isMeasured ? null : across, group])
+                .map(cellAt)
+                .join(' · ') || `Row ${row + 1}`,
         lines: known([isMeasured ? across : null, column, depth]).map((index) => ({name: table.columns[index].name, value: cellAt(index)})),
     };
 }

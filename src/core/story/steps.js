@@ -6,7 +6,7 @@ export const stepName = (step, index) => step.title || `Step ${index + 1}`;
 
 /** The steps as a picker lists them. */
 export const stepOptions = (scene) =>
-    scene.all('steps').map((step, index) => ({value: step.id, label: step.title ? `${index + 1}. ${step.title}` : stepName(step, index)}));
+    scene.all('steps').map((step, index) => ({value: step.id, label: step.title ? `Step ${index + 1} (${step.title})` : stepName(step, index)}));
 
 /** Edits that add a step at the end. */
 export const addStep = (scene, fields) => [addRecord('steps', {order: nextOrder(scene, 'steps'), ...fields})];

@@ -15,9 +15,12 @@ function ColumnChoice({label, columns, indexes, value, noneLabel, onChange}) {
 /** Which of a table's columns a chart shows, and how. */
 export function ColumnFields({chart, table, onChange}) {
     const {columns} = table;
-    const {across, values, depth, group} = usableChoices(chart, table);
+    const choices = usableChoices(chart, table);
+    const {values, group} = choices;
     const groups = useMemo(() => groupColumns(table), [table]);
     const numbers = numberColumns(table);
+    const all = [...columns.keys()];
+    const bind = (key) => ({columns, value: choices[key], onChange: (index) => onChange({[key]: index})});
 
     function toggleValue(index) {
         const others = group === null ? values.filter((other) => other !== index) : [];
@@ -44,27 +47,10 @@ export function ColumnFields({chart, table, onChange}) {
                     })}
                 </View>
             </Section>
-            <ColumnChoice
-                label="Across"
-                columns={columns}
-                indexes={[...columns.keys()]}
-                value={across}
-                noneLabel="Row number"
-                onChange={(index) => onChange({across: index})}
-            />
-            {chart.type === 'scatter' && (
-                <ColumnChoice label="Depth" columns={columns} indexes={numbers} value={depth} noneLabel="Flat" onChange={(index) => onChange({depth: index})} />
-            )}
-            {groups.length > 0 && (
-                <ColumnChoice
-                    label="Colour by"
-                    columns={columns}
-                    indexes={groups}
-                    value={group}
-                    noneLabel="Value column"
-                    onChange={(index) => onChange({group: index})}
-                />
-            )}
+            <ColumnChoice label="Across" indexes={all} noneLabel="Row number" {...bind('across')} />
+            {chart.type === 'scatter' && <ColumnChoice label="Depth" indexes={numbers} noneLabel="Flat" {...bind('depth')} />}
+            {groups.length > 0 && <ColumnChoice label="Colour by" indexes={groups} noneLabel="Value column" {...bind('group')} />}
+            {chart.type === 'scatter' && <ColumnChoice label="Name on a tap" indexes={all} noneLabel="None" {...bind('label')} />}
         </Column>
     );
 }

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import BetweenVerticalEnd from 'lucide-react-native/icons/between-vertical-end';
@@ -18,14 +18,7 @@ import {useTableEditing} from './useTableEditing';
 export function DataSheet({editor, id, table, onClose}) {
     const {scene} = editor;
     const dialogs = useDialogs();
-    const list = useRef(null);
     const [replacing, setReplacing] = useState(false);
-    const [rowsAdded, setRowsAdded] = useState(0);
-    useEffect(() => {
-        if (rowsAdded > 0) {
-            list.current?.scrollToEnd({animated: false});
-        }
-    }, [rowsAdded]);
 
     const onChange = (next, more = []) => editor.change([...setTable(scene, scene.get(id), next), ...more]);
     const onReshape = (next) => editor.change(replaceTable(scene, scene.get(id), next, editor.newId));
@@ -33,7 +26,7 @@ export function DataSheet({editor, id, table, onClose}) {
         onChange(next, setChart(id, {values: [...scene.get(id).chartProps.values, next.columns.length - 1].slice(0, CHART_LIMITS.series)}));
     const {grid, addColumn} = useTableEditing({readTable: () => tableOf(scene, scene.get(id)), onChange, onReshape, onGrow});
 
-    const addRow = () => onChange(withRowAt(table, table.rows.length)) && setRowsAdded(rowsAdded + 1);
+    const addRow = () => onChange(withRowAt(table, table.rows.length));
     const showMenu = () =>
         dialogs.choose({
             title: 'Table',
@@ -58,7 +51,7 @@ export function DataSheet({editor, id, table, onClose}) {
     return (
         <Sheet title="Data" subtitle="Tap a cell to change it" scroll={false} actions={menu} {...{footer, onClose}}>
             <View style={styles.grid}>
-                <TableGrid table={table} listRef={list} {...grid} />
+                <TableGrid table={table} {...grid} />
             </View>
         </Sheet>
     );

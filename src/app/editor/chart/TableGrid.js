@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {FlatList, ScrollView, View} from 'react-native';
 import {formatCell} from 'core/chart/format';
 import {Row, Text, Touchable} from 'app/components';
@@ -78,12 +79,22 @@ export function TableGlimpse({table: {columns, rows}}) {
 }
 
 /** A whole table, whose cells, row numbers and column names can be tapped. */
-export function TableGrid({table: {columns, rows}, listRef, onPressColumn, ...onPress}) {
+export function TableGrid({table: {columns, rows}, onPressColumn, ...onPress}) {
+    const list = useRef(null);
+    const shownRows = useRef(rows);
+    function showAddedRow(_, height) {
+        const before = shownRows.current;
+        if (rows.length > before.length && rows[rows.length - 1].every((cell) => cell === null) && !before.includes(rows[rows.length - 1])) {
+            list.current.scrollToOffset({offset: height, animated: false});
+        }
+        shownRows.current = rows;
+    }
     return (
         <Frame>
             <HeaderRow {...{columns, onPressColumn}} />
             <FlatList
-                ref={listRef}
+                ref={list}
+                onContentSizeChange={showAddedRow}
                 data={rows}
                 initialNumToRender={16}
                 windowSize={3}

@@ -7,20 +7,27 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import {progressOf} from 'core/story/playSystem';
 import {goToStepView} from 'stage/story/stepCamera';
 import {Button, Column, Icon, Row, Text, Touchable, useLayout} from 'app/components';
-import {makeStyles} from 'app/theme';
+import {makeStyles, useTheme} from 'app/theme';
 import {usePlayState} from '../usePlayState';
 import {StepDots} from './StepDots';
 import {useReadAloud} from './useReadAloud';
 
-function ReadAloudSwitch({on, onChange}) {
+const CARD_WIDTH = 560;
+// The margins and the worded read-aloud switch, in points, and an average letter, in ems.
+const BESIDE_HEADING = 190;
+const LETTER_WIDTH = 0.52;
+
+function ReadAloudSwitch({on, iconOnly, onChange}) {
     const styles = useStyles();
     const tone = on ? 'onAccent' : 'accent';
     return (
         <Touchable role="switch" label="Read aloud" aria-checked={on} onPress={() => onChange(!on)} style={[styles.voice, on && styles.voiceOn]}>
             <Icon as={Volume2} size={18} tone={tone} />
-            <Text variant="label" tone={tone}>
-                Read aloud
-            </Text>
+            {!iconOnly && (
+                <Text variant="label" tone={tone}>
+                    Read aloud
+                </Text>
+            )}
         </Touchable>
     );
 }
@@ -36,11 +43,13 @@ function useStepView(stage, step) {
 
 function StepCard({play, stage, progress: {step, index, count, onward}}) {
     const styles = useStyles();
-    const {height} = useLayout();
+    const {width, height} = useLayout();
+    const {type} = useTheme();
+    const isCramped = step.title.length * type.title.fontSize * LETTER_WIDTH > Math.min(width, CARD_WIDTH) - BESIDE_HEADING;
     const canStepBack = usePlayState(play, (state) => state.canStepBack);
     const [aloud, setAloud] = useReadAloud(play, step);
     useStepView(stage, step);
-    const send = (type) => () => play.input({type});
+    const send = (input) => () => play.input({type: input});
     return (
         <Column role="region" aria-label="Story" gap={8} style={styles.card}>
             <Row style={styles.top}>
@@ -54,7 +63,7 @@ function StepCard({play, stage, progress: {step, index, count, onward}}) {
                         </Text>
                     )}
                 </Column>
-                {Boolean(step.title || step.caption) && <ReadAloudSwitch on={aloud} onChange={setAloud} />}
+                {Boolean(step.title || step.caption) && <ReadAloudSwitch iconOnly={isCramped} on={aloud} onChange={setAloud} />}
             </Row>
             {Boolean(step.caption) && (
                 <ScrollView key={step.id} persistentScrollbar style={{maxHeight: height * 0.22}}>
@@ -86,7 +95,7 @@ export function StoryCard({play, stage}) {
 const useStyles = makeStyles(({colors, radius, target}) => ({
     card: {
         width: '100%',
-        maxWidth: 560,
+        maxWidth: CARD_WIDTH,
         alignSelf: 'center',
         padding: 16,
         borderRadius: radius.toolbar,
@@ -97,7 +106,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
     top: {alignItems: 'flex-start'},
     voice: {
         minHeight: target,
-        paddingHorizontal: 14,
+        paddingHorizontal: 13,
         flexDirection: 'row',
         alignItems: 'center',
         gap: 8,

@@ -2,12 +2,14 @@ import {useEffect, useState} from 'react';
 import {spokenWords} from 'core/story/steps';
 import {useAppActive, useToast} from 'app/components';
 import {usePorts} from 'app/providers/PortsProvider';
+import {usePlayState} from '../usePlayState';
 
 /** Once switched on, says each step as it begins. Gives `[on, setOn]`. */
 export function useReadAloud(play, step) {
     const {speech} = usePorts();
     const toast = useToast();
-    const active = useAppActive();
+    const isPlaying = usePlayState(play, (state) => state.status === 'playing');
+    const active = useAppActive() && isPlaying;
     const [on, setOn] = useState(false);
 
     useEffect(() => {

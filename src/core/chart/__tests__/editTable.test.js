@@ -2,6 +2,8 @@ import {Vector3} from 'three';
 import {createRandom} from '../../../../test/support/random.js';
 import {blankEntries, createScene, duplicateObjects} from '../../scene/index.js';
 import {addChart, replaceTable, setTable} from '../charts.js';
+import {layoutChart} from '../layout/layoutChart.js';
+import {withoutUnshownColumns} from '../published.js';
 import {tableOf} from '../series.js';
 import {canSwap, cellSchema, swapped, withCell, withoutColumn} from '../table/editTable.js';
 import {readTable} from '../table/readTable.js';
@@ -49,4 +51,17 @@ test('a duplicate has data of its own', () => {
 test('rows and columns swap, unless the columns are in different units', () => {
     expect(swapped(table)).toMatchObject({columns: [{}, {name: 'Jul'}, {name: 'Aug'}], rows: readTable('Town,Jul,Aug\nOslo,5,6\nRome,1,').rows});
     expect([table, readTable('Town,Rain,Sun\nOslo,5 mm,6%')].map(canSwap)).toEqual([true, false]);
+});
+
+test('a published chart looks the same without the columns that it doesn’t show', () => {
+    const scene = createScene(blankEntries('Heights'));
+    const id = uuid();
+    scene.apply(
+        addChart(readTable('Pupil,Age,Grade,Height\nAna,11,77,140\nBo,12,88,150'), {id, tableId: uuid(), chartProps: {across: 1, values: [3], label: 0}}),
+    );
+    const published = createScene(withoutUnshownColumns(scene.entries()));
+    const layoutIn = (source) => layoutChart(source.get(id).chartProps, tableOf(source, {id}), (text) => text.length);
+    expect(tableOf(published, {id}).rows.flat()).toEqual([11, 140, 12, 150]);
+    expect(JSON.stringify(published.entries())).not.toMatch(/Pupil|Grade/);
+    expect(layoutIn(published).labels).toEqual(layoutIn(scene).labels);
 });

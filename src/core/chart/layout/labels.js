@@ -12,9 +12,6 @@ const MOST_MEASURED = 200;
 const LEAN = 0.8;
 const PLATE_LINE = TEXT * 2.4;
 
-/** How much of a label's width lies left of its position. */
-export const ALIGN_SHARES = {left: 0, center: 0.5, right: 1};
-
 export const label = (text, at, more) => ({text, at, size: TEXT, align: 'left', ink: 'ink', ...more});
 
 export const plateLabel = (text, x, z, more) => label(text, [x, FLOOR + TEXT * 0.45, z], {lean: LEAN, ...more});

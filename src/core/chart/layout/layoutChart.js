@@ -1,7 +1,8 @@
 import {countOf} from '../../numbers.js';
+import {ALIGN_SHARES} from '../../text/layout.js';
 import {seriesOf, usableChoices} from '../series.js';
 import {numberAxis} from './axes.js';
-import {ALIGN_SHARES, acrossLabels, figureLabels, fitText, headingLabels, label, plateLabel} from './labels.js';
+import {acrossLabels, figureLabels, fitText, headingLabels, label, plateLabel} from './labels.js';
 import {PLOTS} from './plots.js';
 import {FLOOR, MARGIN, PLOT_HEIGHT, PLOT_WIDTH, TEXT} from './sizes.js';
 

@@ -2,23 +2,24 @@ import {BoxGeometry, BufferAttribute, BufferGeometry, RingGeometry, Shape, Shape
 import {RoundedBoxGeometry} from 'three/examples/jsm/geometries/RoundedBoxGeometry.js';
 import {mergeGeometries} from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 import {flatText} from '../../text/geometry.js';
-import {CAP_HEIGHT} from '../../text/layout.js';
-import {ALIGN_SHARES} from '../layout/labels.js';
+import {ALIGN_SHARES, CAP_HEIGHT} from '../../text/layout.js';
 import {FLOOR} from '../layout/sizes.js';
 
+const CORNER_SEGMENTS = 3;
 const RULE = 0.005;
 // Each flat thing floats this far over the one behind it, so that they don't flicker.
 const LAYER = 0.004;
 
-function roundedRectangle(left, bottom, right, top, radius, lowerRadius = radius) {
+function roundedOutline(left, bottom, right, top, radius, lowerRadius = radius) {
     const quarter = Math.PI / 2;
-    const shape = new Shape()
+    return new Shape()
         .absarc(right - radius, top - radius, radius, 0, quarter)
         .absarc(left + radius, top - radius, radius, quarter, 2 * quarter)
         .absarc(left + lowerRadius, bottom + lowerRadius, lowerRadius, 2 * quarter, 3 * quarter)
         .absarc(right - lowerRadius, bottom + lowerRadius, lowerRadius, 3 * quarter, 4 * quarter);
-    return new ShapeGeometry(shape, 3);
 }
+
+const roundedRectangle = (...sides) => new ShapeGeometry(roundedOutline(...sides), CORNER_SEGMENTS);
 
 function labelShapes(fonts, colors, {text, at: [x, y, z], size, align, ink, lean = 0, backed}) {
     const {positions, width} = flatText(fonts, text);
@@ -54,8 +55,10 @@ export function frameParts({frame: {left, right, back, front, top}, labels, rule
         FLOOR / 2,
         (front + rear) / 2,
     );
+    const outline = (edge) => roundedOutline(left - edge, FLOOR / 2 - edge, right + edge, top + edge, 0.06 + edge, RULE);
     const flats = [
-        {color: colors.board, geometry: roundedRectangle(left, FLOOR / 2, right, top, 0.06, RULE).translate(0, 0, back)},
+        {color: colors.board, geometry: new ShapeGeometry(outline(0), CORNER_SEGMENTS).translate(0, 0, back)},
+        {color: colors.rule, geometry: new ShapeGeometry(Object.assign(outline(RULE * 1.5), {holes: [outline(0)]}), CORNER_SEGMENTS).translate(0, 0, back)},
         ...labels.flatMap((label) => labelShapes(fonts, colors, label)),
         ...rules.map((rule) => ruleShape(rule, colors)),
         ...swatches.map((swatch) => swatchShape(swatch, colors)),

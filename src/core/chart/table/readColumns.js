@@ -80,7 +80,7 @@ function numberReader(column, tableMarks, ask) {
         const option = (value) => {
             const number = unsure.reading[value];
             const grouped = unsure.text.includes(value === 'point' ? ',' : '.');
-            return {value, label: grouped ? `${number} (marks thousands)` : `About ${Math.round(number)} (marks decimals)`};
+            return {value, label: grouped ? `Thousands: it is ${number}` : `Decimals: it is about ${Math.round(number)}`};
         };
         const sign = unsure.text.includes(',') ? 'comma' : 'point';
         const question = `Row ${unsure.row.number}: what does the ${sign} in ${quote(unsure.text)} mean?`;
