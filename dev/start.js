@@ -1,4 +1,4 @@
-import {existsSync, mkdirSync} from 'node:fs';
+import {mkdirSync} from 'node:fs';
 import {buildWeb} from '../web/buildWeb.js';
 import {fromRoot} from './root.js';
 import {SAMPLE_ACCOUNTS} from './seed/accounts.js';
@@ -24,9 +24,6 @@ async function portFrom(setting, usual) {
 const printMail = ({to, subject, text}) => console.log(`\nMail to ${to}: ${subject}\n${text.trim().replace(/^/gm, '    ')}\n`);
 
 async function start() {
-    if (existsSync(fromRoot('.env'))) {
-        process.loadEnvFile(fromRoot('.env'));
-    }
     const serverPort = await portFrom('PORT', 3000);
     const previewPort = await portFrom('PREVIEW_PORT', 5173);
     const databaseUrl = devDatabaseUrl();

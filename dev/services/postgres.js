@@ -1,20 +1,19 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 import {userInfo} from 'node:os';
-import {parseEnv} from 'node:util';
 import pg from 'pg';
 import {connectionOptions, explainConnectionError} from '../../server/db/connect.js';
-import {fromRoot} from '../root.js';
 import {SetupError} from './SetupError.js';
 
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
 const NO_SUCH_DATABASE = '3D000';
 const NOT_ALLOWED = '42501';
 
-const envFile = () => (existsSync(fromRoot('.env')) ? parseEnv(readFileSync(fromRoot('.env'), 'utf8')) : {});
-
-/** `DATABASE_URL` from the environment or .env, or else `scenelark_dev` on the local PostgreSQL as the OS user. */
+/**
+ * `DATABASE_URL`, or else `scenelark_dev` on the local PostgreSQL as the OS user.
+ * .env is not read: it may name a production database, which must never get the sample accounts.
+ */
 export function devDatabaseUrl() {
-    const given = process.env.DATABASE_URL || envFile().DATABASE_URL;
+    const given = process.env.DATABASE_URL;
     if (given) {
         if (!/^postgres(ql)?:\/\//.test(given) || !URL.canParse(given)) {
             throw new SetupError('DATABASE_URL is not a PostgreSQL address: write it as postgres://user:password@host:5432/database.');

@@ -18,7 +18,7 @@ export async function startServerProcess({env, nodeOptions = [], onLine}) {
     const url = `http://${LOOPBACK}:${env.PORT}`;
     const child = spawn(process.execPath, [...nodeOptions, 'server/main.js'], {
         cwd: fromRoot(),
-        env: {...process.env, HOST: LOOPBACK, ...env},
+        env: {...process.env, HOST: LOOPBACK, TRUST_PROXY: '0', ...env},
         stdio: ['ignore', 'pipe', 'pipe'],
     });
     const lines = [];
