@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {withoutUnshownColumns} from '../../src/core/chart/published.js';
 import {creditSchema} from '../../src/core/discovery/schema.js';
 import {wordsOf} from '../../src/core/discovery/search.js';
 import {SCENE, assetIdsOf, nameOf} from '../../src/core/scene/index.js';
@@ -48,7 +49,7 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
             await covers.removeAfter(transaction, earlier);
         }
         const publication = await (earlier?.update(fields, {transaction}) ?? Publication.create({ownerId, sceneId, ...fields}, {transaction}));
-        const frozen = withSceneFields(entries, {title: listing.title, viewpoint: viewpoint ?? own.viewpoint});
+        const frozen = withSceneFields(withoutUnshownColumns(entries), {title: listing.title, viewpoint: viewpoint ?? own.viewpoint});
         await snapshots.write(publication, {version, entries: frozen}, transaction);
         await searchIndex.update({added: listing.visibility === 'public' ? fields.words : [], dropped}, transaction);
     }

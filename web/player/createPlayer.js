@@ -10,6 +10,9 @@ import {createHttpLoader} from '../adapters/httpLoader';
 import {loadFonts} from '../adapters/loadFonts';
 import {playerPorts} from './playerPorts';
 
+// The browser keeps the page itself clear of a phone's notch and home bar.
+const INSETS = {top: 0, right: 0, bottom: 0, left: 0};
+
 /** Gives the function that plays a snapshot in an element, on the app's own Play screen, and resolves at Stop. */
 export function createPlayer({snapshot, fetcher, downloaded}) {
     if (!WebGL.isWebGL2Available()) {
@@ -27,7 +30,7 @@ export function createPlayer({snapshot, fetcher, downloaded}) {
             root.render(
                 <PortsProvider ports={playerPorts}>
                     <ThemeProvider>
-                        <AppFrame>
+                        <AppFrame insets={INSETS}>
                             <OverlayHost>
                                 <PlayScreen title={snapshot.title} {...{scene, loader, onReady, onExit}} />
                             </OverlayHost>

@@ -33,7 +33,7 @@ function BlockedAuthors() {
 }
 
 export const BlockedScreen = (header) => (
-    <Screen scroll title="Blocked authors" {...header}>
+    <Screen scroll title="Blocked" {...header}>
         <BlockedAuthors />
     </Screen>
 );

@@ -54,7 +54,7 @@ export function PublicationFacts({publication, onOpen, onOpenAuthor, onOpenTag})
                 <Text weight={600} numberOfLines={1}>
                     {author.displayName}
                 </Text>
-                <Text variant="label" tone="textMuted">
+                <Text variant="label" tone="textMuted" style={styles.date}>
                     · {visibility === 'link' ? 'Shared by link' : 'Published'} {shortDate(publishedAt)}
                 </Text>
             </Touchable>
@@ -73,6 +73,7 @@ export function PublicationFacts({publication, onOpen, onOpenAuthor, onOpenTag})
 const useStyles = makeStyles(({colors, target}) => ({
     line: {minHeight: target, flexDirection: 'row', alignItems: 'center', gap: 8},
     author: {marginTop: -10, marginBottom: -2},
+    date: {flexShrink: 0, maxWidth: '55%'},
     tags: {rowGap: 0},
     figures: {flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 11},
     parted: {borderLeftWidth: 1, borderColor: colors.border},

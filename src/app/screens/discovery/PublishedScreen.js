@@ -9,7 +9,7 @@ export function PublishedScreen({onOpen, ...header}) {
     const list = usePublications('/publications');
     const empty = <EmptyState icon={Globe} title="Nothing published yet" message="Open one of your scenes and choose Share." />;
     return (
-        <Screen title="Published scenes" {...header}>
+        <Screen title="Published" {...header}>
             <PublicationGrid label="This list" {...{list, empty, captionOf, onOpen}} />
         </Screen>
     );
