@@ -115,6 +115,7 @@ export class RigidBody extends Body {
             return false;
         }
         this.wasPlaced = false;
+        motion.overlaps = 0;
         limit(velocity, TOP_SPEED);
         motion.turn = limit(spin, this.isBall ? TOP_SPIN.ball : TOP_SPIN.other) * dt;
         motion.lastTravel = wasPlaced ? Infinity : motion.lastTravel;

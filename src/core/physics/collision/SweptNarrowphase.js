@@ -10,6 +10,9 @@ import {thinPatch} from './patches.js';
 import {approach, patchReach, sweep} from './sweep.js';
 
 const MOST_SPOTS = 4;
+// An overlap is deep when it passes this share of the thinner body's half thickness.
+const DEEP_SHARE = 0.3;
+const MOST_OVERLAPS = 4;
 const TOUCHING_GAP = 0.0002;
 // How far touching bodies may move on the same contact points: in metres, and as a share of their thickness.
 const MOST_DRIFT = 0.001;
@@ -38,6 +41,10 @@ function findManifolds(pair, margin) {
         pair.slack = approach.share === 0 ? axis.gap : 0;
         return NO_MANIFOLDS;
     }
+    if (axis.gap < -DEEP_SHARE * (first.leeway < second.leeway ? first.leeway : second.leeway) && pushEachOther(first, second)) {
+        first.overlaps += 1;
+        second.overlaps += 1;
+    }
     const patch = pair.findPatch(a, b, frame, patchReach(margin));
     if (patch.length === 0) {
         return NO_MANIFOLDS;
@@ -45,6 +52,11 @@ function findManifolds(pair, margin) {
     const manifolds = pair.manifolds === NO_MANIFOLDS ? [createManifold(pair)] : pair.manifolds;
     fillManifold(manifolds[0], pair, axis, thinPatch(patch, MOST_SPOTS), approach);
     return manifolds;
+}
+
+/** 300 copies in one spot make 45,000 pairs. Each body gets clear of a few at a time, so that a step stays short. */
+function isCrowded({a: {motion: first}, b: {motion: second}}) {
+    return first.overlaps + second.overlaps >= MOST_OVERLAPS && first.invMass > 0 && second.invMass > 0;
 }
 
 const wasPushed = (manifold) => manifold.pushed;
@@ -86,7 +98,7 @@ export class SweptNarrowphase extends Narrowphase {
             pair.drift = 0;
             pair.slack = 0;
             const bounced = !pair.isTouching && pair.manifolds.some(wasPushed);
-            pair.manifolds = findManifolds(pair, margin);
+            pair.manifolds = isCrowded(pair) ? NO_MANIFOLDS : findManifolds(pair, margin);
             if (!pair.isTouching && (bounced || pair.manifolds.some(touches)) && a.body.noteTouch(pair, true)) {
                 contacts.push(this.createContactEquation(a.body, b.body, a.shape, b.shape));
             }

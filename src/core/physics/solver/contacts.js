@@ -1,12 +1,10 @@
 import {prepareFriction} from './friction.js';
 import {aimRow, pushAlong, speedAlong} from './rows.js';
 import {solveContact} from './solveContact.js';
+import {WEDGED_DEPTH} from './wedges.js';
 
 // Nothing slower than this bounces, in metres a second.
 export const BOUNCE_SPEED = 0.35;
-
-// In metres. No collision sinks this deep, so the bodies must have been put inside each other.
-const WEDGED_DEPTH = 0.02;
 
 // The points of a face that lands flat must agree at once, or it spins away.
 const IMPACT_ROUNDS = 6;

@@ -46,6 +46,7 @@ export const createMotion = (body) => ({
     leeway: 0,
     isMoving: false,
     isWedged: false,
+    overlaps: 0,
     isZone: body.isTrigger,
     stillFor: 0,
     leader: null,

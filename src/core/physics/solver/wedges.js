@@ -2,6 +2,9 @@
 
 const {sqrt} = Math;
 
+// In metres. No collision sinks this deep, so the bodies must have been put inside each other.
+export const WEDGED_DEPTH = 0.02;
+
 // In metres a second.
 const JOLT = 2;
 const WEDGED_SPEED = 2;
