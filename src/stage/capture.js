@@ -3,7 +3,7 @@ import {aimCamera, fitPoints} from './cameraRig';
 import {DECOR} from './layers';
 
 const THUMBNAIL_FOV = 32;
-const FILL = 0.9;
+const FILL = 0.84;
 // A phone's GL has no multisampled targets, so the picture is drawn larger and scaled down.
 const OVERSAMPLING = 2;
 
@@ -31,13 +31,13 @@ function placeCamera(stage, aspect, framed) {
  * Gives null while the stage has nothing to draw on.
  * @param {import('core/ports/snapshots').Snapshots} snapshots
  */
-export async function captureStage(stage, snapshots, {width = 640, height = 480, framed = true} = {}) {
+export async function captureStage(stage, snapshots, {width = 640, height = 448, framed = true} = {}) {
     const surface = stage.surface();
     if (!surface) {
         return null;
     }
     const {camera, focus} = placeCamera(stage, width / height, framed);
-    const target = new WebGLRenderTarget(width * OVERSAMPLING, height * OVERSAMPLING, {colorSpace: SRGBColorSpace});
+    const target = new WebGLRenderTarget(width * OVERSAMPLING, height * OVERSAMPLING, {colorSpace: SRGBColorSpace, internalFormat: 'RGBA8'});
     // Only for such a target does three tone-map and encode as it does on screen, with the shaders that it already has.
     target.isXRRenderTarget = true;
     try {

@@ -7,7 +7,7 @@ import {expect, test} from './support/index.js';
 const isModel = ([red, green, blue]) => red > green + 60 && blue > green + 60;
 const strongestChannel = (colour) => colour.indexOf(Math.max(...colour));
 
-test('acceptance 1, 4 and 9: a scene is made, synced and published, and someone else collects and plays it', async ({openPhone}) => {
+test('acceptance 1, 4 and 9: a scene is made, synced and published, and someone else collects and plays it', async ({server, openPhone}) => {
     const maker = await openPhone({user: null});
     const account = {email: `${randomUUID()}@example.com`, password: randomUUID()};
     const editor = editorOf(maker);
@@ -77,6 +77,10 @@ test('acceptance 1, 4 and 9: a scene is made, synced and published, and someone 
         await expect(maker.page.getByText('Saved', {exact: true})).toBeVisible();
         await editor.press('Back');
         await expectDesk(maker);
+        const {must} = await server.signIn(account);
+        const [{id}] = (await must.get('/scenes')).scenes;
+        const corner = (await readPixels(await must.get(`/scenes/${id}/thumbnail`))).at({x: 2, y: 2});
+        expect(corner, 'the backdrop has its colour from the screen').toEqual([217, 234, 234].map((level) => expect.closeTo(level, -1)));
         await maker.page.reload();
         await expectDesk(maker);
 

@@ -11,4 +11,5 @@ const canvasSnapshots = {
     },
 };
 
-export const stagePorts = () => ({fonts: browserFonts, snapshots: canvasSnapshots});
+// To a browser, a bundled picture is an address to fetch, just as a font is.
+export const stagePorts = () => ({fonts: browserFonts, bundledPictures: browserFonts, snapshots: canvasSnapshots});

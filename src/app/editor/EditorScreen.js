@@ -8,6 +8,13 @@ import {Editor} from './Editor';
 // A slow download mustn't hold up a save for the sake of its thumbnail.
 const LOAD_PATIENCE_MS = 3000;
 
+function noticeFor(summary, choose) {
+    if (summary?.syncState === 'conflict') {
+        return <Notice tone="warning" message="Edited in two places" detail="Your changes are kept here until you choose." action={choose} />;
+    }
+    return summary?.problem ? <Notice tone="warning" message={summary.problem} /> : null;
+}
+
 function OwnSceneEditor({sceneId, opened, onBack, onNavigate}) {
     const {assets} = useServices();
     const toast = useToast();
@@ -41,11 +48,7 @@ function OwnSceneEditor({sceneId, opened, onBack, onNavigate}) {
             {...{sceneId, loader, onNavigate}}
             scene={opened.scene}
             status={summary && <SyncBadge state={summary.syncState} />}
-            notice={
-                summary?.syncState === 'conflict' && (
-                    <Notice tone="warning" message="Edited in two places" detail="Your changes are kept here until you choose." action={choose} />
-                )
-            }
+            notice={noticeFor(summary, choose)}
             onSave={save}
             onBack={leave}
         />

@@ -78,7 +78,7 @@ export function createEditor({scene, stage, ports, onRefusal, ...host}) {
             return object.id;
         },
 
-        /** Moves the view, if it must, until these objects can be seen along with what it looks at now. */
+        /** Moves the view, if it must, until these objects can be seen along with what is in sight now. */
         reveal(ids) {
             const {width, height} = stage.view.size;
             const area = stage.view.clearArea();
@@ -88,7 +88,10 @@ export function createEditor({scene, stage, ports, onRefusal, ...host}) {
                 Math.abs(y / height - area.y - area.height / 2) <= area.height / 2;
             const corners = stage.corners(ids);
             if (!corners.map(stage.project).every(inSight)) {
-                stage.view.frame([...corners, stage.view.target()], {nearest: stage.view.distance(), fill: 0.7});
+                stage.view.frame([...corners, ...stage.corners().filter((corner) => inSight(stage.project(corner)))], {
+                    nearest: stage.view.distance(),
+                    fill: 0.8,
+                });
             }
         },
 

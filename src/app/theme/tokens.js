@@ -49,6 +49,7 @@ const TYPE = {
     button: [15, 20, 600],
     label: [13, 16, 500],
     caption: [12, 16, 500],
+    code: [14, 22, 400, {fontFamily: 'RobotoMono-Regular'}],
     section: [12, 16, 600, {textTransform: 'uppercase', letterSpacing: 0.6}],
 };
 

@@ -1,6 +1,6 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import {FINISHES, SHAPE_RANGES} from 'core/geometry/schema';
-import {Button, ColorPicker, Column, Row, Segmented, SliderRow} from 'app/components';
+import {FACETED_SHAPES, FINISHES, SHAPE_RANGES} from 'core/geometry/schema';
+import {Button, ColorPicker, Column, Row, Segmented, SliderRow, ToggleRow} from 'app/components';
 import {useFieldBinder} from '../hooks';
 import {usePicturePicker} from '../media/usePicturePicker';
 import {optionsOf} from '../options';
@@ -9,6 +9,8 @@ export function ShapeInspector({objects}) {
     const shapes = objects.filter(({shapeProps}) => shapeProps);
     const bind = useFieldBinder(shapes.map(({id}) => id));
     const finish = bind('shapeProps.finish');
+    const sides = bind('shapeProps.sides');
+    const allAre = (...types) => shapes.every(({shapeProps}) => types.includes(shapeProps.type));
     const picture = bind('assetId');
     const pickPicture = usePicturePicker();
     async function wrap() {
@@ -20,7 +22,10 @@ export function ShapeInspector({objects}) {
             {!picture.value && <ColorPicker {...bind('shapeProps.color')} />}
             <Segmented label="Finish" options={optionsOf(FINISHES)} value={finish.value} onChange={finish.onCommit} />
             <SliderRow range={SHAPE_RANGES.opacity} {...bind('shapeProps.opacity')} />
-            {shapes.every(({shapeProps}) => shapeProps.type === 'ring') && <SliderRow range={SHAPE_RANGES.hole} digits={3} {...bind('shapeProps.hole')} />}
+            {allAre('ring') && <SliderRow range={SHAPE_RANGES.hole} digits={3} {...bind('shapeProps.hole')} />}
+            {allAre('cylinder') && <SliderRow range={SHAPE_RANGES.taper} {...bind('shapeProps.taper')} />}
+            {allAre(...FACETED_SHAPES) && <ToggleRow label="Flat faces" value={sides.value} onChange={(flat) => sides.onCommit(flat ? 6 : undefined)} />}
+            {allAre(...FACETED_SHAPES) && sides.value > 0 && <SliderRow range={SHAPE_RANGES.sides} digits={0} {...sides} />}
             <Row>
                 <Button grow small variant="muted" icon={ImagePlus} label={picture.value ? 'Change picture' : 'Wrap a picture around it'} onPress={wrap} />
                 {picture.value && <Button small variant="muted" label="Unwrap" onPress={() => picture.onCommit(undefined)} />}
