@@ -11,6 +11,8 @@ import {expect, test} from './support/index.js';
 const [RED, GREEN, BLUE, YELLOW] = QUADRANTS;
 const MAGENTA = [230, 20, 230];
 
+const isMagenta = ([red, green, blue]) => Math.min(red, blue) > green + 120;
+
 const contentOf = (phone, object, read) => phone.page.evaluate(`(${read})(window.scenelark.stage.viewOf('${object.id}').content())`);
 const storedAssets = (phone) => phone.page.evaluate((id) => window.scenelark.ports.files.list(`${id}/assets`), phone.user.id);
 
@@ -58,7 +60,7 @@ test('models and photos arrive on the floor, upright and well sized, and bad fil
     });
     expect(await Promise.all(['IMG 0042', 'crate', 'tower'].map(editor.bounds))).toMatchObject([0.8, 1, 2].map(standing));
 
-    await editor.press('Dismiss', 'Edit tower');
+    await editor.press('Edit tower');
     await page.getByRole('region', {name: 'tower'}).getByRole('button', {name: 'Real size'}).tap();
     expect(await editor.bounds('tower')).toMatchObject(standing(40));
     await editor.press('Fit the room');
@@ -67,7 +69,7 @@ test('models and photos arrive on the floor, upright and well sized, and bad fil
     await expect.poll(() => contentOf(phone, tower, ({object3d}) => object3d.getObjectByName('Box').position.y)).toBeGreaterThan(0);
     await editor.radio('None').tap();
 
-    await editor.press('Close', 'Objects');
+    await editor.press('Close', 'Select', 'Select all', 'Select none');
     await expect(page.getByRole('group', {name: 'Scene size'})).toHaveText(/3 of 300.*0.1 of 500 MB.*Triangles26/);
     await editor.press('Close');
 
@@ -111,7 +113,7 @@ test('a video plays upright behind what is in front of it, and its poster stands
 
     await editor.press('Close', 'Save');
     await expect.poll(async () => (await user.get(`/scenes/${sceneId}/thumbnail`)).status).toBe(200);
-    expect((await readPixels(await user.must.get(`/scenes/${sceneId}/thumbnail`))).find(MAGENTA).share).toBeGreaterThan(0.1);
+    expect((await readPixels(await user.must.get(`/scenes/${sceneId}/thumbnail`))).find(isMagenta).share).toBeGreaterThan(0.1);
 
     await importFiles(phone, {'clip.mp4': await makeVideo()}, {tile: 'Photos'});
     const {assetId} = await editor.object('clip');
@@ -148,7 +150,7 @@ test('imports wait out a lost connection, can be cancelled, and a failed load ca
     const objects = [modelOf('Late', late.id, 0), modelOf('Early', plain.assetId, 1.5)];
     await storeScene(phone.user, {title: 'Yard', objects});
     phone.allowError(/500/);
-    await page.route(`**/assets/${late.id}/**`, (route) => route.fulfill({status: 500}));
+    await page.route(`**/assets/${late.id}/**`, (route) => route.fulfill({status: 500, json: {error: {code: 'server_error', message: 'Oh'}}}));
     await page.reload();
     await editor.open('Yard');
     await expect(page.getByText("Couldn't load")).toBeVisible();

@@ -67,9 +67,10 @@ async function saveContactSheet(name, drawings) {
 async function importAndDraw(phone, name, samples, check) {
     const {page} = phone;
     await editorOf(phone).create(name);
-    // Drawing them all at once, without a GPU, would take most of the test's time.
+    // Drawing them as they arrive, without a GPU, would take most of the test's time.
     await page.evaluate(() => {
         const {stage} = window.scenelark;
+        stage.surface().requestFrame = () => {};
         stage.scene.watch((changed) => changed.forEach(({id}) => Object.assign(stage.node(id) ?? {}, {visible: false})));
     });
     await importFiles(phone, filesOf(samples));

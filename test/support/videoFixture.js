@@ -42,12 +42,12 @@ function samplesOf([r, g, b]) {
 
 function frameOf(index, columns, rows, colors) {
     const quarters = colors.map(samplesOf);
-    const header = bytesOf('01100101', ...[0, 7, 0].map(golomb), '0000', golomb(index % 2), '00', PLAIN_BLOCK);
+    const header = bytesOf('01100101', ...[0, 7, 0].map(golomb), '0000', golomb(index % 2), '00', golomb(0), PLAIN_BLOCK);
     const blocks = Array.from({length: columns * rows}, (_, block) => [
         block === 0 ? header : bytesOf(PLAIN_BLOCK),
         quarters[(block < (columns * rows) / 2 ? 0 : 2) + (block % columns < columns / 2 ? 0 : 1)],
     ]);
-    return withLength(Buffer.concat(blocks.flat()), 4);
+    return withLength(Buffer.concat([...blocks.flat(), bytesOf('1')]), 4);
 }
 
 /**

@@ -151,7 +151,7 @@ test('others get no location, from a publication or a remix, and the remix outli
     expect(published[0].indexOf('moov')).toBeLessThan(published[0].indexOf('mdat'));
 
     const ben = await server.signUp();
-    await ben.must.post(`/publications/${id}/remix`, {});
+    await ben.must.post(`/publications/${id}/remix`, {sceneId: randomUUID()});
     await ann.must.delete('/account', {password: ann.password});
     await waitFor(() => filesOf(server, ann).length === 0);
     const remixed = await Promise.all(assets.map((asset) => ben.must.get(`/assets/${asset.id}`)));

@@ -2,7 +2,7 @@ import {Group, LoadingManager, Vector3} from 'three';
 import {GLTFLoader} from 'three/examples/jsm/loaders/GLTFLoader.js';
 import {disposeTree} from '../dispose';
 import {measureAtRest} from './modelBounds';
-import {glassAsOpacity} from './modelMaterials';
+import {glassAsOpacity} from './glass';
 
 // glTF's own default is rough metal, which looks nearly black.
 const PLAIN_MATERIAL = {pbrMetallicRoughness: {metallicFactor: 0, roughnessFactor: 0.7}};
@@ -92,6 +92,6 @@ export const MODEL = {
             materials.forEach((material) => Object.values(material).forEach((value) => value?.isTexture && value.dispose()));
             disposeTree(template);
         }
-        return {template, box, materials, clips: namedApart(animations), dispose};
+        return {template, box, clips: namedApart(animations), dispose};
     },
 };

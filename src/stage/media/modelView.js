@@ -2,7 +2,6 @@ import {AnimationMixer, Box3, LoopOnce, LoopRepeat, Vector3} from 'three';
 import {clone} from 'three/examples/jsm/utils/SkeletonUtils.js';
 import {createAssetView} from './assetView';
 import {MODEL} from './loadModel';
-import {dullMetal} from './modelMaterials';
 
 const PLACEHOLDER_METRES = 0.6;
 
@@ -13,7 +12,7 @@ function placeholderBox({scale}, error) {
 }
 
 // A copy has its own nodes and bones, and shares geometry, materials and textures.
-function showCopy({template, box, materials, clips}, stage) {
+function showCopy({template, box, clips}, stage) {
     const object3d = clone(template);
     const mixer = new AnimationMixer(object3d);
     const clipNames = [...clips.keys()];
@@ -42,9 +41,6 @@ function showCopy({template, box, materials, clips}, stage) {
             }
         },
         tick(seconds) {
-            if (!stage.root.environment) {
-                materials.forEach(dullMetal);
-            }
             if (!action?.isRunning()) {
                 return false;
             }

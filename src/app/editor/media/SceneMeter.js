@@ -15,7 +15,7 @@ const SETTLE_MS = 250;
 function useSceneLoad() {
     const {scene, stage} = useEditor();
     const {assets} = useServices();
-    const [load, setLoad] = useState(() => loadOf({scene, stage}, 0));
+    const [load, setLoad] = useState(() => loadOf({scene, stage}, null));
 
     useEffect(() => {
         let timer;
@@ -47,7 +47,7 @@ export function SceneMeter() {
     const load = useSceneLoad();
     const {wide} = useLayout();
     const {gauges, warning} = gaugeScene(load);
-    const megabytes = formatNumber(load.bytes && Math.max(0.1, load.bytes / MB), load.bytes < 10 * MB ? 1 : 0);
+    const megabytes = load.bytes === null ? '…' : formatNumber(load.bytes && Math.max(0.1, load.bytes / MB), load.bytes < 10 * MB ? 1 : 0);
     const readings = [
         {label: 'Objects', value: `${load.objects} of ${LIMITS.sceneObjects}`, ...gauges.objects},
         {label: 'Files', value: `${megabytes} of ${formatBytes(LIMITS.sceneAssetBytes)}`, ...gauges.bytes},

@@ -35,9 +35,9 @@ export function createImporter({editor, assets}) {
             const detail = `The file names ${info.missingTextures[0].slice(0, 80)} but doesn't contain it. Export the model with its textures embedded.`;
             tell({tone: 'warning', message: `${name} came without ${countOf(info.missingTextures.length, 'texture')}`, detail});
         }
-        if (info.kind === 'model' && scale !== 1) {
+        if (info.kind === 'model' && scale !== 1 && store.getState().total === 1) {
             const action = {label: 'Real size', onPress: () => editor.scene.stored(id) && resizeModels(editor, [id], () => 1)};
-            tell({key: 'fitted', tone: 'info', message: `${name} was resized to fit`, detail: `It is really ${formatSize(size)}.`, action});
+            tell({tone: 'info', message: `Resized from ${formatSize([Math.max(...size)])}`, action});
         }
     }
 

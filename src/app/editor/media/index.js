@@ -1,11 +1,9 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
-import {ImportOverlay} from './ImportOverlay';
+import {ImporterHost} from './ImporterHost';
+import {ImportNotices} from './ImportNotices';
 import {ModelInspector} from './ModelInspector';
 import {VideoInspector} from './VideoInspector';
-
-export {SceneMeter} from './SceneMeter';
-export {usePicturePicker} from './usePicturePicker';
 
 const importing = (pick) => (editor) => editor.store.getState().pickAndImport(pick);
 
@@ -15,5 +13,6 @@ export const mediaTool = {
         {title: 'Photos', hint: 'Pictures, videos', icon: Images, run: importing((pickers) => pickers.pickPhotos({multiple: true, videos: true}))},
     ],
     inspectors: {model: ModelInspector, video: VideoInspector},
-    Overlay: ImportOverlay,
+    Notices: ImportNotices,
+    Overlay: ImporterHost,
 };

@@ -38,8 +38,8 @@ export function placeAsset(editor, {id: assetId, kind, name}, size) {
     return {id: editor.addObject({kind, assetId, name: objectNameOf(name).trim(), scale: [scale, scale, scale]}, placing), scale};
 }
 
-/** Gives each model the even scale `scaleOf(id)`, and keeps them in sight. */
+/** Gives each model the even scale `scaleOf(id)`, and frames them at their new size. */
 export function resizeModels(editor, ids, scaleOf) {
     editor.change(ids.map((id) => setField(id, 'scale', Array(3).fill(scaleOf(id)))));
-    editor.reveal(ids);
+    editor.stage.view.frame(editor.stage.corners(ids), {fill: 0.7});
 }

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import {idField} from '../../fields.js';
+import {MB} from '../../limits.js';
 import {assetIdOf} from '../assetId.js';
 import {createFrameClock, layOutSheet} from '../frames.js';
+import {checkSceneRoom, gaugeScene} from '../sceneLoad.js';
 import {arrivalScale, formatSize, planeSize} from '../sizes.js';
 
 test("an asset's id is a uuid made from its hash", () => {
@@ -53,4 +55,16 @@ test('sizes read in the unit that suits them', () => {
             [545.1, 434.3, 552],
         ].map(formatSize),
     ).toEqual(['2.8 × 2.6 × 4.9 m', '15 × 6 × 16 cm', '545 × 434 × 552 m']);
+});
+
+test('a scene holds exactly 500 MB of files', () => {
+    expect(() => checkSceneRoom(400 * MB, 100 * MB)).not.toThrow();
+    expect(() => checkSceneRoom(400 * MB, 100 * MB + 1)).toThrow('Limit reached: a scene holds 500 MB of files');
+});
+
+test('the meter warns before a phone would struggle', () => {
+    const light = {objects: 30, bytes: 50 * MB, triangles: 200000, textureBytes: 100 * MB};
+    expect(gaugeScene(light).warning).toBeUndefined();
+    expect(gaugeScene({...light, triangles: 800000})).toMatchObject({warning: expect.stringContaining('triangles'), gauges: {triangles: {share: 0.8}}});
+    expect(gaugeScene({...light, textureBytes: 500 * MB}).warning).toContain('memory');
 });

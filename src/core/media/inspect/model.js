@@ -37,7 +37,7 @@ export function splitGlb(bytes) {
     return {gltf, binary: bytes.subarray(jsonEnd + 8, jsonEnd + 8 + binaryLength)};
 }
 
-function checkGeometry({buffers = [], bufferViews = [], accessors = [], nodes = []}, binary) {
+function checkGeometry({buffers = [], bufferViews = [], accessors = []}, binary) {
     if (buffers.some((buffer) => isOutside(buffer) && !buffer.extensions)) {
         throw unsupported('This model keeps its shapes in a separate file. Export it as a single GLB.');
     }
@@ -49,7 +49,6 @@ function checkGeometry({buffers = [], bufferViews = [], accessors = [], nodes = 
     const decodedBytes = accessors.reduce((sum, {count, type}) => sum + 4 * count * (COMPONENTS[type] ?? 16), 0);
     const viewBytes = bufferViews.reduce((sum, {byteLength}) => sum + byteLength, 0);
     checkLimit("Unpacked, this model's shapes take", Math.max(decodedBytes, viewBytes), DECODED_LIMITS.geometryBytes, formatBytes);
-    checkLimit('This model has', nodes.length, DECODED_LIMITS.nodes, (count) => `${formatCount(count)} parts`);
 }
 
 function textureSize(bytes) {
@@ -68,6 +67,7 @@ function inspectTextures({images = [], bufferViews}, binary) {
         .filter(({bufferView}) => bufferView !== undefined)
         .map(({bufferView}) => bufferViews[bufferView])
         .map(({byteOffset = 0, byteLength}) => binary.subarray(byteOffset, byteOffset + byteLength));
+    expect(embedded.reduce((sum, {length}) => sum + length, 0) <= DECODED_LIMITS.geometryBytes, 'each texture to have its own bytes');
     const sizes = embedded.map(textureSize).filter(Boolean);
     const pixels = sizes.map(({width, height}) => width * height);
     const totalPixels = pixels.reduce((sum, count) => sum + count, 0);

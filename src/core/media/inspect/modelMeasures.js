@@ -1,8 +1,12 @@
 import {Box3, Matrix4, Quaternion, Vector3} from 'three';
+import {countOf} from '../../numbers.js';
+import {DECODED_LIMITS, checkLimit} from '../limits.js';
 import {expect} from './bytes.js';
 
 const TRIANGLES = 4;
 const LARGEST_BY_COMPONENT = {5120: 127, 5121: 255, 5122: 32767, 5123: 65535};
+
+const checkParts = (count) => checkLimit('This model has', count, DECODED_LIMITS.nodes, (parts) => countOf(parts, 'part'));
 
 function trianglesOf({accessors}, {mode = TRIANGLES, indices, attributes}) {
     const {count} = accessors[indices ?? attributes.POSITION];
@@ -23,6 +27,7 @@ function matrixOf({matrix, translation = [0, 0, 0], rotation = [0, 0, 0, 1], sca
  * `roughSize` in metres that ignores skins and instances. It has no `roughSize` when there is nothing to draw.
  */
 export function measureModel(gltf) {
+    checkParts((gltf.nodes ?? []).reduce((sum, {mesh}) => sum + (gltf.meshes?.[mesh]?.primitives.length || 1), 0));
     const bounds = new Box3();
     const seen = new Set();
     const waiting = (gltf.scenes?.[gltf.scene ?? 0]?.nodes ?? []).map((index) => [index, new Matrix4()]);

@@ -64,8 +64,8 @@ export function gifFrames(bytes) {
 function readGif(bytes, view) {
     const frames = gifFrames(bytes);
     return {
-        width: Math.max(view.getUint16(6, true), ...frames.map(({left, width}) => left + width)),
-        height: Math.max(view.getUint16(8, true), ...frames.map(({top, height}) => top + height)),
+        width: frames.reduce((most, {left, width}) => Math.max(most, left + width), view.getUint16(6, true)),
+        height: frames.reduce((most, {top, height}) => Math.max(most, top + height), view.getUint16(8, true)),
         hasAlpha: frames.some(({hasAlpha}) => hasAlpha),
         frames: frames.length,
     };

@@ -23,11 +23,16 @@ export function createDeviceLoader({store, files, pictures, downloads}, origin) 
         return {path: store.pathOf(id, row.file), info: row.info};
     }
 
-    async function posterOf(id, video) {
+    async function posterPath(id, video) {
         const path = store.pathOf(id, POSTER);
         if (!(await files.exists(path))) {
             await pictures.makePoster(video, path, {side: DISPLAY.posterSide});
         }
+        return path;
+    }
+
+    async function posterOf(id, video) {
+        const path = await posterPath(id, video);
         return pictures.textureFromFile(path, readPicture(await files.readBytes(path)));
     }
 
@@ -43,6 +48,11 @@ export function createDeviceLoader({store, files, pictures, downloads}, origin) 
         async video(id) {
             const {path, info} = await drawable(id);
             return {...info, uri: await files.uriOf(path), poster: await posterOf(id, path).catch(() => undefined)};
+        },
+        /** For export: `{bytes, info}` of the picture or model that is drawn, or of a video's poster. */
+        async still(id) {
+            const {path, info} = await drawable(id);
+            return {info, bytes: await files.readBytes(info.type === 'mp4' ? await posterPath(id, path) : path)};
         },
         onChange: store.onChange,
     };

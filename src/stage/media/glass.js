@@ -1,6 +1,7 @@
-const CLEAR_GLASS_OPACITY = 0.25;
+const CLEAR_GLASS_OPACITY = 0.35;
 const DARK_GLASS_OPACITY = 0.85;
-const UNREFLECTED_METALNESS = 0.3;
+// White glass would vanish against a light backdrop.
+const GLASS_SHADE = 0.45;
 
 /** Transmission needs a multisampled target, which a phone's GL lacks. Opacity stands in, the more for darker glass. */
 export function glassAsOpacity(material) {
@@ -9,13 +10,7 @@ export function glassAsOpacity(material) {
         const opacity = DARK_GLASS_OPACITY + lightness * (CLEAR_GLASS_OPACITY - DARK_GLASS_OPACITY);
         // With a map only some of the surface is glass, and the rest mustn't vanish.
         const amount = material.transmission * (material.transmissionMap ? 0.5 : 1);
+        material.color.multiplyScalar(material.transmissionMap ? 1 : 1 - amount * GLASS_SHADE);
         material.setValues({transmission: 0, transparent: true, depthWrite: false, opacity: material.opacity * (1 + amount * (opacity - 1))});
-    }
-}
-
-/** Metal shows only what it reflects, so it would be black on a phone that can't make reflections. */
-export function dullMetal(material) {
-    if (material.metalness > UNREFLECTED_METALNESS) {
-        material.metalness = UNREFLECTED_METALNESS;
     }
 }
