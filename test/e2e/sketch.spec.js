@@ -27,7 +27,7 @@ test('two strokes, one undo and Done make one sketch with one stroke, and a relo
     await editor.press('Done');
     expect(await editor.objects()).toEqual([]);
 
-    await editor.press('Add', /^Sketch/);
+    await editor.press('Add', /^Sketch/, 'View', 'Front');
     await editor.settled();
     await touch.drag({x: 100, y: 300}, {x: 280, y: 320});
     await touch.drag({x: 100, y: 400}, {x: 280, y: 420});

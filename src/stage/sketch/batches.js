@@ -84,7 +84,7 @@ export function createBatches(group, materials) {
                     share = shareOf(slots[index].id);
                     blocks += Math.round(share * slots[index].piece.blocks);
                 }
-                mesh.geometry.setDrawRange(0, indexCount(finish, blocks));
+                mesh?.geometry.setDrawRange(0, indexCount(finish, blocks));
             }
         },
         dispose: () => batches.forEach((batch) => batch.mesh && disposeMesh(batch.mesh)),

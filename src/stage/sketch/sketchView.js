@@ -7,6 +7,9 @@ import {acquireMaterials} from './materials';
 import {prepareReplay} from './replay';
 import {runNow, runSoon} from './slices';
 
+// While loading. Each showing copies and uploads the batches that have grown.
+const SHOW_EVERY_MS = 200;
+
 /** Draws a sketch's strokes in batches, meshing them a slice of time at once so that a large one never holds up the screen. */
 export function createSketchView({id, stage}) {
     const object3d = new Group();
@@ -19,6 +22,7 @@ export function createSketchView({id, stage}) {
     const whenLoaded = [];
     let props = null;
     let justEdited = false;
+    let shownAt = 0;
     let play = null;
 
     function drop(strokeId) {
@@ -49,6 +53,10 @@ export function createSketchView({id, stage}) {
                 break;
             }
         }
+        if (waiting.size > 0 && Date.now() - shownAt < SHOW_EVERY_MS) {
+            return;
+        }
+        shownAt = Date.now();
         [finished, unfinished].forEach((batches) => batches.flush());
         play &&= {start: play.start};
         stage.reshaped(id);

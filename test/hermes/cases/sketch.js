@@ -1,7 +1,10 @@
+import {Quaternion, Ray, Vector3} from 'three';
+import {blankEntries, createScene, createUndoHistory} from '../../../src/core/scene/index.js';
+import {startBrushGesture} from '../../../src/core/sketch/drawing/brushGesture.js';
+import {openSketchpad} from '../../../src/core/sketch/drawing/sketchpad.js';
 import {pathOf, sketchGeometries, sketchSpheres} from '../../../src/core/sketch/index.js';
 import {doodledSketch} from '../../support/doodles.js';
 import {createRandom} from '../../support/random.js';
-import {openEasel} from '../../support/sketching.js';
 
 // Points are packed to 0.1 mm, which a last-bit difference can tip either way.
 export const tolerance = 2e-4;
@@ -9,13 +12,19 @@ export const tolerance = 2e-4;
 const meanOf = (values) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 function drawOnGuides() {
-    const {easel, finger, strokes, heard} = openEasel({brush: 'ribbon'});
-    easel.setSymmetry({mirror: true});
+    const scene = createScene(blankEntries('Sketchbook'));
+    const pad = openSketchpad({scene, history: createUndoHistory(scene), newId: createRandom(9).uuid});
+    const center = new Vector3(0, 1, 0);
+    const style = {brush: 'ribbon', color: '#F6B234', size: 0.02, smoothing: 0.5, varyWidth: true, symmetry: {mirror: true, center, yaw: 0.3}};
     for (const shape of ['plane', 'sphere', 'cylinder']) {
-        easel.chooseGuide(shape);
-        finger.trace(Array.from({length: 30}, (_, index) => ({x: 140 + 4 * index, y: 420 + 50 * Math.sin(index / 4)})));
+        const gesture = startBrushGesture({pad, guideNow: () => ({shape, center, rotation: new Quaternion(), size: 1}), ...style});
+        for (let step = 0; step < 30; step++) {
+            const ray = new Ray(new Vector3(0, 1, 2), new Vector3(step / 150 - 0.1, Math.sin(step / 4) / 20, -1).normalize());
+            gesture.move({ray, pointAngle: 0.001, time: 16 * step});
+        }
+        gesture.end();
     }
-    return {lines: strokes().map((stroke) => pathOf(stroke).positions), errors: heard.errors.map(String)};
+    return scene.all('strokes').map((stroke) => pathOf(stroke).positions);
 }
 
 /** Packs and meshes every brush, and draws on guides with a mirror. */
