@@ -11,7 +11,7 @@ import {colorDistance, frameRegion, makeAnimation, makeDracoGlb, makeGlbNaming, 
 import {startTestServer} from '../../../test/support/server.js';
 import {VIDEO_LOCATION, makeVideo} from '../../../test/support/videoFixture.js';
 import {waitFor} from '../../../test/support/waitFor.js';
-import {displayOf, filesOf, prepare} from './support.js';
+import {displayOf, filesOf, prepare} from '../../../test/support/displayCopies.js';
 
 const CAMERA = 'Fixture Camera';
 

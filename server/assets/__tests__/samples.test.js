@@ -5,7 +5,7 @@ import {DISPLAY, fitInside} from '../../../src/core/media/limits.js';
 import {colorDistance, frameRegion, quadrantMeans} from '../../../test/support/mediaFixtures.js';
 import {hasSamples, testEachSample} from '../../../test/support/samples.js';
 import {startTestServer} from '../../../test/support/server.js';
-import {prepare} from './support.js';
+import {prepare} from '../../../test/support/displayCopies.js';
 
 const LEVELS_ALLOWED = 3;
 

@@ -1,5 +1,5 @@
 import {readdirSync} from 'node:fs';
-import {waitFor} from '../../../test/support/waitFor.js';
+import {waitFor} from './waitFor.js';
 
 /** The answer to a request for a display copy, once it is no longer 202. */
 export const displayOf = (user, id, query) =>
