@@ -3,7 +3,16 @@ import {editorOf, shape, storeScene} from './support/editor.js';
 import {expect, test} from './support/index.js';
 
 // As a European spreadsheet saves it.
-const SHEET = '\uFEFFAutumn rainfall;;;\r\n\r\nMonth;Bergen;Porto;Málaga\r\nJul;44;28;12\r\nAug;60;38;\r\nSep;54;42,5;14\r\nOct;78;52;27\r\nNov;69;66;35\r\n';
+const SHEET = [
+    '\uFEFFAutumn rainfall;;;;',
+    '',
+    'Month;Bergen;Porto;Málaga;Pupil',
+    'Jul;44;28;12;Ingrid',
+    'Aug;60;38;;',
+    'Sep;54;42,5;14;',
+    'Oct;78;52;27;',
+    'Nov;69;66;35;',
+].join('\r\n');
 
 const isAmber = ([red, green, blue]) => red > 200 && green > 130 && green < 190 && blue < 70;
 
@@ -27,7 +36,7 @@ test('a teacher makes a lesson from her spreadsheet, and her class steps through
         const chooser = page.waitForEvent('filechooser');
         await editor.press('Choose file');
         await (await chooser).setFiles({name: 'rain.csv', mimeType: 'text/csv', buffer: Buffer.from(SHEET)});
-        await expect(page.getByText('5 rows, 4 columns')).toBeVisible();
+        await expect(page.getByText('5 rows, 5 columns')).toBeVisible();
         await editor.press('Make chart');
         await expect(page.getByRole('checkbox', {name: 'Málaga'})).toBeChecked();
         await editor.press('Edit data', 'Bergen, row 5: 69');
@@ -66,6 +75,8 @@ test('a teacher makes a lesson from her spreadsheet, and her class steps through
 
     await editor.press('More', 'Share', 'Publish link-only');
     const link = await page.getByText(/^http.*\/p\//).textContent();
+    const {tables} = await phone.user.must.get(`/publications/${link.split('/').pop()}/snapshot`);
+    expect(tables[0].rows[0], 'only the charted columns are published').toEqual(['Jul', 44, 28, 12]);
 
     await test.step('a pupil with no account opens the link', async () => {
         const pupil = await openPhone({user: null, path: link, device: 'small', colorScheme: 'dark'});

@@ -2,7 +2,7 @@ import {countOf} from '../../numbers.js';
 import {ALIGN_SHARES} from '../../text/layout.js';
 import {seriesOf, usableChoices} from '../series.js';
 import {numberAxis} from './axes.js';
-import {acrossLabels, figureLabels, fitText, headingLabels, label, plateLabel} from './labels.js';
+import {acrossLabels, figureLabels, headingLabels, label, plateLabel} from './labels.js';
 import {PLOTS} from './plots.js';
 import {FLOOR, MARGIN, PLOT_HEIGHT, PLOT_WIDTH, TEXT} from './sizes.js';
 

@@ -11,7 +11,6 @@ import {
     Vector3,
 } from 'three';
 import {RoundedBoxGeometry} from 'three/examples/jsm/geometries/RoundedBoxGeometry.js';
-import {mergeGeometries} from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 
 // Past this many, marks are too small for their finer shapes to be seen.
 const MOST_DETAILED = 150;
