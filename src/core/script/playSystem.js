@@ -1,1 +1,71 @@
-export const createScriptSystem = () => ({});
+import {readClock} from './api/index.js';
+import {SCRIPT_LIMITS} from './limits.js';
+import {createCast} from './play/cast.js';
+import {relayEvent} from './play/events.js';
+import {createLog} from './play/log.js';
+import {createRoster} from './play/roster.js';
+
+const {sceneFrameMs, rebuildMs} = SCRIPT_LIMITS;
+const SPARE_MS_A_FRAME = 10;
+
+/**
+ * Runs the objects' scripts in Play. Each has one turn a frame, in which it hears the events that have waited for it.
+ * `log` is the console, and `failures` lists `{scriptId, words}` for each script that was stopped.
+ */
+export function createScriptSystem(play, now = readClock) {
+    const log = createLog();
+    const cast = createCast(play);
+    const world = {play, cast, log, now, post, spareMs: rebuildMs};
+    const {instances, failures, enlist, dismiss, giveTurn} = createRoster(world);
+    let waiting = [];
+
+    /** To the scripts on some objects, or else to all but the sender. */
+    function post(event, objectIds = Array.from(instances.keys()), senderId = null) {
+        objectIds.forEach((id) => {
+            const instance = id !== senderId && instances.get(id);
+            if (instance && !instance.post(event)) {
+                log.add({level: 'warning', objectId: instance.script.objectId, text: 'Too many events at once: some were left out'});
+            }
+        });
+    }
+
+    // Once the scene's budget is spent, the rest of the round waits for the next frame, so touches get through in between.
+    function runRound() {
+        const deadline = now() + sceneFrameMs;
+        waiting = waiting.length > 0 ? waiting : Array.from(instances.values()).reverse();
+        for (let hasTime = true; hasTime && waiting.length > 0 && play.state.get().status !== 'ended'; hasTime = now() < deadline) {
+            const instance = waiting.pop();
+            if (!instance.isClosed) {
+                giveTurn(instance);
+            }
+        }
+        log.flush();
+    }
+
+    const stopFollowing = play.scene.subscribe(({changes}) =>
+        changes.forEach(({id, collection, before, after}) => {
+            if (collection === 'objects' && !before) {
+                cast.add(id);
+                enlist(id);
+            } else if (!after) {
+                dismiss(id);
+            }
+        }),
+    );
+
+    return {
+        log,
+        failures,
+        event: (event) => (event.type === 'start' ? runRound() : instances.size > 0 && relayEvent(world, event)),
+        step() {
+            world.spareMs = Math.min(rebuildMs, world.spareMs + SPARE_MS_A_FRAME);
+            runRound();
+        },
+        isBusy: () => Array.from(instances.values()).some((instance) => instance.isBusy()),
+        stop() {
+            stopFollowing();
+            Array.from(instances.keys()).forEach(dismiss);
+            waiting = [];
+        },
+    };
+}

@@ -1,0 +1,72 @@
+import {toNumber} from '../runtime/coercion.js';
+import {meter} from '../runtime/meter.js';
+import {BINARY} from '../runtime/operators.js';
+import {isNothing} from '../runtime/values.js';
+import {compileAccess} from './members.js';
+import {lineOf} from './parse.js';
+import {compileNamed, compilePattern} from './patterns.js';
+
+/** For `&&=`, `||=` and `??=`: whether the old value is to be replaced. */
+const REPLACES = {'&&': Boolean, '||': (old) => !old, '??': isNothing};
+
+function assignMember({left, right}, operator, context) {
+    const object = context.compile(left.object);
+    const {key, get, set} = compileAccess(left, context);
+    const operand = context.compile(right);
+    const [operate, replaces, line] = [BINARY[operator], REPLACES[operator], lineOf(left)];
+    return (scope) => {
+        const target = object(scope);
+        const name = key(scope);
+        const old = operator ? get(target, name) : undefined;
+        if (replaces && !replaces(old)) {
+            return old;
+        }
+        const value = operate ? operate(old, operand(scope)) : operand(scope);
+        meter.line = line;
+        set(target, name, value);
+        return value;
+    };
+}
+
+function AssignmentExpression(node, context) {
+    const {left, right} = node;
+    const operator = node.operator.slice(0, -1);
+    if (left.type === 'MemberExpression') {
+        return assignMember(node, operator, context);
+    }
+    if (REPLACES[operator]) {
+        return context.compile({...node, type: 'LogicalExpression', operator, right: {...node, operator: '='}});
+    }
+    const compute = operator ? context.compile({...node, type: 'BinaryExpression', operator}) : compileNamed(right, left, context);
+    const write = compilePattern(left, context);
+    return (scope) => {
+        const value = compute(scope);
+        write(scope, value);
+        return value;
+    };
+}
+
+function UpdateExpression({argument, operator, prefix}, context) {
+    const change = operator === '++' ? 1 : -1;
+    if (argument.type === 'MemberExpression') {
+        const object = context.compile(argument.object);
+        const {key, get, set} = compileAccess(argument, context);
+        return (scope) => {
+            const target = object(scope);
+            const name = key(scope);
+            const old = toNumber(get(target, name));
+            set(target, name, old + change);
+            return prefix ? old + change : old;
+        };
+    }
+    const read = context.compile(argument);
+    const write = compilePattern(argument, context);
+    return (scope) => {
+        const value = read(scope);
+        const old = typeof value === 'number' ? value : toNumber(value);
+        write(scope, old + change);
+        return prefix ? old + change : old;
+    };
+}
+
+export const assignments = {AssignmentExpression, UpdateExpression};

@@ -1,0 +1,81 @@
+import {BUILT_INS} from '../builtins/index.js';
+import {scriptError, typeError} from '../runtime/errors.js';
+import {meter} from '../runtime/meter.js';
+import {leftOut, lineOf} from './parse.js';
+import {UNSET, resolve} from './scopes.js';
+
+/** Globals that a JavaScript author may reach for: what to call each, and what to use instead. */
+const LEFT_OUT = new Map([
+    ...['BigInt', 'Symbol', 'Proxy', 'Reflect', 'WeakMap', 'WeakSet', 'eval', 'Function'].map((name) => [name, [name]]),
+    ['RegExp', ['regular expressions']],
+    ['Promise', ['promises', 'after() or every()']],
+    ['setTimeout', ['setTimeout', 'after(seconds, callback)']],
+    ['setInterval', ['setInterval', 'every(seconds, callback)']],
+    ['Date', ['Date', 'scene.time']],
+    ['arguments', ['"arguments"', '(...args)']],
+]);
+
+function unavailable(node, message) {
+    meter.line = lineOf(node);
+    throw scriptError('ReferenceError', message);
+}
+
+const tooEarly = (name, node) => unavailable(node, `${name} is used before its declaration`);
+
+function climb(scope, hops) {
+    let found = scope;
+    for (let hop = 0; hop < hops; hop++) {
+        found = found[0];
+    }
+    return found;
+}
+
+export const isDefined = (name, {names}) => Boolean(resolve(names, name)) || BUILT_INS.has(name);
+
+/** The built-in that a node names, unless the script has taken that name for itself. */
+export const builtInNamedBy = (node, {names}) => (node.type === 'Identifier' && !resolve(names, node.name) ? BUILT_INS.get(node.name) : undefined);
+
+function readGlobal(name, node) {
+    if (LEFT_OUT.has(name)) {
+        const [feature, advice] = LEFT_OUT.get(name);
+        throw leftOut(feature, lineOf(node), advice);
+    }
+    const value = BUILT_INS.get(name);
+    return BUILT_INS.has(name) ? () => value : () => unavailable(node, `${name} is not defined`);
+}
+
+export function compileRead(name, node, {names}) {
+    const variable = resolve(names, name);
+    if (!variable) {
+        return readGlobal(name, node);
+    }
+    const {slot, hops} = variable;
+    if (hops === 0) {
+        return (scope) => {
+            const value = scope[slot];
+            return value === UNSET ? tooEarly(name, node) : value;
+        };
+    }
+    return (scope) => {
+        const value = (hops === 1 ? scope[0] : climb(scope, hops))[slot];
+        return value === UNSET ? tooEarly(name, node) : value;
+    };
+}
+
+/** Gives `write(scope, value)`. Only a declaration may write a constant, or a variable that is still unset. */
+export function compileWrite(node, {names}, isDeclaration) {
+    const {name} = node;
+    const {slot, hops, isConstant} = resolve(names, name) ?? {isConstant: BUILT_INS.has(name)};
+    if (isConstant && !isDeclaration) {
+        return () => {
+            throw typeError(`${name} is a constant, so it can’t be given another value`);
+        };
+    }
+    if (slot === undefined) {
+        return () => unavailable(node, `${name} is not defined. Declare it with let`);
+    }
+    return (scope, value) => {
+        const home = hops === 0 ? scope : hops === 1 ? scope[0] : climb(scope, hops);
+        home[slot] = isDeclaration || home[slot] !== UNSET ? value : tooEarly(name, node);
+    };
+}

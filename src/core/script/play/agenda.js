@@ -1,0 +1,64 @@
+import {formatCount} from '../../numbers.js';
+import {SCRIPT_LIMITS} from '../limits.js';
+import {invoke} from '../runtime/calls.js';
+import {Halt, pay} from '../runtime/meter.js';
+
+// Times are sums of sixtieths, which don't add up exactly.
+const ON_TIME = 1e-6;
+const NONE = [];
+
+/** One script's listeners and timers. Lists are replaced, never changed, so a callback may add or cancel others. */
+export function createAgenda(play) {
+    let lists = Object.create(null);
+    const all = () => Object.values(lists).flat();
+
+    function add(type, entry) {
+        const count = all().length;
+        pay(count);
+        if (count >= SCRIPT_LIMITS.listeners) {
+            throw new Halt(`A script can have at most ${formatCount(SCRIPT_LIMITS.listeners)} listeners and timers`);
+        }
+        lists[type] = (lists[type] ?? NONE).concat(entry);
+        entry.cancel = () => {
+            entry.isCancelled = true;
+            lists[type] = (lists[type] ?? NONE).filter((other) => other !== entry);
+            pay(lists[type].length);
+        };
+        return entry.cancel;
+    }
+
+    return {
+        listen: (type, callback) => add(type, {callback, isCancelled: false}),
+        setTimer: (seconds, repeats, callback) => add('timer', {callback, isCancelled: false, seconds, repeats, due: play.time + seconds}),
+        hears: (type) => (lists[type] ?? NONE).length > 0,
+        callbacks: () => all().map(({callback}) => callback),
+        forget: (type) => delete lists[type],
+
+        tell(type, args) {
+            const listeners = lists[type] ?? NONE;
+            for (let index = 0; index < listeners.length; index++) {
+                if (!listeners[index].isCancelled) {
+                    invoke(listeners[index].callback, undefined, args);
+                }
+            }
+        },
+
+        /** A repeating timer rings at most once a frame. */
+        ringTimers() {
+            lists.timer?.forEach((timer) => {
+                if (!timer.isCancelled && timer.due <= play.time + ON_TIME) {
+                    timer.due = Math.max(timer.due + timer.seconds, play.time);
+                    if (!timer.repeats) {
+                        timer.cancel();
+                    }
+                    invoke(timer.callback, undefined, []);
+                }
+            });
+        },
+
+        close() {
+            all().forEach((entry) => (entry.isCancelled = true));
+            lists = Object.create(null);
+        },
+    };
+}
