@@ -16,9 +16,10 @@ export function FirstHints() {
     const {hintSceneId = sceneId, update} = useSettings();
     const empty = useScene().count('objects') === 0;
     const selected = useEditorState((state) => state.selection.length > 0);
+    const crowded = useEditorState((state) => state.hasNotices);
     useEffect(() => {
         update({hintSceneId});
     }, [hintSceneId, update]);
     const hint = (empty && HINTS.empty) || (selected ? HINTS.selected : HINTS.idle);
-    return sceneId && hintSceneId === sceneId ? <Notice icon={Pointer} {...hint} onDismiss={() => update({hintSceneId: null})} /> : null;
+    return sceneId && hintSceneId === sceneId && !crowded ? <Notice icon={Pointer} {...hint} onDismiss={() => update({hintSceneId: null})} /> : null;
 }
