@@ -1,7 +1,8 @@
 import {AppError} from '../../src/core/errors.js';
-import {LIMITS, MB} from '../../src/core/limits.js';
+import {LIMITS} from '../../src/core/limits.js';
 import {titleIn} from '../../src/core/sync/changes.js';
 import {outlineChanges} from '../../src/core/sync/describe.js';
+import {PAST_ASSET_LIMIT} from '../../src/core/sync/wire.js';
 import {httpError} from '../http/errors.js';
 import {tryEdits} from './partialScene.js';
 import {conflictWith} from './sceneRows.js';
@@ -18,7 +19,7 @@ export function createWriter(context, {models: {Scene, SceneVersion}, rows, reco
             throw httpError(422, 'missing_assets', 'Upload the scene’s assets first', {body: {missingAssets: missing}});
         }
         if (bytes > LIMITS.sceneAssetBytes) {
-            throw new AppError('limit', `Limit reached: a scene holds ${LIMITS.sceneAssetBytes / MB} MB of assets`);
+            throw new AppError('limit', PAST_ASSET_LIMIT);
         }
     }
 

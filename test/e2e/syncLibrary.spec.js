@@ -45,7 +45,7 @@ test('the Library searches, sorts, renames, duplicates and deletes offline, and 
 
     await editor.press('Profile and settings', /^Storage/);
     await editor.radio('100 MB').tap();
-    await expect(page.getByText('of 100 MB')).toBeVisible();
+    await expect(page.getByText('of 100 MB', {exact: true})).toBeVisible();
     await editor.press(/^Free up \d/, 'Free up');
     await expect(page.getByText('1 scene', {exact: true})).toBeVisible();
     await editor.press('Back', 'Back');

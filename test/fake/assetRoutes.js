@@ -1,25 +1,32 @@
 import {createHash} from 'node:crypto';
+import express from 'express';
 import multer from 'multer';
 import {notFound} from '../../server/http/errors.js';
 import {AppError} from '../../src/core/errors.js';
+import {LIMITS} from '../../src/core/limits.js';
 import {assetIdOf} from '../../src/core/media/assetId.js';
-import {inspectAsset} from '../../src/core/media/inspect/index.js';
+import {inspectBytes} from '../../src/core/media/inspect/index.js';
 import {ASSET_TYPES} from '../../src/core/media/limits.js';
 import {displayQuery, uploadFields} from '../../src/core/media/wire.js';
 
 export const assetKey = (ownerId, id) => `${ownerId}/${id}`;
 
-export const inspectBytes = (bytes) =>
-    inspectAsset({size: bytes.length, read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length))});
-
 /** `state.assets` holds the spec's Asset with its `file` and `info`, by `assetKey`. An original is its own display copy here. */
 export function addRoutes({route, state: {assets}}) {
-    function send({user, params, query, res}) {
-        const {type, bytes, file, info} = assets.get(assetKey(user.id, params.id)) ?? {};
-        if (!file) {
+    function send({user, params, query, req, res}) {
+        const {type, bytes, file, info, poster} = assets.get(assetKey(user.id, params.id)) ?? {};
+        const [content, contentType] = query.part === 'poster' ? [poster, 'jpg'] : [file, type];
+        if (!content) {
             throw notFound('Asset');
         }
-        return query.part === 'info' ? {...info, bytes, original: {type, bytes}} : res.type(ASSET_TYPES[type].mime).send(file);
+        if (query.part === 'info') {
+            return {...info, bytes, hasPoster: Boolean(poster), original: {type, bytes}};
+        }
+        const range = req.range(content.length)?.[0];
+        if (range) {
+            res.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${content.length}`);
+        }
+        return res.type(ASSET_TYPES[contentType].mime).send(range ? content.subarray(range.start, range.end + 1) : content);
     }
 
     route({
@@ -49,8 +56,22 @@ export function addRoutes({route, state: {assets}}) {
                     info: found,
                 });
             }
-            const {file, info, ...asset} = assets.get(storageKey);
+            const {file, info, poster, ...asset} = assets.get(storageKey);
             return asset;
+        },
+    });
+
+    route({
+        method: 'put',
+        path: '/assets/:id/poster',
+        use: [express.raw({type: () => true, limit: LIMITS.imageBytes})],
+        async handler({user, params, body}) {
+            const asset = assets.get(assetKey(user.id, params.id));
+            if (!asset) {
+                throw notFound('Asset');
+            }
+            await inspectBytes(body);
+            asset.poster = body;
         },
     });
 

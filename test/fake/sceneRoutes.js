@@ -7,7 +7,8 @@ import {LIMITS} from '../../src/core/limits.js';
 import {SCENE, assetIdsOf, createScene, entriesToWire} from '../../src/core/scene/index.js';
 import {byId} from '../../src/core/sync/changes.js';
 import {SAVE_BODY_BYTES, deleteQuery, editsFromWire, listQuery, readQuery, saveBody, saveQuery} from '../../src/core/sync/wire.js';
-import {assetKey, inspectBytes} from './assetRoutes.js';
+import {inspectBytes} from '../../src/core/media/inspect/index.js';
+import {assetKey} from './assetRoutes.js';
 import {addVersion, findScene, latestOf, markChanged, newFakeScene, summaryOf} from './fakeScenes.js';
 
 function checkBase(scene, baseVersion) {

@@ -5,7 +5,7 @@ import {join} from 'node:path';
 import {promisify} from 'node:util';
 import pg from 'pg';
 import {MB} from '../../../src/core/limits.js';
-import {makeJpeg} from '../../../test/support/fixtures.js';
+import {makeJpeg, makePng} from '../../../test/support/fixtures.js';
 import {numberedId as id} from '../../../test/support/ids.js';
 import {createRemoteScene} from '../../../test/support/remoteScene.js';
 import {cube} from '../../../test/support/sceneParts.js';
@@ -67,6 +67,16 @@ test('records total at most 32 MB, counted across saves', async () => {
     const refused = await scene.put({baseVersion: 1, objects: [heavy(2, 1)]});
     expect([refused.status, refused.body.error.code]).toEqual([400, 'limit']);
     expect((await scene.put({baseVersion: 1, objects: [heavy(2, 1)], removed: [id(1)]})).body).toEqual({version: 2});
+});
+
+test('assets total at most 500 MB', async () => {
+    const objects = [];
+    for (const number of [1, 2]) {
+        objects.push(cube(number, {assetId: (await ann.must.upload(await makePng({width: 8 * number}))).id}));
+    }
+    await server.sql('UPDATE assets SET bytes = $2 WHERE owner_id = $1', [ann.id, 300 * MB]);
+    const scene = await createRemoteScene(ann, {objects: [objects[0], {...objects[0], id: id(3)}]});
+    expect((await scene.put({baseVersion: 1, objects})).body.error.message).toBe('Limit reached: a scene holds 500 MB of files');
 });
 
 test('History thins a run of saves, but lists the version before a removal', async () => {

@@ -1,5 +1,5 @@
 import {AppError} from '../errors.js';
-import {LIMITS, MB} from '../limits.js';
+import {LIMITS} from '../limits.js';
 import {assetIdsOf} from '../scene/objects.js';
 import {SCENE} from '../scene/schema.js';
 import {entriesToWire} from '../scene/wire.js';
@@ -7,7 +7,7 @@ import {byId, changesBetween} from './changes.js';
 import {describeChanges} from './describe.js';
 import {describeMerge} from './describeMerge.js';
 import {mergeScenes} from './merge.js';
-import {withAnswer} from './wire.js';
+import {PAST_ASSET_LIMIT, withAnswer} from './wire.js';
 
 const DELETED = {kind: 'removed', text: 'Deleted the scene'};
 
@@ -36,7 +36,7 @@ export function createConflicts({store, openScenes, thumbnails, assets, newId, n
         const sizes = new Map(answer.assets.map((asset) => [asset.id, asset.bytes]));
         const onlyMine = await assets.totalBytes(ids.filter((assetId) => !sizes.has(assetId)));
         const bytes = ids.reduce((sum, assetId) => sum + (sizes.get(assetId) ?? 0), onlyMine);
-        return bytes > LIMITS.sceneAssetBytes ? {refusal: `Limit reached: a scene holds ${LIMITS.sceneAssetBytes / MB} MB of assets`} : merge;
+        return bytes > LIMITS.sceneAssetBytes ? {refusal: PAST_ASSET_LIMIT} : merge;
     }
 
     async function outcomeOf(sides, choice) {

@@ -64,9 +64,15 @@ export function createOpenScenes({store, activity, now, timers}) {
             throw missingScene();
         }
         const open = {scene: createScene(entries), unstored: new Map(), errors: createSignal(), users: 0};
+        // A script's lastError is no edit of the user's, so it waits to be stored with one.
+        const riders = new Map();
         open.scene.subscribe(({source, changes}) => {
-            if (OWN_SOURCES.includes(source)) {
-                changes.forEach((change) => open.unstored.set(change.id, change.collection));
+            if (source === 'script') {
+                changes.forEach((change) => riders.set(change.id, change));
+            } else if (OWN_SOURCES.includes(source)) {
+                const touched = [...riders.values(), ...changes];
+                riders.clear();
+                touched.forEach((change) => open.unstored.set(change.id, change.collection));
                 autosave(id, open);
             }
         });

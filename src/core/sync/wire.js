@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {AppError} from '../errors.js';
 import {idField} from '../fields.js';
-import {LIMITS} from '../limits.js';
+import {LIMITS, MB} from '../limits.js';
 import {addRecord, removeRecord} from '../scene/edits.js';
 import {COLLECTIONS, SCENE, titleField} from '../scene/schema.js';
 import {entriesFromWire, entriesToWire, splitWire} from '../scene/wire.js';
@@ -11,6 +11,8 @@ export const HISTORY_DAYS = 30;
 
 /** Room for a whole scene, and for the ids of another that it replaces. */
 export const SAVE_BODY_BYTES = 1.5 * LIMITS.sceneRecordBytes;
+
+export const PAST_ASSET_LIMIT = `Limit reached: a scene holds ${LIMITS.sceneAssetBytes / MB} MB of files`;
 
 /** Why a version was made, when not for plain edits. History always lists it and the version before it. */
 export const CAUSES = ['keepMine', 'merge', 'restore', 'session'];

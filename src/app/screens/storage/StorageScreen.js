@@ -5,6 +5,7 @@ import {agoOf} from 'core/sync/times';
 import {Button, Card, ChipGroup, ErrorState, ListRow, Screen, Section, Skeleton, useDialogs, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useSettings} from 'app/store/settings';
+import {AccountUsage} from './AccountUsage';
 import {CacheSwitch} from './CacheSwitch';
 import {UsageCard} from './UsageCard';
 import {useCacheUsage} from './useCacheUsage';
@@ -53,6 +54,7 @@ export function StorageScreen({backLabel, onBack}) {
                     </Card>
                 </Section>
             )}
+            <AccountUsage />
         </Screen>
     );
 }

@@ -1,4 +1,6 @@
+import {makeGlb} from '../../../../test/support/fixtures.js';
 import {cube} from '../../../../test/support/sceneParts.js';
+import {LIMITS} from '../../limits.js';
 import {addRecord, entriesToWire} from '../../scene/index.js';
 import {edit, withTwoDevices} from './twoDevices.js';
 
@@ -87,5 +89,23 @@ test(
         await tablet.conflicts.resolve(sceneId, {choice: 'keepOther', version});
         expect(await tablet.library.list()).toMatchObject([{syncState: 'synced', deleted: false}]);
         expect(namesIn(entriesToWire(await tablet.store.entries(sceneId)))).toEqual(['Beam']);
+    }),
+);
+
+test(
+    'sides whose files together pass the limit can’t be merged, and the side not chosen takes its file to History',
+    withTwoDevices(async (world) => {
+        const {server, user, tablet, sceneId} = world;
+        const [mine, other] = [await tablet.assets.importBytes(await makeGlb()), await user.must.upload(await makeGlb({size: [2, 2, 2]}))];
+        server.state.assets.get(other.storageKey).bytes = LIMITS.sceneAssetBytes;
+        const {version, merge} = await diverge(
+            world,
+            ...[mine, other].map(({id}, index) => [addRecord('objects', cube(3 + index, {kind: 'model', assetId: id}))]),
+        );
+        expect(merge).toEqual({refusal: 'Limit reached: a scene holds 500 MB of files'});
+
+        await tablet.conflicts.resolve(sceneId, {choice: 'keepOther', version});
+        await tablet.sync.flush(sceneId);
+        expect((await user.get(`/assets/${mine.id}`)).status).toBe(200);
     }),
 );

@@ -176,3 +176,15 @@ test(
         expect((await onServer()).objects.map(({position}) => position[0])).toEqual([1, 2]);
     }),
 );
+
+test(
+    'what a script notes makes no scene pending, and goes with the user’s next edit',
+    withTwoDevices(async ({phone, sceneId, onServer}) => {
+        const {scene} = await open(phone, sceneId);
+        scene.apply([setField(id(2), 'lastError', 'Too slow')], {source: 'script'});
+        expect(await phone.sync.flush(sceneId)).toEqual({version: 1});
+        scene.apply(move(1, 1));
+        await phone.sync.flush(sceneId);
+        expect((await onServer()).objects[1].lastError).toBe('Too slow');
+    }),
+);
