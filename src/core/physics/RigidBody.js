@@ -9,7 +9,7 @@ const TYPES = {static: Body.STATIC, dynamic: Body.DYNAMIC, kinematic: Body.KINEM
 const WEIGHTLESS = {centre: {x: 0, y: 0, z: 0}, inverseInertia: new Array(9).fill(0)};
 
 // In metres and radians a second. Contacts can't follow a corner that swings much faster.
-export const TOP_SPEED = 200;
+const TOP_SPEED = 200;
 const TOP_SPIN = {ball: 2000, other: 60};
 
 const axes = createFrame();

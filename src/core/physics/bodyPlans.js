@@ -11,10 +11,12 @@ export function bodyOwnerOf(scene, id) {
 }
 
 /** The collider that suits an object when its author hasn't chosen one. */
-function automaticCollider({kind, shapeProps, scale}, body) {
+function automaticCollider({kind, shapeProps, scale}) {
+    if (shapeProps?.taper || shapeProps?.sides) {
+        return shapeProps.type === 'ring' ? 'mesh' : 'hull';
+    }
     const isBall = shapeProps?.type === 'sphere' && Math.max(...scale) < 1.02 * Math.min(...scale);
-    const collider = kind === 'shape' ? (isBall ? 'sphere' : (SHAPE_COLLIDERS[shapeProps?.type] ?? 'hull')) : (KIND_COLLIDERS.get(kind) ?? 'box');
-    return collider === 'mesh' && body === 'dynamic' ? 'hull' : collider;
+    return kind === 'shape' ? (isBall ? 'sphere' : (SHAPE_COLLIDERS[shapeProps?.type] ?? 'hull')) : (KIND_COLLIDERS.get(kind) ?? 'box');
 }
 
 /** The physics that an object really has in Play: its owner's body type, and a collider that is no longer 'auto'. */
@@ -24,7 +26,7 @@ export function effectivePhysics(scene, id) {
     const body = owned.zone && owned.body === 'dynamic' ? 'kinematic' : owned.body;
     const isAiry = object.kind === 'light' || object.textProps?.faceViewer || owned.collider === 'none';
     const own = object.physics ?? {...owned, collider: isAiry ? 'none' : 'auto', invisible: false};
-    const collider = own.collider === 'auto' ? automaticCollider(object, body) : own.collider;
+    const collider = own.collider === 'auto' ? automaticCollider(object) : own.collider;
     // A mesh is only a surface: it has no mass and no inside.
     const needsVolume = body === 'dynamic' || owned.zone;
     const {friction, bounciness} = body === 'dynamic' ? owned : own;

@@ -3,7 +3,7 @@ import {bodyOwnerOf} from '../physics/bodyPlans.js';
 
 // In metres a second. A held body is drawn to the finger, not put there, so it can't be pushed through a wall.
 const CARRY_SPEED = 12;
-export const FLICK_SPEED = 25;
+const FLICK_SPEED = 25;
 const CATCH_UP_SECONDS = 0.05;
 
 /** The dynamic body that a touch on an object takes hold of, as `{id, touch: 'flick'|'grab'}`, if its author allows that. */

@@ -10,10 +10,14 @@ function collect(part, parentMatrix) {
     }
     const matrix = parentMatrix.clone().multiply(part.matrix);
     const isSurface = part.isMesh && part.layers.isEnabled(SOLID) && part.geometry.attributes.position;
-    return [
-        ...(isSurface ? [{geometry: part.isSkinnedMesh ? posedGeometry(part) : part.geometry, matrix}] : []),
-        ...part.children.flatMap((child) => collect(child, matrix)),
-    ];
+    const geometry = isSurface && (part.isSkinnedMesh ? posedGeometry(part) : part.geometry);
+    const own = isSurface ? placementsOf(part, matrix).map((placed) => ({geometry, matrix: placed})) : [];
+    return [...own, ...part.children.flatMap((child) => collect(child, matrix))];
+}
+
+function placementsOf(mesh, matrix) {
+    const placed = (_, index) => new Matrix4().fromArray(mesh.instanceMatrix.array, 16 * index).premultiply(matrix);
+    return mesh.isInstancedMesh ? Array.from({length: mesh.count}, placed) : [matrix];
 }
 
 /** A skinned mesh's own vertices are where they were before its bones moved them. */

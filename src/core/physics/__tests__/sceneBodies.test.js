@@ -6,6 +6,7 @@ import {newObject} from '../../scene/index.js';
 import {newStroke} from '../../sketch/index.js';
 import {effectivePhysics} from '../bodyPlans.js';
 import {materialFields, materialOf} from '../materials.js';
+import {physicsEdits} from '../physicsEdits.js';
 
 const HALF = [0.5, 0.5, 0.5];
 const BALL = [0.2, 0.2, 0.2];
@@ -31,6 +32,14 @@ test('colliders are chosen by kind, proportions and body type', () => {
     ];
     const scene = sceneWith({objects});
     expect(objects.map((object) => effectivePhysics(scene, object.id).collider)).toEqual(['sphere', 'hull', 'mesh', 'mesh', 'hull', 'cylinder', 'none']);
+});
+
+test('physics is first stored whole, and what is set on an attached part reaches its body', () => {
+    const scene = sceneWith({objects: [shape(1, 'cube', [0, 0, 0], HALF), shape(2, 'cube', [0, 1, 0], HALF, {parentId: id(1)})]});
+    scene.apply(physicsEdits(scene, [id(1)], () => ({body: 'dynamic'})));
+    scene.apply(physicsEdits(scene, [id(2)], () => ({mass: 4, collider: 'none'})));
+    expect(scene.stored(id(1)).physics).toEqual({body: 'dynamic', mass: 4, friction: 0.5, bounciness: 0.2, gravity: true});
+    expect(effectivePhysics(scene, id(2))).toMatchObject({body: 'dynamic', mass: 4, collider: 'none'});
 });
 
 test('a preset gives a mass that suits the size, within the limits', () => {

@@ -147,6 +147,13 @@ describe('bad input', () => {
         expect(Math.min(...bodies.map((body) => body.position.y))).toBeGreaterThan(0.19);
     });
 
+    test('150 boxes in one spot make a bounded number of contacts', () => {
+        const lab = createLab();
+        const boxes = Array.from({length: 150}, () => lab.box([0.5, 0.5, 0.5], [0, 0.25, 0]));
+        expect(topSpeed(lab, boxes, 0.1)).toBeLessThan(6);
+        expect(lab.world.broadphase.pairs.filter((pair) => pair.manifolds.length > 0).length).toBeLessThan(1000);
+    });
+
     test('flat, needle-thin and speck-sized bodies land and lie still', () => {
         const lab = createLab();
         const rotation = turnAbout([1, 0.2, 0.6], 40);

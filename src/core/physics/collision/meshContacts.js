@@ -34,12 +34,10 @@ function gatherPatches({a, b, test, findPatch}, frame, travel, margin) {
             group = {x: 0, y: 0, z: 0, gap: Infinity, patch: []};
             groups.push(group);
         }
-        patch.forEach((spot) => {
+        const {share, lead} = approach;
+        patch.forEach((met) => {
             // Each triangle is met at its own moment, so spots are taken back to the start of the step.
-            spot.x -= travel.x * approach.share;
-            spot.y -= travel.y * approach.share;
-            spot.z -= travel.z * approach.share;
-            spot.gap += approach.lead;
+            const spot = {x: met.x - travel.x * share, y: met.y - travel.y * share, z: met.z - travel.z * share, gap: met.gap + lead};
             group.patch.push(spot);
             if (spot.gap < group.gap) {
                 Object.assign(group, {x: axis.x, y: axis.y, z: axis.z, gap: spot.gap});

@@ -113,7 +113,17 @@ export function planePatch(a, {polytope: {vertices}}, frame, reach) {
     return patch;
 }
 
-export const spherePatch = (a, {radius}, {x, y, z}) => [{x: x - axis.x * radius, y: y - axis.y * radius, z: z - axis.z * radius, gap: axis.gap}];
+const onlySpot = [{x: 0, y: 0, z: 0, gap: 0}];
+
+/** Good until the next call: balls are many, and this spares the garbage collector. */
+export function spherePatch(a, {radius}, {x, y, z}) {
+    const spot = onlySpot[0];
+    spot.x = x - axis.x * radius;
+    spot.y = y - axis.y * radius;
+    spot.z = z - axis.z * radius;
+    spot.gap = axis.gap;
+    return onlySpot;
+}
 
 // How much width a spot must add to be chosen over one that is a metre closer to touching.
 const GAP_COST = 10;

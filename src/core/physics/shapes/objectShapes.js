@@ -40,7 +40,11 @@ function makeShape(scene, object, collider, meshesOf) {
         return {shape: new MeshShape(new Box3(bounds.min.multiply(scale), bounds.max.multiply(scale)), () => coarsen(readSurface())), position: new Vector3()};
     }
     if (collider === 'hull') {
-        return hullAround(object.shapeProps?.type === 'cone' ? [new Vector3(0, size.y / 2, 0), ...rimOf(size, -size.y / 2)] : samplePoints(readSurface()));
+        return hullAround(
+            object.shapeProps?.type === 'cone' && !object.shapeProps.sides
+                ? [new Vector3(0, size.y / 2, 0), ...rimOf(size, -size.y / 2)]
+                : samplePoints(readSurface()),
+        );
     }
     return {shape: SOLIDS[collider](size), position: bounds.getCenter(new Vector3()).multiply(scale)};
 }

@@ -32,11 +32,16 @@ export function joinMeshes(meshes, scale) {
     return {positions, indices};
 }
 
-/** Enough of a surface's points to find its hull. */
+/** Enough of a surface's points to find its hull. The lowest is always among them, so that it stands on the floor and not in it. */
 export function samplePoints({positions}) {
     const count = positions.length / 3;
     const taken = Math.min(count, MOST_HULL_POINTS);
-    return Array.from({length: taken}, (_, index) => new Vector3().fromArray(positions, 3 * Math.floor((index * count) / taken)));
+    const picks = new Set(Array.from({length: taken}, (_, index) => Math.floor((index * count) / taken)));
+    let lowest = 0;
+    for (let i = 1; i < count; i++) {
+        lowest = positions[3 * i + 1] < positions[3 * lowest + 1] ? i : lowest;
+    }
+    return Array.from(picks.add(lowest), (index) => new Vector3().fromArray(positions, 3 * index));
 }
 
 /** Merges the points in each cell of a grid into their mean. */

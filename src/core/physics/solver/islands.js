@@ -6,6 +6,8 @@ export const SLEEP = {speed: 0.03, seconds: 0.5};
 // However small a body is, it isn't still while it tips faster than this, in radians a second.
 const TIPPING_SPEED = 0.25;
 
+const NO_DRIVERS = [];
+
 function leaderOf(motion) {
     let found = motion;
     while (found.leader !== found) {
@@ -61,7 +63,7 @@ export function findIslands(world) {
     motions.forEach((motion) => {
         const leader = leaderOf(motion);
         if (!leader.island) {
-            leader.island = {motions: [], manifolds: [], drivers: []};
+            leader.island = {motions: [], manifolds: [], drivers: NO_DRIVERS};
             islands.push(leader.island);
         }
         motion.island = leader.island;
@@ -74,7 +76,7 @@ export function findIslands(world) {
         const other = a.island ? b : a;
         island?.manifolds.push(manifold);
         if (island && !other.island && other.isMoving && !island.drivers.includes(other)) {
-            island.drivers.push(other);
+            island.drivers = [...island.drivers, other];
         }
     }
     return islands;
