@@ -70,7 +70,7 @@ const readingMethods = {
     toReversed: (array) => changingMethods.reverse(copyOf(array)),
 };
 
-function from(source, convert) {
+function arrayFrom(source, convert) {
     const array = createArray(isIterable(source) ? collect(source) : []);
     if (!isIterable(source)) {
         resize(array, Math.max(0, toInteger(getMember(source, 'length'))));
@@ -87,7 +87,7 @@ const constructor = defineConstructor('Array', PROTOTYPES.array, {
     instantiate: (prototype) => createArray([], prototype),
     initialize: (array, args) => (args.length === 1 && typeof args[0] === 'number' ? resize(array, args[0]) : changingMethods.push(array, args)),
 });
-defineFunctions(constructor, {from, isArray: (value) => isKind(value, 'array')});
+defineFunctions(constructor, {from: arrayFrom, isArray: (value) => isKind(value, 'array')});
 defineMethods(constructor, {of: (_self, args) => createArray(args.slice())});
 
 export const arrayGlobals = {Array: constructor};

@@ -10,7 +10,7 @@ import {Halt, meter, pay} from '../runtime/meter.js';
 import {createAgenda} from './agenda.js';
 
 const ACTION_COST = 50;
-const FUEL_A_MS = 1000;
+const FUEL_A_MS = 200;
 const PRINT_COST = 200;
 const REBUILDING = new Set(['spawn', 'show', 'hide', 'color', 'setText', 'goToStep']);
 
