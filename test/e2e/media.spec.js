@@ -104,6 +104,7 @@ test('a video plays upright behind what is in front of it, and its poster stands
     await expectQuarters(phone, film, [BLUE, RED, YELLOW, GREEN]);
     expect(Math.max(...(await phone.pixels()).at(await editor.onScreen('Block')).slice(0, 3))).toBeLessThan(90);
     await playing(({paused, loop, muted}) => ({paused, loop, muted})).toEqual({paused: false, loop: true, muted: false});
+    await playing(({played}) => played.length && played.end(0)).toBeGreaterThan(0.5);
 
     await phone.touch.tap(await editor.onScreen([0, 1.7, 0]));
     await editor.press('Edit Film', 'Pause');

@@ -1,5 +1,5 @@
 import {Texture} from 'three';
-import {POSTER_SECONDS, fitInside} from 'core/media/limits';
+import {fitInside, posterSeconds} from 'core/media/limits';
 
 // A phone's GL neither premultiplies nor applies colour profiles, and a scene should look the same on both.
 export const decodePicture = (blob) => createImageBitmap(blob, {premultiplyAlpha: 'none', colorSpaceConversion: 'none'});
@@ -33,7 +33,7 @@ export async function drawPoster(uri, side) {
         if (video.videoWidth === 0) {
             throw failure;
         }
-        video.currentTime = Math.min(POSTER_SECONDS, video.duration / 2);
+        video.currentTime = posterSeconds(video.duration);
         await next('seeked');
         return drawFitted(video, {width: video.videoWidth, height: video.videoHeight}, side);
     } finally {

@@ -19,8 +19,8 @@ export const DECODED_LIMITS = {
 /** The sizes of display copies, in pixels. */
 export const DISPLAY = {side: 2048, posterSide: 1024, sheetWidth: 4096, sheetHeight: 2048};
 
-/** A poster is taken a little way in, because many videos fade in from black. */
-export const POSTER_SECONDS = 0.3;
+/** A poster is taken a little way in, because many videos fade in from black. A phone may not know the duration yet. */
+export const posterSeconds = (duration) => (duration > 0 ? Math.min(2, duration * 0.8) : 0.3);
 
 const picture = (mime) => ({mime, noun: 'picture', maxBytes: LIMITS.imageBytes});
 

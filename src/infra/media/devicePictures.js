@@ -1,7 +1,7 @@
 import {createVideoPlayer} from 'expo-video';
 import {DataTexture, LinearFilter, LinearMipmapLinearFilter} from 'three';
 import {readPicture} from 'core/media/inspect/pictures';
-import {POSTER_SECONDS} from 'core/media/limits';
+import {posterSeconds} from 'core/media/limits';
 import {moveIn} from '../files/devicePaths';
 import {savePicture} from './savePicture';
 
@@ -30,7 +30,7 @@ export function createDevicePictures(files) {
             const player = createVideoPlayer(null);
             try {
                 await player.replaceAsync(await files.uriOf(from));
-                const [frame] = await player.generateThumbnailsAsync([POSTER_SECONDS], {maxWidth: side, maxHeight: side});
+                const [frame] = await player.generateThumbnailsAsync([posterSeconds(player.duration)], {maxWidth: side, maxHeight: side});
                 await saveAs(to, frame, {type: 'jpg'}).finally(() => frame.release());
             } finally {
                 player.release();

@@ -1,6 +1,7 @@
 import {Box3, Group, Vector3} from 'three';
 import {createUnknownView} from '../unknownView';
 import {acquireAsset, valueOf} from './loadedAssets';
+import {mediaClockOf} from './mediaClock';
 import {problemsOf} from './problems';
 
 const EXPLAINS_ITSELF = ['offline', 'unsynced', 'preparing'];
@@ -23,6 +24,8 @@ function createPlaceholder(boxFor, error) {
  */
 export function createAssetView({id, stage}, {format, show, placeholderBox}) {
     const object3d = new Group();
+    const clock = mediaClockOf(stage);
+    const stopListening = clock.onChange((paused) => content.setPaused?.(paused));
     let object;
     let held;
     let content;
@@ -59,7 +62,7 @@ export function createAssetView({id, stage}, {format, show, placeholderBox}) {
                 content.update?.(next);
             }
         },
-        tick: (seconds) => Boolean(content.tick) && stage.isShown(id) && content.tick(seconds),
+        tick: () => Boolean(content.tick) && !clock.isPaused() && stage.isShown(id) && content.tick(clock.seconds()),
         setPlaying: () => content.restart?.(),
         clipNames: () => content.clipNames ?? [],
         /** Plays a video, an animation or a model's clip from its start. Without a name, a model plays its chosen or first clip. */
@@ -67,6 +70,7 @@ export function createAssetView({id, stage}, {format, show, placeholderBox}) {
         bounds: () => content.box,
         ready: () => valueOf(held.asset).catch(() => {}),
         dispose() {
+            stopListening();
             content.dispose();
             problemsOf(stage).set(id, null);
             held.release();

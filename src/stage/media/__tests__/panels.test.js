@@ -2,6 +2,7 @@ import {Euler, Quaternion, Vector2, Vector3} from 'three';
 import {setField, setFields} from 'core/scene';
 import {createRandom} from '../../../../test/support/random.js';
 import {livePanelsOf} from '../livePanels';
+import {mediaClockOf} from '../mediaClock';
 import {problemsOf} from '../problems';
 import {acquireTexture} from '../textures';
 import {stageWith} from './stageWith';
@@ -77,7 +78,7 @@ test('only three videos are live: any with sound, then the largest, the nearest 
     ]);
 });
 
-test('an animation steps through its sheet, upright', async () => {
+test('an animation steps through its sheet, upright, and waits while paused', async () => {
     const {stage, add, assetOf, partsOf} = stageWith();
     const id = await add('gif', assetOf({width: 40, height: 20, animation: {columns: 2, rows: 2, delays: [100, 100, 300], plays: 0}}));
     const topLeftAfter = (seconds) => {
@@ -86,6 +87,11 @@ test('an animation steps through its sheet, upright', async () => {
         return [...new Vector2(0, 1).multiply(map.repeat).add(map.offset)].join();
     };
     expect([0, 0.15, 0.1, 0.3].map(topLeftAfter)).toEqual(['0,0', '0.5,0', '0,0.5', '0,0']);
+
+    mediaClockOf(stage).setPaused(true);
+    expect(topLeftAfter(0.2)).toBe('0,0');
+    mediaClockOf(stage).setPaused(false);
+    expect(topLeftAfter(0.1)).toBe('0.5,0');
 });
 
 test('a shared texture is replaced when a better copy arrives', async () => {
