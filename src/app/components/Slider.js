@@ -77,7 +77,7 @@ export function Slider({range, label = range.label, value, log, digits = 2, vert
                 onLayout={({nativeEvent: {layout}}) => (length.current = vertical ? layout.height : layout.width)}
                 style={[vertical ? styles.upright : styles.level, disabled && styles.disabled, style]}>
                 <View style={[styles.track, vertical ? styles.uprightTrack : styles.levelTrack, track && styles.paintedTrack]}>
-                    {track ?? <View style={[styles.fill, vertical ? {height: percent} : {width: percent}]} />}
+                    {track ? <View style={styles.paint}>{track}</View> : <View style={[styles.fill, vertical ? {height: percent} : {width: percent}]} />}
                     <View style={[styles.knob, vertical ? [styles.uprightKnob, {bottom: percent}] : [styles.levelKnob, {left: percent}]]} />
                 </View>
             </View>
@@ -93,6 +93,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
     levelTrack: {height: 4, justifyContent: 'center'},
     uprightTrack: {width: 4, flex: 1, alignItems: 'center'},
     paintedTrack: {height: 12},
+    paint: {position: 'absolute', inset: 0},
     fill: {position: 'absolute', left: 0, bottom: 0, width: 4, height: 4, borderRadius: radius.pill, backgroundColor: colors.accent},
     knob: {
         position: 'absolute',

@@ -20,13 +20,14 @@ function OwnSceneEditor({sceneId, opened, onBack, onNavigate}) {
     const toast = useToast();
     const summary = useSceneSummary(sceneId);
     const loader = useMemo(() => assets.loaderFor({type: 'own'}), [assets]);
-    const pictured = useRef(opened.scene.revision());
+    const pictureStale = useRef(false);
     const leaving = useRef(false);
     useEffect(() => opened.onError(toast.error), [opened, toast]);
+    useEffect(() => opened.scene.subscribe(({source}) => (pictureStale.current ||= source === 'user' || source === 'undo')), [opened]);
 
     async function save(editor) {
         await Promise.race([editor.stage.whenReady(), new Promise((resolve) => setTimeout(resolve, LOAD_PATIENCE_MS))]);
-        pictured.current = opened.scene.revision();
+        pictureStale.current = false;
         const thumbnail = await editor.capture().catch(toast.error);
         await opened.save({thumbnail: thumbnail ?? undefined});
     }
@@ -36,7 +37,7 @@ function OwnSceneEditor({sceneId, opened, onBack, onNavigate}) {
             return;
         }
         leaving.current = true;
-        if (pictured.current !== opened.scene.revision()) {
+        if (pictureStale.current) {
             await save(editor).catch(toast.error);
         }
         onBack();

@@ -86,7 +86,7 @@ function openScene(entries, lastRead = new Map()) {
 
         /**
          * Applies edits or throws an AppError; see applyEdits for `mend` and `trusted`. `source` tells listeners who
-         * made the change: 'user', 'undo', 'remote' or 'play'. Changes in a row with one `gesture` are one undo step.
+         * made the change: 'user', 'undo', 'remote', 'play' or 'script'. Changes in a row with one `gesture` are one undo step.
          */
         apply(edits, {source = 'user', gesture, mend, trusted} = {}) {
             const change = {...applyEdits(table, edits, {mend, trusted, guard: guards.emit}), source, gesture};

@@ -10,11 +10,10 @@ const vertexShader = `
     }`;
 
 const fragmentShader = `
-    #include <common>
     uniform vec3 top, bottom;
     varying float down;
     void main() {
-        gl_FragColor = mix(linearToOutputTexel(vec4(top, 1.0)), linearToOutputTexel(vec4(bottom, 1.0)), min(down / 0.65, 1.0));
+        gl_FragColor = vec4(mix(top, bottom, min(down / 0.65, 1.0)), 1.0);
         gl_FragColor.rgb += (fract(dot(gl_FragCoord.xy, vec2(0.7549, 0.5698))) - 0.5) / 255.0;
     }`;
 
@@ -38,8 +37,8 @@ export function createBackdrop() {
     return {
         object3d,
         paint(palette) {
-            uniforms.top.value.set(palette.top);
-            uniforms.bottom.value.set(palette.bottom);
+            uniforms.top.value.set(palette.top).convertLinearToSRGB();
+            uniforms.bottom.value.set(palette.bottom).convertLinearToSRGB();
             stars.visible = Boolean(palette.stars);
         },
         follow(camera) {

@@ -54,12 +54,14 @@ const fragmentShader = `
         vec2 toLine = abs(fract(cells - 0.5) - 0.5) / max(width, 0.004);
         float line = (1.0 - min(min(toLine.x, toLine.y), 1.0)) * (1.0 - smoothstep(0.15, 0.6, max(width.x, width.y)));
         float away = length(fromMiddle);
-        vec4 color = mix(linearToOutputTexel(vec4(floorColor, 1.0)) * 0.6, linearToOutputTexel(vec4(gridColor, 1.0)), 0.3 * line);
+        vec4 color = mix(vec4(floorColor, 1.0) * 0.6, vec4(gridColor, 1.0), 0.3 * line);
         color *= paint * (1.0 - smoothstep(0.2, 1.0, away));
 
-        vec3 lamps = lampLight();
-        float strength = max(max3(lamps), 0.0001);
-        color = mix(color, linearToOutputTexel(vec4(lamps / strength, 1.0)), 0.75 * strength / (strength + 5.0) * (1.0 - smoothstep(0.7, 1.0, away)));
+        #if NUM_POINT_LIGHTS + NUM_SPOT_LIGHTS > 0
+            vec3 lamps = lampLight();
+            float strength = max(max3(lamps), 0.0001);
+            color = mix(color, linearToOutputTexel(vec4(lamps / strength, 1.0)), 0.75 * strength / (strength + 5.0) * (1.0 - smoothstep(0.7, 1.0, away)));
+        #endif
         gl_FragColor = mix(color, vec4(0.0, 0.0, 0.0, 1.0), shade * (1.0 - getShadowMask()));
     }`;
 
@@ -80,8 +82,8 @@ export function createFloor() {
     return {
         object3d,
         paint(palette, {painted, daylight}) {
-            uniforms.floorColor.value.set(palette.floor);
-            uniforms.gridColor.value.set(palette.grid);
+            uniforms.floorColor.value.set(palette.floor).convertLinearToSRGB();
+            uniforms.gridColor.value.set(palette.grid).convertLinearToSRGB();
             uniforms.paint.value = Number(painted);
             uniforms.shade.value = (painted ? palette.shadow : 0.4) * daylight;
         },
