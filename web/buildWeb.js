@@ -1,11 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {mkdir, readdir, rename, rm, stat, writeFile} from 'node:fs/promises';
 import {basename, join} from 'node:path';
 import {build} from 'esbuild';
 import layers from '../layers.js';
 
 const ROOT = join(import.meta.dirname, '..');
 const DIST = join(ROOT, 'web/dist');
+const KEEP_OLD_MS = 24 * 60 * 60 * 1000;
 const ENTRIES = {script: 'web/player/main.js', style: 'web/player/page.css', logo: 'web/player/logo.svg'};
 
 /** How esbuild bundles our source for a browser page. */
@@ -15,7 +16,7 @@ export const BROWSER_BUILD = {
     minify: true,
     target: ['chrome94', 'safari16.4', 'firefox115'],
     jsx: 'automatic',
-    loader: {'.js': 'jsx', '.ttf': 'file', '.svg': 'copy'},
+    loader: {'.js': 'jsx'},
     alias: {'react-native': 'react-native-web', ...layers.aliases},
     // Libraries ship their browser builds as `.web.js` files.
     resolveExtensions: ['.web.js', '.mjs', '.js', '.json'],
@@ -29,6 +30,16 @@ async function writeWhole(path, contents) {
     await rename(temporary, path);
 }
 
+// A page that is still open may ask for an earlier build's files, so they go only later.
+async function removeOldFiles(folder) {
+    for (const path of (await readdir(folder)).map((name) => join(folder, name))) {
+        const file = await stat(path).catch(() => null);
+        if (file && Date.now() - file.mtimeMs > KEEP_OLD_MS) {
+            await rm(path, {force: true});
+        }
+    }
+}
+
 const addressOf = (output) => `/web/${basename(output)}`;
 
 /** Builds the link player into web/dist. Names carry a hash, and player.json tells the server which are the latest. */
@@ -36,6 +47,7 @@ export async function buildWeb() {
     const {outputFiles, metafile} = await build({
         ...BROWSER_BUILD,
         entryPoints: Object.values(ENTRIES),
+        loader: {...BROWSER_BUILD.loader, '.ttf': 'file', '.svg': 'copy'},
         entryNames: '[name]-[hash]',
         outdir: join(DIST, 'web'),
         // Right both from a module in /web/ and from the page in /p/.
@@ -53,4 +65,5 @@ export async function buildWeb() {
     await mkdir(join(DIST, 'web'), {recursive: true});
     await Promise.all(outputFiles.map(({path, contents}) => writeWhole(path, contents)));
     await writeWhole(join(DIST, 'player.json'), JSON.stringify({...named, modules}));
+    await removeOldFiles(join(DIST, 'web'));
 }

@@ -55,9 +55,9 @@ export function createFeed({sql}, {listings, searchIndex}) {
             SHOWN,
             tag && `p.tags @> ${bind([tag])}::text[]`,
             authorId && `p.owner_id = ${bind(authorId)}`,
-            ...terms.map(({term, common, words}) =>
-                common ? `strpos(array_to_string(p.words, ' '), ${bind(term)}) > 0` : `p.words && ${bind(words)}::text[]`,
-            ),
+            // The text is the cheaper test of a row, and the words are what the index can look up.
+            ...terms.map(({term, common}) => (common || !loose) && `strpos(p.search_text, ${bind(term)}) > 0`),
+            ...terms.map(({words, common}) => !common && `p.words && ${bind(words)}::text[]`),
         ];
         const pageQuery = sort === 'newest' ? newestPage : after ? laterCollectedPage : firstCollectedPage;
         return sql(pageQuery(conditions.filter(Boolean).join(' AND '), after, bind), params);

@@ -2,7 +2,7 @@ import {DataTypes} from 'sequelize';
 
 const {ARRAY, BIGINT, BOOLEAN, DATE, INTEGER, JSONB, TEXT, UUID, UUIDV4} = DataTypes;
 
-/** The columns that are written. PostgreSQL keeps `status`, `listed` and `collect_count` itself. */
+/** PostgreSQL itself keeps `words`, and the table's `status`, `listed` and `collect_count`. */
 export const definePublication = (sequelize) =>
     sequelize.define(
         'Publication',
@@ -16,6 +16,7 @@ export const definePublication = (sequelize) =>
             title: TEXT,
             description: TEXT,
             tags: ARRAY(TEXT),
+            searchText: TEXT,
             words: ARRAY(TEXT),
             visibility: TEXT,
             allowRemix: BOOLEAN,

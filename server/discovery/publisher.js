@@ -32,11 +32,12 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
         await checkAssets(ownerId, entries, transaction);
 
         const own = entries.find(({collection}) => collection === SCENE).record;
+        const words = wordsOf(listing);
         const fields = {
             ...listing,
             snapshotKey,
             sceneVersion: version,
-            words: wordsOf(listing),
+            searchText: words.join(' '),
             objectCount: objectsIn(entries).length,
             remixedFrom: creditSchema.safeParse(own.remixedFrom).data ?? earlier?.remixedFrom,
             withdrawn: false,
@@ -51,7 +52,7 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
         const publication = await (earlier?.update(fields, {transaction}) ?? Publication.create({ownerId, sceneId, ...fields}, {transaction}));
         const frozen = withSceneFields(withoutUnshownColumns(entries), {title: listing.title, viewpoint: viewpoint ?? own.viewpoint});
         await snapshots.write(publication, {version, entries: frozen}, transaction);
-        await searchIndex.update({added: listing.visibility === 'public' ? fields.words : [], dropped}, transaction);
+        await searchIndex.update({added: listing.visibility === 'public' ? words : [], dropped}, transaction);
     }
 
     return {

@@ -1,5 +1,4 @@
-import {execFile} from 'node:child_process';
-import {promisify} from 'node:util';
+import {runAdmin} from '../support/admin.js';
 import {makeGlb} from '../support/fixtures.js';
 import {readPixels} from '../support/pixels.js';
 import {publishScene, reportAsEach, signUpMany} from '../support/publication.js';
@@ -38,13 +37,14 @@ test('a scene is published, found, collected, played offline, remixed and withdr
 
     const b = await openPhone({user: await server.signUp()});
     const collector = editorOf(b);
+    const search = b.page.getByRole('searchbox', {name: 'Search titles and tags'});
     const openTab = (name) => b.page.getByRole('tab', {name}).tap();
 
     await test.step('B finds it despite a typo, and collects it', async () => {
         await collector.press('Browse Discovery');
-        await b.page.getByRole('searchbox', {name: 'Search titles and tags'}).fill('zzzzzz');
+        await search.fill('zzzzzz');
         await expect(b.page.getByText('No matches')).toBeVisible();
-        await b.page.getByRole('searchbox', {name: 'Search titles and tags'}).fill('creme habrour');
+        await search.fill('creme habrour');
         await collector.press('Crème Harbour', 'Collect');
         await expect(b.page.getByRole('group', {name: '1 Collected'})).toBeVisible();
         await expect(b.page.getByText('Plays offline')).toBeVisible();
@@ -64,6 +64,7 @@ test('a scene is published, found, collected, played offline, remixed and withdr
     });
 
     await test.step('B remixes it', async () => {
+        await search.fill('quay');
         await collector.press('Crème Harbour', 'Remix');
         await expect(collector.button('Add')).toBeVisible();
     });
@@ -117,7 +118,7 @@ test('a long feed scrolls to its end, the fifth report hides a scene, a moderato
     const publication = await publishScene(author, {title: 'Loud banner', tags: ['banners']});
     await Promise.all(Array.from({length: 26}, (_, index) => publishScene(author, {title: `Filler ${index}`})));
     await reportAsEach(reporters, publication);
-    await promisify(execFile)(process.execPath, ['server/admin.js', 'grant', moderator.email, 'moderator'], {env: server.env});
+    await runAdmin(server, 'grant', moderator.email, 'moderator');
     const phone = await openPhone({user: moderator});
     const {page} = phone;
     const {press, button} = editorOf(phone);

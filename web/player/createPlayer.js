@@ -14,16 +14,20 @@ import {playerPorts} from './playerPorts';
 const INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 
 /** Gives the function that plays a snapshot in an element, on the app's own Play screen, and resolves at Stop. */
-export function createPlayer({snapshot, fetcher, downloaded}) {
+export function createPlayer({snapshot, fetcher}) {
     if (!WebGL.isWebGL2Available()) {
         throw new AppError('no_webgl', 'This browser can’t show 3D scenes. Open the link in another browser.');
     }
     const scene = createScene(entriesFromWire(snapshot));
     const loader = createHttpLoader(fetcher);
-    // The fonts would take bandwidth from the scene. Until they come, page.css stands in for them.
-    downloaded.then(loadFonts).catch(console.warn);
+    let fonts;
 
     return (element, {onReady}) => {
+        function announce() {
+            onReady();
+            // Any sooner, the fonts would hold the scene up. Until they come, page.css stands in for them.
+            fonts ??= loadFonts().catch(console.warn);
+        }
         let root;
         const stopped = new Promise((onExit, onUncaughtError) => {
             root = createRoot(element, {onUncaughtError});
@@ -32,7 +36,7 @@ export function createPlayer({snapshot, fetcher, downloaded}) {
                     <ThemeProvider>
                         <AppFrame insets={INSETS}>
                             <OverlayHost>
-                                <PlayScreen title={snapshot.title} {...{scene, loader, onReady, onExit}} />
+                                <PlayScreen title={snapshot.title} onReady={announce} {...{scene, loader, onExit}} />
                             </OverlayHost>
                         </AppFrame>
                     </ThemeProvider>

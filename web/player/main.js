@@ -29,12 +29,12 @@ async function fetchSnapshot() {
 /** This file is small, so the scene's files are on their way before three and React have arrived. */
 async function run() {
     const assetIds = downloads.map(({id}) => id);
-    const downloaded = fetcher.prefetch(assetIds, {onBytes});
+    fetcher.prefetch(assetIds, {onBytes});
     const [snapshot, {createPlayer}] = await Promise.all([
         fetchSnapshot().finally(() => onBytes(SNAPSHOT_BYTES)),
         import('./createPlayer').finally(() => onBytes(SCRIPT_BYTES)),
     ]);
-    const play = createPlayer({snapshot, fetcher, downloaded});
+    const play = createPlayer({snapshot, fetcher});
     for (;;) {
         await play(poster.scene, {onReady: poster.hide});
         await poster.ask('Play');

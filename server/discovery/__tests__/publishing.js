@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import sharp from 'sharp';
+import {runAdmin} from '../../../test/support/admin.js';
 import {makeGlb, makeJpeg} from '../../../test/support/fixtures.js';
 import {publishScene, signUpMany} from '../../../test/support/publication.js';
 import {cube} from '../../../test/support/sceneParts.js';
@@ -46,6 +47,21 @@ export function describePublishing(server) {
         await server.sql(`UPDATE assets SET state = 'failed' WHERE owner_id = $1`, [ann.id]);
         expect(await again()).toMatchObject({status: 422, body: {error: {message: expect.stringContaining('Old truck')}}});
         expect((await ann.must.get(path)).snapshotKey).toBe(snapshotKey);
+    });
+
+    test('a snapshot alone keeps an asset from the sweep, until it is unpublished', async () => {
+        const ann = await server.signUp();
+        const asset = await ann.must.upload(await makeJpeg());
+        const {path, scene} = await publishScene(ann, {}, {objects: [cube(1, {assetId: asset.id})]});
+        await scene.save({removed: [cube(1).id]});
+        // As if History had expired, long after the asset was last wanted.
+        await server.sql('DELETE FROM scene_records WHERE scene_id = $1 AND until_version IS NOT NULL', [scene.id]);
+        await server.sql(`UPDATE assets SET wanted_at = now() - interval '1 year' WHERE owner_id = $1`, [ann.id]);
+        const statusAfterSweep = () => runAdmin(server, 'sweep-assets').then(async () => (await ann.get(`/assets/${asset.id}`)).status);
+
+        expect(await statusAfterSweep()).toBe(200);
+        await ann.must.delete(path);
+        expect(await statusAfterSweep()).toBe(404);
     });
 
     test('a remix has its own assets and its credit, and outlives the original and its author', async () => {
