@@ -1,6 +1,7 @@
 import {transformWithOxc} from 'vite';
 import layers from '../../layers.js';
 import {fromRoot} from '../root.js';
+import {webRelay} from './webRelay/plugin.js';
 
 // Libraries ship their browser builds as `.web.js` files. Our own source has none.
 const extensions = ['.web.js', '.mjs', '.js', '.json'];
@@ -18,7 +19,7 @@ export default ({mode}) => ({
     root: import.meta.dirname,
     base: '/preview/',
     cacheDir: fromRoot('node_modules/.vite'),
-    plugins: [jsxInJs],
+    plugins: [jsxInJs, webRelay],
     define: {global: 'globalThis', __DEV__: mode !== 'production', 'process.env.NODE_ENV': JSON.stringify(mode)},
     resolve: {
         extensions,

@@ -1,1 +1,3 @@
-export const browserViews = {};
+import {createWebPanelView} from './webPanelView';
+
+export const browserViews = {webPanel: createWebPanelView};

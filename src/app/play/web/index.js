@@ -1,0 +1,1 @@
+export {WebPanels} from './WebPanels';
