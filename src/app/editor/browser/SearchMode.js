@@ -7,7 +7,6 @@ import {countOf} from 'core/numbers';
 import {Button, EmptyState, Screen, SearchField, Segmented, useBackButton, useLayout} from 'app/components';
 import {CardGrid} from 'app/components/CardGrid';
 import {useSettled} from 'app/components/useSettled';
-import {ListEnd} from 'app/screens/discovery/PublicationGrid';
 import {LoadFailure} from 'app/screens/discovery/LoadFailure';
 import {usePublications} from 'app/screens/discovery/queries';
 import {useOnline} from 'app/store/useOnline';
@@ -80,7 +79,6 @@ export function SearchMode() {
                         <NothingFound {...{q, type}} onShowAll={() => setSearch({typed: ''})} />
                     )
                 }
-                footer={items.length > 0 ? <ListEnd list={list} /> : null}
                 aboveFooter={hasFooter}
                 onEndReached={list.showMore}
             />
