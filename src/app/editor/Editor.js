@@ -41,7 +41,7 @@ export function Editor({scene, sceneId, loader, status, notice, onSave, onBack, 
     const Mode = toolbox.modes.get(mode?.key);
     return (
         <EditorContext value={editor}>
-            <Viewport stage={stage} underlay={renderAll(toolbox.underlays)}>
+            <Viewport stage={stage} covered={Mode?.coversScene} underlay={renderAll(toolbox.underlays)}>
                 {Mode ? <Mode {...mode.params} /> : <ArrangeMode status={status} notice={notice} onBack={() => onBack(editor)} />}
                 {renderAll(toolbox.overlays)}
             </Viewport>

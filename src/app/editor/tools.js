@@ -26,6 +26,7 @@ import {textTool} from './text';
  * @property {{title: string, hint: string, icon: Function, run: Function}[]} [addTiles] for the Add sheet
  * @property {Object<string, Function>} [panels] components that render a Panel; `editor.openPanel(key, props)` shows one
  * @property {Object<string, Function>} [modes] components that replace all bars and panels; see `editor.enterMode`
+ *   One that hides the scene sets its `coversScene`, and nothing is drawn behind it.
  * @property {Object<string, Function>} [inspectors] by kind: a part of the Edit panel, given `{objects}`
  * @property {Object<string, {label: string, run: Function}>} [openers] by kind: reopens an object in its tool, by `run(editor, id)`
  * @property {Function} [ViewButton] a round button at the scene's right edge

@@ -13,11 +13,11 @@ const ViewportContext = createContext(null);
  * A stage that fills the screen, with `underlay` behind it and the children, its controls, over it.
  * It keeps its size when panels or the keyboard open, so the GL surface is never rebuilt for them.
  */
-export function Viewport({stage, underlay, children}) {
+export function Viewport({stage, underlay, covered, children}) {
     const {pointerExtras, onStage} = usePorts();
     const {width, height} = useLayout();
     const focused = useScreenFocused();
-    const active = useAppActive() && focused;
+    const active = useAppActive() && focused && !covered;
     const reduceMotion = useReduceMotion();
     const surface = useRef(null);
     const gesture = useMemo(() => createStageGesture(stage.touch), [stage]);
@@ -38,9 +38,9 @@ export function Viewport({stage, underlay, children}) {
     return (
         <ViewportContext value={context}>
             <View style={styles.viewport}>
-                <View style={[styles.picture, {width, height}]}>
+                <View aria-hidden={covered} style={[styles.picture, {width, height}]}>
                     {underlay}
-                    <LivePanels stage={stage} />
+                    {!covered && <LivePanels stage={stage} />}
                     <View style={styles.canvas}>
                         <StageCanvas stage={stage} active={active} />
                     </View>
