@@ -41,15 +41,16 @@ export function reboundShare(kind, drop) {
     return (peak - 0.1) / drop;
 }
 
-/** How far the top of a slightly untidy tower has moved, as a share of one box. It is kept awake, since sleep would hide a slow fall. */
-export function towerDrift(count, size, seconds = 60) {
+/** How far the top of a slightly untidy tower has moved after 60 s, as a share of one box. It is kept awake, since sleep would hide a slow fall. */
+export function towerDrift(count, size, awakeSeconds = 60) {
     const lab = createLab();
     const random = createRandom(count);
     const off = () => random.between(-0.02, 0.02) * size;
     const boxes = Array.from({length: count}, (_, level) => lab.box([size, size, size], [off(), (level + 0.5) * size, off()]));
     const top = boxes[count - 1];
     const start = top.position.clone();
-    lab.run(seconds, () => top.wakeUp());
+    lab.run(awakeSeconds, () => top.wakeUp());
+    lab.run(60 - awakeSeconds);
     return top.position.distanceTo(start) / size;
 }
 
@@ -88,11 +89,11 @@ export function boxOnModel() {
 }
 
 /** How far a heavy box has moved after standing on a light one, kept awake. */
-export function heavyBoxShift(heavy, light, seconds = 10) {
+export function heavyBoxShift(heavy, light) {
     const lab = createLab();
     lab.box([0.5, 0.5, 0.5], [0, 0.25, 0], {mass: light});
     const top = lab.box([0.5, 0.5, 0.5], [0.05, 0.75, 0.02], {mass: heavy});
     const start = top.position.clone();
-    lab.run(seconds, () => top.wakeUp());
+    lab.run(10, () => top.wakeUp());
     return top.position.distanceTo(start);
 }

@@ -12,6 +12,7 @@ import {EndCard} from './EndCard';
 import {Pill} from './Pill';
 import {StoryCard} from './story';
 import {usePlayState} from './usePlayState';
+import {WebPanels} from './web';
 
 // A tap this many points beside a small object still counts.
 const TAP_REACH = 14;
@@ -50,6 +51,7 @@ export function PlayOverlays({play, stage, onRestart}) {
     return (
         <>
             <ChartReadout {...{play, stage, taps}} />
+            <WebPanels {...{stage, taps}} />
             <ClearArea>
                 <Column gap={8} style={styles.notes}>
                     {problem && problem !== dismissed && (

@@ -1,3 +1,5 @@
+import {mediaClockOf} from '../media/mediaClock';
+
 /** Shows a play on a stage and gives it frames, until the returned function is called. The caller then shows the stored scene again. */
 export function stagePlay(stage, play) {
     const unseen = new Set();
@@ -43,11 +45,17 @@ export function stagePlay(stage, play) {
     stage.show(play.scene);
     stage.setPlaying(true);
     play.scene.all('objects').forEach(conceal);
-    const stops = [play.onWake(wake), play.state.subscribe(startClips), play.scene.watch((changed) => changed.forEach(conceal))];
+    const stops = [
+        play.onWake(wake),
+        play.state.subscribe(startClips),
+        play.state.subscribe(({status}) => status && mediaClockOf(stage).setPaused(status === 'paused')),
+        play.scene.watch((changed) => changed.forEach(conceal)),
+    ];
 
     return () => {
         [...stops, stopFrames].forEach((stop) => stop?.());
         unseen.forEach((holder) => (holder.visible = true));
+        mediaClockOf(stage).setPaused(false);
         stage.setPlaying(false);
     };
 }

@@ -15,7 +15,7 @@ export const run = () => ({
     sliding: [0.01, 1000].map((mass) => experiments.slidingDistance(mass)),
     slope: experiments.slidingAngle(),
     rebounds: ['ball', 'box'].map((kind) => experiments.reboundShare(kind, 1)),
-    towers: [experiments.towerDrift(10, 0.5), experiments.towerDrift(3, 0.05)],
+    towers: [experiments.towerDrift(10, 0.5, 10), experiments.towerDrift(3, 0.05, 10)],
     dominoes: experiments.dominoesFallen(100, 0.1),
     throughWall: experiments.ballsThroughWall(50),
     onModel: experiments.boxOnModel(),
