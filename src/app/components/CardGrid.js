@@ -9,14 +9,27 @@ const ROOMY_CARD = 220;
 const SKELETON_ROWS = 3;
 
 /**
- * A scrolling grid of cards for `data` (items with an `id`), with as many columns as fit. While `loading` it shows
+ * A scrolling grid of cards for `data` (items with an `id`), with as many columns of `cardWidth` as fit. While `loading` it shows
  * skeletons. `header`, `empty` and `footer` are elements. With `aboveFooter` it leaves no room for the home bar.
  */
-export function CardGrid({label, data = [], renderCard, loading, header, empty, footer, aboveFooter, refreshing = false, onRefresh, onEndReached}) {
+export function CardGrid({
+    label,
+    data = [],
+    renderCard,
+    cardWidth = ROOMY_CARD,
+    loading,
+    header,
+    empty,
+    footer,
+    aboveFooter,
+    refreshing = false,
+    onRefresh,
+    onEndReached,
+}) {
     const {colors} = useTheme();
     const {width, insets} = useLayout();
     const room = width - insets.left - insets.right - 2 * MARGIN + GAP;
-    const columns = Math.max(2, Math.floor(room / ROOMY_CARD));
+    const columns = Math.max(2, Math.floor(room / cardWidth));
     const cell = {width: Math.floor(room / columns) - GAP};
     const skeletons = (
         <View role="progressbar" aria-label="Loading" style={[styles.row, styles.wrap]}>
