@@ -1,1 +1,7 @@
-export const exportTool = {};
+import Download from 'lucide-react-native/icons/download';
+import {ExportPanel} from './ExportPanel';
+
+export const exportTool = {
+    button: {label: 'Export', icon: Download, place: 'more', panel: 'export', ownerOnly: true},
+    panels: {export: ExportPanel},
+};

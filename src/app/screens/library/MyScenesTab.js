@@ -12,6 +12,7 @@ import {Button, Column, EmptyState, ErrorState, IconButton, Notice, Row, Screen,
 import {CardGrid} from 'app/components/CardGrid';
 import {useSettings} from 'app/store/settings';
 import {useOnline} from 'app/store/useOnline';
+import {ExportSheet} from './ExportSheet';
 import {LibraryCard} from './LibraryCard';
 import {NewSceneSheet} from './NewSceneSheet';
 import {useSceneActions} from './useSceneActions';
@@ -29,8 +30,9 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
     const {librarySort: sort = 'edited', update} = useSettings();
     const [search, setSearch] = useState('');
     const [creating, setCreating] = useState(false);
+    const [exported, setExported] = useState(null);
     const {scenes, loading, isBare, failure, now, refreshing, refresh, showMore} = useSceneList({search, sort});
-    const actions = useSceneActions({onOpen, onResolve, onHistory});
+    const actions = useSceneActions({onOpen, onResolve, onHistory, onExport: setExported});
 
     const chooseSort = () =>
         dialogs.choose({
@@ -89,6 +91,7 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
                 {...{header, loading, refreshing}}
             />
             <NewSceneSheet open={creating} onClose={() => setCreating(false)} onCreated={onOpen} />
+            {exported && <ExportSheet summary={exported} onClose={() => setExported(null)} />}
         </Screen>
     );
 }

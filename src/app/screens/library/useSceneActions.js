@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pin from 'lucide-react-native/icons/pin';
@@ -60,6 +61,7 @@ export function useSceneActions(callbacks) {
                 {label: 'Open', icon: FolderOpen, onPress: () => latest.current.onOpen(id)},
                 {label: 'Rename', icon: Pencil, onPress: attempt(rename)},
                 {label: 'Duplicate', icon: Copy, onPress: attempt(duplicate)},
+                {label: 'Export', icon: Download, onPress: () => latest.current.onExport(scene)},
                 {
                     label: keepOffline ? 'Stop keeping offline' : 'Keep offline',
                     hint: scene.onDevice ? 'On this device now' : 'Not on this device yet',
