@@ -30,7 +30,7 @@ export function EndCard({play, onRestart}) {
                         ))}
                     </Row>
                 )}
-                <Button icon={RotateCcw} label="Play again" onPress={onRestart} />
+                {onRestart && <Button icon={RotateCcw} label="Play again" onPress={onRestart} />}
             </ScrollView>
         </Rise>
     );

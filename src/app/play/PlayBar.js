@@ -29,12 +29,13 @@ function PauseButton({play}) {
     );
 }
 
-/** The top of Play: the score or the title, and the buttons. `play` is null while the scene loads. */
+/** The top of Play: the score or the title, and the buttons. `play` is null while the scene loads. Without `onRestart` it is someone else's Play. */
 export function PlayBar({play, scene, title, onRestart, onStop, style}) {
     const {width} = useLayout();
     const {textScale} = useTheme();
     const isGame = Boolean(play?.scene.settings().counters.some(({shown}) => shown));
-    const wordsRestart = isGame && width >= ROOMY * textScale;
+    const isInCharge = Boolean(play && onRestart);
+    const wordsRestart = isInCharge && isGame && width >= ROOMY * textScale;
     return (
         <Row spread style={[styles.bar, style]}>
             {isGame ? <Scoreboard play={play} /> : <Pill icon={scene.count('steps') > 0 ? BookOpen : Box} text={title} lines={1} />}
@@ -42,11 +43,11 @@ export function PlayBar({play, scene, title, onRestart, onStop, style}) {
                 {(wordsRestart || onStop) && (
                     <Row>
                         {wordsRestart && <Button small variant="secondary" icon={RotateCcw} label="Restart" onPress={onRestart} />}
-                        {onStop && <Button small variant="secondary" icon={Square} filledIcon label="Stop" onPress={() => onStop()} />}
+                        {onStop && <Button small variant="secondary" icon={Square} filledIcon label={onRestart ? 'Stop' : 'Leave'} onPress={() => onStop()} />}
                     </Row>
                 )}
-                {play && <PauseButton play={play} />}
-                {play && !wordsRestart && <IconButton variant="floating" icon={RotateCcw} label="Restart" onPress={onRestart} />}
+                {isInCharge && <PauseButton play={play} />}
+                {isInCharge && !wordsRestart && <IconButton variant="floating" icon={RotateCcw} label="Restart" onPress={onRestart} />}
             </Column>
         </Row>
     );

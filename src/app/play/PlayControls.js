@@ -10,13 +10,15 @@ import {usePlay} from './usePlay';
 
 /**
  * Plays `scene` on `stage` while it is rendered, as a Viewport's child. `systems` replaces the usual ones (see core/play/systems).
+ * Someone who is `following` another's Play can only leave it.
  * `onPlay(play)` hears each run begin, and may return a function to be called when it ends.
  */
-export function PlayControls({stage, scene, title, systems, onPlay, onStop}) {
+export function PlayControls({stage, scene, title, systems, following, onPlay, onStop}) {
     const {colors, target} = useTheme();
     const {insets} = useLayout();
     const {play, round, error, restart} = usePlay(stage, scene, systems);
     const latestOnPlay = useLatest(onPlay);
+    const onRestart = following ? undefined : restart;
     const top = insets.top + 8;
     useBackButton(onStop, Boolean(onStop));
     useEffect(() => (play ? latestOnPlay.current?.(play) : undefined), [play, latestOnPlay]);
@@ -25,7 +27,7 @@ export function PlayControls({stage, scene, title, systems, onPlay, onStop}) {
         <>
             <View style={[styles.spacer, {height: top + target}]} />
             {play ? (
-                <PlayOverlays key={round} {...{play, stage}} onRestart={restart} />
+                <PlayOverlays key={round} {...{play, stage, onRestart}} />
             ) : (
                 <View style={styles.middle}>
                     {error ? (
@@ -41,7 +43,7 @@ export function PlayControls({stage, scene, title, systems, onPlay, onStop}) {
                     )}
                 </View>
             )}
-            <PlayBar {...{play, scene, title, onStop}} onRestart={restart} style={[styles.bar, {top, left: insets.left + 16, right: insets.right + 16}]} />
+            <PlayBar {...{play, scene, title, onRestart, onStop}} style={[styles.bar, {top, left: insets.left + 16, right: insets.right + 16}]} />
         </>
     );
 }

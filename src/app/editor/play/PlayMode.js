@@ -3,7 +3,7 @@ import {PlayControls} from 'app/play/PlayControls';
 import {useEditor} from '../hooks';
 
 /** Plays the open scene from the present view, and returns to that view. While it runs, other tools find it as `play` in the editor's store. */
-export function PlayMode({systems}) {
+export function PlayMode({systems, following, onStop}) {
     const {stage, scene, store, leaveMode} = useEditor();
 
     useLayoutEffect(() => {
@@ -16,5 +16,5 @@ export function PlayMode({systems}) {
         return () => store.setState({play: null});
     }
 
-    return <PlayControls {...{stage, scene, systems}} title={scene.settings().title} onPlay={share} onStop={leaveMode} />;
+    return <PlayControls {...{stage, scene, systems, following}} title={scene.settings().title} onPlay={share} onStop={onStop ?? leaveMode} />;
 }

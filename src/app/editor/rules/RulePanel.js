@@ -81,6 +81,12 @@ function RuleFields({rule: {id, when, actions, once}}) {
             <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onContentSizeChange={revealNewAction} contentContainerStyle={styles.body}>
                 <Section title="When">
                     <PartCard table={TRIGGERS} part={when} when={when} menuLabel="Change when" onMenu={replaceTrigger} onChange={changeTrigger} />
+                    <ToggleRow
+                        label="Only once"
+                        hint={when?.objectIds?.length > 1 && 'Once for each of its objects.'}
+                        value={once}
+                        onChange={(value) => change([setField(id, 'once', value)])}
+                    />
                 </Section>
                 <Section title="Do" note={actions.length === 0 && 'Nothing yet'}>
                     {actions.map((action, index) => (
@@ -95,12 +101,6 @@ function RuleFields({rule: {id, when, actions, once}}) {
                         />
                     ))}
                 </Section>
-                <ToggleRow
-                    label="Only once"
-                    hint={when?.objectIds?.length > 1 && 'Once for each of its objects.'}
-                    value={once}
-                    onChange={(value) => change([setField(id, 'once', value)])}
-                />
             </ScrollView>
         </Panel>
     );
