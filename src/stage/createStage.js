@@ -112,7 +112,7 @@ export function createStage({loader, fonts, scheme = 'light'}) {
             }
         },
         /** Resolves once every object has loaded or failed. */
-        whenReady: () => Promise.all([...graph.items.values()].map((item) => item.view.ready?.())),
+        whenReady: () => Promise.all([...graph.items.values()].map((item) => item.view.ready?.()?.catch(() => {}))),
 
         /** Draws on `{renderer, renderTo(target, scene, camera), requestFrame()}` from now on, or on nothing. */
         setSurface(next) {

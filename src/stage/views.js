@@ -16,7 +16,7 @@ import {createUnknownView} from './unknownView';
  * @property {(seconds: number) => boolean} [tick] before each drawn frame, by the stage's clock; true asks for another
  * @property {(playing: boolean) => void} [setPlaying]
  * @property {() => import('three').Box3} [bounds] its unscaled box, where its meshes' boxes won't do
- * @property {() => Promise<void>} [ready] resolves once it has loaded or failed
+ * @property {() => Promise<void>} [ready] settles once it has loaded or failed
  * @property {() => void} dispose
  */
 
