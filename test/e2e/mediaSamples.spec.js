@@ -71,6 +71,7 @@ async function importAndDraw(phone, name, samples, check) {
     await page.evaluate(() => {
         const {stage} = window.scenelark;
         stage.surface().requestFrame = () => {};
+        stage.view.reduceMotion = true;
         stage.scene.watch((changed) => changed.forEach(({id}) => Object.assign(stage.node(id) ?? {}, {visible: false})));
     });
     await importFiles(phone, filesOf(samples));
