@@ -2,6 +2,7 @@ import {browserSpeech} from '../adapters/browserSpeech';
 import {browserFonts} from '../adapters/fonts';
 import {pointerExtras} from '../adapters/pointerExtras';
 import {VideoView} from '../adapters/VideoView';
+import {WebView} from '../adapters/WebView';
 
 /** The ports that Play needs, as a browser has them. */
-export const playerPorts = {fonts: browserFonts, speech: browserSpeech, pointerExtras, VideoView};
+export const playerPorts = {fonts: browserFonts, speech: browserSpeech, pointerExtras, VideoView, WebView};

@@ -4,7 +4,7 @@ import {CardGrid} from 'app/components/CardGrid';
 import {LoadFailure} from './LoadFailure';
 import {PublicationCard} from './PublicationCard';
 
-function ListEnd({list}) {
+export function ListEnd({list}) {
     if (list.error) {
         return <Notice tone="warning" message={messageOf(list.error)} action={{label: 'Try again', onPress: list.retry}} />;
     }

@@ -1,22 +1,10 @@
-import {useEffect, useMemo, useState} from 'react';
-import {useInfiniteQuery, useQuery, useQueryClient} from '@tanstack/react-query';
-import {useLatest} from 'app/components';
+import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {usePorts} from 'app/providers/PortsProvider';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useOnline} from 'app/store/useOnline';
+import {usePagedList, useRetryOnReconnect} from 'app/store/usePagedList';
 
 const ROOT = 'discovery';
 const LISTS = [ROOT, 'list'];
-
-function useRetryOnReconnect({isError, refetch}) {
-    const online = useOnline();
-    const retry = useLatest(() => isError && refetch());
-    useEffect(() => {
-        if (online) {
-            retry.current();
-        }
-    }, [online, retry]);
-}
 
 /** One answer of Discovery's. `read` gets `{api, signal}`; without it, `key` is the path to get. */
 export function useAnswer(key, read = ({api, signal}) => api.get(key, {signal})) {
@@ -31,38 +19,7 @@ export function usePublication(id) {
     return useAnswer(id, ({signal}) => collection.look(id, {signal}));
 }
 
-/** An endless list of publications. */
-export function usePublications(path, query) {
-    const {api} = usePorts();
-    const cache = useQueryClient();
-    const [refreshing, setRefreshing] = useState(false);
-    const queryKey = [...LISTS, path, query];
-    const list = useInfiniteQuery({
-        queryKey,
-        queryFn: ({pageParam, signal}) => api.get(path, {query: {...query, cursor: pageParam}, signal}),
-        getNextPageParam: (page) => page.cursor,
-        gcTime: 0,
-    });
-    useRetryOnReconnect(list);
-
-    async function refresh() {
-        setRefreshing(true);
-        cache.setQueryData(queryKey, (data) => data && {pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1)});
-        await list.refetch();
-        setRefreshing(false);
-    }
-
-    return {
-        items: useMemo(() => list.data?.pages.flatMap((page) => page.items) ?? [], [list.data]),
-        loading: list.isPending,
-        error: list.error,
-        hasMore: list.hasNextPage,
-        showMore: () => list.hasNextPage && !list.isError && list.fetchNextPage({cancelRefetch: false}),
-        retry: () => (list.isFetchNextPageError ? list.fetchNextPage() : list.refetch()),
-        refresh,
-        refreshing,
-    };
-}
+export const usePublications = (path, query) => usePagedList(path, query, LISTS);
 
 /** Keeps the screens beneath this one true after a change. */
 export function useDiscoveryCache() {
