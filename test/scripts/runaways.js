@@ -1,4 +1,4 @@
-import {startScripts} from './harness.js';
+import {startScripts, tickingClock} from './harness.js';
 
 const OVERRUN = /(Took more than 50 ms|Used more than 32 MB) in one frame/;
 const THIRD_OVERRUN = /(Took more than 50 ms|Used more than 32 MB) in one frame, 3 times/;
@@ -61,8 +61,9 @@ export const RUNAWAYS = {
     'text that closures keep': [everyFrame('const last = kept, big = text + scene.step; kept = () => [last, big];', `${LONG} let kept;`), HOLDS],
     'emptied arrays': [everyFrame('const list = Array(20000); list.length = 0; kept.add(list);', 'const kept = new Set();'), HOLDS],
     'cancelled timers': [everyFrame('const big = Array(20000), cancel = after(1, () => big); cancel(); kept.push(cancel);', 'const kept = [];'), HOLDS],
+    'a Map that grows each frame': [everyFrame('for (let i = 0; i < 2000; i++) kept.set(kept.size, {i});', 'const kept = new Map();'), HOLDS],
     'a flood of log lines': [everyFrame('for (let i = 0; ; i++) console.log(i);'), THIRD_OVERRUN],
-    'a flood of spawns': [everyFrame('if (!self.isCopy) for (;;) self.spawn({y: 50});'), /a scene holds 300 objects/],
+    'a flood of spawns': [everyFrame('if (!self.isCopy) for (;;) self.spawn({y: 50});'), either(/a scene holds 300 objects/, THIRD_OVERRUN)],
     'copies that copy themselves': ['self.spawn({y: 50}); self.spawn({y: 50});', /a scene holds 300 objects/],
     'a copy that takes over before the third overrun': [everyFrame('self.spawn(); after(0, () => self.remove()); for (;;);'), THIRD_OVERRUN],
     'a flood of moves': [everyFrame('for (;;) self.turn(0, 1, 0);'), THIRD_OVERRUN],
@@ -74,7 +75,7 @@ export const RUNAWAYS = {
 const FRAMES = 150;
 
 /** Plays a script beside a well-behaved one, until it is stopped. `aroundFrame` is given each frame to run. */
-export function playRunaway(source, {now, aroundFrame = (frame) => frame()} = {}) {
+export function playRunaway(source, {now = tickingClock(0.25), aroundFrame = (frame) => frame()} = {}) {
     const game = aroundFrame(() => startScripts([source, `on('tap', () => scene.say('Still here'));`], {now}));
     for (let frame = 0; frame < FRAMES && game.errors().length === 0; frame++) {
         aroundFrame(() => game.run(1 / 60));

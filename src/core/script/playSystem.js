@@ -48,6 +48,7 @@ export function createScriptSystem(play, now = readClock) {
                 cast.add(id);
                 enlist(id);
             } else if (!after) {
+                cast.forget(before);
                 dismiss(id);
             }
         }),

@@ -115,6 +115,21 @@ test.each([
     expect([game.score(), ...game.at(1)]).toEqual([1, 0, 0.5, 0]);
 });
 
+test('the rules’ actions work from a script', () => {
+    const game = startScripts(
+        [
+            `self.push('up', 3); console.log(self.velocity.y);
+            const other = scene.find('Box 2'); other.spin = {y: 90}; other.color = 'Teal'; other.visible = false; other.show();
+            scene.find('Box 3').playClip('Walk');
+            after(0.5, () => { self.putBack(); console.log(self.y, Math.round(other.rotation.y), other.color, other.visible); scene.end('Over'); });`,
+        ],
+        {objects: [box(1, DYNAMIC), box(2), box(3, {kind: 'model', assetId: numberedId(77)})]},
+    );
+    game.run(1);
+    expect(game.printed()).toEqual(['3', '0.5 45 #008080 true']);
+    expect(game.play.state.get()).toMatchObject({status: 'ended', ending: 'Over', clips: {[numberedId(3)]: {name: 'Walk'}}});
+});
+
 test('a field that a stranger put on a record never reaches a script', () => {
     const forged = {kind: 'function'};
     const game = startScripts(['console.log(self.text, self.color);'], {

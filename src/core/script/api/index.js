@@ -43,4 +43,4 @@ export const createApi = (host) => API_NAMES.map((name) => GLOBALS[name](host));
 export const readClock = () => performance.now();
 
 /** `{program}`, or the `{problem}` that keeps a script from running. */
-export const checkScript = (source, now = readClock) => compileScript(source, API_NAMES, now);
+export const checkScript = (source, {now = readClock, ms} = {}) => compileScript(source, API_NAMES, now, ms);

@@ -2,7 +2,7 @@ import {toInteger, toNumber, toText} from '../runtime/coercion.js';
 import {rangeError, wrongValue} from '../runtime/errors.js';
 import {pay} from '../runtime/meter.js';
 import {ownText} from '../runtime/text.js';
-import {PROTOTYPES, createObject} from '../runtime/values.js';
+import {PROTOTYPES, createFunction, createObject} from '../runtime/values.js';
 import {defineConstructor, defineFunctions, defineMethods, defineValues} from './define.js';
 
 const OF_ONE =
@@ -15,7 +15,8 @@ const FORMAT_COST = 100;
 
 const tableOf = (names, make) => Object.fromEntries(names.split(' ').map((name) => [name, make(name)]));
 
-const ofOne = (compute) => (_self, args) => compute(typeof args[0] === 'number' ? args[0] : toNumber(args[0]));
+/** Compiled code hands a number straight to `ofNumber`. */
+const ofOne = (name) => ({...createFunction(name, (_self, args) => Math[name](toNumber(args[0]))), ofNumber: Math[name]});
 
 const folding = (combine, start) => (_self, args) => {
     let result = start;
@@ -27,17 +28,13 @@ const folding = (combine, start) => (_self, args) => {
 };
 
 const math = defineMethods(createObject(), {
-    ...tableOf(OF_ONE, (name) => ofOne(Math[name])),
     ...tableOf(OF_TWO, (name) => (_self, args) => Math[name](toNumber(args[0]), toNumber(args[1]))),
     min: folding(Math.min, Infinity),
     max: folding(Math.max, -Infinity),
     hypot: folding(Math.hypot, 0),
     random: () => Math.random(),
 });
-defineValues(
-    math,
-    tableOf(MATH_CONSTANTS, (name) => Math[name]),
-);
+defineValues(math, {...tableOf(OF_ONE, ofOne), ...tableOf(MATH_CONSTANTS, (name) => Math[name])});
 
 const expectType = (type) => (value, name) => {
     if (typeof value !== type) {

@@ -5,6 +5,8 @@ import {isNothing} from '../runtime/values.js';
 import {compileAccess} from './members.js';
 import {lineOf} from './parse.js';
 import {compileNamed, compilePattern} from './patterns.js';
+import {UNSET} from './scopes.js';
+import {writableSlotOf} from './variables.js';
 
 /** For `&&=`, `||=` and `??=`: whether the old value is to be replaced. */
 const REPLACES = {'&&': Boolean, '||': (old) => !old, '??': isNothing};
@@ -39,9 +41,16 @@ function AssignmentExpression(node, context) {
     }
     const compute = operator ? context.compile({...node, type: 'BinaryExpression', operator}) : compileNamed(right, left, context);
     const write = compilePattern(left, context);
+    const ownSlot = writableSlotOf(left, context, 0);
+    const slot = ownSlot || writableSlotOf(left, context, 1);
     return (scope) => {
         const value = compute(scope);
-        write(scope, value);
+        const home = ownSlot ? scope : scope[0];
+        if (slot && home[slot] !== UNSET) {
+            home[slot] = value;
+        } else {
+            write(scope, value);
+        }
         return value;
     };
 }
@@ -61,10 +70,15 @@ function UpdateExpression({argument, operator, prefix}, context) {
     }
     const read = context.compile(argument);
     const write = compilePattern(argument, context);
+    const slot = writableSlotOf(argument, context, 0);
     return (scope) => {
-        const value = read(scope);
-        const old = typeof value === 'number' ? value : toNumber(value);
-        write(scope, old + change);
+        let old = scope[slot];
+        if (typeof old === 'number') {
+            scope[slot] = old + change;
+        } else {
+            old = toNumber(read(scope));
+            write(scope, old + change);
+        }
         return prefix ? old + change : old;
     };
 }

@@ -1,4 +1,5 @@
 import {construct, invoke} from '../runtime/calls.js';
+import {toNumber} from '../runtime/coercion.js';
 import {collect} from '../runtime/iteration.js';
 import {meter} from '../runtime/meter.js';
 import {shorten} from '../runtime/text.js';
@@ -50,8 +51,17 @@ function superCall(node, args, context) {
     return (scope) => ownClass(scope).prepare(self(scope), args(scope));
 }
 
+const numberCall = (compute, argument) => (scope) => {
+    const value = argument(scope);
+    return compute(typeof value === 'number' ? value : toNumber(value));
+};
+
 function CallExpression(node, context) {
     const {callee} = node;
+    const ofNumber = callee.type === 'MemberExpression' && builtInMember(callee, context)?.ofNumber;
+    if (ofNumber && node.arguments.length === 1 && node.arguments[0].type !== 'SpreadElement') {
+        return numberCall(ofNumber, context.compile(node.arguments[0]));
+    }
     const args = compileList(node.arguments, context);
     if (callee.type === 'Super') {
         return superCall(node, args, context);

@@ -46,15 +46,15 @@ function build(source, globals) {
  * @returns {{program?: {bytes: number, run: Function}, problem?: {line: ?number, message: string}}} `run` takes the globals'
  *   values, and must be `metered`
  */
-export function compileScript(source, globals, now) {
+export function compileScript(source, globals, now, ms = SCRIPT_LIMITS.compileMs) {
     const refusal = sourceField.safeParse(source).error;
     if (refusal) {
         return {problem: {line: null, message: refusal.issues[0].message}};
     }
     try {
-        return {program: metered(now, SCRIPT_LIMITS.compileMs, () => build(source, globals))};
+        return {program: metered(now, ms, () => build(source, globals))};
     } catch (error) {
         const {line, message, isOverrun} = problemOf(error);
-        return {problem: isOverrun ? {line: null, message: 'This script takes too long to read. Split it between several objects'} : {line, message}};
+        return {problem: isOverrun ? {line: null, message: 'This script takes too long to read. Make it shorter'} : {line, message}};
     }
 }

@@ -5,7 +5,8 @@ import {meter} from '../runtime/meter.js';
 import {getProperty, holderOf, setProperty} from '../runtime/properties.js';
 import {isKind, isObject} from '../runtime/values.js';
 import {lineOf} from './parse.js';
-import {builtInNamedBy, compileRead} from './variables.js';
+import {UNSET} from './scopes.js';
+import {builtInNamedBy, compileRead, slotOf} from './variables.js';
 
 /** The hidden variable that holds the class whose code this is. */
 export const OWN_CLASS = '#class';
@@ -64,10 +65,17 @@ function MemberExpression(node, context) {
     const key = fixedKey(node.property, context);
     const line = lineOf(node.property);
     const isLength = key === 'length';
+    const slot = slotOf(node.object, context);
     return (scope) => {
-        const target = object(scope);
+        const target = slot ? scope[slot] : object(scope);
+        if (typeof target === 'object' && target) {
+            const own = isLength && target.items ? target.items.length : target.props && target.props.get(key);
+            if (typeof own === 'number') {
+                return own;
+            }
+        }
         meter.line = line;
-        return isLength && isKind(target, 'array') ? target.items.length : getProperty(target, key);
+        return getProperty(target === UNSET ? object(scope) : target, key);
     };
 }
 

@@ -2,7 +2,8 @@ import {deleteMember} from '../runtime/members.js';
 import {BINARY, UNARY} from '../runtime/operators.js';
 import {compileChain} from './calls.js';
 import {compileAccess} from './members.js';
-import {isDefined} from './variables.js';
+import {UNSET} from './scopes.js';
+import {isDefined, slotOf} from './variables.js';
 
 const ON_NUMBERS = ['+', '-', '*', '/', '<', '>', '<=', '>=', '%', '==='];
 
@@ -12,10 +13,11 @@ function BinaryExpression(node, context) {
     const operate = BINARY[node.operator];
     const shortcut = ON_NUMBERS.indexOf(node.operator);
     const constant = node.right.type === 'Literal' ? node.right.value : undefined;
-    // Hermes inlines nothing, so the commonest work is done here without a further call.
+    const leftSlot = slotOf(node.left, context);
+    const rightSlot = slotOf(node.right, context);
     return (scope) => {
-        const a = left(scope);
-        const b = constant === undefined ? right(scope) : constant;
+        const a = leftSlot ? scope[leftSlot] : left(scope);
+        const b = rightSlot ? scope[rightSlot] : (constant ?? right(scope));
         if (typeof a === 'number' && typeof b === 'number') {
             switch (shortcut) {
                 case 0:
@@ -40,7 +42,7 @@ function BinaryExpression(node, context) {
                     return a === b;
             }
         }
-        return operate(a, b);
+        return operate(a === UNSET ? left(scope) : a, b === UNSET ? right(scope) : b);
     };
 }
 

@@ -3,6 +3,7 @@ import {meter, pay} from '../runtime/meter.js';
 import {lineOf} from './parse.js';
 import {compileNamed, compilePattern} from './patterns.js';
 import {openBlock} from './scopes.js';
+import {slotOf} from './variables.js';
 
 /*
  * A compiled statement gives undefined to go on. Anything else ends the statements around it: a value being returned,
@@ -14,30 +15,58 @@ const CATCH_COST = 200;
 
 export const isHoisted = (node) => node.type === 'FunctionDeclaration';
 
+function compileStep(node, context) {
+    const mayEnd = node.type !== 'ExpressionStatement';
+    return {run: context.compile(mayEnd ? node : node.expression), line: lineOf(node), mayEnd};
+}
+
+/** Runs steps in order. Written out three at a time, they run far faster on Hermes than in a loop; more are split in thirds. */
+function chainSteps(steps) {
+    const size = Math.ceil(steps.length / 3);
+    const [first, second, third] = [0, 1, 2].map((index) => {
+        const part = steps.slice(index * size, (index + 1) * size);
+        return part.length > 1 ? {run: chainSteps(part), line: part[0].line, mayEnd: true} : part[0];
+    });
+    const accounts = meter;
+    return (scope) => {
+        accounts.line = first.line;
+        let outcome = first.run(scope);
+        if (first.mayEnd && outcome !== undefined) {
+            return outcome;
+        }
+        if (!second) {
+            return undefined;
+        }
+        accounts.line = second.line;
+        outcome = second.run(scope);
+        if (second.mayEnd && outcome !== undefined) {
+            return outcome;
+        }
+        if (!third) {
+            return undefined;
+        }
+        accounts.line = third.line;
+        outcome = third.run(scope);
+        return third.mayEnd ? outcome : undefined;
+    };
+}
+
 export function compileSequence(statements, context) {
     const ordered = [...statements.filter(isHoisted), ...statements.filter((node) => !isHoisted(node))];
-    const mayEnd = ordered.map((node) => node.type !== 'ExpressionStatement');
-    const steps = ordered.map((node, index) => context.compile(mayEnd[index] ? node : node.expression));
-    const lines = ordered.map(lineOf);
-    const count = steps.length;
-    return (scope) => {
-        for (let index = 0; index < count; index++) {
-            meter.line = lines[index];
-            const outcome = steps[index](scope);
-            if (outcome !== undefined && mayEnd[index]) {
-                return outcome;
-            }
-        }
-        return undefined;
-    };
+    return ordered.length > 0 ? chainSteps(ordered.map((node) => compileStep(node, context))) : () => undefined;
 }
 
 /** A statement that gives `target` the value of `node`. */
 export function compileBinding(target, node, context, isDeclaration = true) {
     const value = compileNamed(node, target, context);
     const write = compilePattern(target, context, isDeclaration);
+    const slot = isDeclaration && slotOf(target, context);
     return (scope) => {
-        write(scope, value(scope));
+        if (slot) {
+            scope[slot] = value(scope);
+        } else {
+            write(scope, value(scope));
+        }
     };
 }
 

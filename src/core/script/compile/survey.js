@@ -42,8 +42,8 @@ export function survey(node, depth = 0, varOwner = node, thisOwner = node) {
     }
     pay(20);
     const children = Object.values(node).flat();
-    // A long name takes longer to look up.
-    node.cost = 1 + ((node.name?.length ?? 0) >> 4);
+    // A long name takes longer to look up, and the gaps in an array are work without being nodes.
+    node.cost = 1 + ((node.name?.length ?? 0) >> 4) + (node.elements?.length ?? 0);
     for (const child of children) {
         if (child?.type) {
             survey(child, depth + 1, CLOSURES.has(node.type) ? node : varOwner, OWN_THIS.has(node.type) ? node : thisOwner);

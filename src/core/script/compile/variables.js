@@ -35,6 +35,18 @@ export const isDefined = (name, {names}) => Boolean(resolve(names, name)) || BUI
 /** The built-in that a node names, unless the script has taken that name for itself. */
 export const builtInNamedBy = (node, {names}) => (node.type === 'Identifier' && !resolve(names, node.name) ? BUILT_INS.get(node.name) : undefined);
 
+/**
+ * The slot of a variable that is `hops` scopes up, or 0 for any other node. Hermes inlines nothing, so hot closures use the
+ * slot themselves, and leave only an unset variable to the node's own closure.
+ */
+export function slotOf(node, {names}, hops = 0) {
+    const variable = node.type === 'Identifier' && resolve(names, node.name);
+    return variable && variable.hops === hops ? variable.slot : 0;
+}
+
+/** The same, for a variable that may be assigned to. */
+export const writableSlotOf = (node, context, hops) => (resolve(context.names, node.name)?.isConstant ? 0 : slotOf(node, context, hops));
+
 function readGlobal(name, node) {
     if (LEFT_OUT.has(name)) {
         const [feature, advice] = LEFT_OUT.get(name);

@@ -1,3 +1,4 @@
+import {poseOf} from '../../play/poses.js';
 import {nameOf, withAttached} from '../../scene/objects.js';
 import {plainName} from '../api/arguments.js';
 
@@ -21,10 +22,11 @@ export function createCast(play) {
         byName.set(plainName(name), (byName.get(plainName(name)) ?? new Set()).add(handle));
     }
 
-    function retire(id) {
+    // Only what a script can read is kept: a record may carry any amount besides.
+    function retire({id, kind, scale, shapeProps, textProps, lightProps}, pose) {
         const handle = handles.get(id);
-        const {kind, scale, shapeProps, textProps, lightProps} = scene.get(id);
-        handle.last = {object: {id, kind, scale, shapeProps, textProps, lightProps}, pose: play.poses.world(id)};
+        const looks = {color: (shapeProps ?? textProps ?? lightProps)?.color, content: textProps?.content};
+        handle.last = {object: {id, kind, scale, textProps: looks}, pose};
         handles.delete(id);
         byName.get(plainName(handle.name)).delete(handle);
     }
@@ -36,13 +38,15 @@ export function createCast(play) {
         /** From 1, or 0 when there is no story. */
         stepNumber: (id) => stepNumbers.get(id) ?? 0,
         add,
+        /** For an object that something other than a script removed. */
+        forget: (record) => handles.has(record.id) && retire(record, poseOf(record)),
         handleOf: (id) => handles.get(id),
         all: () => handles.values(),
         /** Takes a `plainName`. Originals come before copies. */
         named: (name) => (byName.get(name) ?? []).values(),
         remove({id, last}) {
             if (!last) {
-                withAttached(scene, [id]).forEach(retire);
+                withAttached(scene, [id]).forEach((member) => retire(scene.get(member), play.poses.world(member)));
                 play.act({type: 'remove', objectIds: [id]});
             }
         },

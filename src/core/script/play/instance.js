@@ -72,10 +72,6 @@ export function createInstance(world, script, handle) {
 
         /** Runs all that is due, within one frame's budget. Gives the problem that ended it, if one did. */
         takeTurn() {
-            if (!instance.isBusy()) {
-                lastFrame = play.time;
-                return null;
-            }
             host.used = null;
             try {
                 metered(now, SCRIPT_LIMITS.frameMs, work);
@@ -83,7 +79,9 @@ export function createInstance(world, script, handle) {
             } catch (error) {
                 return problemOf(error);
             } finally {
-                countMemory();
+                if (meter.allocated > 0) {
+                    countMemory();
+                }
             }
         },
 

@@ -5,7 +5,7 @@ import {wordProblem} from '../runtime/inspect.js';
 import {scriptedObjects} from '../scripts.js';
 import {createInstance} from './instance.js';
 
-const {overruns, heldBytes, sceneBytes} = SCRIPT_LIMITS;
+const {overruns, heldBytes, sceneBytes, compileMs, leastCompileMs} = SCRIPT_LIMITS;
 
 /**
  * The running scripts of a play, and the rules for stopping them. Copies of an object share its script's code, overruns and
@@ -16,6 +16,7 @@ export function createRoster(world) {
     const scripts = new Map();
     const instances = new Map();
     const failures = [];
+    let compileMsLeft = compileMs;
 
     function dismiss(objectId) {
         instances.get(objectId)?.close();
@@ -59,7 +60,9 @@ export function createRoster(world) {
     }
 
     function compile(script) {
-        const {program, problem} = checkScript(script.source, now);
+        const began = now();
+        const {program, problem} = checkScript(script.source, {now, ms: Math.max(compileMsLeft, leastCompileMs)});
+        compileMsLeft -= now() - began;
         script.program = program;
         return problem ? stop(script, problem) : checkSceneMemory();
     }

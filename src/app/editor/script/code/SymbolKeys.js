@@ -1,4 +1,5 @@
-import {ScrollView} from 'react-native';
+import {useSyncExternalStore} from 'react';
+import {Keyboard, ScrollView} from 'react-native';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -21,13 +22,19 @@ const KEYS = [
     pair('Value in a template', '${', '}'),
 ];
 
+function watchKeyboard(notify) {
+    const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((event) => Keyboard.addListener(event, notify));
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
 /** What code needs and a phone's keyboard hides, and arrows for the caret. `onEdit` gets a function of the text and selection. */
 export function SymbolKeys({onEdit}) {
     const styles = useStyles();
     const {insets} = useLayout();
+    const isOnKeyboard = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
     const step = (by) => () => onEdit((text, selection) => afterArrow(text, selection, by));
     return (
-        <Row role="toolbar" aria-label="Symbols" gap={0} style={[styles.bar, {paddingBottom: Math.max(0, insets.bottom - 8)}]}>
+        <Row role="toolbar" aria-label="Symbols" gap={0} style={[styles.bar, {paddingBottom: isOnKeyboard ? 0 : Math.max(0, insets.bottom - 8)}]}>
             <ScrollView
                 horizontal
                 keyboardShouldPersistTaps="always"
