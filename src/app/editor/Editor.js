@@ -39,10 +39,13 @@ export function Editor({scene, sceneId, loader, status, notice, onSave, onBack, 
 
     const mode = useStore(editor.store, (state) => state.mode);
     const Mode = toolbox.modes.get(mode?.key);
+    // A tool may put a question in the way, as `mayLeave` in the store.
+    const back = async () => ((await editor.store.getState().mayLeave?.()) ?? true) && onBack(editor);
+    const shownStatus = toolbox.statuses.reduce((inner, Status) => <Status>{inner}</Status>, status);
     return (
         <EditorContext value={editor}>
             <Viewport stage={stage} covered={Mode?.coversScene} underlay={renderAll(toolbox.underlays)}>
-                {Mode ? <Mode {...mode.params} /> : <ArrangeMode status={status} notice={notice} onBack={() => onBack(editor)} />}
+                {Mode ? <Mode {...mode.params} onBack={back} /> : <ArrangeMode status={shownStatus} notice={notice} onBack={back} />}
                 {renderAll(toolbox.overlays)}
             </Viewport>
         </EditorContext>

@@ -30,6 +30,7 @@ import {textTool} from './text';
  * @property {Object<string, Function>} [inspectors] by kind: a part of the Edit panel, given `{objects}`
  * @property {Object<string, {label: string, run: Function}>} [openers] by kind: reopens an object in its tool, by `run(editor, id)`
  * @property {Function} [ViewButton] a round button at the scene's right edge
+ * @property {Function} [Status] wraps what stands under the title, and may show something else there
  * @property {Function} [Notices] banners under the selection's name
  * @property {Function} [Overlay] always mounted, above everything
  * @property {Function} [Underlay] always mounted, behind the scene
@@ -64,6 +65,7 @@ export const toolbox = {
     buttons: listed('button'),
     addTiles: listed('addTiles'),
     viewButtons: listed('ViewButton'),
+    statuses: listed('Status'),
     notices: listed('Notices'),
     overlays: listed('Overlay'),
     underlays: listed('Underlay'),

@@ -1,5 +1,7 @@
 import equal from 'fast-deep-equal';
 import {createSignal} from '../signal.js';
+import {targetOf} from './edits.js';
+import {holderOf, readPath} from './records.js';
 
 const MAX_STEPS = 1000;
 
@@ -23,6 +25,20 @@ export function createUndoHistory(scene) {
         changed.emit();
     }
 
+    // What someone else has since overwritten, or built on, is no longer the user's to take back.
+    function giveWay({changes}) {
+        const theirs = new Map(changes.map((change) => [change.id, change]));
+        const builtOn = new Set(changes.map(({collection, before, after}) => !before && holderOf(collection, after)));
+        function isOwn(edit) {
+            const {before, after} = theirs.get(targetOf(edit)) ?? {};
+            if (edit.type === 'remove') {
+                return !builtOn.has(edit.objectId);
+            }
+            return !before || !after || (edit.type === 'edit' && equal(readPath(before, edit.field), readPath(after, edit.field)));
+        }
+        [...done, ...undone].forEach((step) => (step.edits = step.edits.filter(isOwn)));
+    }
+
     // Steps that others' changes have emptied are passed over, so each press does something.
     function travel(from, to) {
         let change = null;
@@ -43,6 +59,6 @@ export function createUndoHistory(scene) {
         undoCount: () => done.length,
         redoCount: () => undone.length,
         subscribe: changed.on,
-        close: scene.subscribe((change) => change.source === 'user' && record(change)),
+        close: scene.subscribe((change) => ({user: record, remote: giveWay})[change.source]?.(change)),
     };
 }

@@ -112,6 +112,14 @@ test('a drag that ends where it began leaves no step', () => {
     expect(history.undoCount()).toBe(0);
 });
 
+test('undo leaves a field that someone else set afterwards', () => {
+    const {scene, history} = openEditor(1);
+    scene.apply([setField(planet, 'name', 'Earth'), setField(planet, 'hidden', true)]);
+    scene.apply([setField(planet, 'name', 'Terra')], {source: 'remote'});
+    history.undo();
+    expect(scene.get(planet)).toMatchObject({name: 'Terra', hidden: false});
+});
+
 test('undo takes back only the user’s own changes, and passes over those that others have emptied', () => {
     const {scene, history} = openEditor(2);
     scene.apply([setField(planet, 'name', 'Earth')]);
