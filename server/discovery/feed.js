@@ -10,14 +10,14 @@ const SHOWN = 'p.listed AND p.owner_id <> ALL (ARRAY(SELECT author_id FROM block
 
 const newestPage = (where, after, bind) => `
     SELECT ${LISTING} FROM (
-        SELECT * FROM publications p WHERE ${where} ${after ? `AND position < ${bind(after.position)}` : ''}
+        SELECT id FROM publications p WHERE ${where} ${after ? `AND position < ${bind(after.position)}` : ''}
         ORDER BY position DESC LIMIT ${PAGE_LIMIT}
-    ) p ORDER BY position DESC`;
+    ) page JOIN publications p USING (id) ORDER BY position DESC`;
 
 const firstCollectedPage = (where) => `
     SELECT ${LISTING}, collect_count AS count, pg_current_snapshot()::text AS seen FROM (
-        SELECT * FROM publications p WHERE ${where} ORDER BY collect_count DESC, position DESC LIMIT ${PAGE_LIMIT}
-    ) p ORDER BY collect_count DESC, position DESC`;
+        SELECT id FROM publications p WHERE ${where} ORDER BY collect_count DESC, position DESC LIMIT ${PAGE_LIMIT}
+    ) page JOIN publications p USING (id) ORDER BY collect_count DESC, position DESC`;
 
 /**
  * Later pages keep the order that the first one saw, or a publication whose count moved past the cursor would repeat or
@@ -32,15 +32,15 @@ function laterCollectedPage(where, after, bind) {
             WHERE xid >= pg_snapshot_xmin(${seen}) AND xid < pg_snapshot_xmax(pg_current_snapshot()) AND NOT pg_visible_in_snapshot(xid, ${seen})
             GROUP BY publication_id
         )
-        SELECT ${LISTING} FROM (
-            (SELECT *, collect_count AS count FROM publications p
+        SELECT ${LISTING}, count FROM (
+            (SELECT id, position, collect_count AS count FROM publications p
              WHERE ${where} AND (collect_count, position) < ${place} AND id NOT IN (SELECT id FROM moved)
              ORDER BY collect_count DESC, position DESC LIMIT ${PAGE_LIMIT})
             UNION ALL
-            SELECT p.*, collect_count - delta FROM moved, LATERAL (SELECT * FROM publications WHERE id = moved.id LIMIT 1) p
+            SELECT p.id, position, collect_count - delta FROM moved, LATERAL (SELECT * FROM publications WHERE id = moved.id LIMIT 1) p
             WHERE ${where} AND (collect_count - delta, position) < ${place}
             ORDER BY count DESC, position DESC LIMIT ${PAGE_LIMIT}
-        ) p ORDER BY count DESC, position DESC`;
+        ) page JOIN publications p USING (id) ORDER BY count DESC, p.position DESC`;
 }
 
 export function createFeed({sql}, {listings, searchIndex}) {

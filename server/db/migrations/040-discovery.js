@@ -27,8 +27,9 @@ export const up = ({sql}) =>
             published_at timestamptz NOT NULL DEFAULT now(),
             UNIQUE (scene_id, owner_id)
         );
-        CREATE INDEX publications_newest ON publications (position) WHERE listed;
-        CREATE INDEX publications_most_collected ON publications (collect_count, position) WHERE listed;
+        -- These two hold all that a page is chosen by, so a search can run down them without reading the table.
+        CREATE INDEX publications_newest ON publications (position) INCLUDE (id, owner_id, search_text) WHERE listed;
+        CREATE INDEX publications_most_collected ON publications (collect_count, position) INCLUDE (id, owner_id, search_text) WHERE listed;
         CREATE INDEX publications_by_author ON publications (owner_id, position);
         CREATE INDEX publications_by_word ON publications USING gin (words) WITH (fastupdate = off) WHERE listed;
         CREATE INDEX publications_by_tag ON publications USING gin (tags) WITH (fastupdate = off) WHERE listed;

@@ -49,6 +49,16 @@ export function describePublishing(server) {
         expect((await ann.must.get(path)).snapshotKey).toBe(snapshotKey);
     });
 
+    test('a full-length listing in wide characters fits in the search indexes', async () => {
+        // Each of the title's characters unfolds into several, and the dashes have every part indexed twice.
+        const text = (length, from) => Array.from({length}, (_, at) => (at === 9 ? '-' : String.fromCodePoint(0x3300 + ((from + 7 * at) % 88)))).join('');
+        const {status} = await publishScene(await server.signUp(), {
+            title: text(60, 0),
+            tags: [1, 2, 3, 4, 5].map((from) => `𠀀𠁀𠂀𠃀𠄀𠅀𠆀𠇀𠈀-${from}𠉀𠊀𠋀𠌀𠍀𠎀𠏀𠐀𠑀`),
+        });
+        expect(status).toBe('live');
+    });
+
     test('a snapshot alone keeps an asset from the sweep, until it is unpublished', async () => {
         const ann = await server.signUp();
         const asset = await ann.must.upload(await makeJpeg());
