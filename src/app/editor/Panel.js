@@ -36,12 +36,13 @@ function Grabber({onSwipe}) {
 /**
  * A tool's panel: a sheet that leaves the scene in sight on a phone, and a column at the side of a wide screen.
  * It takes SheetContent's props; with `scroll={false}` it has its full height, for a list that scrolls itself.
+ * A `tall` one starts raised.
  */
-export function Panel({onClose, ...content}) {
+export function Panel({onClose, tall = false, ...content}) {
     const styles = useStyles();
     const {closePanel} = useEditor();
     const {wide, insets, height} = useLayout();
-    const [raised, setRaised] = useState(false);
+    const [raised, setRaised] = useState(tall);
     const close = onClose ?? closePanel;
     const most = height * (raised ? 0.72 : 0.5);
     const size = wide ? {width: 320 + insets.right, paddingRight: insets.right} : {[content.scroll === false ? 'height' : 'maxHeight']: most};
