@@ -18,7 +18,8 @@ const BAD_DATA = /^(22|54)...$/;
 const PASSING_FAULT = /^((08|40|53|57)...|ECONNRESET|ECONNREFUSED|EPIPE|ETIMEDOUT)$/;
 const LOST_CONNECTION = /^Connection terminated|is not queryable|timeout exceeded when trying to connect/;
 
-function toRefusal(error) {
+/** Any failure as the AppError that the caller is told. */
+export function toRefusal(error) {
     if (error instanceof AppError) {
         return error;
     }

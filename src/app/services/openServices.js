@@ -1,4 +1,5 @@
 import {openDiscoveryServices} from './discoveryServices';
+import {openLiveServices} from './liveServices';
 import {openMediaServices} from './mediaServices';
 import {openSceneServices} from './sceneServices';
 
@@ -18,7 +19,7 @@ export async function openServices(ports, userId) {
         },
     };
     try {
-        for (const open of [openMediaServices, openSceneServices, openDiscoveryServices]) {
+        for (const open of [openMediaServices, openSceneServices, openDiscoveryServices, openLiveServices]) {
             Object.assign(services, await open(services));
         }
     } catch (error) {

@@ -20,6 +20,7 @@
  * @property {(signedIn: {user, accessToken, refreshToken}) => Promise<void>} begin
  * @property {(user: object) => Promise<void>} keepUser
  * @property {() => Promise<void>} end Works offline. Calls under way are stopped, and the server is told when it can be.
+ * @property {() => string|undefined} accessToken For a socket's first message.
  * @property {() => Promise<void>} revokeEnded Tells the server of the sign-outs that it missed. Never rejects.
  * @property {(listener: () => void) => () => void} onExpired The server no longer takes the tokens, so the session has ended.
  */

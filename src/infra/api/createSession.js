@@ -83,6 +83,7 @@ export function createSession({serverUrl, secrets}) {
                     revokeEnded();
                 }
             },
+            accessToken: () => current?.accessToken,
             revokeEnded,
             onExpired: expired.on,
         },

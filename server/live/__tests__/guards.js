@@ -1,0 +1,92 @@
+import {visit} from '../../../test/support/liveClients.js';
+import {cube} from '../../../test/support/sceneParts.js';
+import {move} from './protocol.js';
+
+export const describeGuards = (world) =>
+    describe('bad input', () => {
+        test('a session holds eight, one place is the host’s, and a dead process’s seat is freed', async () => {
+            const {enter, knock} = await world.start();
+            const [last, ...seven] = world.guests;
+            const clients = await Promise.all(seven.map((guest, index) => enter(guest, {on: index % 2 ? world.server : world.sibling})));
+            expect(await knock(last).closed).toEqual({code: 4409, reason: 'full'});
+            const host = await enter(world.host);
+            expect(host.welcome.participants.map(({color}) => color)).toEqual([0, 1, 2, 3, 4, 5, 6, 7]);
+
+            await clients[0].close();
+            await host.next('leave');
+            const leaveBehind = (age) =>
+                world.server.sql('UPDATE session_seats SET socket_id = id, seen_at = now() - $2::interval WHERE id = $1', [clients[0].welcome.you.seatId, age]);
+            await leaveBehind('-1 hour');
+            expect((await knock(last).closed).reason).toBe('full');
+            await leaveBehind('1 minute');
+            expect((await enter(last)).welcome.participants).toHaveLength(8);
+        });
+
+        test('an expired code says so, and a new start gives another', async () => {
+            const {code, scene, knock} = await world.start();
+            await world.server.sql("UPDATE sessions SET expires_at = expires_at - interval '12 hours' WHERE code = $1", [code]);
+            expect((await knock(world.guests[0]).closed).reason).toBe('expired');
+            expect((await world.host.must.post('/sessions', {sceneId: scene.id})).code).not.toBe(code);
+        });
+
+        test('guessing is limited, but a guesser can still return to a session that they had joined', async () => {
+            const [guesser, known, unknown] = await Promise.all([world.server.signUp(), world.start(), world.start()]);
+            await known.enter(guesser);
+            const answers = await Promise.all(Array.from({length: 16}, () => visit(world.server.url, 'OOOOOO', guesser).closed));
+            expect(answers.map(({reason}) => reason).sort()).toEqual(['rate_limited', ...Array(15).fill('wrong_code')]);
+            expect((await unknown.knock(guesser).closed).reason).toBe('rate_limited');
+            await known.enter(guesser);
+        });
+
+        test('edits pass a save’s checks and limits, and a refused one takes no other with it', async () => {
+            const {scene, enter} = await world.start({objects: Array.from({length: 300}, (_, index) => cube(index + 1))});
+            const client = await enter(world.guests[0]);
+            client.send([
+                move(1, 1),
+                move(1, 1e9),
+                move(404, 1),
+                {...move(1, 1), field: '__proto__.x'},
+                {type: 'add', collection: 'objects', record: cube(301)},
+                {type: 'add', collection: 'objects', record: null},
+                move(2, 1),
+            ]);
+            await client.next('edit', ({objectId}) => objectId === cube(2).id);
+            expect(client.events.filter(({type}) => type === 'refused').map(({error}) => error.code)).toEqual([
+                'invalid',
+                'missing',
+                'invalid',
+                'limit',
+                'invalid',
+            ]);
+            expect((await scene.read()).objects.filter(({position}) => position[0] !== 0)).toHaveLength(2);
+        });
+
+        test.each([
+            ['text that isn’t JSON', '{', 4400],
+            ['null', 'null', 4400],
+            ['an edit without a field', '{"type": "edit", "objectId": "x"}', 4400],
+            ['an oversized frame', ' '.repeat(5 * 2 ** 20), 1009],
+            ['a flood', JSON.stringify(Array(3000).fill({type: 'ping'})), 4430],
+        ])('a client that sends %s is dropped, and the others go on', async (_what, text, code) => {
+            const {enter} = await world.start();
+            const [host, guest] = [await enter(world.host), await enter(world.guests[0])];
+            guest.socket.send(text);
+            expect((await guest.closed).code).toBe(code);
+            await host.next('leave');
+            host.send(move(1, 1));
+            await host.next('saved');
+        });
+
+        test('a client that doesn’t read is dropped', async () => {
+            const {enter} = await world.start();
+            const [slow, ...senders] = await Promise.all(world.guests.slice(0, 3).map((guest) => enter(guest)));
+            slow.socket.pause();
+            for (let round = 0; round < 55; round++) {
+                senders.forEach(({send}) => send({type: 'preview', edits: [{...move(1, 1), value: 'x'.repeat(250000)}]}));
+                await Promise.all(senders.map(({next}) => next('preview')));
+            }
+            slow.socket.resume();
+            await slow.closed;
+            expect((await senders[0].next('leave')).userId).toBe(world.guests[0].id);
+        });
+    });

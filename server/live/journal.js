@@ -1,0 +1,44 @@
+import {asAdded, editsFor} from '../../src/core/sync/changes.js';
+import {createRecords} from '../scenes/records.js';
+
+/** Puts a session's events in order. Whoever adds to it holds the lock on the session's row. */
+export function createJournal({sequelize, sql, scenes}, {models: {Session, Batch}, bus}) {
+    /**
+     * Numbers and stores events, and gives their batch. With `saved`, they are the edits of that version of the scene.
+     * Any others change who takes part, so each process looks at the seats again.
+     */
+    async function append(session, events, {saved, transaction}) {
+        const afterSeq = session.seq;
+        const numbered = events.map((event, index) => ({...event, seq: afterSeq + index + 1}));
+        const body = JSON.stringify(saved ? [...numbered, {type: 'saved', ...saved}] : numbered).slice(1, -1);
+        const batch = {sessionId: session.id, afterSeq, seq: afterSeq + events.length, body};
+        await session.update({seq: batch.seq, version: saved?.version ?? session.version}, {transaction});
+        await Batch.create(batch, {transaction, returning: false});
+        await bus.announce({sessionId: session.id, seq: batch.seq, seats: !saved}, transaction);
+        return batch;
+    }
+
+    return {
+        append,
+
+        /** Runs `work(session, transaction)` with the session locked, unless it is gone. */
+        withSession(id, work, outer) {
+            async function run(transaction) {
+                const session = await Session.findByPk(id, {transaction, lock: true});
+                return session && work(session, transaction);
+            }
+            return outer ? run(outer) : sequelize.transaction(run);
+        },
+
+        /** The host's other devices can still save the scene. What they changed reaches the participants as edits. */
+        async addOutsideSaves(session, transaction, scene) {
+            const {version} = scene ?? (await scenes.find(session.hostId, session.sceneId, {transaction}));
+            if (version !== session.version) {
+                const records = createRecords({sql: (text, params) => sql(text, params, transaction)});
+                const {entries, removed} = await records.between(session.sceneId, session.version, version);
+                const edits = editsFor([...asAdded(entries), ...removed.map((id) => ({id}))]).map((edit) => ({...edit, by: session.hostId, ts: Date.now()}));
+                await append(session, edits, {saved: {version, changes: {}}, transaction});
+            }
+        },
+    };
+}

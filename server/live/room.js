@@ -1,0 +1,83 @@
+import {Op} from 'sequelize';
+import {createQueue} from '../../src/core/sync/queue.js';
+import {createChangeQueue} from './changeQueue.js';
+
+/** This process's sockets in one session. Each peer has the `seq` up to which it has been told. */
+export function createRoom(session, {models: {Session, Batch}, bus, seats, changes}) {
+    const peers = new Set();
+    const inTurn = createQueue();
+    let otherProcesses = [];
+    let queued = 0;
+
+    const isBehind = (seq) => [...peers].some((peer) => peer.seq < seq);
+
+    function deliver({afterSeq, seq, body}) {
+        for (const peer of peers) {
+            if (peer.seq === afterSeq) {
+                peer.seq = seq;
+                peer.push(body);
+            }
+        }
+    }
+
+    function noteProcesses(taken) {
+        otherProcesses = [...new Set(taken.map(({processId}) => processId))].filter((id) => id !== bus.processId);
+    }
+
+    async function readEvents() {
+        const present = [...peers];
+        const where = {sessionId: session.id, seq: {[Op.gt]: Math.min(...present.map(({seq}) => seq))}};
+        const batches = present.length > 0 ? await Batch.findAll({where, order: ['seq'], raw: true}) : [];
+        batches.forEach(deliver);
+        // Its next events have been swept, so it must catch up from the scene.
+        present.filter(({seq}) => seq < batches.at(-1)?.seq).forEach((peer) => peer.close('unavailable'));
+    }
+
+    // The events are read last, so that a socket has all that was stored before the reason to close it.
+    async function readSeats() {
+        const present = [...peers];
+        const taken = await seats.taken(session.id);
+        const {ending} = (await Session.findByPk(session.id, {raw: true})) ?? {ending: 'ended'};
+        const roles = new Map(taken.map(({socketId, role}) => [socketId, role]));
+        noteProcesses(taken);
+        present.forEach((peer) => (peer.role = roles.get(peer.socketId) ?? peer.role));
+        await readEvents();
+        for (const peer of present.filter(({socketId}) => ending || !roles.has(socketId))) {
+            peer.close(ending ?? (await seats.reasonForLosing(peer, taken)));
+        }
+    }
+
+    function enqueue(work) {
+        queued += 1;
+        return inTurn(work)
+            .catch((error) => peers.forEach((peer) => peer.fail(error)))
+            .finally(() => (queued -= 1));
+    }
+
+    const catchUp = (seq) => isBehind(seq) && enqueue(() => isBehind(seq) && readEvents());
+    const pushToAll = (text, except) => peers.forEach((peer) => peer !== except && peer.push(text));
+
+    return {
+        peers,
+        catchUp,
+        checkSeats: () => enqueue(readSeats),
+        enter(peer, taken) {
+            peers.add(peer);
+            noteProcesses(taken);
+            enqueue(readSeats);
+        },
+        changes: createChangeQueue({
+            store: (group, options) => changes.store(session, group, options),
+            onStored(batch) {
+                deliver(batch);
+                return catchUp(batch.seq);
+            },
+        }),
+        relay(text, from) {
+            pushToAll(text, from);
+            otherProcesses.forEach((processId) => bus.relay(processId, session.id, text));
+        },
+        /** Takes what another process relayed. It waits for events that were stored before it, such as a drag's last edit. */
+        relayed: (text) => (queued > 0 ? enqueue(() => pushToAll(text)) : pushToAll(text)),
+    };
+}

@@ -1,0 +1,52 @@
+import {useEffect, useRef, useState} from 'react';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import {createLiveSession} from 'core/live/createLiveSession';
+import {unsentWords} from 'core/live/wording';
+import {Button, EmptyState, Screen} from 'app/components';
+import {Editor} from 'app/editor/Editor';
+import {useLiveState} from 'app/editor/live/useLive';
+import {useServices} from 'app/providers/ServicesProvider';
+import {JoinScreen} from './JoinScreen';
+
+function GuestEditor({session, onBack, onNavigate}) {
+    const {assets} = useServices();
+    const error = useLiveState(session, 'error');
+    const isOver = useLiveState(session, 'status') === 'over';
+
+    function attach({store}) {
+        const leaveSession = async () => (await store.getState().mayLeave()) && onBack();
+        store.setState({session, leaveSession});
+    }
+
+    if (isOver) {
+        return (
+            <Screen scroll title="Multiplayer" onBack={onBack}>
+                <EmptyState
+                    icon={UsersRound}
+                    title={error?.message}
+                    message={unsentWords(session.unsent()) || 'What you made together stays in the host’s scene.'}>
+                    <Button label="Done" onPress={() => onBack()} />
+                </EmptyState>
+            </Screen>
+        );
+    }
+    const loader = assets.loaderFor({type: 'session', code: session.code});
+    return <Editor scene={session.scene} loader={loader} onReady={attach} onBack={() => onBack()} onNavigate={onNavigate} />;
+}
+
+/** Asks for a code, then shows that session's scene. A guest's copy is never stored on the device. */
+export function GuestScreen({onBack, onNavigate}) {
+    const {ports, assets} = useServices();
+    const [session, setSession] = useState(null);
+    const latest = useRef(null);
+    useEffect(() => () => latest.current?.close(), []);
+
+    async function join(code) {
+        latest.current?.close();
+        latest.current = createLiveSession({code, ports, assets});
+        await latest.current.join();
+        setSession(latest.current);
+    }
+
+    return session ? <GuestEditor {...{session, onBack, onNavigate}} /> : <JoinScreen onJoin={join} onBack={onBack} />;
+}

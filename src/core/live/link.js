@@ -1,0 +1,121 @@
+import {AppError} from '../errors.js';
+import {ENDINGS, ending} from './endings.js';
+import {eventsIn} from './wire.js';
+
+const RETRY_FOR_MS = 30000;
+const RETRY_GAPS_MS = [200, 500, 1000, 2000];
+const BEAT_MS = 3000;
+// A phone's socket can go quiet without closing. A welcome may carry a whole scene, so it gets longer.
+const SILENT_BEATS = {live: 3, waiting: 15};
+
+const noConnection = () => new AppError('offline', 'No connection');
+
+/**
+ * Keeps a socket to a session open. `onDrop()` hears that it has begun to retry, and `onDown(error)` that it has
+ * given up or was turned away. `hello()` gives the hello's fields besides the token.
+ */
+export function createLink({code, ports: {api, sockets, network}, hello, onEvent, onDrop, onDown}) {
+    let socket = null;
+    let isLive = false;
+    let tokenRenewed = false;
+    let stopWatching = null;
+    let beat;
+    let nextTry;
+    let deadline = null;
+    let tries = 0;
+
+    function hangUp() {
+        clearInterval(beat);
+        clearTimeout(nextTry);
+        socket?.close();
+        socket = null;
+        isLive = false;
+    }
+
+    function stopRetrying() {
+        clearTimeout(deadline);
+        deadline = null;
+        tries = 0;
+        tokenRenewed = false;
+    }
+
+    function close() {
+        hangUp();
+        stopRetrying();
+        stopWatching?.();
+        stopWatching = null;
+    }
+
+    function giveUp(error) {
+        close();
+        onDown(error);
+    }
+
+    // Any call renews an access token that has run out.
+    async function renewToken() {
+        tokenRenewed = true;
+        await api.get(`/sessions/${code}`).catch(() => {});
+        return stopWatching && !socket && connect();
+    }
+
+    function dropped(reason) {
+        const known = ENDINGS.get(reason);
+        const wasLive = isLive;
+        hangUp();
+        if (known && !known.passing) {
+            return giveUp(ending(reason));
+        }
+        if (wasLive) {
+            deadline = setTimeout(() => giveUp(noConnection()), RETRY_FOR_MS);
+            onDrop();
+        }
+        if (reason === 'unauthorized' && !tokenRenewed) {
+            return renewToken();
+        }
+        if (deadline === null) {
+            return giveUp(known ? ending(reason) : noConnection());
+        }
+        tokenRenewed = false;
+        nextTry = setTimeout(connect, RETRY_GAPS_MS[Math.min(tries++, RETRY_GAPS_MS.length - 1)]);
+    }
+
+    function connect() {
+        let silentBeats = 0;
+        hangUp();
+        const own = sockets.open(`/sessions/${code}/live`, {
+            onOpen: () => own.send(JSON.stringify({type: 'hello', token: api.session.accessToken(), ...hello()})),
+            onClose: dropped,
+            onText(text) {
+                silentBeats = 0;
+                for (const event of eventsIn(text)) {
+                    if (event.type === 'welcome') {
+                        isLive = true;
+                        stopRetrying();
+                    }
+                    if (socket === own) {
+                        onEvent(event);
+                    }
+                }
+            },
+        });
+        socket = own;
+        beat = setInterval(() => (++silentBeats > SILENT_BEATS[isLive ? 'live' : 'waiting'] ? dropped() : own.send('{"type":"ping"}')), BEAT_MS);
+    }
+
+    return {
+        open() {
+            stopWatching ??= network.subscribe((online) => (online ? isLive || connect() : dropped()));
+            connect();
+        },
+        close,
+        isLive: () => isLive,
+        /** Sends an event if the link is live and it is no longer than `most`. Gives its length. */
+        send(event, most = Infinity) {
+            const text = isLive ? JSON.stringify(event) : '';
+            if (text && text.length <= most) {
+                socket.send(text);
+            }
+            return text.length;
+        },
+    };
+}
