@@ -1,6 +1,7 @@
 import {mkdirSync} from 'node:fs';
 import {buildWeb} from '../web/buildWeb.js';
 import {fromRoot} from './root.js';
+import {startSampleSite} from './sampleSite/index.js';
 import {SAMPLE_ACCOUNTS} from './seed/accounts.js';
 import {seedDatabase} from './seed/index.js';
 import {SetupError, exitWith} from './services/SetupError.js';
@@ -49,10 +50,12 @@ async function start() {
         await seedDatabase({url: server.url, env});
     }
     await servePreview({port: previewPort, serverUrl: server.url});
+    const site = await startSampleSite();
 
     console.log(`\nPreview: http://localhost:${previewPort}`);
     console.log(`Second device: http://${LOOPBACK}:${previewPort}`);
     console.log(`Server: ${server.url}`);
+    console.log(`Sample site, for the app's Browser: ${site.url}`);
     SAMPLE_ACCOUNTS.forEach(({email, password}) => console.log(`Sample account: ${email} / ${password}`));
     console.log('Mail that the server sends is printed here. Ctrl+C stops everything.\n');
 }

@@ -36,7 +36,7 @@ function readTyped(typed, context) {
     }
     const isLocal = THIS_DEVICE.test(typed);
     const url = parseAddress(hasScheme ? typed : `${isLocal ? 'http' : 'https'}://${typed}`);
-    if (!url || /^[^/]*\s/.test(typed) || !(hasScheme || isLocal || /[.:]/.test(url.host))) {
+    if (!url || /^[^/]*\s/.test(typed) || !(hasScheme || isLocal || /[.:]/.test(url.hostname))) {
         return refuse('Type a web address, such as example.org');
     }
     return url.href.length > ADDRESS_LENGTH ? refuse('This address is too long') : url.href;

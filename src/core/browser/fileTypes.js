@@ -2,7 +2,7 @@ import {fileTypeFromBuffer} from 'file-type/core';
 import {ASSET_TYPES} from '../media/limits.js';
 
 /** The types that can be taken from a page, as they are written for people. */
-export const WEB_TYPES = {png: 'PNG', jpg: 'JPG', gif: 'GIF', webp: 'WebP', glb: 'GLB'};
+export const WEB_TYPES = {glb: 'GLB', png: 'PNG', jpg: 'JPG', gif: 'GIF', webp: 'WebP'};
 
 const BY_ENDING = new Map([...Object.keys(WEB_TYPES).map((type) => [type, type]), ['jpeg', 'jpg'], ['jfif', 'jpg'], ['apng', 'png']]);
 const OTHER_ENDINGS = /^(svgz?|avif|jxl|heic|ico|cur|bmp|tiff?|gltf|usdz|obj|fbx|stl|mp[34]|mov|webm|pdf|zip)$/;

@@ -62,7 +62,9 @@ export const SCAN_SCRIPT = String.raw`(() => {
         const image = link.querySelector('img');
         const isFile = link.hasAttribute('download') || /^(image|model)\//.test(link.getAttribute('type'));
         if (isFile || FILE_ENDING.test(address)) {
-            tell(address, nameOf(link) || link.getAttribute('download') || (image && nameOf(image)), image && image.getAttribute('src'), isFile);
+            const words = FILE_ENDING.test(address) ? '' : link.textContent;
+            const name = nameOf(link) || link.getAttribute('download') || (image && nameOf(image)) || words;
+            tell(address, name, image && image.getAttribute('src'), isFile);
         }
     }
 

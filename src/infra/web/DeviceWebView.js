@@ -38,7 +38,7 @@ export function DeviceWebView({url, html, label, script, onMessage, onState, onS
     }
 
     function mayStart({url: address, isTopFrame}) {
-        const may = allows(address);
+        const may = isTopFrame === false ? isWebAddress(address) : allows(address);
         wantedUrl.current = may && isTopFrame ? address : wantedUrl.current;
         return may || /^about:(blank|srcdoc)$/.test(address);
     }

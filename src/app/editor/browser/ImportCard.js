@@ -15,7 +15,7 @@ export function ImportCard({title, caption, previewUri, fit = 'contain', icon, s
     const [failedUri, setFailedUri] = useState(null);
     return (
         <View role="listitem" style={[styles.card, state && styles.chosen]}>
-            <Touchable label={`Add ${title}, ${caption}`} aria-busy={state === 'adding'} onPress={() => onPress()}>
+            <Touchable label={`Add ${title}, ${caption}`} aria-busy={state === 'adding'} onPress={() => onPress()} style={styles.fill}>
                 <View style={styles.preview}>
                     {previewUri && previewUri !== failedUri ? (
                         <Image
@@ -36,7 +36,7 @@ export function ImportCard({title, caption, previewUri, fit = 'contain', icon, s
                     )}
                 </View>
                 <Column gap={2} style={styles.words}>
-                    <Text variant="label" weight={600} numberOfLines={1}>
+                    <Text variant="label" weight={600} numberOfLines={2}>
                         {title}
                     </Text>
                     <Text aria-live="polite" variant="caption" weight={400} tone={state ? 'accent' : 'textMuted'} numberOfLines={1} style={styles.caption}>
@@ -54,7 +54,8 @@ export function ImportCard({title, caption, previewUri, fit = 'contain', icon, s
 }
 
 const useStyles = makeStyles(({colors, radius, target}) => ({
-    card: {borderRadius: radius.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface, overflow: 'hidden'},
+    fill: {flexGrow: 1},
+    card: {flexGrow: 1, borderRadius: radius.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface, overflow: 'hidden'},
     chosen: {borderColor: colors.accent},
     preview: {aspectRatio: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceAlt},
     badge: {
@@ -68,7 +69,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
         borderRadius: radius.pill,
         backgroundColor: colors.accent,
     },
-    words: {padding: 8},
+    words: {flexGrow: 1, justifyContent: 'space-between', padding: 8},
     caption: {marginRight: 18},
     details: {position: 'absolute', right: 0, bottom: 0, width: target, height: target, padding: 8, alignItems: 'flex-end', justifyContent: 'flex-end'},
 }));

@@ -8,8 +8,9 @@ import {Button, EmptyState, Screen, SearchField, Segmented, useBackButton, useLa
 import {CardGrid} from 'app/components/CardGrid';
 import {useSettled} from 'app/components/useSettled';
 import {LoadFailure} from 'app/screens/discovery/LoadFailure';
-import {usePublications} from 'app/screens/discovery/queries';
+import {ListEnd} from 'app/screens/discovery/PublicationGrid';
 import {useOnline} from 'app/store/useOnline';
+import {usePagedList} from 'app/store/usePagedList';
 import {useEditor} from '../hooks';
 import {CatalogCard} from './CatalogCard';
 import {cardWidthFor} from './ImportCard';
@@ -43,7 +44,7 @@ export function SearchMode() {
     const isOnline = useOnline();
     const [{typed, type}, setSearch] = useState({typed: ''});
     const q = useSettled(typed.trim());
-    const list = usePublications('/catalog/search', {q, type});
+    const list = usePagedList('/catalog/search', {q, type});
     const error = isOnline ? list.error : {code: 'offline'};
     const items = isOnline ? list.items : [];
     const hasFooter = imports.count > 0;
@@ -79,6 +80,7 @@ export function SearchMode() {
                         <NothingFound {...{q, type}} onShowAll={() => setSearch({typed: ''})} />
                     )
                 }
+                footer={items.length > 0 ? <ListEnd list={list} /> : null}
                 aboveFooter={hasFooter}
                 onEndReached={list.showMore}
             />

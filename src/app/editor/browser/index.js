@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import {webPanelsOf} from 'stage/browser/webPanels';
 import {BrowserMode} from './BrowserMode';
 import {OpenPageButton} from './OpenPageButton';
-import {OwnPanels} from './OwnPanels';
+import {PanelConsent} from './PanelConsent';
 import {SearchMode} from './SearchMode';
 import {WebPanelInspector} from './WebPanelInspector';
 
@@ -16,5 +16,5 @@ export const browserTool = {
     inspectors: {webPanel: WebPanelInspector},
     openers: {webPanel: {label: 'Open page', run: (editor, id) => webPanelsOf(editor.stage).open(id)}},
     Notices: OpenPageButton,
-    Overlay: OwnPanels,
+    Overlay: PanelConsent,
 };
