@@ -3,7 +3,7 @@ import {viewOf} from '../../src/core/templates/placing.js';
 const cover = (target, angles) => ({width: 900, height: 630, viewpoint: viewOf(target, angles)});
 
 export const COVERS = {
-    solarSystem: cover([0, 0.86, -0.6], {away: 7.3, side: 0, above: 25}),
+    solarSystem: cover([0, 0.88, -0.5], {away: 8, above: 29}),
     lighthouse: cover([0, 1.3, 0], {away: 8.3, side: 8, above: 15}),
     dataStory: cover([-0.12, 0.56, 0], {away: 3.8, side: -14, above: 18}),
     blossomTree: cover([0, 0.81, 0], {away: 3.9, side: 6, above: 12}),

@@ -54,7 +54,7 @@ function build(kit) {
     kit.step(
         'The whole picture',
         'High ground gets three times the valley’s rain. Drag to look around the data for yourself.',
-        facing(PLACES.bars, {side: 28, above: 32}),
+        facing(PLACES.bars, {away: 6.8, side: 28, above: 32}),
     );
 }
 

@@ -87,7 +87,7 @@ export const dominoes = {
         ambient: 1.2,
         hint: 'Tap the ball to let it roll',
         counters: [{id: 'fallen', name: 'Fallen'}],
-        viewpoint: viewOf([0, 0.2, 0.3], {away: 7.7, side: -26, above: 40}),
+        viewpoint: viewOf([0, 0.2, 0.3], {away: 8, side: -26, above: 40}),
     },
     build,
 };

@@ -80,6 +80,8 @@ export const MODEL = {
             }
         });
         materials.forEach(glassAsOpacity);
+        // Unlit parts keep their exact colours, as our own pictures and charts do.
+        materials.forEach((material) => (material.toneMapped = !material.isMeshBasicMaterial));
 
         const box = measureAtRest(scene);
         if (box.isEmpty() || !Number.isFinite(box.getSize(new Vector3()).length())) {

@@ -5,6 +5,7 @@ import {writeGlb} from '../../../src/core/export/glb/writeGlb.js';
 import {splitGlb} from '../../../src/core/media/inspect/model.js';
 import {addRecord, createScene, newObject} from '../../../src/core/scene/index.js';
 import {TEMPLATES, templateEntries} from '../../../src/core/templates/index.js';
+import {parseFont} from '../../../src/core/text/fonts.js';
 import {createRandom} from '../../support/random.js';
 
 export const tolerance = 1e-5;
@@ -19,7 +20,8 @@ function triangleFont() {
     path.lineTo(600, 0);
     path.close();
     const glyphs = [new Glyph({name: '.notdef', advanceWidth: 650, path})];
-    return new Font({familyName: 'Triangles', styleName: 'Regular', unitsPerEm: 1000, ascender: 800, descender: -200, glyphs});
+    const font = new Font({familyName: 'Triangles', styleName: 'Regular', unitsPerEm: 1000, ascender: 800, descender: -200, glyphs});
+    return parseFont(new Uint8Array(font.toArrayBuffer()));
 }
 
 async function throughArchive(entries) {
@@ -57,7 +59,12 @@ export async function run() {
         const glb = await writeGlb(scene, sources);
         const {gltf, binary} = splitGlb(glb);
         lesson ??= glb;
-        results.push({nodes: gltf.nodes, accessors: gltf.accessors, binaryBytes: binary.length, archive: await throughArchive(entries)});
+        results.push({
+            nodes: gltf.nodes.map(({name, translation}) => ({name, translation})),
+            counts: gltf.accessors.map(({count}) => count).join(),
+            binaryBytes: binary.length,
+            archive: await throughArchive(entries),
+        });
     }
     return results;
 }

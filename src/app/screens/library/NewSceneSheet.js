@@ -1,11 +1,12 @@
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {zodResolver} from '@hookform/resolvers/zod';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import {useForm} from 'react-hook-form';
 import {messageOf} from 'core/errors';
 import {importArchive} from 'core/export/archive/importArchive';
 import {titleForm} from 'core/sync/titles';
-import {Button, FormField, Sheet, useToast} from 'app/components';
+import {Button, Divider, FormField, Sheet, useToast} from 'app/components';
 import {FileTaskStatus} from 'app/export/FileTaskStatus';
 import {useFileTask} from 'app/export/useFileTask';
 import {useServices} from 'app/providers/ServicesProvider';
@@ -63,6 +64,7 @@ export function NewSceneSheet({open, onClose, onCreated}) {
     // The title stands beside Create, so both stay in sight above the keyboard.
     const footer = (
         <>
+            <Divider style={styles.line} />
             <FileTaskStatus {...importing} />
             <FormField control={control} name="title" label="Title" placeholder="Name your scene" enterKeyHint="done" onSubmitEditing={submit} />
             <Button label="Create" busy={formState.isSubmitting} disabled={busy} onPress={submit} />
@@ -78,3 +80,5 @@ export function NewSceneSheet({open, onClose, onCreated}) {
         )
     );
 }
+
+const styles = StyleSheet.create({line: {marginHorizontal: -16, marginTop: -4, marginBottom: 4}});

@@ -54,7 +54,7 @@ const useStyles = makeStyles(({colors, radius}) => ({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
     choice: {flexBasis: '40%', flexGrow: 1, borderRadius: radius.card, overflow: 'hidden'},
     blank: {flexBasis: '100%', flexDirection: 'row', alignItems: 'center', paddingLeft: 12},
-    cover: {aspectRatio: 10 / 7, backgroundColor: colors.surfaceAlt},
+    cover: {aspectRatio: 1.6, backgroundColor: colors.surfaceAlt},
     image: {position: 'absolute', width: '100%', height: '100%'},
     words: {paddingHorizontal: 12, paddingVertical: 8},
     edge: {position: 'absolute', inset: 0, padding: 11, alignItems: 'flex-end', borderRadius: radius.card, borderWidth: 1, borderColor: colors.border},

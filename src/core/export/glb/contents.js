@@ -11,11 +11,14 @@ import {fillModel} from './model.js';
 
 const JPEG_START = 0xff;
 
+// On the stage a glow's shell fades towards its rim. In a GLB it can't, so it is cut to the part that shows.
+const VISIBLE_HALO = 0.62;
+
 const STROKE_SURFACES = {
     lit: {name: 'Strokes', roughness: 0.6},
     leaf: {name: 'Leaves and blossom', roughness: 0.8, doubleSided: true},
     flat: {name: 'Unlit strokes', unlit: true},
-    halo: {name: 'Glow', unlit: true, opacity: 0.14},
+    halo: {name: 'Glow', unlit: true, opacity: 0.3},
 };
 
 const pictureOf = ({parts, sources}, assetId, name) =>
@@ -49,7 +52,11 @@ async function fillText({parts, sources}, node, {textProps}) {
 
 function fillSketch({parts, scene}, node, {id}) {
     const materialOf = (finish) => parts.once(`strokes ${finish}`, () => parts.material(STROKE_SURFACES[finish]));
-    const primitives = sketchGeometries(scene.ownedBy(id, 'strokes')).map(({finish, geometry}) => parts.primitive(geometry, materialOf(finish)));
+    const strokes = scene.ownedBy(id, 'strokes');
+    const glows = strokes.filter(({brush}) => brush === 'glow').map((stroke) => ({...stroke, size: VISIBLE_HALO * stroke.size}));
+    const isHalo = ({finish}) => finish === 'halo';
+    const layers = [...sketchGeometries(strokes).filter((layer) => !isHalo(layer)), ...sketchGeometries(glows).filter(isHalo)];
+    const primitives = layers.map(({finish, geometry}) => parts.primitive(geometry, materialOf(finish)));
     node.setMesh(parts.mesh(node.getName(), primitives));
 }
 

@@ -3,9 +3,9 @@ import {viewOf} from '../placing.js';
 export const WHOLE_ISLAND = viewOf([0, 1.35, 0], {away: 11.8, side: 8, above: 21});
 
 const VIEWS = {
-    choice: viewOf([0.55, 1.9, -0.2], {away: 8, side: 8, above: 12}),
+    choice: viewOf([0.4, 1.85, -0.2], {away: 8.4, side: 8, above: 12}),
     cottage: viewOf([0, 1.7, -0.1], {away: 5.8, side: -4, above: 10}),
-    sky: viewOf([0.4, 1.3, 0.2], {away: 10.4, side: 26, above: 40}),
+    sky: viewOf([0.45, 1.4, 0.2], {away: 10.8, side: 26, above: 40}),
     lantern: viewOf([-0.28, 2.3, -0.36], {away: 4.2, side: 20, above: 8}),
     jetty: viewOf([0, 1.55, 0.3], {away: 9.8, side: -14, above: 16}),
 };
@@ -17,7 +17,7 @@ export function addStory(kit, {tower, lamp, cottage, candles, boat, balloon, fla
         knock: sign('Knock', cottage, [0.1, -0.3, 0.62]),
         hail: sign('Call out', balloon, [0, 0.53, 0]),
         pass: sign('Light the lamp', tower, [0, 2.3, 0]),
-        guide: sign('Lead the way', boat, [0, -0.1, 0.5]),
+        guide: sign('Lead the way', boat, [0, 0, 0.42]),
     };
     const showing = (...shown) => ({shows: Object.fromEntries([lamp, ...candles, ...shown].map((id) => [id, shown.includes(id)]))});
     const onTap = (objectId, stepId) => kit.rule({type: 'tap', objectIds: [objectId]}, {type: 'goToStep', stepId});

@@ -22,7 +22,7 @@ export function addSailboat(kit) {
 }
 
 export function addBalloon(kit) {
-    const balloon = kit.sphere('Balloon', {at: [1.3, 3, -0.5], size: 0.74, texture: 'stripes.jpg', motion: {type: 'bob', reach: 0.14, period: 6}});
+    const balloon = kit.sphere('Balloon', {at: [0.95, 2.75, -0.5], size: 0.74, texture: 'stripes.jpg', motion: {type: 'bob', reach: 0.14, period: 6}});
     kit.cylinder('Skirt', {on: balloon, at: [0, -0.35, 0], turn: [180, 0, 0], size: [0.606, 0.28, 0.606], taper: 0.68, texture: 'stripes.jpg'});
     const {draw} = kit.sketch('Ropes', {on: balloon});
     times(4, (index) => draw('tube', '#5C3620', 0.008, [around(90 * index + 45, 0.095, -0.48), around(90 * index + 45, 0.07, -0.64)]));

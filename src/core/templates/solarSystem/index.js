@@ -2,7 +2,7 @@ import {around, plus, times, viewOf} from '../placing.js';
 import {PLANETS} from './planets.js';
 
 const SUN = [0, 1, 0];
-const OVERVIEW = viewOf([0, 1, -1], {away: 10.4, above: 36});
+const OVERVIEW = viewOf([0.05, 1, -0.9], {away: 11.4, above: 33});
 
 function addPlanet(kit, {name, look, course, hasMoon, hasRings}) {
     const at = around(course.place, course.radius);
@@ -31,11 +31,7 @@ function build(kit) {
     const orbits = planets.map(({orbit}) => orbit);
     const unlabelled = {shows: Object.fromEntries(planets.map(({label}) => [label, false]))};
 
-    const opening = kit.step(
-        'Meet the planets',
-        'Eight planets travel around one star. Here they are drawn far larger and closer than they really are.',
-        OVERVIEW,
-    );
+    const opening = kit.step('Meet the planets', 'Eight planets travel around one star. The real ones are much farther apart.', OVERVIEW);
     kit.step(
         'The Sun, our star',
         'This ball of glowing gas is 109 times as wide as Earth. Its pull keeps every planet on its path.',
