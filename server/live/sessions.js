@@ -3,7 +3,7 @@ import {addHours} from 'date-fns/addHours';
 import {CODE_ALPHABET} from '../../src/core/live/codes.js';
 import {LIMITS} from '../../src/core/limits.js';
 
-const randomCode = () => Array.from({length: LIMITS.sessionCodeLength}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+export const randomCode = () => Array.from({length: LIMITS.sessionCodeLength}, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 /** Why a session can no longer be joined, or null. */
 export const endingOf = ({ending, expiresAt}) => ending ?? (expiresAt <= new Date() ? 'expired' : null);

@@ -11,23 +11,25 @@ import {displayQuery, uploadFields} from '../../src/core/media/wire.js';
 
 export const assetKey = (ownerId, id) => `${ownerId}/${id}`;
 
+export function sendAsset({assets}, ownerId, id, {query, req, res}) {
+    const {type, bytes, file, info, poster} = assets.get(assetKey(ownerId, id)) ?? {};
+    const [content, contentType] = query.part === 'poster' ? [poster, 'jpg'] : [file, type];
+    if (!content) {
+        throw notFound('Asset');
+    }
+    if (query.part === 'info') {
+        return {...info, bytes, hasPoster: Boolean(poster), original: {type, bytes}};
+    }
+    const range = req.range(content.length)?.[0];
+    if (range) {
+        res.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${content.length}`);
+    }
+    return res.type(ASSET_TYPES[contentType].mime).send(range ? content.subarray(range.start, range.end + 1) : content);
+}
+
 /** `state.assets` holds the spec's Asset with its `file` and `info`, by `assetKey`. An original is its own display copy here. */
 export function addRoutes({route, state: {assets}}) {
-    function send({user, params, query, req, res}) {
-        const {type, bytes, file, info, poster} = assets.get(assetKey(user.id, params.id)) ?? {};
-        const [content, contentType] = query.part === 'poster' ? [poster, 'jpg'] : [file, type];
-        if (!content) {
-            throw notFound('Asset');
-        }
-        if (query.part === 'info') {
-            return {...info, bytes, hasPoster: Boolean(poster), original: {type, bytes}};
-        }
-        const range = req.range(content.length)?.[0];
-        if (range) {
-            res.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${content.length}`);
-        }
-        return res.type(ASSET_TYPES[contentType].mime).send(range ? content.subarray(range.start, range.end + 1) : content);
-    }
+    const send = (call) => sendAsset({assets}, call.user.id, call.params.id, call);
 
     route({
         method: 'post',

@@ -1,5 +1,6 @@
 import {once} from 'node:events';
 import {readdirSync} from 'node:fs';
+import {createServer} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
 import express from 'express';
 import {httpError, notFound, sendError} from '../../server/http/errors.js';
@@ -14,7 +15,7 @@ const REFUSALS = {
 };
 
 /**
- * The API in memory, on a loopback port. Each `…Routes.js` beside this file exports `addRoutes({route, state})`;
+ * The API in memory, on a loopback port. Each `…Routes.js` beside this file exports `addRoutes({route, state, onUpgrade})`;
  * `route` takes the server's own kind of definition.
  *
  * Its `switches` can be changed at any time: `offline` cuts every connection, `slow` delays each answer by that many
@@ -26,6 +27,13 @@ export async function startFakeServer() {
     const requests = [];
     const state = {users: new Map(), callers: new Map(), scenes: new Map(), assets: new Map()};
     const app = express();
+    const server = createServer(app);
+    const upgraded = new Set();
+    const onUpgrade = (listener) =>
+        server.on('upgrade', (req, socket, head) => {
+            upgraded.add(socket);
+            return switches.offline ? socket.destroy() : listener(req, socket, head);
+        });
 
     app.use(async (req, res, next) => {
         if (switches.offline) {
@@ -51,13 +59,12 @@ export async function startFakeServer() {
     route({method: 'get', path: '/health', auth: 'none', handler: () => ({status: 'ok'})});
     for (const file of readdirSync(import.meta.dirname).filter((name) => name.endsWith('Routes.js'))) {
         const path = `./${file}`;
-        (await import(path)).addRoutes({route, state});
+        (await import(path)).addRoutes({route, state, onUpgrade});
     }
     app.use((req, res, next) => next(notFound()));
     app.use(sendError);
 
-    const server = app.listen(0, '127.0.0.1');
-    await once(server, 'listening');
+    await once(server.listen(0, '127.0.0.1'), 'listening');
     const url = `http://127.0.0.1:${server.address().port}`;
     return {
         url,
@@ -68,6 +75,7 @@ export async function startFakeServer() {
         signUp: (details) => signUp(url, details),
         signIn: (user, device) => signIn(url, user, device),
         async stop() {
+            upgraded.forEach((socket) => socket.destroy());
             server.close().closeAllConnections();
             await once(server, 'close');
         },

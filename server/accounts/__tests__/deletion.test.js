@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import {join} from 'node:path';
 import {makeGlb, makeJpeg, makePng} from '../../../test/support/fixtures.js';
+import {visit} from '../../../test/support/liveClients.js';
 import {startTestServer} from '../../../test/support/server.js';
 import {waitFor} from '../../../test/support/waitFor.js';
 
@@ -50,6 +51,7 @@ const tracesOf = async (...marks) => (await everything()).filter(({text}) => mar
 const purged = ({id}) => waitFor(async () => (await server.sql('SELECT FROM users WHERE id = $1', [id])).length === 0);
 
 test('no row or file of a deleted account is left', async () => {
+    const bobsSession = await bob.must.post('/sessions', {sceneId: bobsWork.sceneId});
     const before = await counts();
     const ann = await server.signUp({displayName: 'quokka', device: {kind: 'phone', name: 'quokka'}});
     const {sceneId, publicationId} = await createAndPublish(ann, 'quokka');
@@ -59,6 +61,9 @@ test('no row or file of a deleted account is left', async () => {
     await ann.must.post(`/publications/${bobsWork.publicationId}/remix`, {sceneId: randomUUID()});
     await ann.must.post('/reports', {publicationId: bobsWork.publicationId, reason: 'spam'});
     await ann.must.put(`/blocks/${bob.id}`);
+    for (const {code} of [bobsSession, await ann.must.post('/sessions', {sceneId})]) {
+        await visit(server.url, code, ann).next('welcome');
+    }
     await ann.must.post('/auth/reset/request', {email: ann.email});
     await server.mail.next(ann.email);
     expect((await counts()).files).toBeGreaterThan(before.files);

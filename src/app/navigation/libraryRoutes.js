@@ -15,6 +15,7 @@ function LibraryRoute({navigation: {navigate}}) {
             onShowPublication={(publicationId) => navigate('Publication', {publicationId})}
             onPlayPublication={(publicationId) => navigate('Player', {publicationId})}
             onBrowse={() => navigate('Discovery')}
+            onJoin={() => navigate('Join')}
             onProfile={() => navigate('Settings')}
         />
     );

@@ -1,9 +1,10 @@
 import {StyleSheet} from 'react-native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Compass from 'lucide-react-native/icons/compass';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import {HeaderBar, IconButton, Logo, Row, Text} from 'app/components';
 
-export function LibraryHeader({onBrowse, onProfile}) {
+export function LibraryHeader({onBrowse, onJoin, onProfile}) {
     return (
         <HeaderBar>
             <Row grow style={styles.name}>
@@ -13,6 +14,7 @@ export function LibraryHeader({onBrowse, onProfile}) {
                 </Text>
             </Row>
             <IconButton icon={Compass} label="Discovery" onPress={() => onBrowse()} />
+            <IconButton icon={UsersRound} label="Join a session" onPress={() => onJoin()} />
             <IconButton icon={CircleUserRound} label="Profile and settings" onPress={() => onProfile()} />
         </HeaderBar>
     );

@@ -10,11 +10,11 @@ const TABS = [
     {value: 'collected', label: 'Collected'},
 ];
 
-export function LibraryScreen({onBrowse, onProfile, onShowPublication, onPlayPublication, ...sceneCallbacks}) {
+export function LibraryScreen({onBrowse, onJoin, onProfile, onShowPublication, onPlayPublication, ...sceneCallbacks}) {
     const [tab, setTab] = useState('mine');
     const {wide} = useLayout();
     return (
-        <Screen header={<LibraryHeader {...{onBrowse, onProfile}} />}>
+        <Screen header={<LibraryHeader {...{onBrowse, onJoin, onProfile}} />}>
             <Segmented tabs label="Library" options={TABS} value={tab} onChange={setTab} style={[styles.tabs, wide && styles.narrowed]} />
             {tab === 'mine' ? (
                 <MyScenesTab onBrowse={onBrowse} {...sceneCallbacks} />

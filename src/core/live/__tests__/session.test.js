@@ -1,0 +1,104 @@
+import {numberedId} from '../../../../test/support/ids.js';
+import {cube} from '../../../../test/support/sceneParts.js';
+import {AppError} from '../../errors.js';
+import {addRecord, setField} from '../../scene/index.js';
+import {codeField, invitationTo} from '../codes.js';
+import {createLiveSession} from '../createLiveSession.js';
+import {unsentWords} from '../wording.js';
+
+const moveTo = (x) => setField(numberedId(1), 'position', [x, 0, 0]);
+
+/** A joined guest, for whom the test speaks as the server. */
+async function joinByHand({assets, role = 'edit'} = {}) {
+    const sockets = [];
+    let token = 'first';
+    const ports = {
+        newId: () => numberedId(99),
+        network: {subscribe: () => () => {}},
+        api: {session: {accessToken: () => token}, get: async () => (token = 'renewed')},
+        sockets: {
+            open(_path, listeners) {
+                const sent = [];
+                sockets.push({...listeners, sent});
+                return {send: (text) => sent.push(JSON.parse(text)), close() {}};
+            },
+        },
+    };
+    const session = createLiveSession({code: 'K7M4QX', ports, assets});
+    const socket = () => sockets[sockets.length - 1];
+    const say = (...events) => socket().onText(JSON.stringify(events));
+    function welcome(lastChange = 0) {
+        socket().onOpen();
+        say({
+            type: 'welcome',
+            scene: {title: 'Desk', objects: [cube(1)], version: 1, full: true},
+            participants: [{userId: 'me', role}],
+            you: {userId: 'me', seatId: 'seat', lastChange},
+        });
+    }
+    const joining = session.join();
+    welcome();
+    await joining;
+    return {...session, socket, say, welcome, sentChanges: () => socket().sent.flatMap(({type, id}) => (type === 'change' ? id : []))};
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test.each(['k7m4qx', ' K7M 4QX\n', 'k7m-4qx', invitationTo('Domino Run', 'K7M4QX')])('%j is read as its code', (text) => {
+    expect(codeField.parse(text)).toBe('K7M4QX');
+});
+
+test('an own change doesn’t flicker under an earlier one of someone else’s, and gives way to a later one', async () => {
+    const {scene, say} = await joinByHand();
+    const seen = [];
+    scene.watch(() => seen.push(scene.get(numberedId(1)).position[0]));
+    scene.apply([moveTo(1)]);
+    say(moveTo(2), {type: 'saved', version: 2, changes: {}});
+    say(moveTo(1), {type: 'saved', version: 3, changes: {seat: 1}});
+    say(moveTo(3), {type: 'saved', version: 4, changes: {}});
+    expect(seen).toEqual([1, 3]);
+});
+
+test('a silent socket is retried for 30 s, then what wasn’t sent is named, and Rejoin sends only that', async () => {
+    const guest = await joinByHand();
+    guest.scene.apply([setField('scene', 'title', 'Table')]);
+    jest.advanceTimersByTime(12000);
+    guest.scene.apply([moveTo(1)]);
+    jest.advanceTimersByTime(29999);
+    expect(guest.getState().status).toBe('reconnecting');
+    jest.advanceTimersByTime(1);
+    expect(guest.getState().status).toBe('lost');
+    expect(unsentWords(guest.unsent())).toMatch(/^Not sent: .*Moved Cube 1/);
+
+    const joining = guest.join();
+    guest.welcome(1);
+    await joining;
+    expect(guest.sentChanges()).toEqual([2]);
+});
+
+test('a token that has run out is renewed on the way back in', async () => {
+    const guest = await joinByHand();
+    guest.socket().onClose('');
+    await jest.advanceTimersByTimeAsync(200);
+    guest.socket().onClose('unauthorized');
+    await jest.advanceTimersByTimeAsync(0);
+    guest.welcome();
+    expect([guest.socket().sent[0].token, guest.getState().status]).toEqual(['renewed', 'live']);
+});
+
+test('an import whose upload is refused is taken back, and the changes behind it go on', async () => {
+    const refusal = new AppError('too_large', 'Unsupported or too large', {status: 413});
+    const guest = await joinByHand({assets: {uploadPending: () => Promise.reject(refusal)}});
+    guest.scene.apply([addRecord('objects', cube(2, {assetId: numberedId(7)}))]);
+    guest.scene.apply([moveTo(1)]);
+    expect(guest.sentChanges()).toEqual([]);
+    expect(await new Promise(guest.onRefusal)).toBe(refusal);
+    expect([guest.scene.count('objects'), guest.sentChanges()]).toEqual([1, [2]]);
+});
+
+test('a viewer’s change, or one too large to send, is refused before it is made', async () => {
+    const [viewer, editor] = [await joinByHand({role: 'view'}), await joinByHand()];
+    expect(() => viewer.scene.apply([moveTo(1)])).toThrow('You can view this scene');
+    expect(() => editor.scene.apply([setField(numberedId(1), 'note', 'x'.repeat(2 ** 22))])).toThrow('too much to change at once');
+});
