@@ -1,9 +1,11 @@
 import {once} from 'node:events';
 import {join} from 'node:path';
 import {Readable} from 'node:stream';
+import {setTimeout as sleep} from 'node:timers/promises';
 import express from 'express';
 import sharp from 'sharp';
 import {starterPack} from '../../server/catalog/starter/index.js';
+import {MB} from '../../src/core/limits.js';
 import {LOOPBACK} from '../services/tcpPorts.js';
 
 const PAGES = join(import.meta.dirname, 'pages');
@@ -15,14 +17,18 @@ async function fileOf(name, type) {
         return null;
     }
     const {file, preview} = await item.read();
+    if (type === 'webp') {
+        return preview;
+    }
     const picture = () => (type === 'jpg' ? sharp(preview).flatten({background: '#D9EAEA'}) : sharp(preview)).toFormat(type).toBuffer();
     return ['gif', 'glb'].includes(type) ? file : picture();
 }
 
-function* endlessly(start) {
+// At a network's pace, so that there is time to hang up.
+async function* paddedTo200MB(start) {
     yield start;
-    for (;;) {
-        yield Buffer.alloc(256 * 1024);
+    for (let megabytes = 0; megabytes < 200; megabytes++) {
+        yield sleep(40, Buffer.alloc(MB));
     }
 }
 
@@ -47,7 +53,7 @@ export async function startSampleSite({onRequest} = {}) {
     app.get('/download/8', (req, res) => send(res, 'dice', 'glb', 'bin'));
     app.get(['/logo', '/faulty/drawing.png'], (req, res) => res.sendFile('logo.svg', {root: PAGES}));
     app.get('/faulty/page.png', (req, res) => res.type('png').send('<!doctype html><title>Sign in</title>'));
-    app.get('/faulty/endless.png', async (req, res) => Readable.from(endlessly(await fileOf('gem', 'png'))).pipe(res.type('png')));
+    app.get('/faulty/huge.png', async (req, res) => Readable.from(paddedTo200MB(await fileOf('gem', 'png'))).pipe(res.type('png')));
     app.get('/faulty/hang-up', (req) => req.socket.destroy());
     app.get('/moved', (req, res) => res.redirect('/embedding'));
     app.use(express.static(PAGES, {extensions: ['html']}));

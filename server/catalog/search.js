@@ -24,8 +24,8 @@ const BROWSE = `
 /** Finds the items that have every word of a query. When there are none, any word will do, also misspelt or inside another. */
 export function createSearch({sql}) {
     async function wordsNear(terms) {
-        const known = await sql(`SELECT DISTINCT unnest(string_to_array(title_words || ' ' || tag_words, ' ')) AS word FROM catalog_items ORDER BY word`);
-        const words = known.map(({word}) => word);
+        const known = await sql(`SELECT DISTINCT unnest(string_to_array(title_words || ' ' || tag_words, ' ')) AS word FROM catalog_items`);
+        const words = known.map(({word}) => word).sort();
         const near = (term) => (words.includes(term) ? term : words.filter((word) => termMatches(term, word, {loose: true})).slice(0, MOST_NEAR_WORDS));
         return terms.filter((term) => !TOO_SHORT.test(term)).flatMap(near);
     }

@@ -14,7 +14,13 @@ const GATHER_MS = 120;
 const MESSAGE_LENGTH = BATCH * 3 * ADDRESS_LENGTH;
 
 const addressField = z.string().max(ADDRESS_LENGTH);
-const foundSchema = z.object({url: addressField, name: z.string().max(80).optional(), preview: addressField.optional(), isFile: z.boolean().optional()});
+const foundSchema = z.object({
+    url: addressField,
+    name: z.string().max(80).optional(),
+    preview: addressField.optional(),
+    isFile: z.boolean().optional(),
+    isLink: z.boolean().optional(),
+});
 const messageSchema = z.object({page: z.string(), found: z.array(foundSchema).max(BATCH)});
 
 function readMessage(text) {
@@ -28,7 +34,7 @@ function readMessage(text) {
 const withoutFragment = (url) => url?.href.split('#')[0];
 
 /**
- * The files of the page that is open, as `{id: its address, type, name, preview?}` in the order found. A page can send
+ * The files of the page that is open, as `{id: its address, type, name, preview?, isLink?}` in the order found. A page can send
  * anything, so all that a message can do is add http(s) addresses to this list.
  * @param {import('../ports/web.js').WebFiles} webFiles
  */
@@ -61,14 +67,14 @@ export function createPageScan(webFiles) {
         return owner === page && publishSoon();
     }
 
-    function add({url: address, name = '', preview, isFile}) {
+    function add({url: address, name = '', preview, isFile, isLink}) {
         const url = parseAddress(address);
         const id = withoutFragment(url);
         const type = url && typeByName(url);
         if (type === null || page.files.has(id) || page.files.size >= MOST_FILES) {
             return;
         }
-        const file = {id, type, name: tidyName(name) || tidyName(fileNameOf(url)), preview: preview && parseAddress(preview)?.href};
+        const file = {id, type, isLink, name: tidyName(name) || tidyName(fileNameOf(url)), preview: preview && parseAddress(preview)?.href};
         page.files.set(id, file);
         // Following just any link could sign the user out or buy something, so one is looked into only if it names a file.
         if (!type && (isFile || [...url.searchParams.values()].some((pathname) => typeByName({pathname})))) {

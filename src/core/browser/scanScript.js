@@ -2,7 +2,7 @@
 export const BATCH = 100;
 
 /**
- * Runs inside a page, and posts `{page, found: [{url, name, preview, isFile}]}` as it finds addresses, now and later.
+ * Runs inside a page, and posts `{page, found: [{url, name, preview, isFile, isLink}]}` as it finds addresses, now and later.
  * `isFile` marks those that the page itself uses as a file, whatever they end in. It is text because Hermes keeps no
  * function's source.
  */
@@ -26,11 +26,11 @@ export const SCAN_SCRIPT = String.raw`(() => {
         }
     }
 
-    function tell(address, name, preview, isFile = true) {
+    function tell(address, name, preview, {isFile = true, isLink} = {}) {
         const url = address && absolute(address);
         if (url && !told.has(url)) {
             told.add(url);
-            found.push({url, isFile, name: (name || '').trim().slice(0, 80), preview: preview ? absolute(preview) : undefined});
+            found.push({url, isFile, isLink, name: (name || '').trim().slice(0, 80), preview: preview ? absolute(preview) : undefined});
         }
     }
 
@@ -64,7 +64,7 @@ export const SCAN_SCRIPT = String.raw`(() => {
         if (isFile || FILE_ENDING.test(address)) {
             const words = FILE_ENDING.test(address) ? '' : link.textContent;
             const name = nameOf(link) || link.getAttribute('download') || (image && nameOf(image)) || words;
-            tell(address, name, image && image.getAttribute('src'), isFile);
+            tell(address, name, image && image.getAttribute('src'), {isFile, isLink: true});
         }
     }
 

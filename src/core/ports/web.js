@@ -20,7 +20,7 @@
  * `ports.webFiles` reads files from any site. It never sends the account's token.
  *
  * @typedef {object} WebFiles
- * @property {(url: string, options?: {signal}) => Promise<{contentType?: string, bytes?: Uint8Array}>} peek
- *     What is at an address, without downloading much. `bytes` is the file's start. Any failure gives neither.
+ * @property {(url: string, options?: {signal}) => Promise<{contentType?: string, size?: number, bytes?: Uint8Array}>} peek
+ *     What is at an address, without downloading much. `bytes` is the file's start. Any failure gives none of them.
  * @property {import('./transfers.js').Transfers['download']} download
  */

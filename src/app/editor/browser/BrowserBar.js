@@ -19,7 +19,7 @@ export function BrowserBar({page, canUse, fileCount, isListing, onToggleList, on
                 <Button
                     small
                     variant={isListing || fileCount === 0 ? 'soft' : 'primary'}
-                    icon={Images}
+                    icon={fileCount < 100 && Images}
                     label={countOf(fileCount, 'file')}
                     aria-expanded={isListing}
                     disabled={!canUse && fileCount === 0}

@@ -1,14 +1,12 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import Box from 'lucide-react-native/icons/box';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import {WEB_TYPES} from 'core/browser/fileTypes';
-import {pickWebFile} from 'core/browser/webImport';
 import {formatCount} from 'core/numbers';
 import {ChipGroup, EmptyState, Notice, useLayout} from 'app/components';
 import {CardGrid} from 'app/components/CardGrid';
-import {usePorts} from 'app/providers/PortsProvider';
-import {ImportCard, cardWidthFor} from './ImportCard';
+import {FoundCard} from './FoundCard';
+import {cardWidthFor} from './ImportCard';
 
 function filtersFor(files) {
     const counts = Object.entries(WEB_TYPES).map(([value, label]) => [value, label, files.filter(({type}) => type === value).length]);
@@ -19,23 +17,12 @@ function filtersFor(files) {
 
 /** The grid of what a `scan` from usePageScan has found. */
 export function FoundFiles({scan: {files, isFull}, isSearching, imports}) {
-    const {webFiles} = usePorts();
     const layout = useLayout();
     const [wanted, setWanted] = useState();
     const filters = useMemo(() => filtersFor(files), [files]);
     const type = filters.find(({value}) => value === wanted)?.value;
     const shown = useMemo(() => files.filter((file) => !type || file.type === type), [files, type]);
 
-    const renderCard = (file) => (
-        <ImportCard
-            title={file.name}
-            caption={WEB_TYPES[file.type]}
-            previewUri={file.preview ?? (file.type !== 'glb' && file.id)}
-            icon={file.type === 'glb' ? Box : ImageOff}
-            state={imports.stateOf(file.id)}
-            onPress={() => imports.add(file.id, pickWebFile(webFiles, file))}
-        />
-    );
     return (
         <>
             {files.length > 0 && <ChipGroup scroll label="Type" options={filters} value={type} onChange={setWanted} style={styles.filters} />}
@@ -45,7 +32,7 @@ export function FoundFiles({scan: {files, isFull}, isSearching, imports}) {
                 label="Files on this page"
                 data={shown}
                 cardWidth={cardWidthFor(layout)}
-                renderCard={renderCard}
+                renderCard={(file) => <FoundCard {...{file, imports}} />}
                 loading={isSearching && files.length === 0}
                 empty={
                     <EmptyState
