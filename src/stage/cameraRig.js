@@ -115,8 +115,10 @@ export function createCameraRig() {
             driver = drive;
             settle();
         },
+        isDriven: () => driver !== null,
 
-        orbit: (dx, dy) => steer(() => Object.assign(place, {theta: place.theta - dx * 0.008, phi: place.phi - dy * 0.008})),
+        /** A driven camera keeps the floor level with the real one, so it only goes around. */
+        orbit: (dx, dy) => steer(() => Object.assign(place, {theta: place.theta - dx * 0.008, phi: place.phi - (driver ? 0 : dy * 0.008)})),
         /** A factor above 1 comes closer. */
         zoom: (factor) => steer(() => (place.radius /= factor)),
         pan: (dx, dy) =>

@@ -54,6 +54,8 @@ export function createStage({loader, fonts, scheme = 'light'}) {
         playing: false,
         /** The clock that views animate by. */
         seconds: 0,
+        /** That clock when Play last began or ended. */
+        playingSince: 0,
         /** The backdrop's colours, with `dark` and `accent`. */
         palette: paletteOf('studio', scheme),
         onPalette: signals.palette.on,
@@ -90,7 +92,7 @@ export function createStage({loader, fonts, scheme = 'light'}) {
             });
         },
         setPlaying(playing) {
-            stage.playing = playing;
+            Object.assign(stage, {playing, playingSince: stage.seconds});
             graph.items.forEach((item) => item.view.setPlaying?.(playing));
             paint();
         },

@@ -4,7 +4,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Square from 'lucide-react-native/icons/square';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button, Column, IconButton, Row, useLayout} from 'app/components';
 import {useTheme} from 'app/theme';
 import {Pill} from './Pill';
@@ -30,7 +30,7 @@ function PauseButton({play}) {
 }
 
 /** The top of Play: the score or the title, and the buttons. `play` is null while the scene loads. Without `onRestart` it is someone else's Play. */
-export function PlayBar({play, scene, title, onRestart, onStop, style}) {
+export function PlayBar({play, scene, title, onRestart, onStop, buttons, notices, style}) {
     const {width} = useLayout();
     const {textScale} = useTheme();
     const isGame = Boolean(play?.scene.settings().counters.some(({shown}) => shown));
@@ -38,6 +38,7 @@ export function PlayBar({play, scene, title, onRestart, onStop, style}) {
     const wordsRestart = isInCharge && isGame && width >= ROOMY * textScale;
     return (
         <Row spread style={[styles.bar, style]}>
+            <View style={styles.notices}>{notices}</View>
             {isGame ? <Scoreboard play={play} /> : <Pill icon={scene.count('steps') > 0 ? BookOpen : Box} text={title} lines={1} />}
             <Column gap={8} style={styles.buttons}>
                 {(wordsRestart || onStop) && (
@@ -48,6 +49,7 @@ export function PlayBar({play, scene, title, onRestart, onStop, style}) {
                 )}
                 {isInCharge && <PauseButton play={play} />}
                 {isInCharge && !wordsRestart && <IconButton variant="floating" icon={RotateCcw} label="Restart" onPress={onRestart} />}
+                {buttons}
             </Column>
         </Row>
     );
@@ -55,5 +57,6 @@ export function PlayBar({play, scene, title, onRestart, onStop, style}) {
 
 const styles = StyleSheet.create({
     bar: {alignItems: 'flex-start', pointerEvents: 'box-none'},
+    notices: {position: 'absolute', zIndex: 1, top: 52, left: 0, right: 52, maxWidth: 400, pointerEvents: 'box-none'},
     buttons: {alignItems: 'flex-end', pointerEvents: 'box-none'},
 });

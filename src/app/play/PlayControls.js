@@ -10,10 +10,10 @@ import {usePlay} from './usePlay';
 
 /**
  * Plays `scene` on `stage` while it is rendered, as a Viewport's child. `systems` replaces the usual ones (see core/play/systems).
- * Someone who is `following` another's Play can only leave it.
+ * Someone who is `following` another's Play can only leave it. `extras` adds `Buttons` and `Notices` to the bar, and each gets the `stage`.
  * `onPlay(play)` hears each run begin, and may return a function to be called when it ends.
  */
-export function PlayControls({stage, scene, title, systems, following, onPlay, onStop}) {
+export function PlayControls({stage, scene, title, systems, following, extras, onPlay, onStop}) {
     const {colors, target} = useTheme();
     const {insets} = useLayout();
     const {play, round, error, restart} = usePlay(stage, scene, systems);
@@ -43,7 +43,12 @@ export function PlayControls({stage, scene, title, systems, following, onPlay, o
                     )}
                 </View>
             )}
-            <PlayBar {...{play, scene, title, onRestart, onStop}} style={[styles.bar, {top, left: insets.left + 16, right: insets.right + 16}]} />
+            <PlayBar
+                {...{play, scene, title, onRestart, onStop}}
+                buttons={extras && <extras.Buttons stage={stage} />}
+                notices={extras && <extras.Notices stage={stage} />}
+                style={[styles.bar, {top, left: insets.left + 16, right: insets.right + 16}]}
+            />
         </>
     );
 }

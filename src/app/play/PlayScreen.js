@@ -5,8 +5,9 @@ import {PlayControls} from './PlayControls';
 /**
  * Plays a scene on a stage of its own, and needs no account. Without `onExit` there is no Stop button.
  * `onReady` is called once, when everything has loaded and been drawn.
+ * `extras` are components that get the `stage`: an `Underlay`, an `Overlay`, and those of PlayControls.
  */
-export function PlayScreen({scene, loader, title, onExit, onReady}) {
+export function PlayScreen({scene, loader, title, extras, onExit, onReady}) {
     const stage = useStage(scene, loader);
     const isAnnounced = useRef(false);
 
@@ -18,8 +19,9 @@ export function PlayScreen({scene, loader, title, onExit, onReady}) {
     }
 
     return (
-        <Viewport stage={stage}>
-            <PlayControls {...{stage, scene, title}} onPlay={() => stage.onDrawn(announce)} onStop={onExit} />
+        <Viewport stage={stage} underlay={extras && <extras.Underlay stage={stage} />}>
+            <PlayControls {...{stage, scene, title, extras}} onPlay={() => stage.onDrawn(announce)} onStop={onExit} />
+            {extras && <extras.Overlay stage={stage} />}
         </Viewport>
     );
 }

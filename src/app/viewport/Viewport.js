@@ -14,14 +14,14 @@ const ViewportContext = createContext(null);
  * It keeps its size when panels or the keyboard open, so the GL surface is never rebuilt for them.
  */
 export function Viewport({stage, underlay, covered, children}) {
-    const {pointerExtras, onStage} = usePorts();
+    const {pointerExtras, onStage, paceFrames} = usePorts();
     const {width, height} = useLayout();
     const focused = useScreenFocused();
     const active = useAppActive() && focused && !covered;
     const reduceMotion = useReduceMotion();
     const surface = useRef(null);
     const gesture = useMemo(() => createStageGesture(stage.touch), [stage]);
-    const context = useMemo(() => ({stage, surface}), [stage]);
+    const context = useMemo(() => ({stage, surface, active}), [stage, active]);
 
     useLayoutEffect(() => stage.view.resize(width, height), [stage, width, height]);
     useEffect(() => {
@@ -42,7 +42,7 @@ export function Viewport({stage, underlay, covered, children}) {
                     {underlay}
                     {!covered && <LivePanels stage={stage} />}
                     <View style={styles.canvas}>
-                        <StageCanvas stage={stage} active={active} />
+                        <StageCanvas stage={stage} active={active} beforeFrame={paceFrames} />
                     </View>
                     <GestureDetector gesture={gesture}>
                         <View ref={surface} collapsable={false} role="img" aria-label="3D view" style={StyleSheet.absoluteFill} />
@@ -54,6 +54,9 @@ export function Viewport({stage, underlay, covered, children}) {
         </ViewportContext>
     );
 }
+
+/** False while the viewport is out of sight. */
+export const useViewportActive = () => useContext(ViewportContext).active;
 
 /** Takes up the room between a viewport's bars and panels, and centres the view on it. Its children float over the scene. */
 export function ClearArea({style, children}) {

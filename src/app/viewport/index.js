@@ -1,3 +1,4 @@
+export {useFollowsDevice} from './useFollowsDevice';
 export {useStage} from './useStage';
 export {useTouchHandler} from './useTouchHandler';
-export {ClearArea, Viewport} from './Viewport';
+export {ClearArea, Viewport, useViewportActive} from './Viewport';

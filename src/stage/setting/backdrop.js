@@ -11,10 +11,13 @@ const vertexShader = `
 
 const fragmentShader = `
     uniform vec3 top, bottom;
+    uniform bool seeThrough;
+    uniform float dimming;
     varying float down;
     void main() {
         gl_FragColor = vec4(mix(top, bottom, min(down / 0.65, 1.0)), 1.0);
         gl_FragColor.rgb += (fract(dot(gl_FragCoord.xy, vec2(0.7549, 0.5698))) - 0.5) / 255.0;
+        if (seeThrough) gl_FragColor = vec4(0.0, 0.0, 0.0, dimming);
     }`;
 
 function createStars() {
@@ -28,18 +31,20 @@ function createStars() {
     return Object.assign(stars, {renderOrder: -999, frustumCulled: false});
 }
 
-/** The gradient behind everything, and the stars of space. */
+/** The gradient behind everything, and the stars of space. Over a camera feed it is a veil that dims the room. */
 export function createBackdrop() {
-    const uniforms = {top: {value: new Color()}, bottom: {value: new Color()}};
+    const uniforms = {top: {value: new Color()}, bottom: {value: new Color()}, seeThrough: {value: false}, dimming: {value: 0}};
     const object3d = new Mesh(new PlaneGeometry(2, 2), new ShaderMaterial({uniforms, vertexShader, fragmentShader, depthTest: false, depthWrite: false}));
     const stars = createStars();
     Object.assign(object3d, {renderOrder: -1000, frustumCulled: false}).add(stars);
     return {
         object3d,
-        paint(palette) {
+        paint(palette, {seeThrough, dimming}) {
+            uniforms.seeThrough.value = seeThrough;
+            uniforms.dimming.value = dimming;
             uniforms.top.value.set(palette.top).convertLinearToSRGB();
             uniforms.bottom.value.set(palette.bottom).convertLinearToSRGB();
-            stars.visible = Boolean(palette.stars);
+            stars.visible = Boolean(palette.stars) && !seeThrough;
         },
         follow(camera) {
             stars.position.copy(camera.position);

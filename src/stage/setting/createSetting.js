@@ -1,4 +1,5 @@
 import {DirectionalLight, Group, HemisphereLight, Vector3} from 'three';
+import {feedDimming} from 'core/camera/lens';
 import {disposeTree} from '../dispose';
 import {createBackdrop} from './backdrop';
 import {createFloor} from './floor';
@@ -22,12 +23,11 @@ export function createSetting(root) {
     root.environment = reflections;
 
     return {
-        /** With `seeThrough` only shadows and lamplight are drawn, to lie over a camera feed. */
+        /** With `seeThrough` only darkness, shadows and lamplight are drawn, to lie over a camera feed. */
         paint({palette, settings, seeThrough}) {
             const daylight = Math.min(1, settings.ambient);
             const light = palette.fill * settings.ambient;
-            backdrop.paint(palette);
-            backdrop.object3d.visible = !seeThrough;
+            backdrop.paint(palette, {seeThrough, dimming: feedDimming(settings.ambient)});
             floor.paint(palette, {painted: !seeThrough, daylight});
             floor.object3d.visible = settings.floor || seeThrough;
             key.color.set(palette.key);

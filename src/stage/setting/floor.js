@@ -45,6 +45,12 @@ const fragmentShader = `
                 sum += lamp.color * saturate(dot(upward, lamp.direction));
             }
         #endif
+        #if NUM_DIR_LIGHTS > 1
+            // The first is the studio's own. The scene's suns tint only a real floor.
+            for (int i = 1; i < NUM_DIR_LIGHTS; i++) {
+                sum += (1.0 - paint) * directionalLights[i].color * saturate(dot(upward, directionalLights[i].direction));
+            }
+        #endif
         return sum;
     }
 

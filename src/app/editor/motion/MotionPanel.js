@@ -9,6 +9,7 @@ import {replaceMotion} from 'core/motion/recorder';
 import {MOTION_RANGES} from 'core/motion/schema';
 import {nameOf} from 'core/scene';
 import {Button, ChipGroup, Column, ListRow, Row, SliderRow, Text, ToggleRow, useLayout} from 'app/components';
+import {useFollowsDevice} from 'app/viewport';
 import {useEditor, useFieldBinder, useSelectedObjects} from '../hooks';
 import {NothingSelected, Panel, selectionLabel} from '../Panel';
 import {PositionFields} from '../select/PoseFields';
@@ -61,6 +62,7 @@ export function MotionPanel() {
     const editor = useEditor();
     const objects = useSelectedObjects();
     const {wide} = useLayout();
+    const how = useFollowsDevice(editor.stage) ? 'drag one object or move the device' : 'drag one object';
     if (objects.length === 0) {
         return <NothingSelected title="Motion" message="Tap an object to record a path for it, or to make it spin, orbit or bob." />;
     }
@@ -103,7 +105,7 @@ export function MotionPanel() {
                     <Text
                         variant="label"
                         weight={400}
-                        tone="textMuted">{`Or record a path of your own: drag one object, for up to ${LIMITS.motionSeconds} seconds.`}</Text>
+                        tone="textMuted">{`Or record a path of your own: ${how}, for up to ${LIMITS.motionSeconds} seconds.`}</Text>
                 </>
             )}
         </Panel>

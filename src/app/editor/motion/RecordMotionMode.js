@@ -4,20 +4,25 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import X from 'lucide-react-native/icons/x';
 import {LIMITS} from 'core/limits';
 import {createMotionRecorder, recordedMotion} from 'core/motion/recorder';
+import {beginCarry} from 'stage/camera/carry';
 import {createMotionTrail} from 'stage/motionTrail';
 import {Card, HeaderBar, Icon, IconButton, ProgressBar, Row, Segmented, Text, useBackButton} from 'app/components';
-import {useTouchHandler} from 'app/viewport';
+import {useFollowsDevice, useTouchHandler} from 'app/viewport';
 import {useHandles} from '../arrange/useHandles';
 import {EditorLayout, Spacer} from '../EditorLayout';
 import {useEditor, useEditorState} from '../hooks';
 import {optionsOf} from '../options';
 
-/** Records one drag of the object `id`. It starts with the first move, and ends when the finger lifts or at the limit. */
+// In radians. A hand that holds still turns the device by less.
+const TREMBLE = 0.02;
+
+/** Records one drag of the object `id`, or one sweep of the device. It starts with the first move, and ends when the finger lifts or at the limit. */
 export function RecordMotionMode({id}) {
     const editor = useEditor();
     const {scene, stage, store} = editor;
     const handle = useEditorState((state) => state.handle);
     const grab = useHandles();
+    const followsDevice = useFollowsDevice(stage);
     const [seconds, setSeconds] = useState(null);
     const trail = useRef(null);
 
@@ -36,6 +41,7 @@ export function RecordMotionMode({id}) {
     function record(editsAt, start) {
         const object = scene.get(id);
         const recorder = createMotionRecorder(object);
+        const facing = stage.camera.quaternion.clone();
         let finger = start;
         let startedAt = null;
 
@@ -45,6 +51,8 @@ export function RecordMotionMode({id}) {
             scene.preview(editsAt(finger));
             sample();
         }
+        // The camera moves under a resting finger when the device is turned.
+        const hasTurned = () => stage.view.isDriven() && (startedAt !== null || stage.camera.quaternion.angleTo(facing) > TREMBLE);
         function sample() {
             if (startedAt !== null && scene.get(id)) {
                 recorder.note(performance.now() - startedAt, scene.get(id));
@@ -58,12 +66,11 @@ export function RecordMotionMode({id}) {
                 stage.touch.cancel();
             }
         }
-        // The camera moves under a resting finger when the device is turned.
-        const stops = [stage.onFrame(sample), stage.view.onMove(() => follow(finger))];
+        const stopSampling = stage.onFrame(() => (hasTurned() ? follow(finger) : sample()));
 
         // An interrupted recording is kept as far as it got.
         function finish() {
-            stops.forEach((stop) => stop());
+            stopSampling();
             scene.preview([]);
             if (recorder.samples.length > 1 && scene.get(id)) {
                 editor.change(recordedMotion(scene, id, {trackId: editor.newId(), samples: recorder.samples}));
@@ -77,12 +84,15 @@ export function RecordMotionMode({id}) {
 
     useTouchHandler(stage, {
         begin(start) {
-            const editsAt = grab(start);
+            const isOnObject = () => handle === 'move' && stage.pick(start)?.id === id;
+            const carry = () => beginCarry({stage, id, kind: handle, start});
+            const editsAt = followsDevice ? (!isOnObject() && grab(start)) || carry() : grab(start);
             return editsAt && record(editsAt, start);
         },
     });
 
     const recording = seconds !== null;
+    const invitation = followsDevice ? 'Hold the screen and move the device' : 'Drag the object to start';
     const header = (
         <HeaderBar>
             <IconButton icon={X} label="Cancel" onPress={leave} />
@@ -98,7 +108,7 @@ export function RecordMotionMode({id}) {
                 <Row>
                     <Icon as={CircleDot} tone={recording ? 'danger' : 'accent'} />
                     <Text variant="button" grow>
-                        {recording ? 'Recording. Lift to finish.' : 'Drag the object to start'}
+                        {recording ? 'Recording. Lift to finish.' : invitation}
                     </Text>
                     <Text variant="label" tone="textMuted">{`${(seconds ?? 0).toFixed(1)} / ${LIMITS.motionSeconds} s`}</Text>
                 </Row>

@@ -1,5 +1,6 @@
 import {useLayoutEffect} from 'react';
 import {PlayControls} from 'app/play/PlayControls';
+import {playExtras} from '../camera';
 import {useEditor} from '../hooks';
 
 /** Plays the open scene from the present view, and returns to that view. While it runs, other tools find it as `play` in the editor's store. */
@@ -16,5 +17,7 @@ export function PlayMode({systems, following, onStop}) {
         return () => store.setState({play: null});
     }
 
-    return <PlayControls {...{stage, scene, systems, following}} title={scene.settings().title} onPlay={share} onStop={onStop ?? leaveMode} />;
+    return (
+        <PlayControls {...{stage, scene, systems, following}} extras={playExtras} title={scene.settings().title} onPlay={share} onStop={onStop ?? leaveMode} />
+    );
 }

@@ -4,6 +4,8 @@ import {LIMITS} from 'core/limits';
 import {formatCount} from 'core/numbers';
 import {Text} from 'app/components';
 import {makeStyles} from 'app/theme';
+import {useFollowsDevice} from 'app/viewport';
+import {useEditor} from '../hooks';
 import {useEaselState} from './useSitting';
 
 const NEARLY_FULL = 0.1 * LIMITS.scenePoints;
@@ -24,7 +26,10 @@ export function SketchHints({easel, pad}) {
     const {tool} = useEaselState(easel);
     const blank = useSyncExternalStore(pad.subscribe, () => pad.strokeCount() === 0);
     const left = useSyncExternalStore(pad.subscribe, () => Math.min(NEARLY_FULL, pad.pointsLeft()));
-    const hint = HINTS[tool] ?? (blank && 'One finger draws. Two turn and zoom.');
+    const howToDraw = useFollowsDevice(useEditor().stage)
+        ? 'Draw with a finger, or hold it down and sweep the device.'
+        : 'One finger draws. Two turn and zoom.';
+    const hint = HINTS[tool] ?? (blank && howToDraw);
     const warning =
         left > 0 ? `Nearly full: ${formatCount(left)} of ${formatCount(LIMITS.scenePoints)} points left` : 'This scene is full. Erase strokes to draw more.';
 

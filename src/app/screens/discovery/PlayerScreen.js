@@ -3,6 +3,7 @@ import {useQuery} from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import {originOf} from 'core/discovery/snapshotFiles';
 import {createScene} from 'core/scene';
+import {cameraParts} from 'app/camera';
 import {EmptyState, ProgressBar, Screen} from 'app/components';
 import {PlayScreen} from 'app/play/PlayScreen';
 import {useServices} from 'app/providers/ServicesProvider';
@@ -22,7 +23,9 @@ export function PlayerScreen({publicationId, backLabel, onBack}) {
     useEffect(() => collection.hold(publicationId), [collection, publicationId]);
 
     if (scene) {
-        return <PlayScreen scene={scene} loader={assets.loaderFor(originOf(publicationId))} title={scene.settings().title} onExit={onBack} />;
+        return (
+            <PlayScreen scene={scene} loader={assets.loaderFor(originOf(publicationId))} title={scene.settings().title} extras={cameraParts} onExit={onBack} />
+        );
     }
     return (
         <Screen scroll title="Play" {...{backLabel, onBack}}>

@@ -49,6 +49,8 @@ export function createDeviceLoader({store, files, pictures, downloads}, origin) 
             const {path, info} = await drawable(id);
             return {...info, uri: await files.uriOf(path), poster: await posterOf(id, path).catch(() => undefined)};
         },
+        /** For recording: `{path, info}` of the file that is drawn. */
+        file: drawable,
         /** For export: `{bytes, info}` of the picture or model that is drawn, or of a video's poster. */
         async still(id) {
             const {path, info} = await drawable(id);

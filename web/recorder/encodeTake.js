@@ -1,0 +1,45 @@
+import {fromByteArray} from 'base64-js';
+import {CanvasSource, Mp4OutputFormat, Output, Quality, StreamTarget, canEncodeVideo} from 'mediabunny';
+import {MB} from 'core/limits';
+import {FRAME_RATE, logPartName} from 'core/recording/format';
+import {call, openPart} from './app';
+import {createPainter} from './createPainter';
+
+const CODEC = 'avc';
+const QUALITY = new Quality({bitrate: 5e6});
+const REPORT_EVERY = 5;
+
+// Some web views throw instead of saying no.
+export const canEncode = () => canEncodeVideo(CODEC, {width: 1280, height: 720, quality: QUALITY}).catch(() => false);
+
+// The muxer goes back to fill in sizes, so each piece has its place.
+const fileTarget = () =>
+    new StreamTarget(new WritableStream({write: ({position, data}) => call('write', {offset: position, data: fromByteArray(data)})}), {
+        chunked: true,
+        chunkSize: MB,
+    });
+
+/** Paints each frame of a take on `canvas` and streams the MP4 to the app. Only one part of the log is held at a time. */
+export async function encodeTake(take, canvas) {
+    const painter = await createPainter(take, canvas);
+    const output = new Output({format: new Mp4OutputFormat({fastStart: 'reserve'}), target: fileTarget()});
+    const source = new CanvasSource(canvas, {codec: CODEC, quality: QUALITY});
+    output.addVideoTrack(source, {frameRate: FRAME_RATE, maximumPacketCount: take.frames});
+    await output.start();
+
+    let frame = 0;
+    for (let index = 0; index < take.parts; index++) {
+        const part = await openPart(logPartName(index));
+        const {until, moments} = JSON.parse(new TextDecoder().decode(await part.read()));
+        const byFrame = new Map(moments.map((moment) => [moment.frame, moment]));
+        for (; frame < until; frame++) {
+            await painter.paint(frame / FRAME_RATE, byFrame.get(frame));
+            await source.add(frame / FRAME_RATE, 1 / FRAME_RATE);
+            if (frame % REPORT_EVERY === 0) {
+                await call('progress', {frames: frame + 1});
+            }
+        }
+    }
+    await output.finalize();
+    return {lostFootage: painter.lostFootage};
+}

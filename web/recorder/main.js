@@ -1,0 +1,11 @@
+import {call} from './app';
+import {canEncode, encodeTake} from './encodeTake';
+
+async function run() {
+    const take = await call('begin', {canEncode: await canEncode()});
+    if (take) {
+        await call('finish', await encodeTake(take, document.querySelector('canvas')));
+    }
+}
+
+run().catch((error) => call('fail', {cause: String(error)}));
