@@ -16,8 +16,9 @@ export function createScriptSystem(play, now = readClock) {
     const log = createLog();
     const cast = createCast(play);
     const world = {play, cast, log, now, post, spareMs: rebuildMs};
-    const {instances, failures, enlist, dismiss, giveTurn} = createRoster(world);
-    let waiting = [];
+    const {instances, inOrder, failures, enlist, dismiss, giveTurn} = createRoster(world);
+    let round = [];
+    let turn = 0;
 
     /** To the scripts on some objects, or else to all but the sender. */
     function post(event, objectIds = Array.from(instances.keys()), senderId = null) {
@@ -31,12 +32,15 @@ export function createScriptSystem(play, now = readClock) {
 
     // Once the scene's budget is spent, the rest of the round waits for the next frame, so touches get through in between.
     function runRound() {
-        const deadline = now() + sceneFrameMs;
-        waiting = waiting.length > 0 ? waiting : Array.from(instances.values()).reverse();
-        for (let hasTime = true; hasTime && waiting.length > 0 && play.state.get().status !== 'ended'; hasTime = now() < deadline) {
-            const instance = waiting.pop();
+        const began = now();
+        if (turn >= round.length) {
+            round = inOrder();
+            turn = 0;
+        }
+        for (let time = began; time < began + sceneFrameMs && turn < round.length && play.state.get().status !== 'ended'; time = now()) {
+            const instance = round[turn++];
             if (!instance.isClosed) {
-                giveTurn(instance);
+                giveTurn(instance, time);
             }
         }
         log.flush();
@@ -62,11 +66,11 @@ export function createScriptSystem(play, now = readClock) {
             world.spareMs = Math.min(rebuildMs, world.spareMs + SPARE_MS_A_FRAME);
             runRound();
         },
-        isBusy: () => Array.from(instances.values()).some((instance) => instance.isBusy()),
+        isBusy: () => inOrder().some((instance) => instance.isBusy()),
         stop() {
             stopFollowing();
             Array.from(instances.keys()).forEach(dismiss);
-            waiting = [];
+            round = [];
         },
     };
 }

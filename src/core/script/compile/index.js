@@ -52,7 +52,7 @@ export function compileScript(source, globals, now, ms = SCRIPT_LIMITS.compileMs
         return {problem: {line: null, message: refusal.issues[0].message}};
     }
     try {
-        return {program: metered(now, ms, () => build(source, globals))};
+        return {program: metered(now, now() + ms, () => build(source, globals))};
     } catch (error) {
         const {line, message, isOverrun} = problemOf(error);
         return {problem: isOverrun ? {line: null, message: 'This script takes too long to read. Make it shorter'} : {line, message}};

@@ -1,6 +1,6 @@
 import {toText} from '../runtime/coercion.js';
 import {copyMembers} from '../runtime/members.js';
-import {joinTexts} from '../runtime/text.js';
+import {addTexts} from '../runtime/text.js';
 import {createArray, createObject, defineAccessor, defineProperty} from '../runtime/values.js';
 import {compileList} from './calls.js';
 import {compileKey} from './members.js';
@@ -33,11 +33,11 @@ export const literals = {
         const texts = quasis.map(({value}) => value.cooked);
         const values = expressions.map((node) => context.compile(node));
         return (scope) => {
-            const parts = [texts[0]];
+            let text = texts[0];
             for (let index = 0; index < values.length; index++) {
-                parts.push(toText(values[index](scope)), texts[index + 1]);
+                text = addTexts(text, toText(values[index](scope)) + texts[index + 1]);
             }
-            return joinTexts(parts);
+            return text;
         };
     },
 

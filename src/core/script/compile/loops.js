@@ -7,6 +7,7 @@ import {jumpTarget} from './jumps.js';
 import {lineOf} from './parse.js';
 import {compilePattern} from './patterns.js';
 import {copyScope, isLexical, openBlock} from './scopes.js';
+import {slotOf} from './variables.js';
 
 /** What all loops share. `round(scope)` pays for one round and runs it, and gives undefined to go on. `leave` turns anything else into the loop's outcome. */
 function openLoop(node, head, outer) {
@@ -24,7 +25,8 @@ function openLoop(node, head, outer) {
         const outcome = body(scope);
         return outcome === next ? undefined : outcome;
     }
-    return {context, enter, round, leave: (outcome) => (outcome === exit ? undefined : outcome)};
+    // Borrowed slots need no clearing here: a loop's variables are set before anything reads them.
+    return {context, enter: node.hasClosure ? enter : null, round, leave: (outcome) => (outcome === exit ? undefined : outcome)};
 }
 
 function conditionalLoop(node, outer) {
@@ -34,7 +36,7 @@ function conditionalLoop(node, outer) {
     const update = context.compile(node.update);
     const testsFirst = node.type !== 'DoWhileStatement';
     // Each round's closures keep that round's own variables.
-    const renews = Boolean(enter && node.hasClosure);
+    const renews = Boolean(enter);
     return (around) => {
         let scope = enter ? enter(around) : around;
         init(scope);
@@ -65,12 +67,18 @@ function iterateKeys(object) {
 const loopOver = (begin) => (node, outer) => {
     const {context, enter, round, leave} = openLoop(node, node.left, outer);
     const source = outer.compile(node.right);
-    const write = compilePattern(node.left.declarations?.[0].id ?? node.left, context, isLexical(node.left));
+    const target = node.left.declarations?.[0].id ?? node.left;
+    const write = compilePattern(target, context, isLexical(node.left));
+    const slot = isLexical(node.left) && slotOf(target, context);
     return (around) => {
         const next = begin(source(around));
         for (let item = next(); item !== DONE; item = next()) {
             const scope = enter ? enter(around) : around;
-            write(scope, item);
+            if (slot) {
+                scope[slot] = item;
+            } else {
+                write(scope, item);
+            }
             const outcome = round(scope);
             if (outcome !== undefined) {
                 return leave(outcome);

@@ -60,14 +60,20 @@ function MemberExpression(node, context) {
     const object = context.compile(node.object);
     if (node.computed) {
         const name = context.compile(node.property);
-        return (scope) => getMember(object(scope), name(scope));
+        return (scope) => {
+            const target = object(scope);
+            const index = name(scope);
+            const items = typeof index === 'number' && typeof target === 'object' && target && target.items;
+            return items && index >>> 0 === index && index < items.length ? items[index] : getMember(target, index);
+        };
     }
     const key = fixedKey(node.property, context);
     const line = lineOf(node.property);
     const isLength = key === 'length';
     const slot = slotOf(node.object, context);
+    const outerSlot = slotOf(node.object, context, 1);
     return (scope) => {
-        const target = slot ? scope[slot] : object(scope);
+        const target = slot ? scope[slot] : outerSlot ? scope[0][outerSlot] : object(scope);
         if (typeof target === 'object' && target) {
             const own = isLength && target.items ? target.items.length : target.props && target.props.get(key);
             if (typeof own === 'number') {

@@ -14,9 +14,10 @@ function BinaryExpression(node, context) {
     const shortcut = ON_NUMBERS.indexOf(node.operator);
     const constant = node.right.type === 'Literal' ? node.right.value : undefined;
     const leftSlot = slotOf(node.left, context);
+    const leftOuterSlot = slotOf(node.left, context, 1);
     const rightSlot = slotOf(node.right, context);
     return (scope) => {
-        const a = leftSlot ? scope[leftSlot] : left(scope);
+        const a = leftSlot ? scope[leftSlot] : leftOuterSlot ? scope[0][leftOuterSlot] : left(scope);
         const b = rightSlot ? scope[rightSlot] : (constant ?? right(scope));
         if (typeof a === 'number' && typeof b === 'number') {
             switch (shortcut) {

@@ -33,7 +33,7 @@ export function namesIn(node) {
 }
 
 /** The names of one block. `layout` counts the slots of the scope that holds them. */
-export const createNames = (parent, layout = {size: 1}) => ({parent, layout, variables: new Map()});
+export const createNames = (parent, layout = {size: 1}) => ({parent, layout, variables: new Map(), isUsedEarly: false});
 
 /** Gives the variable's slot. */
 export function declare(names, name, isConstant = false) {
@@ -49,11 +49,11 @@ export function declareLexicals(names, statements) {
     statements.filter(isLexical).forEach((node) => namesIn(node).forEach((name) => declare(names, name, node.kind === 'const')));
 }
 
-/** `{slot, isConstant, hops}`, where `hops` is how many scopes up it lives, or undefined. */
+/** `{slot, isConstant, block, hops}`, where `hops` is how many scopes up it lives, or undefined. */
 export function resolve(names, name) {
     for (let hops = 0, block = names; block; block = block.parent) {
         if (block.variables.has(name)) {
-            return {...block.variables.get(name), hops};
+            return {...block.variables.get(name), block, hops};
         }
         hops += block.parent?.layout === block.layout ? 0 : 1;
     }

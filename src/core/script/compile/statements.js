@@ -31,7 +31,7 @@ function chainSteps(steps) {
     return (scope) => {
         accounts.line = first.line;
         let outcome = first.run(scope);
-        if (first.mayEnd && outcome !== undefined) {
+        if (outcome !== undefined && first.mayEnd) {
             return outcome;
         }
         if (!second) {
@@ -39,7 +39,7 @@ function chainSteps(steps) {
         }
         accounts.line = second.line;
         outcome = second.run(scope);
-        if (second.mayEnd && outcome !== undefined) {
+        if (outcome !== undefined && second.mayEnd) {
             return outcome;
         }
         if (!third) {
@@ -53,7 +53,8 @@ function chainSteps(steps) {
 
 export function compileSequence(statements, context) {
     const ordered = [...statements.filter(isHoisted), ...statements.filter((node) => !isHoisted(node))];
-    return ordered.length > 0 ? chainSteps(ordered.map((node) => compileStep(node, context))) : () => undefined;
+    const steps = ordered.map((node) => compileStep(node, context));
+    return steps.length > 0 ? chainSteps(steps) : () => undefined;
 }
 
 /** A statement that gives `target` the value of `node`. */
@@ -88,12 +89,19 @@ function attempt(statement, scope, argument) {
 export const statements = {
     EmptyStatement: () => () => undefined,
     DebuggerStatement: () => () => undefined,
-    ExpressionStatement: (node, context) => compileSequence([node], context),
+
+    ExpressionStatement(node, context) {
+        const {run, line} = compileStep(node, context);
+        return (scope) => {
+            meter.line = line;
+            run(scope);
+        };
+    },
 
     BlockStatement(node, outer) {
         const {context, enter} = openBlock(node, node.body, outer);
         const body = compileSequence(node.body, context);
-        return enter ? (scope) => body(enter(scope)) : body;
+        return enter && (node.hasClosure || context.names.isUsedEarly) ? (scope) => body(enter(scope)) : body;
     },
 
     VariableDeclaration({kind, declarations}, context) {

@@ -40,12 +40,19 @@ export const builtInNamedBy = (node, {names}) => (node.type === 'Identifier' && 
  * slot themselves, and leave only an unset variable to the node's own closure.
  */
 export function slotOf(node, {names}, hops = 0) {
-    const variable = node.type === 'Identifier' && resolve(names, node.name);
+    const variable = (node.type === 'Identifier' || node.type === 'ThisExpression') && resolve(names, node.name ?? 'this');
     return variable && variable.hops === hops ? variable.slot : 0;
 }
 
 /** The same, for a variable that may be assigned to. */
 export const writableSlotOf = (node, context, hops) => (resolve(context.names, node.name)?.isConstant ? 0 : slotOf(node, context, hops));
+
+/** Code is compiled in the order in which it runs, so this finds the blocks where a variable could be met before it is set. */
+function noteUse(block, name, isDeclaration) {
+    const variable = block.variables.get(name);
+    variable.isDeclared ||= isDeclaration;
+    block.isUsedEarly ||= !variable.isDeclared;
+}
 
 function readGlobal(name, node) {
     if (LEFT_OUT.has(name)) {
@@ -61,7 +68,8 @@ export function compileRead(name, node, {names}) {
     if (!variable) {
         return readGlobal(name, node);
     }
-    const {slot, hops} = variable;
+    const {slot, hops, block} = variable;
+    noteUse(block, name, false);
     if (hops === 0) {
         return (scope) => {
             const value = scope[slot];
@@ -77,7 +85,7 @@ export function compileRead(name, node, {names}) {
 /** Gives `write(scope, value)`. Only a declaration may write a constant, or a variable that is still unset. */
 export function compileWrite(node, {names}, isDeclaration) {
     const {name} = node;
-    const {slot, hops, isConstant} = resolve(names, name) ?? {isConstant: BUILT_INS.has(name)};
+    const {slot, hops, block, isConstant} = resolve(names, name) ?? {isConstant: BUILT_INS.has(name)};
     if (isConstant && !isDeclaration) {
         return () => {
             throw typeError(`${name} is a constant, so it can’t be given another value`);
@@ -86,6 +94,7 @@ export function compileWrite(node, {names}, isDeclaration) {
     if (slot === undefined) {
         return () => unavailable(node, `${name} is not defined. Declare it with let`);
     }
+    noteUse(block, name, isDeclaration);
     return (scope, value) => {
         const home = hops === 0 ? scope : hops === 1 ? scope[0] : climb(scope, hops);
         home[slot] = isDeclaration || home[slot] !== UNSET ? value : tooEarly(name, node);

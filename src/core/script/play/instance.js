@@ -71,10 +71,10 @@ export function createInstance(world, script, handle) {
         },
 
         /** Runs all that is due, within one frame's budget. Gives the problem that ended it, if one did. */
-        takeTurn() {
+        takeTurn(began) {
             host.used = null;
             try {
-                metered(now, SCRIPT_LIMITS.frameMs, work);
+                metered(now, began + SCRIPT_LIMITS.frameMs, work);
                 return null;
             } catch (error) {
                 return problemOf(error);

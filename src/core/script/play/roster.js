@@ -16,17 +16,20 @@ export function createRoster(world) {
     const scripts = new Map();
     const instances = new Map();
     const failures = [];
+    let ordered = null;
     let compileMsLeft = compileMs;
 
     function dismiss(objectId) {
         instances.get(objectId)?.close();
         instances.delete(objectId);
+        ordered = null;
     }
 
     function enlist(objectId) {
         const script = scripts.get(play.originals.get(objectId) ?? objectId);
         if (script) {
             instances.set(objectId, createInstance(world, script, cast.handleOf(objectId)));
+            ordered = null;
         }
     }
 
@@ -67,12 +70,14 @@ export function createRoster(world) {
         return problem ? stop(script, problem) : checkSceneMemory();
     }
 
-    function giveTurn(instance) {
+    /** `time` is the clock's latest reading. */
+    function giveTurn(instance, time) {
         const before = instance.heldBytes;
-        if (!instance.script.program) {
+        const isNew = !instance.script.program;
+        if (isNew) {
             compile(instance.script);
         }
-        const problem = !instance.isClosed && instance.takeTurn();
+        const problem = !instance.isClosed && instance.takeTurn(isNew ? now() : time);
         if (instance.heldBytes > heldBytes) {
             stop(instance.script, {message: `Holds more than ${formatBytes(heldBytes)} of memory`});
         } else if (problem) {
@@ -88,5 +93,5 @@ export function createRoster(world) {
         enlist(objectId);
     });
 
-    return {instances, failures, enlist, dismiss, giveTurn};
+    return {instances, inOrder: () => (ordered ??= Array.from(instances.values())), failures, enlist, dismiss, giveTurn};
 }

@@ -26,7 +26,7 @@ export const toNumber = (value) => (typeof value === 'number' ? value : Number(t
 
 export function toText(value) {
     pay(4);
-    return String(toPrimitive(value, AS_TEXT));
+    return String(typeof value === 'number' ? value : toPrimitive(value, AS_TEXT));
 }
 
 /** A whole number or an infinity, never NaN. */

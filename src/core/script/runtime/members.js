@@ -24,9 +24,6 @@ export function resize(array, length) {
 
 /** `target[name]` */
 export function getMember(target, name) {
-    if (typeof name === 'number' && name >>> 0 === name && typeof target === 'object' && target !== null && target.kind === 'array') {
-        return name < target.items.length ? target.items[name] : undefined;
-    }
     const key = toText(name);
     return hasItem(target, key) ? itemsOf(target)[Number(key)] : getProperty(target, key);
 }

@@ -58,10 +58,10 @@ export function deeper(work) {
     return result;
 }
 
-/** Runs `work` for at most `ms` on the clock `now`. Afterwards `meter.allocated` says what it allocated. */
-export function metered(now, ms, work) {
+/** Runs `work` until, at the latest, `deadline` on the clock `now`. Afterwards `meter.allocated` says what it allocated. */
+export function metered(now, deadline, work) {
     meter.now = now;
-    meter.deadline = now() + ms;
+    meter.deadline = deadline;
     meter.fuel = TANK;
     meter.line = 1;
     meter.depth = 0;

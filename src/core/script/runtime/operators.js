@@ -7,6 +7,9 @@ import {addTexts} from './text.js';
 import {isKind, isNothing, isObject} from './values.js';
 
 function add(left, right) {
+    if (typeof left === 'number' && typeof right === 'number') {
+        return left + right;
+    }
     const a = toPrimitive(left);
     const b = toPrimitive(right);
     return typeof a === 'string' || typeof b === 'string' ? addTexts(String(a), String(b)) : a + b;

@@ -23,7 +23,8 @@ export const isNothing = (value) => value === undefined || value === null;
 
 export function createObject(proto = PROTOTYPES.object, kind = 'object') {
     allocate(BYTES.object);
-    return {kind, proto, props: null, frozen: false};
+    // Arrays have the same fields, because Hermes is fast only while a line of code meets one shape.
+    return {kind, proto, props: null, frozen: false, items: undefined, room: 0, isUnlisted: false};
 }
 
 const root = createObject(null);
@@ -61,7 +62,7 @@ export function keepRoom(object, size) {
 /** Takes over `items`, a host array of script values. */
 export function createArray(items, proto = PROTOTYPES.array) {
     reserveItems(items.length, items.length + BYTES.object / BYTES.slot);
-    return {kind: 'array', proto, props: null, frozen: false, items};
+    return {kind: 'array', proto, props: null, frozen: false, items, room: 0, isUnlisted: false};
 }
 
 /**
@@ -70,7 +71,7 @@ export function createArray(items, proto = PROTOTYPES.array) {
  */
 export function createFunction(name, run, scope = null) {
     allocate(BYTES.object);
-    return {kind: 'function', proto: PROTOTYPES.function, props: null, frozen: false, name, run, scope};
+    return {kind: 'function', proto: PROTOTYPES.function, props: null, frozen: false, name, run, scope, instantiate: undefined, initialize: undefined};
 }
 
 /** Sets an own property, whatever the object inherits. */

@@ -32,9 +32,10 @@ export function SymbolKeys({onEdit}) {
     const styles = useStyles();
     const {insets} = useLayout();
     const isOnKeyboard = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+    const paddingBottom = isOnKeyboard ? 0 : Math.max(0, insets.bottom - 8);
     const step = (by) => () => onEdit((text, selection) => afterArrow(text, selection, by));
     return (
-        <Row role="toolbar" aria-label="Symbols" gap={0} style={[styles.bar, {paddingBottom: isOnKeyboard ? 0 : Math.max(0, insets.bottom - 8)}]}>
+        <Row role="toolbar" aria-label="Symbols" gap={0} style={[styles.bar, {paddingBottom}]}>
             <ScrollView
                 horizontal
                 keyboardShouldPersistTaps="always"
