@@ -33,7 +33,7 @@ function placeCamera(stage, aspect, framed) {
  */
 export async function captureStage(stage, snapshots, {width = 640, height = 448, framed = true} = {}) {
     const surface = stage.surface();
-    if (!surface) {
+    if (!surface || surface.isLost()) {
         return null;
     }
     const {camera, focus} = placeCamera(stage, width / height, framed);
