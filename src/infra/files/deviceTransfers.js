@@ -3,6 +3,8 @@ import {createTransfers} from './createTransfers';
 import {barePathOf} from './devicePaths';
 
 const PROGRESS = {interval: 100};
+// On Android a download has no timeout of its own, so a stalled one would never end.
+const SILENCE_MS = 60000;
 
 // Progress and cancel exist only on the task that fetch returns, not on promises chained from it.
 function send({url, method, headers, file, fields, onBytes}) {
@@ -13,15 +15,22 @@ function send({url, method, headers, file, fields, onBytes}) {
               {name: 'file', filename: 'file', type: 'application/octet-stream', data},
           ]
         : data;
-    const task = BlobUtil.fetch(method, url, {'Content-Type': fields ? 'multipart/form-data' : 'application/octet-stream', ...headers}, body);
+    // blob-util names a form's type itself. On iOS one of ours would stand beside it, without the boundary.
+    const task = BlobUtil.fetch(method, url, {...(!fields && {'Content-Type': 'application/octet-stream'}), ...headers}, body);
     task.uploadProgress(PROGRESS, onBytes);
     return {answer: task.then(async (response) => ({status: response.info().status, text: await response.text()})), cancel: () => task.cancel()};
 }
 
 function receive({url, headers, to, onBytes}) {
     const task = BlobUtil.config({path: barePathOf(to), overwrite: true}).fetch('GET', url, headers);
-    task.progress(PROGRESS, onBytes);
-    return {answer: task.then((response) => response.info()), cancel: () => task.cancel()};
+    const cancel = () => task.cancel();
+    let timer = setTimeout(cancel, SILENCE_MS);
+    task.progress(PROGRESS, (done, total) => {
+        clearTimeout(timer);
+        timer = setTimeout(cancel, SILENCE_MS);
+        onBytes(done, total);
+    });
+    return {answer: task.then((response) => response.info()).finally(() => clearTimeout(timer)), cancel};
 }
 
 export const createDeviceTransfers = (files) => createTransfers(files, {send, receive});

@@ -71,7 +71,7 @@ test('an upload is an array with the fields first and a named, wrapped file', as
         status: 413,
         body: {error: {code: 'too_large'}},
     });
-    expect(BlobUtil.fetch).toHaveBeenCalledWith('POST', ADDRESS, {'Content-Type': 'multipart/form-data'}, [
+    expect(BlobUtil.fetch).toHaveBeenCalledWith('POST', ADDRESS, {}, [
         {name: 'sha256', data: 'abc'},
         expect.objectContaining({name: 'file', filename: 'file', data: `wrapped:${home}/scenelark/film`}),
     ]);
@@ -107,4 +107,22 @@ test('only a whole 200 answer becomes the file', async () => {
     await expect(download({maxBytes: 3})).rejects.toMatchObject({code: 'too_large'});
 
     expect([await files.list('a'), await textAt('a/film')]).toEqual([['film'], 'kept']);
+});
+
+test('a download is given up for a minute of silence, not for being slow', async () => {
+    jest.useFakeTimers();
+    let report;
+    const stalling = (listener) => new Promise(() => (report = listener));
+    BlobUtil.config.mockImplementation(() => ({fetch: () => taskThat(stalling)}));
+    const failed = jest.fn();
+    transfers.download({url: ADDRESS, to: 'a/film'}).catch(failed);
+
+    await jest.advanceTimersByTimeAsync(50000);
+    report(1, 5000);
+    await jest.advanceTimersByTimeAsync(50000);
+    expect(failed).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(11000);
+    expect(failed).toHaveBeenCalledWith(expect.objectContaining({code: 'offline'}));
+    jest.useRealTimers();
 });
