@@ -1,7 +1,8 @@
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {makeStyles} from 'app/theme';
 import {useLayout} from './AppFrame';
+import {FormScroll} from './FormScroll';
 import {Icon} from './Icon';
 import {Row} from './Stack';
 import {Text} from './Text';
@@ -58,11 +59,7 @@ export function Screen({header, scroll, footer, children, contentStyle, ...heade
             {header ?? (headerProps.title ? <Header {...headerProps} /> : <View style={{height: insets.top}} />)}
             <View style={[styles.body, sides]}>
                 {scroll ? (
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={[styles.column, !footer && {paddingBottom: 16 + insets.bottom}, contentStyle]}>
-                        {children}
-                    </ScrollView>
+                    <FormScroll contentContainerStyle={[styles.column, !footer && {paddingBottom: 16 + insets.bottom}, contentStyle]}>{children}</FormScroll>
                 ) : (
                     children
                 )}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {TextInput} from 'react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -11,12 +11,26 @@ import {IconButton} from './IconButton';
 import {Column, Row} from './Stack';
 import {MAX_SYSTEM_TEXT_SCALE, Text} from './Text';
 
+/** Inside a Sheet the new value comes one render late, and a phone's field would meanwhile take back the keystroke. */
+function useSteadyText({value, onChangeText}) {
+    const [typed, setTyped] = useState(null);
+    useLayoutEffect(() => setTyped(null), [typed]);
+    return {
+        value: value === undefined ? value : (typed ?? value),
+        onChangeText(text) {
+            setTyped(text);
+            onChangeText?.(text);
+        },
+    };
+}
+
 /** A labelled text input with its error beneath. `note` stands opposite the label; other props go to the TextInput. */
 export function TextField({label, hideLabel, hideError, note, hint, error, icon, secret, trailing, quiet, style, inputStyle, onBlur, onFocus, ...input}) {
     const styles = useStyles();
     const {colors, scheme} = useTheme();
     const [focused, setFocused] = useState(false);
     const [revealed, setRevealed] = useState(false);
+    const text = useSteadyText(input);
     const track = (now, listener) => (event) => {
         setFocused(now);
         listener?.(event);
@@ -46,6 +60,7 @@ export function TextField({label, hideLabel, hideError, note, hint, error, icon,
                     onBlur={track(false, onBlur)}
                     style={[styles.input, input.multiline && styles.multiline, inputStyle]}
                     {...input}
+                    {...text}
                 />
                 {secret && (
                     <IconButton

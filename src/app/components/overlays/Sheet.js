@@ -1,8 +1,9 @@
 import {useEffect, useState} from 'react';
-import {Animated, Platform, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Animated, Platform, Pressable, StyleSheet, View} from 'react-native';
 import X from 'lucide-react-native/icons/x';
 import {makeStyles} from 'app/theme';
 import {useLayout} from '../AppFrame';
+import {FormScroll} from '../FormScroll';
 import {IconButton} from '../IconButton';
 import {Column, Row} from '../Stack';
 import {Text} from '../Text';
@@ -41,13 +42,7 @@ export function SheetContent({title, subtitle, onClose, actions, scroll = true, 
                 {actions}
                 {onClose && <IconButton icon={X} label="Close" tone="textMuted" onPress={() => onClose()} />}
             </Row>
-            {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.body, {gap}]}>
-                    {children}
-                </ScrollView>
-            ) : (
-                children
-            )}
+            {scroll ? <FormScroll contentContainerStyle={[styles.body, {gap}]}>{children}</FormScroll> : children}
             {footer && (
                 <Column gap={8} style={styles.footer}>
                     {footer}

@@ -80,6 +80,7 @@ export function TableGlimpse({table: {columns, rows}}) {
 
 /** A whole table, whose cells, row numbers and column names can be tapped. */
 export function TableGrid({table: {columns, rows}, onPressColumn, ...onPress}) {
+    const styles = useStyles();
     const list = useRef(null);
     const shownRows = useRef(rows);
     function showAddedRow(_, height) {
@@ -94,6 +95,7 @@ export function TableGrid({table: {columns, rows}, onPressColumn, ...onPress}) {
             <HeaderRow {...{columns, onPressColumn}} />
             <FlatList
                 ref={list}
+                style={styles.rows}
                 onContentSizeChange={showAddedRow}
                 data={rows}
                 initialNumToRender={16}
@@ -109,6 +111,7 @@ export function TableGrid({table: {columns, rows}, onPressColumn, ...onPress}) {
 const useStyles = makeStyles(({colors, radius, textScale}) => ({
     frame: {flexGrow: 0, borderRadius: radius.field, borderWidth: 1, borderColor: colors.border},
     wide: {flexGrow: 1},
+    rows: {flexGrow: 0},
     row: {height: ROW_HEIGHT, alignItems: 'stretch'},
     low: {height: 34},
     header: {backgroundColor: colors.surfaceAlt},

@@ -81,5 +81,6 @@ const useStyles = makeStyles(({colors, radius}) => ({
         pointerEvents: 'box-none',
     },
     words: {flexShrink: 1, paddingHorizontal: 12, paddingVertical: 6, pointerEvents: 'none'},
-    retry: {marginRight: 4},
+    // Without a background, Android would give the touch to the scene.
+    retry: {marginRight: 4, backgroundColor: colors.surface},
 }));
