@@ -7,6 +7,7 @@ const shared = {
     moduleNameMapper: {
         ...Object.fromEntries(Object.entries(aliases).map(([name, folder]) => [`^${name}/(.*)$`, `<rootDir>/${folder}/$1`])),
         '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+        '^lucide-react-native/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/$1.js',
     },
     // Babel's React Native preset is slow, so it sees only the code that needs it.
     transform: {
@@ -33,7 +34,13 @@ module.exports = {
         project('core', ['src/core']),
         project('stage', ['src/stage', 'web']),
         project('infra', ['src/infra', 'src/device']),
-        project('app', ['src/app'], {preset: '@react-native/jest-preset', setupFiles: ['react-native-gesture-handler/jestSetup']}),
+        project('app', ['src/app'], {
+            preset: '@react-native/jest-preset',
+            setupFiles: ['react-native-gesture-handler/jestSetup'],
+            // The preset's conditions, and Node's for real SQLite and the fake server.
+            testEnvironment: 'node',
+            testEnvironmentOptions: {customExportConditions: ['node', 'require', 'react-native']},
+        }),
         project('server', ['server', 'dev', 'test/contract', 'test/simulation']),
         project('phone', ['test/phone']),
     ],
