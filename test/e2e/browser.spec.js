@@ -42,17 +42,14 @@ test('the Browser lists what a page holds, and imports it', async ({phone, serve
     await test.step('only web pages open', async () => {
         await editor.type('Address', 'data:text/html,Hello');
         await expect(page.getByText('Only http and https pages can be opened')).toBeVisible();
-        //SHOT start
     });
 
     await test.step('acceptance 2 and 3: a GLB and a PNG are added, and the SVG is not listed', async () => {
         await visit('/');
-        //SHOT home
         await editor.press('5 files');
         expect(await listed()).toEqual(['Balloon, JPG', 'Butterfly, GIF', 'Lighthouse, PNG', 'Robot photo, WebP', 'Toy robot, GLB']);
         await take('Toy robot, GLB');
         await take('Lighthouse, PNG');
-        //SHOT list
         expect(await editor.objects()).toMatchObject([
             {kind: 'model', name: 'Toy robot'},
             {kind: 'image', name: 'Lighthouse'},
@@ -72,7 +69,6 @@ test('the Browser lists what a page holds, and imports it', async ({phone, serve
             await expect.poll(listed).toEqual([...Object.values(EMBEDDED), 'Snowman, PNG'].filter((label) => label.endsWith(type)).sort());
         }
         await take('Earth, PNG');
-        //SHOT embedding
         await editor.radio('GLB 3').tap();
         await take('a download, GLB');
         await editor.press('Close');
@@ -97,7 +93,6 @@ test('the Browser lists what a page holds, and imports it', async ({phone, serve
             await editor.press(`Add ${name}.png, PNG`);
             await expect(page.getByRole('alert')).toContainText(words);
         }
-        //SHOT faults
         const sockets = site.requests.filter(({path}) => path === '/faulty/huge.png').map(({socket}) => socket);
         await expect.poll(() => sockets.every(({destroyed}) => destroyed)).toBe(true);
         expect(Math.max(...sockets.map(({bytesWritten}) => bytesWritten))).toBeLessThan(200 * MB);
@@ -106,15 +101,13 @@ test('the Browser lists what a page holds, and imports it', async ({phone, serve
         await web.getByRole('link', {name: 'A page that doesn’t answer'}).click();
         await expect(page.getByText('This page couldn’t be opened')).toBeVisible();
         await expect(editor.button('Make web app')).toBeDisabled();
-        //SHOT error
     });
 
     await test.step('of 2,000 pictures only those in sight are drawn', async () => {
         await visit('/many');
         await editor.press('2,000 files');
-        await scrollUntil(cards, editor.button('Add Prize 40, WebP'));
+        await scrollUntil(page.getByLabel('Files on this page'), editor.button('Add Prize 40, WebP'));
         expect(await cards.count()).toBeLessThan(100);
-        //SHOT many
     });
 
     await test.step('offline', async () => {
@@ -131,7 +124,6 @@ test('the Browser lists what a page holds, and imports it', async ({phone, serve
             {type: 'png', source_url: `${site.url}/files/lighthouse.png`},
             {type: 'glb', source_url: `${site.url}/files/robot.glb`},
         ]);
-        //SHOT placed
         expect(await editor.objects()).toHaveLength(4);
         expect(site.requests.filter(({headers, path}) => headers.authorization || path === '/sign-out')).toHaveLength(0);
     });

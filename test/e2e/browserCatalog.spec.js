@@ -14,8 +14,7 @@ test('Search & Import browses the catalog, and imports a model, a GIF and a vide
     await test.step('it browses, with previews, past the first page', async () => {
         await expect(cards.first()).toHaveAccessibleName('Add Lighthouse, 3D model');
         await expect(cards.first().locator('img')).toHaveJSProperty('naturalWidth', 320);
-        //SHOT browse
-        await scrollUntil(cards, editor.button('Add Cactus, 3D model'));
+        await scrollUntil(page.getByLabel('Results'), editor.button('Add Cactus, 3D model'));
     });
 
     await test.step('offline, and with no result', async () => {
@@ -36,12 +35,10 @@ test('Search & Import browses the catalog, and imports a model, a GIF and a vide
         await expect(cards.first()).toHaveAccessibleName(`Add ${first}`);
         await editor.press(`Add ${first}`);
         await expect(cards.first()).toContainText('Added');
-        //SHOT found
     }
 
     await editor.press('About Aquarium');
     await expect(page.getByRole('dialog')).toContainText(/By Scenelark\s+Licence: Free/);
-    //SHOT about
     await editor.press('Cancel', 'See 3 new objects');
     expect(await editor.objects()).toMatchObject([
         {kind: 'model', name: 'Wooden Chair', scale: [1, 1, 1]},
@@ -49,5 +46,4 @@ test('Search & Import browses the catalog, and imports a model, a GIF and a vide
         {kind: 'video', name: 'Aquarium'},
     ]);
     await expect.poll(() => page.locator('video').evaluate((video) => video.currentTime)).toBeGreaterThan(0);
-    //SHOT room
 });

@@ -44,7 +44,6 @@ test('a Web Panel shows its live page in perspective and opens flat, and others 
         await editor.press('Make web app');
         expect(await editor.objects()).toMatchObject([{kind: 'webPanel', name: 'Scoreboard', url: `${site.url}/scoreboard`}]);
         await expect.poll(() => bluePixels(phone)).toBeGreaterThan(2000);
-        //SHOT panel
     });
 
     await test.step("its corners are the 3D projection's, from any side", async () => {
@@ -67,16 +66,13 @@ test('a Web Panel shows its live page in perspective and opens flat, and others 
         await editor.press('Open page');
         await webPageOf(phone).getByRole('button', {name: 'Home 0'}).click();
         await expect(webPageOf(phone).getByRole('button', {name: 'Home 1'})).toBeVisible();
-        //SHOT flat
         await editor.press('Back to the scene');
         await expect(inScene(phone).contentFrame().locator('#home')).toHaveText('Home 1');
-        //SHOT angled
 
         await editor.press('Edit Scoreboard');
         await editor.radio('Tall').tap();
         await expect(inScene(phone)).toHaveJSProperty('offsetWidth', 390);
         expect((await editor.bounds('Scoreboard')).min[1]).toBeCloseTo(0);
-        //SHOT inspector
     });
 
     await test.step('the link player loads nothing until the panel is tapped', async () => {
@@ -85,14 +81,12 @@ test('a Web Panel shows its live page in perspective and opens flat, and others 
         const before = visits();
         const visitor = await openPhone({user: null, path: publication.url});
         await expect(editorOf(visitor).button('Restart')).toBeEnabled();
-        //SHOT visitor
         await expect(visitor.page.locator('iframe')).toHaveCount(0);
         expect(visits()).toBe(before);
 
         const view = visitor.page.getByRole('img', {name: '3D view'});
         await view.tap();
         await expect.poll(() => bluePixels(visitor)).toBeGreaterThan(2000);
-        //SHOT visitor
         await view.tap();
         await expect(webPageOf(visitor).getByRole('button', {name: 'Away 0'})).toBeVisible();
     });

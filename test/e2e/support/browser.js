@@ -15,15 +15,15 @@ export const test = base.extend({
 /** The page that the Browser, or an open Web Panel, shows. */
 export const webPageOf = ({page}) => page.frameLocator('iframe[title="Web page"]');
 
-/** Scrolls a grid that draws only the `cards` near the screen, until it has drawn the `wanted` one. */
-export const scrollUntil = (cards, wanted) =>
-    expect
-        .poll(
-            () =>
-                cards
-                    .last()
-                    .scrollIntoViewIfNeeded()
-                    .then(() => wanted.count()),
-            {intervals: [100]},
-        )
-        .toBe(1);
+/** Scrolls a grid, which draws only the cards near the screen, until it has drawn the `wanted` one. */
+export async function scrollUntil(grid, wanted) {
+    async function scrollOn() {
+        await grid.evaluate((element) => {
+            // Never past what has been drawn, or a slow machine could skip the card.
+            const drawnTo = [...element.querySelectorAll('[role=listitem]')].at(-1)?.getBoundingClientRect().bottom;
+            element.scrollTop += drawnTo > element.getBoundingClientRect().top + 300 ? 200 : 0;
+        });
+        return wanted.count();
+    }
+    await expect.poll(scrollOn, {intervals: [100]}).toBe(1);
+}
