@@ -5,6 +5,9 @@ import {hasHermes, runOnHermes} from '../hermes/runOnHermes.js';
 // The two engines' Math functions may differ in the last bits.
 const USUAL_TOLERANCE = 1e-9;
 
+// With nothing cached, Babel can need minutes for a large case on a busy machine.
+jest.setTimeout(600000);
+
 const allowing = (tolerance, result) =>
     JSON.parse(JSON.stringify(result), (_key, value) => (typeof value === 'number' ? expect.closeTo(value, -Math.log10(2 * tolerance)) : value));
 
