@@ -36,12 +36,12 @@ export function createBus({databaseOptions, sql, log}) {
         const [left, part] = payload.split(' ');
         parts.push(part);
         if (left === '0') {
-            JSON.parse(Buffer.from(parts.splice(0).join(''), 'base64')).forEach(([sessionId, text]) => signals.relay.emit({sessionId, text}));
+            JSON.parse(Buffer.from(parts.splice(0).join(''), 'base64')).forEach(([sessionId, frame]) => signals.relay.emit({sessionId, frame}));
         }
     }
 
     async function open() {
-        const next = new pg.Client({...databaseOptions, keepAlive: true});
+        const next = new pg.Client({...databaseOptions, keepAlive: true, application_name: 'scenelark-live'});
         next.on('notification', hear);
         next.on('error', (err) => log.warn({err}, 'Lost the connection that live sessions listen on'));
         next.once('end', () => {
@@ -79,12 +79,12 @@ export function createBus({databaseOptions, sql, log}) {
         onRelay: signals.relay.on,
         /** Tells every process, this one too, when the transaction commits. */
         announce: (notice, transaction) => sql('SELECT pg_notify($1, $2)', [NOTICES, JSON.stringify({...notice, from: processId})], transaction),
-        /** Passes on text that isn't stored. It is lost while the database is out of reach. */
-        relay(to, sessionId, text) {
+        /** Passes on a frame that isn't stored. It is lost while the database is out of reach. */
+        relay(to, sessionId, frame) {
             if (!outgoing.has(to)) {
                 outgoing.set(to, []);
             }
-            outgoing.get(to).push([sessionId, text]);
+            outgoing.get(to).push([sessionId, frame]);
             if (!isSending) {
                 isSending = true;
                 setImmediate(send);

@@ -1,10 +1,10 @@
 import {AppError} from '../../src/core/errors.js';
 import {LIMITS} from '../../src/core/limits.js';
-import {VIEW_ONLY, assetsNamedBy} from '../../src/core/live/wire.js';
+import {assetsNamedBy} from '../../src/core/live/wire.js';
 import {PAST_ASSET_LIMIT} from '../../src/core/sync/wire.js';
 import {endingOf} from './sessions.js';
 
-const viewOnly = () => new AppError('view_only', VIEW_ONLY);
+export const viewOnly = () => new AppError('view_only', 'You can view this scene, but not change it');
 
 /**
  * Folds participants' changes into the host's scene, through the writer that saves use.

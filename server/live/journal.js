@@ -2,7 +2,7 @@ import {asAdded, editsFor} from '../../src/core/sync/changes.js';
 import {createRecords} from '../scenes/records.js';
 
 /** Puts a session's events in order. Whoever adds to it holds the lock on the session's row. */
-export function createJournal({sequelize, sql, scenes}, {models: {Session, Batch}, bus}) {
+export function createJournal({sequelize, sql, scenes}, {models: {Session}, bus}) {
     /**
      * Numbers and stores events, and gives their batch. With `saved`, they are the edits of that version of the scene.
      * Any others change who takes part, so each process looks at the seats again.
@@ -12,8 +12,13 @@ export function createJournal({sequelize, sql, scenes}, {models: {Session, Batch
         const numbered = events.map((event, index) => ({...event, seq: afterSeq + index + 1}));
         const body = JSON.stringify(saved ? [...numbered, {type: 'saved', ...saved}] : numbered).slice(1, -1);
         const batch = {sessionId: session.id, afterSeq, seq: afterSeq + events.length, body};
-        await session.update({seq: batch.seq, version: saved?.version ?? session.version}, {transaction});
-        await Batch.create(batch, {transaction, returning: false});
+        session.set({seq: batch.seq, version: saved?.version ?? session.version});
+        await sql(
+            `WITH moved AS (UPDATE sessions SET seq = $2, version = $5 WHERE id = $1)
+             INSERT INTO session_events (session_id, seq, after_seq, body) VALUES ($1, $2, $3, $4)`,
+            [session.id, batch.seq, afterSeq, body, session.version],
+            transaction,
+        );
         await bus.announce({sessionId: session.id, seq: batch.seq, seats: !saved}, transaction);
         return batch;
     }

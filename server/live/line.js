@@ -1,9 +1,10 @@
-import {MB} from '../../src/core/limits.js';
+import {KB, MB} from '../../src/core/limits.js';
 import {ENDINGS} from '../../src/core/live/endings.js';
 import {eventsIn} from '../../src/core/live/wire.js';
 
 // What a client may send between two beats.
 const ALLOWANCE = {events: 2500, bytes: 16 * MB};
+const LAGGING_BYTES = 256 * KB;
 const UNREAD_BYTES = 8 * MB;
 const SILENT_BEATS = 3;
 
@@ -62,6 +63,7 @@ export function createLine(socket, onEvent) {
 
     return {
         isOpen,
+        isLagging: () => socket.bufferedAmount > LAGGING_BYTES,
         close,
         /** Sends an event at once, in a frame of its own. */
         send: (event) => write(JSON.stringify(event)),

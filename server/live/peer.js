@@ -25,6 +25,7 @@ export function createPeer(line, {session, seat, seats, user, device, socketId},
         role: seats.find(({id}) => id === seat.id).role,
         hasFailed: false,
         push: line.push,
+        isLagging: line.isLagging,
         close: line.close,
         refuse({id, edits: [edit] = []}, {code, message, field, reason}) {
             const what = id ? {id} : {objectId: targetOf(edit), field: edit?.field, ts: edit?.ts};
@@ -37,9 +38,9 @@ export function createPeer(line, {session, seat, seats, user, device, socketId},
     };
     const room = rooms.enter(peer, seats);
 
-    function relay(event, most = Infinity) {
+    function relay(event, {skippable = false} = {}) {
         const text = JSON.stringify({...event, by: user.id});
-        return text.length <= most && room.relay(text, peer);
+        return (!skippable || text.length <= PREVIEW_BYTES) && room.relay({text, skippable}, peer);
     }
 
     function submit(edits, id) {
@@ -76,7 +77,7 @@ export function createPeer(line, {session, seat, seats, user, device, socketId},
                 // A gesture's end follows its stored edit, or the others would see it jump back in between.
                 stored.then(() => lastPreview === event && relay(event));
             } else if (peer.role !== 'view') {
-                relay(event, PREVIEW_BYTES);
+                relay(event, {skippable: true});
             }
         },
         input(event) {

@@ -55,7 +55,7 @@ export function createRoom(session, {models: {Session, Batch}, bus, seats, chang
     }
 
     const catchUp = (seq) => isBehind(seq) && enqueue(() => isBehind(seq) && readEvents());
-    const pushToAll = (text, except) => peers.forEach((peer) => peer !== except && peer.push(text));
+    const pushToAll = ({text, skippable}, except) => peers.forEach((peer) => peer !== except && !(skippable && peer.isLagging()) && peer.push(text));
 
     return {
         peers,
@@ -73,11 +73,12 @@ export function createRoom(session, {models: {Session, Batch}, bus, seats, chang
                 return catchUp(batch.seq);
             },
         }),
-        relay(text, from) {
-            pushToAll(text, from);
-            otherProcesses.forEach((processId) => bus.relay(processId, session.id, text));
+        /** A `skippable` frame is soon replaced by the next, so a peer that lags goes without it. */
+        relay(frame, from) {
+            pushToAll(frame, from);
+            otherProcesses.forEach((processId) => bus.relay(processId, session.id, frame));
         },
         /** Takes what another process relayed. It waits for events that were stored before it, such as a drag's last edit. */
-        relayed: (text) => (queued > 0 ? enqueue(() => pushToAll(text)) : pushToAll(text)),
+        relayed: (frame) => (queued > 0 ? enqueue(() => pushToAll(frame)) : pushToAll(frame)),
     };
 }

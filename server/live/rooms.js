@@ -6,7 +6,7 @@ export function createRooms({sql}, parts) {
     const {bus, journal, sessions, seats} = parts;
     const rooms = new Map();
 
-    bus.onRelay(({sessionId, text}) => rooms.get(sessionId)?.relayed(text));
+    bus.onRelay(({sessionId, frame}) => rooms.get(sessionId)?.relayed(frame));
     bus.onNotice((notice) => {
         const room = rooms.get(notice.sessionId);
         return notice.seats ? room?.checkSeats() : notice.from !== bus.processId && room?.catchUp(notice.seq);

@@ -107,7 +107,7 @@ test('a host and a guest build, draw and play together, through a lost connectio
         await guest.goOffline();
         await guest.sees('Reconnecting…');
         await guest.press('Redo');
-        await guest.page.clock.fastForward(30000);
+        await guest.page.clock.runFor(30000);
         await guest.sees(/^Not sent: Added Sketch/);
         await guest.goOnline();
         await guest.press('Rejoin');

@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {WebSocketServer} from 'ws';
-import {AppError} from '../../src/core/errors.js';
+import {viewOnly} from '../../server/live/changes.js';
 import {LIMITS} from '../../src/core/limits.js';
 import {codeIn} from '../../src/core/live/codes.js';
 import {ENDINGS} from '../../src/core/live/endings.js';
-import {VIEW_ONLY, assetsNamedBy, eventsIn} from '../../src/core/live/wire.js';
+import {assetsNamedBy, eventsIn} from '../../src/core/live/wire.js';
 import {createScene, entriesToWire} from '../../src/core/scene/index.js';
 import {assetKey} from './assetRoutes.js';
 import {addVersion, latestOf} from './fakeScenes.js';
@@ -56,7 +56,7 @@ function save({assets}, session, socket, {id, edits}) {
     const {user, seatId} = socket;
     try {
         if (session.roles.get(user.id) === 'view') {
-            throw new AppError('view_only', VIEW_ONLY);
+            throw viewOnly();
         }
         const scene = createScene(latestOf(session.scene).entries);
         const applied = new Set([...edits, ...scene.apply(edits, {mend: Boolean(id)}).edits]);

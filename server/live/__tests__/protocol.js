@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {makePng} from '../../../test/support/fixtures.js';
 import {numberedId} from '../../../test/support/ids.js';
 import {cube, sketch, stroke} from '../../../test/support/sceneParts.js';
+import {waitFor} from '../../../test/support/waitFor.js';
 
 export const move = (number, x, more) => ({type: 'edit', objectId: numberedId(number), field: 'position', value: [x, 0, 0], ...more});
 const add = (record, collection = 'objects') => ({type: 'add', collection, record});
@@ -71,6 +72,16 @@ export const describeProtocol = (world) =>
             await guest.next('edit');
             expect(await guest.next('add', ({collection}) => collection === 'objects')).toMatchObject({record: cube(3)});
             expect(await guest.next('remove')).toMatchObject({objectId: numberedId(2)});
+        });
+
+        test('a process that lost its LISTEN connection catches up when it has it again', async () => {
+            const {enter} = await world.start();
+            const [host, guest] = [await enter(world.host), await enter(world.guests[0], {on: world.sibling})];
+            const listeners = "FROM pg_stat_activity WHERE datname = current_database() AND application_name = 'scenelark-live'";
+            expect(await world.server.sql(`SELECT pg_terminate_backend(pid) ${listeners}`)).toHaveLength(2);
+            host.send(move(1, 1));
+            await guest.next('edit');
+            await waitFor(async () => (await world.server.sql(`SELECT ${listeners} AND state = 'idle' AND query LIKE 'LISTEN%'`)).length === 2);
         });
 
         test('the server enforces view only, removal and the end', async () => {

@@ -8,7 +8,7 @@ import {createLink} from './link.js';
 import {createOutbox} from './outbox.js';
 import {createPresence} from './presence.js';
 import {createReplica} from './replica.js';
-import {FRAME_BYTES, VIEW_ONLY} from './wire.js';
+import {FRAME_BYTES} from './wire.js';
 
 const CHANGE_BYTES = 0.9 * FRAME_BYTES;
 
@@ -64,7 +64,7 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
             arriving = [];
             report(replica.catchUp(body, you.lastChange));
             outbox.sendAgain();
-            presence.tell({again: true});
+            presence.tellAgain();
             link.send({type: 'ask'});
             set({status: 'live', error: null, participants, userId: you.userId, expiresAt: Date.parse(expiresAt)});
         },
@@ -87,7 +87,7 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
         preview: (event) => presence.show(event),
         presence: ({by, doing, objectIds}) => set({presences: {...state.presences, [by]: {doing, objectIds}}}),
         play: ({round}) => round !== state.round && set({round}),
-        ask: () => presence.tell({again: true}),
+        ask: () => presence.tellAgain(),
     };
 
     const link = createLink({
@@ -114,9 +114,6 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
             }
         }),
         scene.guard((changes) => {
-            if (state.role === 'view') {
-                throw new AppError('view_only', VIEW_ONLY);
-            }
             if (utf8Length(JSON.stringify(editsFor(changes))) > CHANGE_BYTES) {
                 throw new AppError('limit', 'That is too much to change at once in a live session. Do it in smaller parts.');
             }

@@ -2,9 +2,10 @@ import {AppError} from '../errors.js';
 import {ENDINGS, ending} from './endings.js';
 import {eventsIn} from './wire.js';
 
-const RETRY_FOR_MS = 30000;
 const RETRY_GAPS_MS = [200, 500, 1000, 2000];
 const BEAT_MS = 3000;
+// Counted in beats, so that time spent suspended behind another app doesn't use it up.
+const RETRY_BEATS = 30000 / BEAT_MS;
 // A phone's socket can go quiet without closing. A welcome may carry a whole scene, so it gets longer.
 const SILENT_BEATS = {live: 3, waiting: 15};
 
@@ -21,7 +22,7 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
     let stopWatching = null;
     let beat;
     let nextTry;
-    let deadline = null;
+    let countdown = null;
     let tries = 0;
 
     function hangUp() {
@@ -33,8 +34,8 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
     }
 
     function stopRetrying() {
-        clearTimeout(deadline);
-        deadline = null;
+        clearInterval(countdown);
+        countdown = null;
         tries = 0;
         tokenRenewed = false;
     }
@@ -66,13 +67,14 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
             return giveUp(ending(reason));
         }
         if (wasLive) {
-            deadline = setTimeout(() => giveUp(noConnection()), RETRY_FOR_MS);
+            let beatsLeft = RETRY_BEATS;
+            countdown = setInterval(() => --beatsLeft === 0 && giveUp(noConnection()), BEAT_MS);
             onDrop();
         }
         if (reason === 'unauthorized' && !tokenRenewed) {
             return renewToken();
         }
-        if (deadline === null) {
+        if (countdown === null) {
             return giveUp(known ? ending(reason) : noConnection());
         }
         tokenRenewed = false;

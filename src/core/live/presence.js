@@ -23,11 +23,13 @@ export function createPresence({scene, link}) {
 
     const frames = createPacer(() => (gesture.length > 0 ? link.send({type: 'preview', edits: gesture}, PREVIEW_BYTES) : 0));
 
-    function tell({again = false} = {}) {
+    const news = createPacer(() => link.send({type: 'presence', ...told}));
+
+    function tell() {
         const present = presenceOf(gesture, attention);
-        if (again || !equal(present, told)) {
+        if (!equal(present, told)) {
             told = present;
-            link.send({type: 'presence', ...present});
+            news.request();
         }
     }
 
@@ -50,7 +52,7 @@ export function createPresence({scene, link}) {
     });
 
     return {
-        tell,
+        tellAgain: news.request,
         hide,
         hideAll: () => shown.forEach(hide),
         /** What the user is about between gestures: `{doing, objectIds}`. */
@@ -74,6 +76,7 @@ export function createPresence({scene, link}) {
         stop() {
             stopListening();
             frames.stop();
+            news.stop();
         },
     };
 }

@@ -93,7 +93,11 @@ function createFollower(session, round, play) {
     }
 
     function show({edits = [], poses = [], state = {}}) {
-        play.scene.apply(edits, {source: 'play', trusted: true});
+        try {
+            play.scene.apply(edits, {source: 'play', mend: true});
+        } catch {
+            // The server doesn't check what it only relays, so records that don't fit are left out here.
+        }
         for (const [id, position, rotation, jump] of poses) {
             const pose = poseOf({position, rotation});
             if (jump) {

@@ -9,8 +9,6 @@ export const GUEST_ROLES = ['edit', 'view'];
 export const TOUCH_INPUTS = ['tap', 'flick', 'hold', 'release'];
 export const STORY_INPUTS = ['nextStep', 'previousStep', 'firstStep'];
 
-export const VIEW_ONLY = 'You can view this scene, but not change it';
-
 export const startBody = z.object({sceneId: idField});
 export const roleBody = z.object({role: z.enum(GUEST_ROLES)});
 
@@ -28,6 +26,17 @@ const editEvents = [
 ];
 const edits = z.array(z.discriminatedUnion('type', editEvents));
 
+const playState = z
+    .looseObject({
+        status: z.enum(['playing', 'paused', 'ended']),
+        counters: z.record(z.string(), z.number().nullable()),
+        message: z.string().nullable(),
+        ending: z.string(),
+        problem: z.string().nullable(),
+        clips: z.record(z.string(), z.looseObject({})),
+    })
+    .partial();
+
 export const helloEvent = event('hello', {token: z.string().max(200).optional(), clientId: idField.optional(), sinceVersion: count.optional()});
 
 /** Everything that a client may send after its hello. docs/live.md says what each means. */
@@ -40,7 +49,7 @@ export const clientEvent = z.discriminatedUnion('type', [
         round: recordId.nullable(),
         edits: edits.optional(),
         poses: z.array(z.tuple([recordId, vector, z.array(z.number()).length(4), z.boolean()])).optional(),
-        state: z.looseObject({}).optional(),
+        state: playState.optional(),
     }),
     event('input', {
         input: z.object({

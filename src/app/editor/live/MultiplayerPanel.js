@@ -42,7 +42,7 @@ function Running({session}) {
         </Text>
     );
     return (
-        <Panel title="Multiplayer" subtitle={subtitle} gap={12}>
+        <Panel tall title="Multiplayer" subtitle={subtitle} gap={12}>
             <CodeCard session={session} />
             <Section title="Participants" note={`${count} of ${LIMITS.sessionSeats}`} gap={4}>
                 <Participants session={session} />

@@ -5,7 +5,7 @@ import {useEditor} from '../hooks';
 
 /** What the host can do with the editor's scene. Each shows its own failure. */
 export function useHosting() {
-    const {sceneId, scene, store} = useEditor();
+    const {sceneId, scene, store, save} = useEditor();
     const {hosting} = useServices();
     const dialogs = useDialogs();
     const toast = useToast();
@@ -28,7 +28,8 @@ export function useHosting() {
             async end(session) {
                 const message = 'Your guests leave and the code stops working. Everything that you built together stays in your scene.';
                 const isSure = await dialogs.confirm({title: 'End the session?', message, confirmLabel: 'End session', destructive: true});
-                return isSure && hosting.end(session).catch(toast.error);
+                // Saving takes a thumbnail with the guests' work in it.
+                return isSure && hosting.end(session).then(save).catch(toast.error);
             },
             setRole: (session, {userId}, role) => hosting.setRole(session, userId, role).catch(toast.error),
             async remove(session, {userId, displayName}) {
@@ -37,6 +38,6 @@ export function useHosting() {
                 return isSure && hosting.remove(session, userId).catch(toast.error);
             },
         }),
-        [sceneId, scene, store, hosting, dialogs, toast],
+        [sceneId, scene, store, save, hosting, dialogs, toast],
     );
 }

@@ -13,7 +13,7 @@ const HOSTS_CHOICES = [
 
 /** Before the editor closes, asks a host what becomes of the session, and warns a guest of what would be lost. */
 export function useLeavingQuestion(session) {
-    const {sceneId, store} = useEditor();
+    const {sceneId, store, save} = useEditor();
     const {hosting} = useServices();
     const dialogs = useDialogs();
     const toast = useToast();
@@ -21,6 +21,7 @@ export function useLeavingQuestion(session) {
     useEffect(() => {
         async function askHost() {
             const choice = await dialogs.choose({title: 'Leave the session?', options: HOSTS_CHOICES});
+            await (choice && save().catch(toast.error));
             return Boolean(choice === 'end' ? await hosting.end(session).then(() => true, toast.error) : choice);
         }
         function askGuest() {
@@ -29,5 +30,5 @@ export function useLeavingQuestion(session) {
         }
         store.setState({mayLeave: sceneId ? askHost : askGuest});
         return () => store.setState({mayLeave: undefined});
-    }, [session, sceneId, store, hosting, dialogs, toast]);
+    }, [session, sceneId, store, save, hosting, dialogs, toast]);
 }

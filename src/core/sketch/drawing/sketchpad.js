@@ -88,8 +88,12 @@ export function openSketchpad({scene, history, newId, objectId = newId()}) {
                 gesture,
             ),
 
-        /** Takes back the whole sitting, as one step that can itself be undone. */
-        discard: () => scene.apply([...originals.values()], {mend: true}),
+        /** Takes back the whole sitting, as one step that can itself be undone. A sketch that others have drawn in stays. */
+        discard() {
+            const isShared = scene.heldIds(objectId).some((id) => !originals.has(id));
+            const edits = [...originals.values()].filter((edit) => !isShared || edit.objectId !== objectId);
+            return scene.apply(edits, {mend: true});
+        },
         /** Ends the sitting, and tells whether a sketch is left. */
         close() {
             stopListening();
