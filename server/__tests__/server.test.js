@@ -6,14 +6,18 @@ import {freePort} from '../../dev/services/tcpPorts.js';
 import {startTestServer} from '../../test/support/server.js';
 import {waitFor} from '../../test/support/waitFor.js';
 import {readSettings} from '../settings.js';
+import {describeOtherClient} from './otherClient.js';
+import {describeOutages} from './outages.js';
+import {describeOversized} from './oversized.js';
 
-let server;
+const server = {};
 let ann;
 beforeAll(async () => {
-    server = await startTestServer();
+    // Not a copy, because a restart replaces its `process`.
+    Object.setPrototypeOf(server, await startTestServer());
     ann = await server.signUp();
 });
-afterAll(() => server?.stop());
+afterAll(() => server.stop?.());
 
 const JSON_HEADERS = {'content-type': 'application/json'};
 
@@ -84,28 +88,9 @@ test('a page on another origin may send a token, and no cookies', async () => {
     expect(headers).not.toHaveProperty('access-control-allow-credentials');
 });
 
-test('requests and jobs recover when the database connections are cut under load', async () => {
-    const statuses = new Set();
-    let answered = 0;
-    let busy = true;
-    const load = Array.from({length: 6}, async () => {
-        while (busy) {
-            statuses.add((await ann.patch('/account', {displayName: `Ann ${answered++}`})).status);
-        }
-    });
-    for (const count of [20, 40, 60, 80]) {
-        await waitFor(() => answered > count);
-        await server.sql(
-            'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()',
-        );
-    }
-    busy = false;
-    await Promise.all(load);
-    expect([200, 503]).toEqual(expect.arrayContaining([...statuses]));
-
-    await waitFor(async () => (await server.anonymous.post('/auth/reset/request', {email: ann.email})).ok);
-    expect((await server.mail.next(ann.email)).subject).toBe('Your Scenelark code');
-});
+describe('another client', () => describeOtherClient(server));
+describe('an oversized save is refused before it is all read', () => describeOversized(server));
+describe('outages', () => describeOutages(server));
 
 test('stopping lets a request under way finish', async () => {
     const headers = {...JSON_HEADERS, authorization: `Bearer ${ann.accessToken}`, expect: '100-continue'};

@@ -3,10 +3,7 @@ import {whenPrepared} from '../../src/core/media/whenPrepared.js';
 import {DISPLAY_COPY, ORIGINAL, POSTER} from './createStorage.js';
 import {writeWithoutMetadata} from './display/picture.js';
 
-/**
- * Returns the function that gives another owner assets of their own, with the same ids and types and none of the
- * originals' metadata. It skips those that the other owner has, and those that the first one lacks.
- */
+/** Gives another owner assets of their own, with the same ids and types and none of the originals' metadata. */
 export function createCopies({sequelize}, {Asset, storage, usage}) {
     async function copyFiles(source, storageKey) {
         const copy = (from, to) => copyFile(storage.pathOf(source.storageKey, from), storage.pathOf(storageKey, to), constants.COPYFILE_FICLONE);
@@ -56,8 +53,14 @@ export function createCopies({sequelize}, {Asset, storage, usage}) {
         }
     }
 
-    return function copyTo(fromOwnerId, toOwnerId, ids, {transaction} = {}) {
-        const run = (within) => copyAll(fromOwnerId, toOwnerId, ids, within);
-        return transaction ? run(transaction) : sequelize.transaction(run);
+    return {
+        /** Call it before a transaction that copies. Enough copies waiting inside theirs would hold the connections that preparing needs. */
+        waitUntilPrepared: (ownerId, ids) => preparedSources(ownerId, ids),
+
+        /** Skips the assets that the other owner has, and those that the first one lacks. */
+        async copyTo(fromOwnerId, toOwnerId, ids, {transaction} = {}) {
+            const run = (within) => copyAll(fromOwnerId, toOwnerId, ids, within);
+            return transaction ? run(transaction) : preparedSources(fromOwnerId, ids).then(() => sequelize.transaction(run));
+        },
     };
 }

@@ -35,7 +35,8 @@ export function createDisplays({jobs, log, onStart}, {Asset, storage}) {
             // Counted first, so that a file that brings the process down can't do so at every start.
             await asset.increment('attempts');
             const outcome = asset.attempts > MOST_ATTEMPTS ? {state: 'failed'} : await outcomeOf(asset);
-            await Asset.update(outcome, {where: {storageKey: asset.storageKey, state: 'pending'}});
+            // Several jobs can be at one slow file, and the last to come may have given up on it.
+            await Asset.update(outcome, {where: {storageKey: asset.storageKey, state: ['pending', 'failed']}});
         }
     }
 

@@ -1,5 +1,5 @@
 import {createHash} from 'node:crypto';
-import {open, rename, rm} from 'node:fs/promises';
+import {open, rm} from 'node:fs/promises';
 import {AppError} from '../../src/core/errors.js';
 import {MB} from '../../src/core/limits.js';
 import {assetIdOf} from '../../src/core/media/assetId.js';
@@ -40,7 +40,7 @@ export function createIntake({sequelize}, {Asset, storage, usage, displays}) {
         await usage.makeRoom(ownerId, fields.bytes, transaction);
         const storageKey = await storage.newKey(ownerId);
         const asset = await Asset.create({...fields, storageKey, state: 'pending'}, {transaction});
-        await rename(path, storage.pathOf(storageKey, ORIGINAL));
+        await storage.moveIn(path, storageKey, ORIGINAL);
         await displays.request(asset, transaction);
         return asset;
     }

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {mkdir, readdir, rename, rm, stat} from 'node:fs/promises';
-import {join} from 'node:path';
+import {mkdir, open, readdir, rename, rm, stat} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
 
 export const ORIGINAL = 'original';
 export const DISPLAY_COPY = 'display';
@@ -11,6 +11,11 @@ const INCOMING = 'incoming';
 
 const orIfMissing = (promise, fallback) => promise.catch((error) => (error.code === 'ENOENT' ? fallback : Promise.reject(error)));
 
+async function flush(path) {
+    const handle = await open(path);
+    await handle.sync().finally(() => handle.close());
+}
+
 /**
  * Assets' files in MEDIA_DIR. A storage key names one asset's folder. Keys are random, so a sweep that removes an
  * asset can never take the files of the same asset uploaded again.
@@ -20,8 +25,16 @@ export function createStorage(root) {
     const remove = (key) => rm(pathOf(key), {recursive: true, force: true});
     const keysIn = async (key) => (await orIfMissing(readdir(pathOf(key)), [])).map((name) => `${key}/${name}`);
 
+    /** Resolves once a power cut can't take the file back, since the device that sent it may then drop its own. */
+    async function moveIn(path, key, name) {
+        await flush(path);
+        await rename(path, pathOf(key, name));
+        await Promise.all([pathOf(key), dirname(pathOf(key)), pathOf(ASSETS)].map(flush));
+    }
+
     return {
         pathOf,
+        moveIn,
         remove,
         keysIn,
         incomingFolder: () => pathOf(INCOMING),
@@ -42,7 +55,7 @@ export function createStorage(root) {
             const temporary = pathOf(INCOMING, randomUUID());
             try {
                 const result = await write(temporary);
-                await rename(temporary, pathOf(key, name));
+                await moveIn(temporary, key, name);
                 return result;
             } finally {
                 await rm(temporary, {force: true});

@@ -34,7 +34,7 @@ export function setUpAssets(context) {
             keepWhileIn: usage.keepWhileIn,
             describe: sending.describe,
             sendDisplay: sending.sendDisplay,
-            copyTo: createCopies(context, {Asset, storage, usage}),
+            ...createCopies(context, {Asset, storage, usage}),
             takePicture,
             cleanPicture,
         },

@@ -29,7 +29,6 @@ export function createCovers({settings, jobs, assets, scenes}) {
         },
 
         read: (row) => readFile(pathOf({ownerId: row.owner_id, snapshotKey: row.snapshot_key})),
-        remove,
         /** The pause lets a request that has already read the old snapshot's key finish. */
         removeAfter: (transaction, {ownerId, snapshotKey}) => jobs.send(REMOVE_JOB, {ownerId, snapshotKey}, {transaction, startAfter: 5}),
         removeAll: (ownerId) => rm(folderOf(ownerId), {recursive: true, force: true}),

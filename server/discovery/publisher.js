@@ -58,13 +58,12 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
     return {
         async publish(ownerId, request) {
             const cover = {ownerId, snapshotKey: randomUUID()};
-            await covers.write(cover, await covers.choose(ownerId, request));
-            try {
-                await sequelize.transaction((transaction) => freeze(cover, request, transaction));
-            } catch (error) {
-                await covers.remove(cover);
-                throw error;
-            }
+            const picture = await covers.choose(ownerId, request);
+            await sequelize.transaction(async (transaction) => {
+                await freeze(cover, request, transaction);
+                // Last, so that a refusal leaves no file. It is never taken back: a commit that seems to fail may have happened.
+                await covers.write(cover, picture);
+            });
         },
 
         /** Takes down the publications that match, and gives their number. */

@@ -31,6 +31,11 @@ export function addRemixRoutes({route, sequelize, limits, scenes, assets, models
         status: 201,
         response: z.object({sceneId: z.uuid()}),
         errors: {403: 'The author turned remixing off', 413: "The caller's storage is full"},
-        handler: ({params, body, ...caller}) => sequelize.transaction((transaction) => remix(caller, params.id, body.sceneId.toLowerCase(), transaction)),
+        async handler({params, body, ...caller}) {
+            const source = await listings.seenBy(null, params.id);
+            const assetIds = (await snapshots.assetsOf(source)).map(({id}) => id);
+            await assets.waitUntilPrepared(source.owner_id, assetIds);
+            return sequelize.transaction((transaction) => remix(caller, params.id, body.sceneId.toLowerCase(), transaction));
+        },
     });
 }

@@ -1,8 +1,9 @@
-import express from 'express';
 import * as z from 'zod';
 import {idField, parseInput} from '../../src/core/fields.js';
 import {KB} from '../../src/core/limits.js';
+import {isPlainObject} from '../../src/core/scene/records.js';
 import {notFound, unauthorized} from './errors.js';
+import {readJson} from './readJson.js';
 
 /**
  * One definition checks a route's requests and describes it in the OpenAPI file.
@@ -68,9 +69,14 @@ function admit(route) {
     };
 }
 
+/** Many clients write null for a field that they leave out. */
+function withoutNulls(body, {shape = {}}) {
+    return isPlainObject(body) ? Object.fromEntries(Object.entries(body).filter(([name, value]) => value !== null || !Object.hasOwn(shape, name))) : body;
+}
+
 function answer(route) {
     return async (req, res) => {
-        const body = route.body ? parseInput(route.body, req.body ?? {}) : req.body;
+        const body = route.body ? parseInput(route.body, withoutNulls(req.body ?? {}, route.body)) : req.body;
         res.status(route.status ?? 200);
         const result = await route.handler({...res.locals.input, body, user: req.user, device: req.device, req, res});
         if (res.headersSent) {
@@ -86,6 +92,6 @@ function answer(route) {
 
 /** A route's Express middleware. No body is read until the caller has been let in. */
 export function middlewareOf(route, authenticate) {
-    const readJson = route.body && !route.consumes ? [express.json({limit: route.bodyLimit})] : [];
-    return [identify(route, authenticate), admit(route), ...readJson, ...route.use, answer(route)];
+    const parsers = route.body && !route.consumes ? [readJson(route.bodyLimit)] : [];
+    return [identify(route, authenticate), admit(route), ...parsers, ...route.use, answer(route)];
 }

@@ -1,11 +1,27 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import PgBoss from 'pg-boss';
+import {toRefusal} from '../http/errors.js';
 
 const STOP_TIMEOUT_MS = 10000;
 const RETRIES = {retryLimit: 5, retryDelay: 2, retryBackoff: true};
+const RECONNECT_PAUSES_MS = [50, 250, 1000];
+
+/** A job whose outcome can't be recorded waits minutes to expire, so the queue's statements outlast a cut connection. */
+async function persistently(statement, [pause, ...later] = RECONNECT_PAUSES_MS) {
+    try {
+        return await statement();
+    } catch (error) {
+        if (!pause || toRefusal(error).code !== 'unavailable') {
+            throw error;
+        }
+        await sleep(pause);
+        return persistently(statement, later);
+    }
+}
 
 /** Background work, queued in PostgreSQL. Any server process may run a job, and may run it twice after a crash. */
 export function createJobs({sidePool, sql}, log) {
-    const boss = new PgBoss({db: {executeSql: (text, values) => sidePool.query(text, values)}});
+    const boss = new PgBoss({db: {executeSql: (text, values) => persistently(() => sidePool.query(text, values))}});
     boss.on('error', (err) => log.warn({err}, 'The job queue failed and will try again'));
     const queues = new Map();
 

@@ -1,12 +1,14 @@
 import {isSameMinute} from 'date-fns/isSameMinute';
 import {Op} from 'sequelize';
-import {createScene} from '../../src/core/scene/createScene.js';
 import {assetIdsOf} from '../../src/core/scene/objects.js';
+import {createTable} from '../../src/core/scene/table.js';
 import {entriesToWire} from '../../src/core/scene/wire.js';
 import {byId, changesBetween} from '../../src/core/sync/changes.js';
 import {outlineChanges} from '../../src/core/sync/describe.js';
 import {editsFromWire} from '../../src/core/sync/wire.js';
 import {notFound} from '../http/errors.js';
+import {applyInSlices} from './partialScene.js';
+import {withStrokeIds} from './readSave.js';
 import {summaryOf} from './sceneRows.js';
 
 const PAGE = 50;
@@ -81,24 +83,24 @@ export function createHistory(context, {models: {Scene, SceneVersion, SceneSide}
         setAside: ({ownerId, sceneId, body, device}) =>
             context.sequelize.transaction(async (transaction) => {
                 const scene = await find(ownerId, sceneId, {transaction});
-                const side = createScene([]);
-                side.apply(editsFromWire(body), {mend: true});
-                const entries = side.entries();
+                const side = createTable();
+                await applyInSlices(side, editsFromWire(withStrokeIds(body)), {mend: true});
+                const entries = [...side.entries.values()];
                 const base = isKept(scene, body.baseVersion) ? await records.at(sceneId, body.baseVersion, transaction) : entries;
                 const assetIds = assetIdsOf(entries);
-                await context.assets.check(ownerId, assetIds, {transaction});
+                const {missing} = await context.assets.check(ownerId, assetIds, {transaction});
                 const row = {
                     sceneId,
                     id: body.saveId,
                     version: scene.version,
                     device,
-                    changes: outlineChanges(changesBetween(byId(base), byId(entries)), side.stored),
-                    objectCount: side.count('objects'),
+                    changes: outlineChanges(changesBetween(byId(base), byId(entries)), (id) => side.entries.get(id)?.record),
+                    objectCount: side.totals().objects,
                     assetIds,
                     body: JSON.stringify(entriesToWire(entries, {whole: true})),
                 };
                 await SceneSide.bulkCreate([row], {ignoreDuplicates: true, returning: false, transaction});
-                return {id: body.saveId};
+                return {id: body.saveId, missingAssets: missing};
             }),
 
         async deletedScenes(ownerId) {

@@ -32,7 +32,7 @@ export function addHistoryRoutes(context, {history}) {
         body: setAsideBody,
         bodyLimit: SAVE_BODY_BYTES,
         status: 201,
-        response: z.object({id: z.uuid()}),
+        response: z.object({id: z.uuid(), missingAssets: z.array(z.uuid()).describe('The side is kept without them, until they are uploaded')}),
         handler: ({params, body, user, device}) => history.setAside({ownerId: user.id, sceneId: params.id, body, device}),
     });
 

@@ -1,4 +1,5 @@
-import {applyEdits} from '../../src/core/scene/applyEdits.js';
+import {setImmediate as nextTurn} from 'node:timers/promises';
+import {beginEdits} from '../../src/core/scene/applyEdits.js';
 import {targetOf} from '../../src/core/scene/edits.js';
 import {createTable} from '../../src/core/scene/table.js';
 
@@ -7,6 +8,22 @@ const LINKS = ['parentId', 'objectId'];
 const idsNamedBy = (edit) => [targetOf(edit), LINKS.includes(edit?.field) && edit.value, ...LINKS.map((link) => edit?.record?.[link])];
 
 const distinctIds = (ids) => [...new Set(ids.filter((id) => typeof id === 'string'))];
+
+const SLICE_MS = 10;
+
+/** Applies edits to a throwaway table, and lets other requests through while it does. */
+export async function applyInSlices(table, edits, options) {
+    const change = beginEdits(table, options);
+    let pauseAt = performance.now() + SLICE_MS;
+    for (const edit of edits) {
+        change.add(edit);
+        if (performance.now() > pauseAt) {
+            await nextTurn();
+            pauseAt = performance.now() + SLICE_MS;
+        }
+    }
+    return change.finish();
+}
 
 /**
  * Checks edits with the app's own code, on only the records that they can reach. The scene's row carries the totals
@@ -28,5 +45,5 @@ export async function tryEdits(records, scene, edits, {mend, transaction}) {
         };
     }
 
-    return {...applyEdits({...table, totals}, edits, {mend}), totals: totals(), recordOf: (id) => table.entries.get(id)?.record};
+    return {...(await applyInSlices({...table, totals}, edits, {mend})), totals: totals(), recordOf: (id) => table.entries.get(id)?.record};
 }

@@ -43,6 +43,13 @@ export const createRecords = ({sql}) => ({
         return rows.map(toEntry);
     },
 
+    /** Those of `ids` that the scene has now, in upper or lower case too, as it spells them. */
+    async presentIds(sceneId, ids, transaction) {
+        const query = `SELECT id FROM (SELECT DISTINCT unnest(ARRAY[sent, lower(sent), upper(sent)]) AS wanted FROM unnest($2::text[]) sent) spellings,
+            LATERAL (SELECT id FROM scene_records WHERE scene_id = $1 AND until_version IS NULL AND id = wanted LIMIT 1) found`;
+        return (await sql(query, [sceneId, ids], transaction)).map(({id}) => id);
+    },
+
     async write(sceneId, version, changes, transaction) {
         const ended = changes.filter(({before}) => before).map(({id}) => id);
         await sql(

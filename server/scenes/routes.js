@@ -1,10 +1,9 @@
-import {createHash} from 'node:crypto';
 import * as z from 'zod';
-import {SCENE} from '../../src/core/scene/schema.js';
 import {entriesToWire} from '../../src/core/scene/wire.js';
-import {SAVE_BODY_BYTES, deleteQuery, editsFromWire, listQuery, readQuery, saveBody, saveQuery} from '../../src/core/sync/wire.js';
+import {SAVE_BODY_BYTES, deleteQuery, listQuery, readQuery, saveBody, saveQuery} from '../../src/core/sync/wire.js';
 import {notFound} from '../http/errors.js';
 import {listAnswer, sceneAnswer, versionAnswer} from './answers.js';
+import {readSave} from './readSave.js';
 import {summaryOf} from './sceneRows.js';
 
 const THUMBNAIL_SIDE = 1024;
@@ -48,7 +47,7 @@ export function addSceneRoutes(context, {rows, records, history, writer, thumbna
         summary: 'Save the records that changed',
         description:
             'Each record is sent whole, and `baseVersion` is 0 for a new scene. The scene’s own fields stay as they are when left out; ' +
-            '`scene.<name>` in `removed` drops one. Repeating a `saveId` gives its first answer again.',
+            '`scene.<name>` in `removed` drops one. Repeating a `saveId` gives its first answer again. A stroke without an `id` is given one.',
         query: saveQuery,
         body: saveBody,
         bodyLimit: SAVE_BODY_BYTES,
@@ -62,8 +61,7 @@ export function addSceneRoutes(context, {rows, records, history, writer, thumbna
                 cause,
                 baseVersion: body.baseVersion,
                 saveId: body.saveId,
-                digest: createHash('sha256').update(JSON.stringify(body)).digest('base64'),
-                edits: async (transaction) => editsFromWire(body, (await records.around(sceneId, [SCENE], [], transaction))[0]?.record),
+                ...readSave(records, sceneId, body),
             });
             await context.accounts.recordSync(device.id);
             return {version};

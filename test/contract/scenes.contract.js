@@ -76,6 +76,7 @@ export const describeContract = (server) =>
             ['a stroke without its sketch', {strokes: [stroke(9, 8)]}],
             ['an attachment loop through untouched objects', {objects: [cube(1, {parentId: id(3)})]}],
             ['an id that another collection has', {rules: [{id: id(1), when: {type: 'start'}}]}],
+            ['a field whose name would stop records from being compared', {objects: [cube(9, {aura: {valueOf: 1}})]}],
             ['one record twice', {objects: [cube(9), cube(9)]}],
             ['the scene’s own record removed', {removed: ['scene']}],
             ['the 301st object', {objects: cubes(298, 10)}],

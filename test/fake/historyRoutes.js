@@ -55,7 +55,7 @@ export function addRoutes({route, state}) {
             side.apply(editsFromWire(call.body), {mend: true});
             const about = {id, version: versions.length, cause: 'notChosen', device: call.device, createdAt: new Date()};
             sides.set(id, sides.get(id) ?? {...about, entries: side.entries(), base: versions[baseVersion - 1]?.entries});
-            return {id};
+            return {id, missingAssets: []};
         },
     });
 

@@ -9,7 +9,7 @@ export const rows = {
     'GET /scenes': {answers: SIGNED_IN},
     'GET /deleted-scenes': {answers: SIGNED_IN},
     'GET /scenes/:id': ownScene,
-    'PUT /scenes/:id': {...ownScene, body: save},
+    'PUT /scenes/:id': {...ownScene, body: save, repeatable: {params: () => ({id: randomUUID()}), body: () => ({...save(), baseVersion: 0})}},
     'DELETE /scenes/:id': {...ownScene, query: () => ({baseVersion: 1})},
     'PUT /scenes/:id/thumbnail': {...ownScene, body: () => makePng()},
     'GET /scenes/:id/thumbnail': {...ownScene, prepare: async ({owner, scene}) => owner.must.put(`${scene.path}/thumbnail`, await makePng())},

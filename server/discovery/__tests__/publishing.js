@@ -101,6 +101,21 @@ export function describePublishing(server) {
         expect((await server.anonymous.get(`/publications/${id}/assets/${asset.id}`)).status).toBe(200);
     });
 
+    test('remixes that wait for a display copy leave the database free', async () => {
+        const [ann, bob] = await signUpMany(server, 2);
+        const asset = await ann.must.upload(await makeJpeg());
+        const {path} = await publishScene(ann, {}, {objects: [cube(1, {assetId: asset.id})]});
+        await whenServed(ann, `${path}/assets/${asset.id}`);
+        const setState = (state) => server.sql('UPDATE assets SET state = $2 WHERE owner_id = $1', [ann.id, state]);
+
+        await setState('pending');
+        const remixes = Promise.all(Array.from({length: 12}, () => bob.post(`${path}/remix`, {sceneId: randomUUID()})));
+        await waitFor(async () => (await server.sql(`SELECT FROM rate_limits WHERE key LIKE 'remix%' AND points = 12`)).length);
+        expect((await server.anonymous.get('/health')).status).toBe(200);
+        await setState('ready');
+        expect((await remixes).map(({status}) => status)).toEqual(Array(12).fill(201));
+    });
+
     test("a deleted account's collects stop counting", async () => {
         const [ann, bob] = await signUpMany(server, 2);
         const {id, path} = await publishScene(ann);

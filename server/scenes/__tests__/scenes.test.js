@@ -5,7 +5,8 @@ import {join} from 'node:path';
 import {promisify} from 'node:util';
 import pg from 'pg';
 import {MB} from '../../../src/core/limits.js';
-import {makeJpeg, makePng} from '../../../test/support/fixtures.js';
+import {addRecord} from '../../../src/core/scene/index.js';
+import {makeGlb, makeJpeg, makePng} from '../../../test/support/fixtures.js';
 import {numberedId as id} from '../../../test/support/ids.js';
 import {createRemoteScene} from '../../../test/support/remoteScene.js';
 import {cube} from '../../../test/support/sceneParts.js';
@@ -119,5 +120,25 @@ test('after 30 days History lets go, and a device that was away that long still 
     await device.conflicts.resolve(deleted.id, {choice: 'keepMine', version: 2});
     await device.sync.flush(deleted.id);
     expect(await deleted.read()).toMatchObject({title: 'Still wanted', objects: [cube(1)]});
+    device.stop();
+});
+
+test('a side that is set aside brings its file, though the server dropped it while the conflict waited', async () => {
+    const scene = await createRemoteScene(ann);
+    const device = await startSyncDevice(ann);
+    await device.sync.pull();
+    const opened = await device.library.open(scene.id);
+    await device.sync.pull();
+    const model = await makeGlb();
+    const asset = await device.assets.importBytes(model, {name: 'box.glb'});
+    await device.assets.uploadPending([asset.id]);
+    await scene.save({title: 'Other'});
+    opened.scene.apply([addRecord('objects', cube(1, {kind: 'model', assetId: asset.id}))]);
+    await expect(device.sync.flush(scene.id)).rejects.toMatchObject({code: 'conflict'});
+    await server.sql('DELETE FROM assets WHERE owner_id = $1', [ann.id]);
+
+    await device.conflicts.resolve(scene.id, {choice: 'keepOther', version: 2});
+    await device.sync.flush(scene.id);
+    expect(await ann.must.get(`/assets/${asset.id}`)).toEqual(model);
     device.stop();
 });

@@ -43,16 +43,8 @@ function checkEntry({collection, record}, before) {
     }
 }
 
-/**
- * Checks edits and applies them to a table, all or none. Removing an object also removes what it owns.
- *
- * With `mend`, edits that no longer fit (a missing record, an attachment loop) are skipped or repaired instead of
- * refused. With `trusted`, fields and limits aren't checked either, for what the server has already accepted.
- * `guard` may refuse the result by throwing.
- *
- * @returns {{edits: Edit[], inverse: Edit[], changes: {id, collection, before, after}[]}} what was really applied
- */
-export function applyEdits(table, edits, {mend = false, trusted = false, guard} = {}) {
+/** applyEdits in steps, for a caller that must pause between them: `add` each edit, then `finish`, or `abandon` after a throw. */
+export function beginEdits(table, {mend = false, trusted = false, guard} = {}) {
     const lenient = mend || trusted;
     const totalsBefore = table.totals();
     const originals = new Map();
@@ -96,30 +88,56 @@ export function applyEdits(table, edits, {mend = false, trusted = false, guard} 
         }
     }
 
-    function checkCeilings() {
+    function checkCeilings(allowedFor) {
         const totals = table.totals();
-        const passed = CEILINGS.find(([name, ceiling]) => totals[name] > ceiling && totals[name] > totalsBefore[name]);
+        const passed = CEILINGS.find(([name, ceiling]) => totals[name] > allowedFor(ceiling, totalsBefore[name]));
         if (passed) {
             throw new AppError('limit', passed[2]);
         }
     }
 
+    return {
+        add(edit) {
+            run(edit);
+            // Later removals can make room for a whole scene at most, so more than that is refused without reading on.
+            if (!trusted) {
+                checkCeilings((ceiling, before) => ceiling + before);
+            }
+        },
+        finish() {
+            repair();
+            const changes = [...originals]
+                .map(([id, before]) => {
+                    const after = table.entries.get(id);
+                    return {id, collection: (after ?? before)?.collection, before: before?.record, after: after?.record};
+                })
+                .filter(({before, after}) => !equal(before, after));
+            if (!trusted) {
+                checkCeilings(Math.max);
+                guard?.(changes);
+            }
+            return changes.length > 0 ? {edits: applied, inverse: inverse.reverse(), changes} : {edits: [], inverse: [], changes};
+        },
+        abandon: () => originals.forEach((entry, id) => table.put(id, entry)),
+    };
+}
+
+/**
+ * Checks edits and applies them to a table, all or none. Removing an object also removes what it owns.
+ *
+ * With `mend`, edits that no longer fit (a missing record, an attachment loop) are skipped or repaired instead of
+ * refused. With `trusted`, fields and limits aren't checked either, for what the server has already accepted.
+ * `guard` may refuse the result by throwing.
+ *
+ * @returns {{edits: Edit[], inverse: Edit[], changes: {id, collection, before, after}[]}} what was really applied
+ */
+export function applyEdits(table, edits, options) {
+    const change = beginEdits(table, options);
     try {
-        edits.forEach(run);
-        repair();
-        const changes = [...originals]
-            .map(([id, before]) => {
-                const after = table.entries.get(id);
-                return {id, collection: (after ?? before)?.collection, before: before?.record, after: after?.record};
-            })
-            .filter(({before, after}) => !equal(before, after));
-        if (!trusted) {
-            checkCeilings();
-            guard?.(changes);
-        }
-        return changes.length > 0 ? {edits: applied, inverse: inverse.reverse(), changes} : {edits: [], inverse: [], changes};
+        edits.forEach(change.add);
+        return change.finish();
     } catch (error) {
-        originals.forEach((entry, id) => table.put(id, entry));
+        change.abandon();
         throw error;
     }
 }

@@ -2,35 +2,48 @@ import {AppError} from '../errors.js';
 import {parseInput} from '../fields.js';
 import {COLLECTIONS, fieldsOf} from './schema.js';
 
-const MAX_DEPTH = 16;
+export const MAX_DEPTH = 16;
+export const MAX_FIELDS = 10000;
+
 const UNSAFE_KEYS = ['__proto__', 'constructor', 'prototype', ''];
 
 export const isPlainObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+
+/** An object's field names. One such as `valueOf` would hide the method by which records are compared. */
+function checkedNames(object, field) {
+    const names = Object.keys(object);
+    const reserved = names.find((name) => name in Object.prototype);
+    if (reserved || names.length > MAX_FIELDS) {
+        throw new AppError('invalid', reserved ? `A field can't be called ${reserved}` : `${field} has too many fields`, {field});
+    }
+    return names;
+}
 
 /** Fields that no schema knows are kept too, so they must survive being written as JSON. */
 function checkStorable(value, field, depth = 0) {
     if (depth > MAX_DEPTH || (typeof value === 'number' && !Number.isFinite(value))) {
         throw new AppError('invalid', `${field} holds a value that can't be stored`, {field});
     }
-    if (typeof value === 'object' && value !== null) {
-        Object.values(value).forEach((inner) => checkStorable(inner, field, depth + 1));
+    if (Array.isArray(value)) {
+        value.forEach((inner) => checkStorable(inner, field, depth + 1));
+    } else if (isPlainObject(value)) {
+        checkedNames(value, field).forEach((name) => checkStorable(value[name], field, depth + 1));
     }
 }
 
-/** Throws an AppError unless the record is valid. Fields that it shares with `before` aren't checked again. */
+/** Throws an AppError unless the record is valid. A null field counts as left out, and those that it shares with `before` aren't checked again. */
 export function checkRecord(collection, record, before) {
     if (!isPlainObject(record)) {
         throw new AppError('invalid', 'A record must be an object', {field: collection});
     }
     const fields = fieldsOf(collection, record);
     const trusted = before && fieldsOf(collection, before) === fields;
-    for (const key of Object.keys({...fields, ...record})) {
-        if (!trusted || record[key] !== before[key]) {
-            if (Object.hasOwn(fields, key)) {
-                parseInput(fields[key], record[key], [key]);
-            }
-            checkStorable(record[key], key);
-        }
+    const isNew = (key) => !trusted || record[key] !== before[key];
+    for (const key of Object.keys(fields).filter(isNew)) {
+        parseInput(fields[key], record[key] ?? undefined, [key]);
+    }
+    for (const key of checkedNames(record, collection).filter(isNew)) {
+        checkStorable(record[key], key);
     }
     COLLECTIONS.get(collection)?.check?.(record);
 }

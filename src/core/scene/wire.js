@@ -1,4 +1,5 @@
 import {AppError} from '../errors.js';
+import {idField} from '../fields.js';
 import {isPlainObject} from './records.js';
 import {COLLECTIONS, SCENE, fieldsOf} from './schema.js';
 
@@ -13,9 +14,12 @@ export const isCollectionName = (name) => isFreeName(name) && /^[a-z]\w{0,39}$/i
 
 const holdsRecords = (value) => Array.isArray(value) && value.every((item) => isPlainObject(item) && typeof item.id === 'string');
 
+const isUnknownCollection = (name, value) =>
+    isCollectionName(name) && holdsRecords(value) && value.length > 0 && value.every(({id}) => idField.safeParse(id).success);
+
 /**
  * Splits the API's shape of a scene into the scene's own fields and its other entries ({collection, record}).
- * A list of records under a name that this version doesn't know is a collection too.
+ * A list of records with uuids under a name that this version doesn't know is a collection too.
  */
 export function splitWire(body) {
     const fields = {};
@@ -24,7 +28,7 @@ export function splitWire(body) {
         if (COLLECTIONS.has(name) && !holdsRecords(value)) {
             throw new AppError('invalid', `${name} must be a list of records with ids`, {field: name});
         }
-        if (isCollectionName(name) && holdsRecords(value) && (COLLECTIONS.has(name) || value.length > 0)) {
+        if (COLLECTIONS.has(name) || isUnknownCollection(name, value)) {
             value.forEach((record) => entries.push({collection: name, record}));
         } else if (isSceneFieldName(name)) {
             fields[name] = value;

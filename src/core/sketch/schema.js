@@ -63,10 +63,11 @@ function findPackingFault(packed) {
 
 /** Checks what spans several fields of a stroke, and throws an AppError. */
 export function checkStroke({packed, points}) {
-    if ((packed === undefined) === (points === undefined)) {
+    const isPacked = typeof packed === 'string';
+    if (isPacked === Array.isArray(points)) {
         throw new AppError('invalid', 'A stroke needs either points or packed, and not both', {field: 'points'});
     }
-    const fault = packed !== undefined && findPackingFault(packed);
+    const fault = isPacked && findPackingFault(packed);
     if (fault) {
         throw new AppError('invalid', fault, {field: 'packed'});
     }

@@ -103,12 +103,15 @@ export async function sendDeletion(parts, row) {
 
 /** Uploads to History the sides of conflicts that weren't chosen. */
 export async function sendSetAside(parts, {id}) {
-    const {api, store} = parts;
+    const {api, store, assets} = parts;
     for (let side = await store.firstSetAside(id); side; side = await store.firstSetAside(id)) {
         const {id: saveId, body} = side;
         const request = () => api.post(`/scenes/${id}/history`, {...body, saveId});
-        // A file that has vanished can never be sent, and mustn't keep the rest out of History.
-        await sendAfterAssets(parts, id, body.objects, request).catch((error) => (error.code === 'missing_file' ? request() : Promise.reject(error)));
+        const {missingAssets} = await sendAfterAssets(parts, id, body.objects, request);
+        // The server drops a file that waits too long for its save. One that has vanished here too mustn't hold up the rest.
+        for (const assetId of missingAssets) {
+            await assets.upload([assetId]).catch((error) => error.code === 'missing_file' || Promise.reject(error));
+        }
         await store.transaction(async (tx) => {
             await tx.removeSetAside(saveId);
             await tx.update(id, {setAside: (await tx.get(id)).setAside - 1});

@@ -2,7 +2,9 @@ import * as z from 'zod';
 import {AppError} from '../errors.js';
 import {idField} from '../fields.js';
 import {LIMITS, MB} from '../limits.js';
+import {countOf} from '../numbers.js';
 import {addRecord, removeRecord} from '../scene/edits.js';
+import {isPlainObject} from '../scene/records.js';
 import {COLLECTIONS, SCENE, titleField} from '../scene/schema.js';
 import {entriesFromWire, entriesToWire, splitWire} from '../scene/wire.js';
 import {asAdded, byId, withChanges} from './changes.js';
@@ -22,7 +24,23 @@ const OWN_FIELD = `${SCENE}.`;
 
 const versionField = z.int().min(0).max(2147483647);
 const versionParameter = z.coerce.number().pipe(versionField);
-export const recordLists = Object.fromEntries([...COLLECTIONS.keys()].map((name) => [name, z.array(z.looseObject({id: idField})).optional()]));
+
+// A scene has no room for more of its smallest strokes.
+const LONGEST_LIST = 250000;
+
+/** A list that is refused at its first wrong item. With a schema for its items, zod would gather a complaint for each of millions. */
+const longList = (name, noun, isItem, items) =>
+    z
+        .custom(
+            (list) => Array.isArray(list) && list.length <= LONGEST_LIST && list.every(isItem),
+            `${name} must be a list of at most ${countOf(LONGEST_LIST, noun)}`,
+        )
+        .meta({type: 'array', items})
+        .optional();
+
+const RECORD = {type: 'object', properties: {id: {type: 'string', format: 'uuid'}}};
+
+export const recordLists = Object.fromEntries([...COLLECTIONS.keys()].map((name) => [name, longList(name, 'record', isPlainObject, RECORD)]));
 
 export const listQuery = z.object({
     since: z
@@ -40,7 +58,7 @@ export const saveBody = z.looseObject({
     saveId: idField,
     title: titleField.optional(),
     ...recordLists,
-    removed: z.array(z.string().max(200)).optional(),
+    removed: longList('removed', 'id', (id) => typeof id === 'string' && id.length <= 200, {type: 'string'}),
 });
 
 export const setAsideBody = z.looseObject({baseVersion: versionField, saveId: idField, title: titleField, ...recordLists});
