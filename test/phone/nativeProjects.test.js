@@ -65,7 +65,12 @@ test("both apps take the code's link scheme", () => {
 test('both apps start the component that index.js registers', () => {
     const {name} = JSON.parse(read('app.json'));
     expect(read('android/app/src/main/java/com/scenelark/MainActivity.kt')).toContain(`getMainComponentName(): String = "${name}"`);
-    expect(appDelegate).toContain(`withModuleName: "${name}"`);
+    expect(appDelegate).toContain(`reactNativeFactoryModuleName = "${name}"`);
+});
+
+test('the iOS app has the scene delegate that iOS 27 demands', () => {
+    expect(plist).toContain('<string>$(PRODUCT_MODULE_NAME).SceneDelegate</string>');
+    expect(appDelegate).toContain('class SceneDelegate: ExpoAppSceneDelegate');
 });
 
 test("Xcode has package.json's version", () => {
