@@ -68,6 +68,7 @@ test.each([
     expect(game.shows('Lamp')).toBe(false);
     game.send('nextStep');
     game.send('nextStep');
+    ['Hull', 'Hull'].forEach((name) => game.send('tap', name));
     expect(game.heading()).toBe('Who can help?');
 
     taps.forEach((name) => game.send('tap', name));

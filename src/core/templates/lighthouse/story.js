@@ -2,6 +2,10 @@ import {viewOf} from '../placing.js';
 
 export const WHOLE_ISLAND = viewOf([0, 1.35, 0], {away: 11.8, side: 8, above: 21});
 
+export const ALOFT = {id: 'aloft', name: 'Aloft', shown: false};
+
+const aloft = (type, value) => ({type, counterId: ALOFT.id, value});
+
 const VIEWS = {
     choice: viewOf([0.4, 1.85, -0.2], {away: 8.4, side: 8, above: 12}),
     cottage: viewOf([0, 1.7, -0.1], {away: 5.8, side: -4, above: 10}),
@@ -68,7 +72,11 @@ export function addStory(kit, {tower, lamp, cottage, candles, boat, balloon, fla
     onTap(cottage, keeper);
     onTap(balloon, pilot);
     onTap(tower, lit);
-    onTap(boat, led);
+    // The boat can be led only from the balloon: there Aloft is 1, so a tap takes it to 2 for an instant.
+    kit.rule({type: 'tap', objectIds: [boat]}, aloft('addToCounter', 1), aloft('addToCounter', -1));
+    kit.rule(aloft('counter', 2), {type: 'goToStep', stepId: led});
     [home, led].forEach((stepId) => kit.rule({type: 'stepBegins', stepId}, {type: 'playMotion', objectIds: [boat]}));
-    [dusk, choice, pilot, lit].forEach((stepId) => kit.rule({type: 'stepBegins', stepId}, {type: 'putBack', objectIds: [boat]}));
+    [dusk, choice, pilot, lit].forEach((stepId) =>
+        kit.rule({type: 'stepBegins', stepId}, {type: 'putBack', objectIds: [boat]}, aloft('setCounter', Number(stepId === pilot))),
+    );
 }
