@@ -1,4 +1,5 @@
 import {Platform} from 'react-native';
+import {timeoutManager} from '@tanstack/react-query';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {App} from 'app/App';
 import {toolbox} from 'app/editor/tools';
@@ -22,6 +23,8 @@ jest.mock('infra/media/savePicture', () => ({savePicture: async (uri) => ({uri})
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 
 configure({asyncUtilTimeout: 30000});
+// Cached answers expire after minutes, which would keep Jest from ending.
+timeoutManager.setTimeoutProvider({setTimeout: (work, ms) => setTimeout(work, ms).unref(), clearTimeout, setInterval, clearInterval});
 
 const SYSTEMS = [
     {os: 'ios', width: 390, height: 844, template: 'Lucky Lane'},
@@ -116,6 +119,7 @@ describe.each(SYSTEMS)('on $os at $width × $height', ({os, template, ...size}) 
         await screen.findByText('Read as');
         await press('Make chart', 'Edit data', 'Close', 'Close');
         await press('Add', 'Sketch', 'Guide', 'Close', 'Mirror', 'Close', 'Done');
+        await press('Add', 'Search', 'Back');
 
         await press('Play', 'Pause', 'Stop', 'Save');
         await screen.findByText('Saved');

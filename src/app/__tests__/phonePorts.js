@@ -48,6 +48,9 @@ function standIns() {
         paceFrames,
         snapshots: glSnapshots,
         speech: {speak: async () => {}, stop() {}},
+        camera: {access: async () => 'denied'},
+        motion: {isAvailable: async () => true},
+        gallery: {isDenied: async () => false},
         WebView: () => <View />,
     };
 }
