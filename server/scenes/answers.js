@@ -15,7 +15,12 @@ export const summaryAnswer = z.object({
     updatedBy: device,
 });
 
-export const listAnswer = z.object({scenes: z.array(summaryAnswer), cursor: z.string(), hasMore: z.boolean()});
+export const listAnswer = z.object({
+    scenes: z.array(summaryAnswer),
+    cursor: z.string(),
+    hasMore: z.boolean(),
+    restored: z.literal(true).optional().describe('The server went back to a backup since that cursor, and lists every scene again'),
+});
 
 export const sceneAnswer = z.looseObject({
     ...summaryAnswer.shape,

@@ -5,6 +5,7 @@ import {addHistoryRoutes} from './historyRoutes.js';
 import {defineSceneModels} from './models.js';
 import {pruneHistory} from './pruning.js';
 import {createRecords} from './records.js';
+import {restartClocks} from './restoring.js';
 import {addSceneRoutes} from './routes.js';
 import {createSceneRows} from './sceneRows.js';
 import {createThumbnails} from './thumbnails.js';
@@ -28,6 +29,12 @@ export function setUpScenes(context) {
         usage: '',
         summary: 'Drops expired scene versions now, as the nightly job does',
         run: async () => `Pruned the History of ${countOf(await prune(), 'scene')}.`,
+    });
+    context.command({
+        name: 'after-restore',
+        usage: '',
+        summary: 'Has devices send again what they synced after the backup was made',
+        run: async () => `The devices of ${countOf(await restartClocks(context), 'account')} will compare their scenes with the server’s.`,
     });
 
     context.events.on('account.purge', async ({userId}, transaction) => {

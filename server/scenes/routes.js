@@ -19,7 +19,7 @@ export function addSceneRoutes(context, {rows, records, history, writer, thumbna
         response: listAnswer,
         async handler({query, user, device}) {
             await context.accounts.recordSync(device.id);
-            return rows.changedSince(user.id, query.since || '0');
+            return rows.changedSince(user.id, query.since);
         },
     });
 

@@ -36,10 +36,14 @@ export function createSceneRows({sql, sequelize}, {Scene}) {
             await scene.update({...values, tick}, {transaction});
         },
 
-        async changedSince(ownerId, since) {
+        /** A cursor that this database can't have given lists everything again, with `restored`. */
+        async changedSince(ownerId, cursor) {
+            const [clock = {first: '0', tick: '0'}] = await sql('SELECT first_tick AS first, tick FROM scene_clocks WHERE owner_id = $1', [ownerId]);
+            const restored = Boolean(cursor) && (BigInt(cursor) < BigInt(clock.first) || BigInt(cursor) > BigInt(clock.tick));
+            const since = cursor && !restored ? cursor : clock.first;
             const rows = await Scene.findAll({where: {ownerId, tick: {[Op.gt]: since}}, order: ['tick'], limit: LIST_PAGE + 1, raw: true});
             const page = rows.slice(0, LIST_PAGE);
-            return {scenes: page.map(summaryOf), cursor: page.at(-1)?.tick ?? since, hasMore: rows.length > LIST_PAGE};
+            return {scenes: page.map(summaryOf), cursor: page.at(-1)?.tick ?? since, hasMore: rows.length > LIST_PAGE, ...(restored && {restored})};
         },
     };
 }

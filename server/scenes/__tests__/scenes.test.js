@@ -1,11 +1,10 @@
-import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import {join} from 'node:path';
-import {promisify} from 'node:util';
 import pg from 'pg';
 import {MB} from '../../../src/core/limits.js';
 import {addRecord} from '../../../src/core/scene/index.js';
+import {runAdmin} from '../../../test/support/admin.js';
 import {makeGlb, makeJpeg, makePng} from '../../../test/support/fixtures.js';
 import {numberedId as id} from '../../../test/support/ids.js';
 import {createRemoteScene} from '../../../test/support/remoteScene.js';
@@ -55,6 +54,7 @@ test('a device gets a long list page by page', async () => {
         `INSERT INTO scenes (id, owner_id, title, version, tick) SELECT gen_random_uuid(), $1, 'Scene ' || n, 1, n FROM generate_series(1, 450) n`,
         [ann.id],
     );
+    await server.sql('INSERT INTO scene_clocks VALUES ($1, 450)', [ann.id]);
     expect(await listSince()).toMatchObject({hasMore: true, scenes: {length: 200}});
     const device = await startSyncDevice(ann);
     await device.sync.pull();
@@ -106,7 +106,7 @@ test('after 30 days History lets go, and a device that was away that long still 
         await server.sql(`UPDATE ${table} SET created_at = now() - interval '31 days' WHERE scene_id = ANY($1)`, [[aged.id, deleted.id]]);
     }
     await aged.save({objects: [cube(3)]});
-    await promisify(execFile)(process.execPath, ['server/admin.js', 'prune-history'], {env: server.env});
+    await runAdmin(server, 'prune-history');
 
     expect((await aged.history()).items.map((item) => item.id)).toEqual(['3', '2']);
     expect(await server.sql('SELECT id FROM scene_records WHERE scene_id = $1 OR (scene_id = $2 AND id = $3)', [deleted.id, aged.id, id(2)])).toEqual([]);
@@ -140,5 +140,34 @@ test('a side that is set aside brings its file, though the server dropped it whi
     await device.conflicts.resolve(scene.id, {choice: 'keepOther', version: 2});
     await device.sync.flush(scene.id);
     expect(await ann.must.get(`/assets/${asset.id}`)).toEqual(model);
+    device.stop();
+});
+
+test('after the server goes back to a backup, a device brings back what it had synced since', async () => {
+    const [same, changed, unopened] = await Promise.all(['Same', 'Changed', 'Unopened'].map((title) => createRemoteScene(ann, {title, objects: [cube(1)]})));
+    const tables = ['scenes', 'scene_records', 'scene_versions'];
+    const ownedBy = (table) => (table === 'scenes' ? `owner_id = '${ann.id}'` : 'scene_id IN (SELECT id FROM kept_scenes)');
+    await server.sql(tables.map((table) => `CREATE TABLE kept_${table} AS SELECT * FROM ${table} WHERE ${ownedBy(table)}`).join(';'));
+
+    const device = await startSyncDevice(ann);
+    await device.sync.pull();
+    await Promise.all([same, changed].map((scene) => device.sync.fetchFiles(scene.id)));
+    await device.library.rename(changed.id, 'Mine');
+    const newer = await device.library.create({title: 'Newer', entries: [{collection: 'objects', record: cube(2)}]});
+    const syncAll = () => device.sync.pull().then(() => Promise.all([same.id, changed.id, unopened.id, newer].map(device.sync.push)));
+    await syncAll();
+
+    await server.sql([`DELETE FROM scenes WHERE ${ownedBy('scenes')}`, ...tables.map((table) => `INSERT INTO ${table} TABLE kept_${table}`)].join(';'));
+    await runAdmin(server, 'after-restore');
+    // The same version number as the device's, with other content.
+    expect(await changed.save({objects: [cube(3)]})).toEqual({version: 2});
+    await syncAll();
+
+    const states = Object.fromEntries((await device.library.list()).map(({title, syncState}) => [title, syncState]));
+    expect(states).toEqual({Same: 'synced', Unopened: 'synced', Newer: 'synced', Mine: 'conflict'});
+    expect([(await same.read()).version, (await ann.must.get(`/scenes/${newer}`)).objects]).toEqual([1, [cube(2)]]);
+    await device.conflicts.resolve(changed.id, {choice: 'merge', version: 2});
+    await syncAll();
+    expect(await changed.read()).toMatchObject({version: 3, title: 'Mine', objects: {length: 2}});
     device.stop();
 });

@@ -33,7 +33,7 @@
  * @property {<T>(work: (tx: SceneStore) => Promise<T>) => Promise<T>} transaction
  * @property {(listener: (ids: string[]) => void) => () => void} subscribe hears which rows changed, after the commit
  * @property {(id: string) => Promise<SceneRow | undefined>} get
- * @property {(filter: 'waiting' | 'outOfStep' | 'lackingFiles' | 'staleThumbnail' | 'downloaded') => Promise<SceneRow[]>} where
+ * @property {(filter: 'waiting' | 'outOfStep' | 'lackingFiles' | 'staleThumbnail' | 'downloaded' | 'everSynced') => Promise<SceneRow[]>} where
  * @property {(rows: object[]) => Promise<void>} put adds or updates rows that all name the same fields
  * @property {(id: string, patch: object) => Promise<void>} update
  * @property {(sceneId: string) => Promise<object[]>} entries the present records; `syncedEntries` gives the base

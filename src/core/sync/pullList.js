@@ -1,4 +1,5 @@
 import {hasOwnChanges, inStepWith} from './rows.js';
+import {startOver} from './startOver.js';
 
 async function storeSummaries(tx, summaries) {
     const known = new Map((await tx.getMany(summaries.map(({id}) => id))).map((row) => [row.id, row]));
@@ -23,8 +24,11 @@ export async function pullList({api, store}) {
     let page;
     do {
         page = await api.get('/scenes', {query: {since: await store.cursor()}});
-        const {scenes, cursor} = page;
+        const {scenes, cursor, restored} = page;
         await store.transaction(async (tx) => {
+            if (restored) {
+                await startOver(tx);
+            }
             await storeSummaries(tx, scenes);
             await tx.setCursor(cursor);
         });

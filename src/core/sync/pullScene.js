@@ -47,13 +47,13 @@ export async function downloadRecords(parts, row, {revive = false} = {}) {
     });
 }
 
-/** Takes the server's changes into a scene that has none of its own. If the user edits meanwhile, it does nothing. */
+/** Takes the server's changes into a scene that has none of its own. If the user edits meanwhile, or the server has gone back, it does nothing. */
 export async function pullChanges(parts, row) {
     const {store, openScenes} = parts;
     const answer = await fetchScene(parts, row.id, row.baseVersion);
     await openScenes.change(row.id, async () => {
         const fresh = await store.get(row.id);
-        if (hasOwnChanges(fresh) || !fresh.downloaded || fresh.baseVersion !== row.baseVersion) {
+        if (hasOwnChanges(fresh) || !fresh.downloaded || fresh.baseVersion !== row.baseVersion || answer.version < row.baseVersion) {
             return null;
         }
         if (answer.deleted) {
@@ -75,6 +75,25 @@ export async function pullChanges(parts, row) {
     });
 }
 
+/** A scene that has started over needs no choice when the server has the very same. */
+async function adoptIfAlike(tx, row, answer) {
+    const entries = row.baseVersion === 0 && !row.deleting && !answer.deleted && entriesFromWire(answer);
+    if (!entries || changesBetween(byId(await tx.entries(row.id)), byId(entries)).length > 0) {
+        return false;
+    }
+    await tx.dropRecords(row.id);
+    await tx.writeSynced(row.id, asAdded(entries));
+    await tx.setOtherSide(row.id, null);
+    await tx.update(row.id, {
+        ...inStepWith(answer),
+        serverVersion: Math.max(row.serverVersion, answer.version),
+        conflictVersion: 0,
+        unsent: false,
+        cause: null,
+    });
+    return true;
+}
+
 /** Marks a conflict, and stores the other side so that the user can choose without a connection. */
 export async function pullOtherSide(parts, {id}) {
     const known = await parts.store.get(id);
@@ -85,6 +104,9 @@ export async function pullOtherSide(parts, {id}) {
     const answer = await fetchScene(parts, id, row.baseVersion);
     await parts.store.transaction(async (tx) => {
         const fresh = await tx.get(id);
+        if (fresh.baseVersion !== row.baseVersion || (await adoptIfAlike(tx, fresh, answer))) {
+            return;
+        }
         // Deleted on both sides, there is nothing left to choose.
         const agreed = answer.deleted && fresh.deleting;
         await tx.setOtherSide(id, agreed ? null : answer);

@@ -13,6 +13,7 @@ const FILTERS = {
     lackingFiles: `${LISTED} AND NOT filesReady AND (keepOffline OR (downloaded AND usedAt > 0))`,
     staleThumbnail: `iif(gone, thumbnail IS NOT NULL, NOT ${WAITING} AND serverThumbnailKey IS NOT NULL AND thumbnailKey IS NOT serverThumbnailKey)`,
     downloaded: 'downloaded',
+    everSynced: 'serverVersion > 0',
 };
 
 const withSortTitle = (row) => (row.title === undefined ? row : {...row, sortTitle: foldText(row.title)});
