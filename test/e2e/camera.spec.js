@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+import {newObject} from '../../src/core/scene/index.js';
 import {publishScene} from '../support/publication.js';
 import {SENSORS, isFeed, point, pointSideways, withFakeCamera} from './support/camera.js';
 import {editorOf, shape} from './support/editor.js';
@@ -5,15 +7,17 @@ import {expect, test} from './support/index.js';
 
 test.use({launchOptions: withFakeCamera()});
 
+const DEGREE = Math.PI / 180;
 const ROOM = {x: 10, y: 580, width: 60, height: 60};
-// How far 10° moves a point of the room across a screen whose 844 points take in 67°.
-const TEN_DEGREES = (422 * Math.tan(Math.PI / 18)) / Math.tan((33.5 * Math.PI) / 180);
+// How far 10° moves a point of the room across a screen whose 844 points take in 67°, tipped down by 25°.
+const TEN_DEGREES = (422 * Math.tan(10 * DEGREE) * Math.cos(25 * DEGREE)) / Math.tan(33.5 * DEGREE);
 const isRed = ([r, g, b]) => r > 120 && g < 70 && b < 70;
 
 test('the camera view: denied, allowed, turned, placed, drawn in, and played', async ({server, openPhone}) => {
     const user = await server.signUp();
     const viewpoint = {position: [1, 2, 4], target: [0, 0.25, 0]};
-    const publication = await publishScene(user, {}, {viewpoint, objects: [shape('Cube', 'cube', {color: '#E01010'})]});
+    const lamp = newObject({id: randomUUID(), kind: 'light', position: [-0.7, 0.25, 0.5], lightProps: {color: '#0000FF', intensity: 6, range: 0.6}});
+    const publication = await publishScene(user, {}, {viewpoint, objects: [shape('Cube', 'cube', {color: '#E01010'}), lamp]});
     await user.must.post(`/collect/${publication.id}`);
     const phone = await openPhone({user, permissions: SENSORS});
     const {page, context, touch} = phone;
@@ -47,11 +51,16 @@ test('the camera view: denied, allowed, turned, placed, drawn in, and played', a
         await expect.poll(feedShare).toBeGreaterThan(0.5);
     });
 
+    await test.step('a coloured light falls on the real floor', async () => {
+        const [, , blue] = (await phone.pixels()).at(await editor.onScreen([-0.7, 0, 0.65]));
+        expect(blue).toBeGreaterThan(80);
+    });
+
     await test.step('the scene stays put as the device turns, and Recentre fetches it', async () => {
         expect(await cubeX()).toBeCloseTo(195, 0);
         await turnTo(10);
         const cube = (await phone.pixels()).find(isRed);
-        expect(Math.abs(cube.x - 195 - TEN_DEGREES * Math.cos((25 * Math.PI) / 180))).toBeLessThan(8);
+        expect(Math.abs(cube.x - 195 - TEN_DEGREES)).toBeLessThan(8);
         await turnTo(90);
         await editor.press('Recentre');
         await expect.poll(cubeX).toBeCloseTo(195, 0);
@@ -122,6 +131,8 @@ test('the camera view: denied, allowed, turned, placed, drawn in, and played', a
         await expect.poll(feedShare).toBeGreaterThan(0.5);
         await expect(page.getByText('It follows turning, not walking')).toHaveCount(0);
         await pointSideways(phone, {left: 10});
-        await expect.poll(async () => Math.abs((await cubeX()) - 422 - TEN_DEGREES * Math.cos((25 * Math.PI) / 180))).toBeLessThan(8);
+        await expect.poll(async () => Math.abs((await cubeX()) - 422 - TEN_DEGREES)).toBeLessThan(8);
+        const [foot, head] = [await editor.onScreen([0, 0, 0]), await editor.onScreen([0, 0.5, 0])];
+        expect(foot.y - head.y).toBeGreaterThan(5 * Math.abs(foot.x - head.x));
     });
 });

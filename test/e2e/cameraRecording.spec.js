@@ -33,7 +33,7 @@ async function sceneFor(user) {
 test('Record Video: over the camera in Play, on the backdrop while sketching, and when things go wrong', async ({server, openPhone}) => {
     const user = await server.signUp();
     await storeScene(user, await sceneFor(user));
-    const phone = await openPhone({user, permissions: ['camera', ...SENSORS]});
+    const phone = await openPhone({user, device: 'small', permissions: ['camera', ...SENSORS]});
     const {page, touch} = phone;
     const editor = editorOf(phone);
     const filesLeft = () => page.evaluate((id) => window.scenelark.ports.files.list(`${id}/recording`), user.id);
@@ -49,9 +49,12 @@ test('Record Video: over the camera in Play, on the backdrop while sketching, an
     let clock = await holdClock(page);
 
     await test.step('offline, Play becomes an MP4 with the camera, the moving scene, its media, the score and the caption', async () => {
-        await editor.press('More', 'Record', 'Playing');
+        await editor.press('Play');
         await expect(page.getByRole('heading', {name: 'Gravity'})).toBeVisible();
-        await clock.step(10);
+        await editor.press('Record a video');
+        await expect(page.getByRole('timer')).toHaveText('0:00');
+        await clock.step(5);
+        await clock.step(1, 500);
         await expect(page.getByRole('timer')).toHaveText('0:01');
         await editor.press('Finish');
         await expect(editor.button('Save to gallery')).toBeVisible(ENCODING);
@@ -73,7 +76,7 @@ test('Record Video: over the camera in Play, on the backdrop while sketching, an
     await test.step('leaving the app, and even closing it, keeps what was recorded', async () => {
         await editor.toggle('Camera view').tap();
         await editor.press('More', 'Record', 'Editing', 'Add', /^Sketch/);
-        await touch.trace([100, 150, 200, 250, 290].map((x) => ({x, y: 330})));
+        await touch.trace([100, 150, 200, 250].map((x) => ({x, y: 220})));
         await clock.step(3);
         await setVisibility('hidden');
         await expect(page.getByText('Your recording is kept')).toBeVisible();
@@ -111,7 +114,7 @@ test('Record Video: over the camera in Play, on the backdrop while sketching, an
 
     await test.step('it stops by itself at three minutes, and making a video can be cancelled', async () => {
         clock = await holdClock(page);
-        await editor.press('Play', 'Record a video');
+        await editor.press('More', 'Record', 'Editing');
         await expect(page.getByRole('timer')).toBeVisible();
         await clock.step(1, 200000);
         await editor.press('Cancel');

@@ -1,5 +1,6 @@
 import {EventEmitter} from 'node:events';
 import {createContext, runInContext} from 'node:vm';
+import nitroPackage from 'react-native-nitro-modules/package.json';
 
 const SCREEN = {width: 390, height: 844, scale: 3, fontScale: 1};
 
@@ -44,6 +45,9 @@ const nativeModules = (platform, report) =>
         NativeUnimoduleProxy: null,
     });
 
+// Nitro compares its two halves' versions, and vision-camera starts listing cameras as it loads.
+const nitroModules = () => stub({version: nitroPackage.version, createHybridObject: () => stub({createDeviceFactory: () => new Promise(() => {})})});
+
 const expoModules = () => registry({ExpoGo: null, ExpoUpdates: null, NativeModulesProxy: null, ExponentConstants: {manifest: null}});
 
 /**
@@ -61,7 +65,7 @@ export function startOnStubbedPhone(code, platform) {
         nativeFabricUIManager: stub(),
         nativeLoggingHook() {},
         __OPSQLiteProxy: stub(),
-        NitroModulesProxy: stub(),
+        NitroModulesProxy: nitroModules(),
         expo: stub({modules: expoModules(), EventEmitter}),
         ...{setTimeout: () => 0, setInterval: () => 0, requestAnimationFrame: () => 0},
         ...{clearTimeout() {}, clearInterval() {}, cancelAnimationFrame() {}},

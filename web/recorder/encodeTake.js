@@ -7,7 +7,7 @@ import {createPainter} from './createPainter';
 
 const CODEC = 'avc';
 const QUALITY = new Quality({bitrate: 5e6});
-const REPORT_EVERY = 5;
+const REPORT_EVERY_MS = 100;
 
 // Some web views throw instead of saying no.
 export const canEncode = () => canEncodeVideo(CODEC, {width: 1280, height: 720, quality: QUALITY}).catch(() => false);
@@ -28,6 +28,7 @@ export async function encodeTake(take, canvas) {
     await output.start();
 
     let frame = 0;
+    let reportedAt = 0;
     for (let index = 0; index < take.parts; index++) {
         const part = await openPart(logPartName(index));
         const {until, moments} = JSON.parse(new TextDecoder().decode(await part.read()));
@@ -35,8 +36,9 @@ export async function encodeTake(take, canvas) {
         for (; frame < until; frame++) {
             await painter.paint(frame / FRAME_RATE, byFrame.get(frame));
             await source.add(frame / FRAME_RATE, 1 / FRAME_RATE);
-            if (frame % REPORT_EVERY === 0) {
+            if (performance.now() - reportedAt > REPORT_EVERY_MS) {
                 await call('progress', {frames: frame + 1});
+                reportedAt = performance.now();
             }
         }
     }

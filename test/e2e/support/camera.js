@@ -18,7 +18,7 @@ export const isFeed = ([r, g, b]) => g > 100 && r < 40 && b < 40;
 export const point = ({cdp}, {left = 0, down = 25} = {}) =>
     cdp.send('DeviceOrientation.setDeviceOrientationOverride', {alpha: (100 + left) % 360, beta: 90 - down, gamma: 0});
 
-/** The same for a phone on its side, with its top to the left. */
+/** The same for a phone on its side, with its top to the left. Playwright's screenshots undo the screen's angle. */
 export async function pointSideways({cdp, page}, {left = 0, down = 25} = {}) {
     const size = {width: 844, height: 390};
     await page.setViewportSize(size);

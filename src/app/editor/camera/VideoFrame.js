@@ -6,6 +6,9 @@ import {IconButton, useAppActive, useReduceMotion, useToast} from 'app/component
 import {usePorts} from 'app/providers/PortsProvider';
 import {makeStyles} from 'app/theme';
 
+const PLAY = {icon: Play, label: 'Play the video'};
+const PAUSE = {icon: Pause, label: 'Pause the video'};
+
 /** The largest rounded frame of that shape that fits the room it is given. */
 export function VideoFrame({aspect, children}) {
     const styles = useStyles();
@@ -30,14 +33,7 @@ export function VideoPreview({uri}) {
     return (
         <>
             <VideoView uri={uri} loop muted paused={paused || !isInFront} startAt={() => 0} onTime={() => {}} onError={explain} />
-            <IconButton
-                variant="floating"
-                filled
-                icon={paused ? Play : Pause}
-                label={paused ? 'Play the video' : 'Pause the video'}
-                onPress={() => setPaused(!paused)}
-                style={styles.pause}
-            />
+            <IconButton variant="floating" filled {...(paused ? PLAY : PAUSE)} onPress={() => setPaused(!paused)} style={styles.pause} />
         </>
     );
 }
