@@ -22,7 +22,7 @@ function endOfText(bytes, start) {
 
 /**
  * A size limit alone doesn't bound the work: a few megabytes of `{}` or of field names
- * take seconds and a gigabyte to parse. So texts, lists and objects are counted first.
+ * take seconds and a gigabyte to parse. So fields, lists and objects are counted first.
  */
 function checkShape(_req, _res, bytes, encoding) {
     if (encoding !== 'utf-8') {
@@ -34,9 +34,9 @@ function checkShape(_req, _res, bytes, encoding) {
     for (let at = 0; at < bytes.length; at++) {
         const byte = bytes[at];
         if (byte === QUOTE) {
-            parts += 1;
             at = endOfText(bytes, at);
         } else if (byte === COLON) {
+            parts += 1;
             fields += 1;
         } else if (byte === OPEN_LIST || byte === OPEN_OBJECT) {
             parts += 1;
