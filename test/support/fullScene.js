@@ -6,9 +6,13 @@ const BRUSHES = ['taper', 'tube', 'ribbon', 'glow', 'dots', 'ink', 'marker', 'le
 const COLORS = ['#F7A1BC', '#F0704F', '#F6B234', '#5FB883', '#4F9BE3', '#8B6FD6'];
 
 function scribble(random, length) {
-    const point = [0, 0, 0].map(() => random.between(-0.4, 0.4));
-    const heading = [0, 0, 0].map(() => random.between(-0.004, 0.004));
-    return Array.from({length}, () => point.map((_, axis) => (point[axis] += heading[axis] += random.between(-0.001, 0.001))));
+    let point = [0, 0, 0].map(() => random.between(-0.4, 0.4));
+    let heading = [0, 0, 0].map(() => random.between(-0.004, 0.004));
+    return Array.from({length}, () => {
+        heading = heading.map((step) => step + random.between(-0.001, 0.001));
+        point = point.map((value, axis) => value + heading[axis]);
+        return point;
+    });
 }
 
 /**
