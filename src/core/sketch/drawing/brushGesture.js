@@ -19,13 +19,28 @@ export const TOUCH_SLACK = 9;
 // On objects, a line breaks where its depth changes this many times faster than it moves across the screen.
 const CLIFF = 8;
 
+// A fast hand's touches lie far apart. On a curved guide, more are made up between them, this many points apart.
+const CURVE_STEP = 6;
+const MOST_STEPS = 8;
+
+function touchesBetween(from, to) {
+    const steps = Math.min(MOST_STEPS, Math.ceil(travelBetween(from, to) / CURVE_STEP));
+    return Array.from({length: Math.max(0, steps - 1)}, (_, index) => {
+        const share = (index + 1) / steps;
+        const ray = from.ray.clone();
+        ray.origin.lerp(to.ray.origin, share);
+        ray.direction.lerp(to.ray.direction, share).normalize();
+        return {...to, ray, time: from.time + (to.time - from.time) * share};
+    });
+}
+
 /**
  * One touch of the brush, from down to up. It draws where the touch meets the guide, and leaves a gap where it misses.
  * `guideNow()` gives the guide (guides.js, or `{shape: 'surface'}`), which is `loose` when it isn't fixed in the world.
  */
 export function startBrushGesture({pad, probe, guideNow, symmetry, varyWidth, joinStrokes, ...style}) {
     const {thickness, scatter} = brushNamed(style.brush);
-    const options = {...style, copies: symmetryMatrices(symmetry), gesture: pad.newId()};
+    const options = {...style, copies: symmetryMatrices(symmetry), gesture: pad.newId(), clings: guideNow().shape === 'surface' && !style.straight};
     const widthOf = varyWidth ? createWidthTracker() : () => 1;
     let line = null;
     let last = null;
@@ -59,20 +74,25 @@ export function startBrushGesture({pad, probe, guideNow, symmetry, varyWidth, jo
         ending?.end();
     }
 
+    function drawTo(touch) {
+        const hit = shift === null ? firstHitFor(touch) : hitFor(touch);
+        const mark = hit && {...hit, width: widthOf(touch)};
+        const metresPerPoint = hit && touch.pointAngle * hit.point.distanceTo(touch.ray.origin);
+        const leap = hit && line && guideNow().shape === 'surface' ? hit.point.distanceTo(last.point) / metresPerPoint : 0;
+        if (!hit || (leap > 0 && leap > CLIFF * (2 + travelBetween(last.touch, touch)))) {
+            end();
+        }
+        if (hit) {
+            line?.extend(mark);
+            line ??= startLine(pad, mark, {...options, metresPerPoint});
+            last = {point: hit.point, touch};
+        }
+    }
+
     return {
         move(touch) {
-            const hit = shift === null ? firstHitFor(touch) : hitFor(touch);
-            const mark = hit && {...hit, width: widthOf(touch)};
-            const metresPerPoint = hit && touch.pointAngle * hit.point.distanceTo(touch.ray.origin);
-            const leap = hit && line && guideNow().shape === 'surface' ? hit.point.distanceTo(last.point) / metresPerPoint : 0;
-            if (!hit || (leap > 0 && leap > CLIFF * (2 + travelBetween(last.touch, touch)))) {
-                end();
-            }
-            if (hit) {
-                line?.extend(mark);
-                line ??= startLine(pad, mark, {...options, metresPerPoint});
-                last = {point: hit.point, touch};
-            }
+            const curved = line && !style.straight && guideNow().shape !== 'plane';
+            [...(curved ? touchesBetween(last.touch, touch) : []), touch].forEach(drawTo);
         },
         end,
         shown: () => line?.shown(),

@@ -23,9 +23,9 @@ const firstPoints = ({positions, widths, normals}, count) => ({
 /**
  * One unbroken line on a sketchpad, with its symmetric copies.
  * @param {{point: Vector3, normal: Vector3, width: number}} start a mark in the world, as `extend` takes too
- * @param {{brush, color, size, smoothing, straight, copies: Matrix4[], metresPerPoint: number, gesture}} options
+ * @param {{brush, color, size, smoothing, straight, clings, copies: Matrix4[], metresPerPoint: number, gesture}} options
  */
-export function startLine(pad, start, {brush, color, size, smoothing, straight, copies, metresPerPoint, gesture}) {
+export function startLine(pad, start, {brush, color, size, smoothing, straight, clings, copies, metresPerPoint, gesture}) {
     const {thickness, faces, scatter} = brushNamed(brush);
     const frame = pad.frameAt(start.point);
     const unframe = frame.clone().invert();
@@ -40,9 +40,9 @@ export function startLine(pad, start, {brush, color, size, smoothing, straight, 
     const sampleOf = ({point, normal, width}) => [
         ...point.clone().applyMatrix4(unframe).toArray(),
         straight ? 1 : width,
-        ...(faces ? normal.clone().applyNormalMatrix(unturn).toArray() : [0, 0, 0]),
+        ...(faces || clings ? normal.clone().applyNormalMatrix(unturn).toArray() : [0, 0, 0]),
     ];
-    const newPen = () => createPen(sampleOf(start), {spacing, smoothing: straight ? 0 : smoothing, longestGap});
+    const newPen = () => createPen(sampleOf(start), {spacing, smoothing: straight ? 0 : smoothing, longestGap, clings, faces: Boolean(faces)});
     const room = () => Math.floor(pad.pointsLeft() / copies.length);
     const strokesAlong = (path) => ownCopies.map((copy, index) => ({...style, id: ids[index], path: index ? transformPath(path, copy) : path}));
 

@@ -19,13 +19,16 @@ function isWorthKeeping(kept, sample, next, longestGap) {
     );
 }
 
-function pathFrom(samples) {
+function pathFrom(samples, faces) {
     const path = emptyPath();
     for (let index = 0; index < samples.length; index++) {
         const sample = samples[index];
         path.positions.push(sample[0], sample[1], sample[2]);
         path.widths.push(sample[3]);
         path.normals.push(sample[4], sample[5], sample[6]);
+    }
+    if (!faces) {
+        path.normals.fill(0);
     }
     return path;
 }
@@ -34,7 +37,7 @@ function pathFrom(samples) {
  * Turns a hand's samples into a path: smoothed, and with only the points that its shape needs, at most `longestGap` apart.
  * @param {import('./smoothing.js').Sample} start
  */
-export function createPen(start, {spacing, smoothing, longestGap}) {
+export function createPen(start, {spacing, smoothing, longestGap, clings, faces = true}) {
     let kept = [start];
     let waiting = null;
 
@@ -45,7 +48,7 @@ export function createPen(start, {spacing, smoothing, longestGap}) {
         return next;
     }
 
-    const smoother = createSmoother(start, {spacing, smoothing, onSettle: (sample) => (waiting = consider(kept, waiting, sample))});
+    const smoother = createSmoother(start, {spacing, smoothing, clings, onSettle: (sample) => (waiting = consider(kept, waiting, sample))});
 
     return {
         add: smoother.add,
@@ -55,7 +58,7 @@ export function createPen(start, {spacing, smoothing, longestGap}) {
         takeFullPath() {
             const full = kept.slice(0, LIMITS.strokePoints);
             kept = kept.slice(LIMITS.strokePoints - 1);
-            return pathFrom(full);
+            return pathFrom(full, faces);
         },
         /** The line as it would be if the hand lifted now: one path, or two if it has just passed a stroke's limit. */
         paths() {
@@ -65,7 +68,7 @@ export function createPen(start, {spacing, smoothing, longestGap}) {
                 samples.push(last);
             }
             const limit = LIMITS.strokePoints;
-            return (samples.length > limit ? [samples.slice(0, limit), samples.slice(limit - 1)] : [samples]).map(pathFrom);
+            return (samples.length > limit ? [samples.slice(0, limit), samples.slice(limit - 1)] : [samples]).map((part) => pathFrom(part, faces));
         },
     };
 }

@@ -64,6 +64,16 @@ test('on objects, a line follows the surface and breaks where it falls to the fl
     expectAll([onFloor], ({y}) => y, 0);
 });
 
+test.each(['marker', 'tube'])('a fast, smoothed %s line does not sink into a ball', (brush) => {
+    const ball = newObject({id: numberedId(1), kind: 'shape', position: [0, 1, 0], scale: [0.3, 0.3, 0.3], shapeProps: {type: 'sphere'}});
+    const {easel, draw} = open({brush, smoothing: 0.8, entries: [{collection: 'objects', record: ball}]});
+    easel.chooseGuide('surface');
+    const [line] = draw([145, 178, 212, 245].map((x, index) => ({x, y: index % 2 ? 440 : 405})));
+    const heights = line.map((point) => point.distanceTo(MIDDLE) - 0.15);
+    expect(Math.min(...heights)).toBeGreaterThan(-0.001);
+    expect(Math.max(...heights)).toBeLessThan(0.004);
+});
+
 test('a branch starts in the middle of its trunk, wherever the plane is and whatever leaves hide it', () => {
     const {easel, draw} = open({brush: 'tube'});
     draw(across({x: 195, y: 600}, {x: 195, y: 200}));
