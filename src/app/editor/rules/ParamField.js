@@ -10,14 +10,16 @@ import {NumberRow} from './NumberRow';
 import {ObjectPicker} from './ObjectPicker';
 import {Problem} from './Problem';
 
+const USUAL_CLIP = 'Its usual clip';
+
 /** A row that shows a param's value, and sets it to what `ask()` resolves with unless that is null. */
-function AskingRow({param, value, onChange, ask}) {
+function AskingRow({param, value, detail, onChange, ask}) {
     const {scene} = useEditor();
     async function change() {
         const answer = await ask();
         return answer !== null && onChange(answer);
     }
-    return <ListRow flush chevron label={param.label} detail={wordParam(scene, param, value)} onPress={change} />;
+    return <ListRow flush chevron label={param.label} detail={detail ?? wordParam(scene, param, value)} onPress={change} />;
 }
 
 function ObjectsField({param, value, when, onChange}) {
@@ -29,7 +31,13 @@ function ObjectsField({param, value, when, onChange}) {
     }
     return (
         <>
-            <ListRow flush chevron label={param.label} detail={wordParam(scene, param, value)} onPress={() => setPicking(true)} />
+            <ListRow
+                flush
+                chevron
+                label={param.label}
+                detail={value?.length > 0 || param.ifNone ? wordParam(scene, param, value) : 'None yet'}
+                onPress={() => setPicking(true)}
+            />
             {isPicking && <ObjectPicker {...{param, value}} standIns={standInsFor(param, when)} onDone={finish} />}
         </>
     );
@@ -62,10 +70,10 @@ function ClipField({part, when, onChange, ...props}) {
     function ask() {
         const ids = (part.objectIds ?? []).flatMap((id) => (id === THIS ? when.objectIds : id));
         const names = new Set(ids.flatMap((id) => stage.viewOf(id)?.clipNames?.() ?? []));
-        const options = ['', ...names].map((name) => ({value: name, label: name || 'Its usual clip', selected: name === (props.value ?? '')}));
+        const options = ['', ...names].map((name) => ({value: name, label: name || USUAL_CLIP, selected: name === (props.value ?? '')}));
         return dialogs.choose({title: 'Clip', options});
     }
-    return <AskingRow {...props} ask={ask} onChange={(name) => onChange(name || null)} />;
+    return <AskingRow {...props} detail={props.value ?? USUAL_CLIP} ask={ask} onChange={(name) => onChange(name || null)} />;
 }
 
 const FIELDS = {

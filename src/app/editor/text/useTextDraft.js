@@ -9,6 +9,9 @@ import {useEditor, useScene} from '../hooks';
 const SAMPLE = textSchema.parse({content: 'Text'});
 const PREVIEW = 'text';
 
+// Studio is light or dark by each viewer's theme, and this grey reads on both.
+const STUDIO_LABEL = '#6F8190';
+
 const firstLine = (content) => content.trim().split('\n')[0];
 
 function startingObject({scene, stage, freePose, newId}, labelFor) {
@@ -19,7 +22,8 @@ function startingObject({scene, stage, freePose, newId}, labelFor) {
     const box = stage.boundsOf([labelFor]).expandByPoint(stage.node(labelFor).getWorldPosition(new Vector3()));
     const top = box.getCenter(new Vector3()).setY(box.max.y);
     const size = tidy(Math.min(2, Math.max(0.01, Math.round(1800 * stage.view.metresPerPoint(top)) / 100)));
-    const color = stage.palette.dark ? PAINTS.Cream : PAINTS.Ink;
+    const contrasting = stage.palette.dark ? PAINTS.Cream : PAINTS.Ink;
+    const color = scene.settings().backdrop === 'studio' ? STUDIO_LABEL : contrasting;
     return newObject({
         ...fields,
         parentId: labelFor,

@@ -1,11 +1,17 @@
 import {SCENE} from '../../scene/schema.js';
 import {setField} from '../../scene/edits.js';
-import {CHOICES} from './choices.js';
+import {CHOICES, lackOf} from './choices.js';
 import {withInitials} from './params.js';
 import {THIS} from './targets.js';
 import {standInsFor} from './wording.js';
 
 const FIRST_COUNTER = {id: 'score', name: 'Score'};
+
+/** The scene's one object that has what a param needs, such as its only zone, in a list. */
+function onlyFit(scene, param) {
+    const fitting = scene.all('objects').filter((object) => !lackOf(scene, param, object));
+    return fitting.length === 1 ? [fitting[0].id] : [];
+}
 
 /**
  * A new trigger or action of a `table`, filled with the likeliest choices, and the `edits` that it needs: the first counter is made for it.
@@ -21,6 +27,9 @@ export function draftPart(scene, table, type, {when, objectIds}) {
             part.objectIds = standInsFor(param, when).includes(THIS) ? [THIS] : objectIds;
         } else if (first || param.kind === 'counter') {
             part[param.key] ??= first?.value ?? FIRST_COUNTER.id;
+        }
+        if (param.needs && !param.ifNone && !part[param.key]?.length) {
+            part[param.key] = onlyFit(scene, param);
         }
     });
     return {part, edits: needsCounter ? [setField(SCENE, 'counters', [FIRST_COUNTER])] : []};
