@@ -4,10 +4,12 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, useTheme} from 'app/theme';
 
-const LayoutContext = createContext({width: 390, height: 844, wide: false, insets: {top: 0, right: 0, bottom: 0, left: 0}});
+const LayoutContext = createContext({width: 390, height: 844, wide: false, short: false, insets: {top: 0, right: 0, bottom: 0, left: 0}});
 
-/** The app's own size and safe-area `insets`. `wide` is true on a tablet and in landscape. */
+/** The app's own size and safe-area `insets`. `wide` is true on a tablet and in landscape, and `short` on a phone in landscape. */
 export const useLayout = () => useContext(LayoutContext);
+
+const layoutOf = ({width, height}, insets) => ({width, height, wide: width >= 700 || width > height, short: width > height && height < 500, insets});
 
 function Measured({insets: given, children}) {
     const styles = useStyles();
@@ -15,7 +17,7 @@ function Measured({insets: given, children}) {
     const measured = useSafeAreaInsets();
     const insets = given ?? measured;
     const [size, setSize] = useState(null);
-    const layout = useMemo(() => size && {width: size.width, height: size.height, wide: size.width >= 700 || size.width > size.height, insets}, [size, insets]);
+    const layout = useMemo(() => size && layoutOf(size, insets), [size, insets]);
     return (
         <View style={styles.frame} onLayout={(event) => setSize(event.nativeEvent.layout)}>
             <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />

@@ -1,11 +1,12 @@
 import {LIMITS} from 'core/limits';
-import {Notice} from 'app/components';
+import {Notice, useLayout} from 'app/components';
 import {useEditor, useScene} from '../hooks';
 import {Panel} from '../Panel';
 import {Tile, TileGrid} from '../Tile';
 
 export function AddPanel() {
     const editor = useEditor();
+    const {short} = useLayout();
     const count = useScene().count('objects');
     return (
         <Panel title="Add to scene" subtitle={`${count} of ${LIMITS.sceneObjects} objects`}>
@@ -13,10 +14,11 @@ export function AddPanel() {
                 <Notice tone="warning" message={`Limit reached: a scene holds ${LIMITS.sceneObjects} objects`} detail="Delete one to make room." />
             ) : (
                 <TileGrid>
-                    {editor.toolbox.addTiles.map(({run, ...tile}) => (
+                    {editor.toolbox.addTiles.map(({run, hint, ...tile}) => (
                         <Tile
                             key={tile.title}
                             {...tile}
+                            hint={short ? undefined : hint}
                             onPress={() => {
                                 editor.closePanel();
                                 run(editor);

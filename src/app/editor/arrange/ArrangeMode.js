@@ -34,7 +34,7 @@ function useSelectionInSight() {
 /** The editor's usual state: select things, move them, and open the tools. */
 export function ArrangeMode({status, notice, onBack}) {
     const {toolbox} = useEditor();
-    const {wide} = useLayout();
+    const {wide, short} = useLayout();
     const roomy = useRoomy();
     const panel = useEditorState((state) => state.panel);
     const [listed, setListed] = useState(true);
@@ -49,7 +49,7 @@ export function ArrangeMode({status, notice, onBack}) {
             sidebar={roomy && listed && panel?.key !== 'objects' && <ObjectSidebar />}
             panel={OpenPanel && <OpenPanel {...panel.params} />}>
             <View style={styles.top}>
-                <View style={styles.topLeft}>
+                <View style={[styles.topLeft, short && styles.besideMiddle]}>
                     <View style={styles.chips}>
                         {roomy && (
                             <IconButton
@@ -69,8 +69,10 @@ export function ArrangeMode({status, notice, onBack}) {
                 {(wide || !OpenPanel) && <ViewButtons />}
             </View>
             <Spacer />
-            {(wide || !OpenPanel) && <SelectionBar />}
-            {(wide || !OpenPanel) && <Toolbar />}
+            <View style={[styles.bars, short && styles.oneLine]}>
+                {(wide || !OpenPanel) && <SelectionBar style={short && styles.leftBar} />}
+                {((wide && !short) || !OpenPanel) && <Toolbar style={short && styles.rightBar} />}
+            </View>
         </EditorLayout>
     );
 }
@@ -78,5 +80,10 @@ export function ArrangeMode({status, notice, onBack}) {
 const styles = StyleSheet.create({
     top: {flexShrink: 1, flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: 8, pointerEvents: 'box-none'},
     topLeft: {flex: 1, maxWidth: 400, gap: 8, pointerEvents: 'box-none'},
+    besideMiddle: {maxWidth: 290},
+    bars: {gap: 8, pointerEvents: 'box-none'},
+    oneLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end'},
+    leftBar: {width: 330, marginRight: 'auto', alignSelf: 'flex-end'},
+    rightBar: {width: 336},
     chips: {flexDirection: 'row', gap: 8, pointerEvents: 'box-none'},
 });

@@ -35,7 +35,7 @@ export function SelectionChip() {
     ) : null;
 }
 
-export function SelectionBar() {
+export function SelectionBar({style}) {
     const styles = useStyles();
     const {store} = useEditor();
     const handle = useEditorState((state) => state.handle);
@@ -46,7 +46,7 @@ export function SelectionBar() {
         return null;
     }
     return (
-        <View role="toolbar" aria-label="Selection" style={[styles.pill, styles.bar]}>
+        <View role="toolbar" aria-label="Selection" style={[styles.pill, styles.bar, style]}>
             {HANDLES.map(({kind, label, icon}) => (
                 <Touchable
                     key={kind}

@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     bar: {paddingLeft: 0, paddingRight: 8},
     back: {marginRight: -6, zIndex: 1},
     title: {flex: 1, marginRight: -6, minHeight: 44, justifyContent: 'center'},
-    wideTitle: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 12},
+    wideTitle: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 12, marginRight: 12},
     tool: {marginRight: 8},
     play: {paddingHorizontal: 11, gap: 4},
 });

@@ -4,13 +4,13 @@ import {Icon, Text, Touchable, useDialogs} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {useToolButtons} from './useToolButtons';
 
-export function Toolbar() {
+export function Toolbar({style}) {
     const styles = useStyles();
     const dialogs = useDialogs();
     const {bar, more} = useToolButtons();
     const buttons = [...bar, {label: 'More', icon: Ellipsis, onPress: () => dialogs.choose({title: 'More tools', options: more})}];
     return (
-        <View role="toolbar" aria-label="Tools" style={[styles.bar, {maxWidth: buttons.length * 72}]}>
+        <View role="toolbar" aria-label="Tools" style={[styles.bar, {maxWidth: buttons.length * 72}, style]}>
             {buttons.map(({label, icon, active, onPress}) => (
                 <Touchable key={label} label={label} aria-expanded={active} onPress={onPress} style={[styles.button, active && styles.active]}>
                     <Icon as={icon} size={22} tone={active ? 'accent' : 'text'} />

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useLayout} from 'app/components';
 import {EditorLayout} from '../EditorLayout';
 import {BrushPanel} from './BrushPanel';
 import {GuidePanel} from './GuidePanel';
@@ -20,6 +21,7 @@ const PANELS = {guide: GuidePanel, symmetry: SymmetryPanel, options: OptionsPane
 /** Draws a new sketch, or carries on with the one that `objectId` names. */
 export function SketchMode({objectId}) {
     const sitting = useSitting(objectId);
+    const {short} = useLayout();
     const [panel, setPanel] = useState(null);
     const [room, setRoom] = useState(Infinity);
     if (!sitting) {
@@ -27,15 +29,18 @@ export function SketchMode({objectId}) {
     }
     const {pad, easel} = sitting;
     const OpenPanel = PANELS[panel];
+    const viewButton = <ViewButton sketchId={pad.objectId} />;
     const togglePanel = (name) => setPanel(name === panel ? null : name);
 
     return (
         <EditorLayout
             header={<SketchHeader pad={pad} />}
             panel={OpenPanel ? <OpenPanel easel={easel} onClose={() => setPanel(null)} /> : <BrushPanel easel={easel} onOptions={() => setPanel('options')} />}>
-            <ToolPills easel={easel} onPanel={togglePanel} />
+            <ToolPills easel={easel} onPanel={togglePanel}>
+                {short && viewButton}
+            </ToolPills>
             <View style={styles.sides} onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.height)}>
-                {room >= ROOM_FOR.tools && <ToolButtons easel={easel}>{room >= ROOM_FOR.viewButton && <ViewButton sketchId={pad.objectId} />}</ToolButtons>}
+                {room >= ROOM_FOR.tools && <ToolButtons easel={easel}>{!short && room >= ROOM_FOR.viewButton && viewButton}</ToolButtons>}
                 {room >= ROOM_FOR.tools && <GuideSlider easel={easel} />}
             </View>
             <SketchHints easel={easel} pad={pad} />

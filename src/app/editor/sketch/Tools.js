@@ -30,7 +30,7 @@ function Pill({icon, label, active, ...rest}) {
     );
 }
 
-export function ToolPills({easel, onPanel}) {
+export function ToolPills({easel, onPanel, children}) {
     const styles = useStyles();
     const {guide, tool, symmetry} = useEaselState(easel);
     const eraser = useToolSwitch(easel)('eraser');
@@ -40,6 +40,7 @@ export function ToolPills({easel, onPanel}) {
             <Pill icon={Grid} label="Guide" active={Boolean(guide) || tool === 'sheet'} onPress={() => onPanel('guide')} />
             <Pill icon={FlipHorizontal} label="Mirror" active={symmetric} onPress={() => onPanel('symmetry')} />
             <Pill icon={Eraser} label="Eraser" role="switch" aria-checked={eraser.active} {...eraser} />
+            {children}
         </View>
     );
 }

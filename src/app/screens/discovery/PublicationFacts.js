@@ -41,7 +41,8 @@ function Figures({publication: {collectCount, objectCount, downloadBytes}}) {
     );
 }
 
-export function PublicationFacts({publication, onOpen, onOpenAuthor, onOpenTag}) {
+/** The children stand between the author and the description. */
+export function PublicationFacts({publication, onOpen, onOpenAuthor, onOpenTag, children}) {
     const styles = useStyles();
     const {title, author, description, tags, remixedFrom, visibility, publishedAt} = publication;
     return (
@@ -58,6 +59,7 @@ export function PublicationFacts({publication, onOpen, onOpenAuthor, onOpenTag})
                     · {visibility === 'link' ? 'Shared by link' : 'Published'} {shortDate(publishedAt)}
                 </Text>
             </Touchable>
+            {children}
             {Boolean(description) && <Text selectable>{description}</Text>}
             {remixedFrom && <Credit source={remixedFrom} onOpen={onOpen} />}
             <Row wrap style={styles.tags}>

@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {isGone} from 'core/discovery/availability';
 import {Column, Screen, Skeleton, useLayout} from 'app/components';
 import {ScenePicture} from 'app/components/ScenePicture';
-import {makeStyles} from 'app/theme';
+import {makeStyles, useTheme} from 'app/theme';
 import {DownloadState} from './DownloadState';
 import {LoadFailure} from './LoadFailure';
 import {PublicationButtons} from './PublicationButtons';
@@ -11,6 +11,9 @@ import {usePublication} from './queries';
 import {StandingNotice} from './StandingNotice';
 import {useCollected} from './useCollected';
 import {useCoverUri} from './useCoverUri';
+
+// Past either of these, Play would be out of sight below the description.
+const FITS = {leastHeight: 800, descriptionLength: 200};
 
 function Cover({publication}) {
     const styles = useStyles();
@@ -44,6 +47,7 @@ function Layout({cover, children, ...header}) {
 export function PublicationScreen({publicationId, backLabel, onBack, onOpen, onOpenAuthor, onOpenTag, onOpenScene, onPlay}) {
     const styles = useStyles();
     const {data: publication, error, refetch} = usePublication(publicationId);
+    const height = useLayout().height / useTheme().textScale;
     const header = {title: 'Scene', backLabel, onBack};
 
     if (error && (!publication || isGone(error))) {
@@ -65,11 +69,13 @@ export function PublicationScreen({publicationId, backLabel, onBack, onOpen, onO
             </Layout>
         );
     }
+    const buttons = <PublicationButtons {...{publication, onPlay, onOpenScene, onBack}} />;
+    const buttonsFirst = height < FITS.leastHeight || publication.description?.length > FITS.descriptionLength;
     return (
         <Layout cover={<Cover publication={publication} />} {...header}>
             {publication.status === 'hidden' && <StandingNotice standing="underReview" />}
-            <PublicationFacts {...{publication, onOpen, onOpenAuthor, onOpenTag}} />
-            <PublicationButtons {...{publication, onPlay, onOpenScene, onBack}} />
+            <PublicationFacts {...{publication, onOpen, onOpenAuthor, onOpenTag}}>{buttonsFirst && buttons}</PublicationFacts>
+            {!buttonsFirst && buttons}
         </Layout>
     );
 }

@@ -1,6 +1,7 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {View} from 'react-native';
 import {Screen, Segmented, useLayout} from 'app/components';
+import {makeStyles} from 'app/theme';
 import {CollectedTab} from '../discovery/CollectedTab';
 import {LibraryHeader} from './LibraryHeader';
 import {MyScenesTab} from './MyScenesTab';
@@ -12,17 +13,26 @@ const TABS = [
 
 export function LibraryScreen({onBrowse, onJoin, onProfile, onShowPublication, onPlayPublication, ...sceneCallbacks}) {
     const [tab, setTab] = useState('mine');
+    const styles = useStyles();
     const {wide} = useLayout();
+    const tabs = <Segmented tabs label="Library" options={TABS} value={tab} onChange={setTab} style={wide ? styles.inHeader : styles.tabs} />;
     return (
-        <Screen header={<LibraryHeader {...{onBrowse, onJoin, onProfile}} />}>
-            <Segmented tabs label="Library" options={TABS} value={tab} onChange={setTab} style={[styles.tabs, wide && styles.narrowed]} />
+        <View style={styles.screen}>
+            <LibraryHeader {...{onBrowse, onJoin, onProfile}}>{wide && tabs}</LibraryHeader>
+            {!wide && tabs}
             {tab === 'mine' ? (
                 <MyScenesTab onBrowse={onBrowse} {...sceneCallbacks} />
             ) : (
-                <CollectedTab onOpen={onShowPublication} onPlay={onPlayPublication} onBrowse={onBrowse} />
+                <Screen header={false}>
+                    <CollectedTab onOpen={onShowPublication} onPlay={onPlayPublication} onBrowse={onBrowse} />
+                </Screen>
             )}
-        </Screen>
+        </View>
     );
 }
 
-const styles = StyleSheet.create({tabs: {marginHorizontal: 16, marginTop: 12, marginBottom: 2}, narrowed: {width: 400, maxWidth: '90%', alignSelf: 'center'}});
+const useStyles = makeStyles(({colors}) => ({
+    screen: {flex: 1, backgroundColor: colors.background},
+    tabs: {marginHorizontal: 16, marginTop: 12, marginBottom: 2},
+    inHeader: {width: '42%', maxWidth: 360},
+}));

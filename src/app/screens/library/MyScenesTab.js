@@ -8,7 +8,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {Button, Column, EmptyState, ErrorState, IconButton, Notice, Row, Screen, SearchField, useDialogs} from 'app/components';
+import {Button, Column, EmptyState, ErrorState, IconButton, Notice, Row, Screen, SearchField, useDialogs, useLayout} from 'app/components';
 import {CardGrid} from 'app/components/CardGrid';
 import {useSettings} from 'app/store/settings';
 import {useOnline} from 'app/store/useOnline';
@@ -26,6 +26,7 @@ const SORTS = [
 
 export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse}) {
     const dialogs = useDialogs();
+    const {short} = useLayout();
     const online = useOnline();
     const {librarySort: sort = 'edited', update} = useSettings();
     const [search, setSearch] = useState('');
@@ -42,12 +43,15 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
 
     const newScene = <Button icon={Plus} label="New Scene" onPress={() => setCreating(true)} />;
 
+    const hasFooter = !isBare && !short;
+
     const header = (
         <Column>
             {!isBare && (
                 <Row>
                     <SearchField placeholder="Search my scenes" value={search} onChangeText={setSearch} style={styles.search} />
                     <IconButton icon={ArrowUpDown} variant="floating" label="Sort" onPress={chooseSort} />
+                    {short && newScene}
                 </Row>
             )}
             {!online && (
@@ -78,14 +82,14 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
     }
 
     return (
-        <Screen header={false} footer={!isBare && newScene}>
+        <Screen header={false} footer={hasFooter && newScene}>
             <CardGrid
                 label="My Scenes"
                 data={scenes}
                 renderCard={(scene) => <LibraryCard {...{scene, now, actions}} />}
                 empty={empty()}
                 footer={loading ? null : links}
-                aboveFooter={!isBare}
+                aboveFooter={hasFooter}
                 onRefresh={refresh}
                 onEndReached={showMore}
                 {...{header, loading, refreshing}}

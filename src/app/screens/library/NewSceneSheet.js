@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {zodResolver} from '@hookform/resolvers/zod';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import {useForm} from 'react-hook-form';
 import {messageOf} from 'core/errors';
 import {importArchive} from 'core/export/archive/importArchive';
 import {titleForm} from 'core/sync/titles';
-import {Button, Divider, FormField, Sheet, useToast} from 'app/components';
+import {Button, Column, Divider, FormField, Sheet, useLayout, useToast} from 'app/components';
 import {FileTaskStatus} from 'app/export/FileTaskStatus';
 import {useFileTask} from 'app/export/useFileTask';
 import {useServices} from 'app/providers/ServicesProvider';
@@ -17,6 +17,7 @@ import {TemplateChoices} from './TemplateChoices';
 export function NewSceneSheet({open, onClose, onCreated}) {
     const {library, assets, ports} = useServices();
     const toast = useToast();
+    const {short} = useLayout();
     const importing = useFileTask();
     const [template, setTemplate] = useState(null);
     const {control, formState, getValues, handleSubmit, reset, setError} = useForm({resolver: zodResolver(titleForm), defaultValues: {title: ''}});
@@ -66,8 +67,20 @@ export function NewSceneSheet({open, onClose, onCreated}) {
         <>
             <Divider style={styles.line} />
             <FileTaskStatus {...importing} />
-            <FormField control={control} name="title" label="Title" placeholder="Name your scene" enterKeyHint="done" onSubmitEditing={submit} />
-            <Button label="Create" busy={formState.isSubmitting} disabled={busy} onPress={submit} />
+            <Column gap={8} style={short && styles.oneLine}>
+                <View style={short && styles.title}>
+                    <FormField
+                        hideLabel={short}
+                        control={control}
+                        name="title"
+                        label="Title"
+                        placeholder="Name your scene"
+                        enterKeyHint="done"
+                        onSubmitEditing={submit}
+                    />
+                </View>
+                <Button label="Create" busy={formState.isSubmitting} disabled={busy} onPress={submit} />
+            </Column>
         </>
     );
     const actions = <Button small variant="plain" icon={FileArchive} label="Import archive" disabled={busy} onPress={() => pickArchive().catch(toast.error)} />;
@@ -81,4 +94,8 @@ export function NewSceneSheet({open, onClose, onCreated}) {
     );
 }
 
-const styles = StyleSheet.create({line: {marginHorizontal: -16, marginTop: -4, marginBottom: 4}});
+const styles = StyleSheet.create({
+    line: {marginHorizontal: -16, marginTop: -4, marginBottom: 4},
+    oneLine: {flexDirection: 'row', alignItems: 'flex-start'},
+    title: {flex: 1},
+});
