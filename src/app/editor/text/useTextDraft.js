@@ -60,6 +60,8 @@ export function useTextDraft({id: editedId, labelFor}) {
         const name = success && (labelFor ? `${firstLine(data)} label` : firstLine(data));
         if (success && !stored) {
             editor.change([addRecord('objects', {...draft, name: freeName(scene, name), textProps: {...props, content: data}})], {gesture: typing.current});
+            // The sample goes before the next render, which would read its words in place of the typed ones.
+            scene.preview([], PREVIEW);
             editor.select(scene.stored(id) ? [id] : []);
         } else if (success) {
             // A new text is named after its words; an older one keeps a name that it was given.
