@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import {makeStyles} from 'app/theme';
+import {makeStyles, useTheme} from 'app/theme';
 import {useLayout} from './AppFrame';
 import {FormScroll} from './FormScroll';
 import {Icon} from './Icon';
@@ -23,15 +23,18 @@ export function HeaderBar({children, style}) {
 
 export function Header({title, backLabel = 'Back', onBack, actions}) {
     const styles = useStyles();
+    const cramped = useLayout().width / useTheme().textScale < 320;
     return (
         <HeaderBar>
             <Row grow>
                 {onBack && (
                     <Touchable label="Back" onPress={() => onBack()} style={styles.back}>
                         <Icon as={ChevronLeft} size={26} tone="accent" />
-                        <Text variant="heading" weight={400} tone="accent" numberOfLines={1}>
-                            {backLabel}
-                        </Text>
+                        {!cramped && (
+                            <Text variant="heading" weight={400} tone="accent" numberOfLines={1}>
+                                {backLabel}
+                            </Text>
+                        )}
                     </Touchable>
                 )}
             </Row>

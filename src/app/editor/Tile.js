@@ -3,7 +3,7 @@ import {Column, Icon, Text, Touchable} from 'app/components';
 import {makeStyles} from 'app/theme';
 
 /** A large choice in a grid. One with a `hint` is wide; one without is a small square. */
-export function Tile({icon, title, hint, onPress}) {
+export function Tile({icon, title, hint, onPress, style}) {
     const styles = useStyles();
     return hint ? (
         <Touchable label={title} accessibilityHint={hint} onPress={onPress} style={[styles.tile, styles.wide]}>
@@ -20,7 +20,7 @@ export function Tile({icon, title, hint, onPress}) {
             </Column>
         </Touchable>
     ) : (
-        <Touchable label={title} onPress={onPress} style={[styles.tile, styles.square]}>
+        <Touchable label={title} onPress={onPress} style={[styles.tile, styles.square, style]}>
             <Icon as={icon} size={26} tone="accent" />
             <Text variant="label" numberOfLines={1}>
                 {title}

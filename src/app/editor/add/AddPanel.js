@@ -1,12 +1,17 @@
+import {StyleSheet} from 'react-native';
 import {LIMITS} from 'core/limits';
 import {Notice, useLayout} from 'app/components';
+import {useTheme} from 'app/theme';
 import {useEditor, useScene} from '../hooks';
 import {Panel} from '../Panel';
 import {Tile, TileGrid} from '../Tile';
 
+// With less height, the tiles drop their hints so that all are in sight.
+const ROOM_FOR_HINTS = 560;
+
 export function AddPanel() {
     const editor = useEditor();
-    const {short} = useLayout();
+    const compact = useLayout().height / useTheme().textScale < ROOM_FOR_HINTS;
     const count = useScene().count('objects');
     return (
         <Panel title="Add to scene" subtitle={`${count} of ${LIMITS.sceneObjects} objects`}>
@@ -18,7 +23,7 @@ export function AddPanel() {
                         <Tile
                             key={tile.title}
                             {...tile}
-                            hint={short ? undefined : hint}
+                            {...(compact ? {style: styles.third} : {hint})}
                             onPress={() => {
                                 editor.closePanel();
                                 run(editor);
@@ -30,3 +35,5 @@ export function AddPanel() {
         </Panel>
     );
 }
+
+const styles = StyleSheet.create({third: {flexBasis: '30%', paddingVertical: 10}});

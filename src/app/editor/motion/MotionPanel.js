@@ -61,7 +61,7 @@ function Playback({objects}) {
 export function MotionPanel() {
     const editor = useEditor();
     const objects = useSelectedObjects();
-    const {wide} = useLayout();
+    const {wide, short} = useLayout();
     const how = useFollowsDevice(editor.stage) ? 'drag one object or move the device' : 'drag one object';
     if (objects.length === 0) {
         return <NothingSelected title="Motion" message="Tap an object to record a path for it, or to make it spin, orbit or bob." />;
@@ -72,18 +72,19 @@ export function MotionPanel() {
     const setMotion = (motion) => editor.change(objects.flatMap(({id}) => replaceMotion(editor.scene, id, motion)));
     const applyPreset = (type) => setMotion({type, period: PERIODS[type]});
     const record = () => editor.enterMode('recordMotion', {id: objects[0].id});
-    const Buttons = wide ? Column : Row;
+    const stacked = wide && !short;
+    const Buttons = stacked ? Column : Row;
     const footer = (
         <Buttons gap={8}>
             <Button
-                grow={!wide}
+                grow={!stacked}
                 variant="soft"
                 icon={CircleDot}
                 label={recorded ? 'Record again' : 'Record'}
                 disabled={objects.length > 1 || objects[0].locked || objects[0].hidden}
                 onPress={record}
             />
-            {first && <Button grow={!wide} variant="danger" icon={Trash} label={recorded ? 'Clear path' : 'Clear'} onPress={() => setMotion(undefined)} />}
+            {first && <Button grow={!stacked} variant="danger" icon={Trash} label={recorded ? 'Clear path' : 'Clear'} onPress={() => setMotion(undefined)} />}
         </Buttons>
     );
     return (

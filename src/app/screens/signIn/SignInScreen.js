@@ -54,7 +54,7 @@ export function SignInScreen({farewell, onSignIn, onSignUp, onForgotPassword}) {
 
 const styles = StyleSheet.create({
     content: {maxWidth: 460, paddingHorizontal: 24, paddingTop: 4, gap: 4},
-    sideBySide: {maxWidth: 980, flexDirection: 'row', gap: 40},
+    sideBySide: {maxWidth: 980, flexDirection: 'row', gap: 40, paddingTop: 16},
     picture: {flex: 1, minHeight: 72},
     image: {position: 'absolute', width: '100%', height: '100%'},
     side: {width: 342, alignSelf: 'center'},
