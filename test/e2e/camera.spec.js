@@ -135,4 +135,11 @@ test('the camera view: denied, allowed, turned, placed, drawn in, and played', a
         const [foot, head] = [await editor.onScreen([0, 0, 0]), await editor.onScreen([0, 0.5, 0])];
         expect(foot.y - head.y).toBeGreaterThan(5 * Math.abs(foot.x - head.x));
     });
+
+    await test.step('a device without a camera has the backdrop, with no banner and no switch', async () => {
+        await page.evaluate(() => (navigator.mediaDevices.enumerateDevices = async () => []));
+        await editor.press('Stop', 'Desk');
+        await expect(editor.button('Pause')).toBeVisible();
+        await expect(feed.or(editor.toggle('Camera view')).or(page.getByText('Camera access is off'))).toHaveCount(0);
+    });
 });
