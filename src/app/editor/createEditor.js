@@ -69,7 +69,7 @@ export function createEditor({scene, stage, ports, onRefusal, ...host}) {
          */
         addObject(fields, {also = [], ...placing} = {}) {
             const pose = placing.size && editor.freePose(placing);
-            const object = newObject({id: ports.newId(), order: nextOrder(scene, 'objects'), ...pose, ...fields, name: freeName(scene, nameOf(fields))});
+            const object = newObject({id: ports.newId(), order: nextOrder(scene, 'objects'), ...fields, ...pose, name: freeName(scene, nameOf(fields))});
             if (!editor.change([addRecord('objects', object), ...also])) {
                 return null;
             }
