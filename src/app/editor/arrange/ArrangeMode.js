@@ -49,7 +49,7 @@ export function ArrangeMode({status, notice, onBack}) {
             sidebar={roomy && listed && panel?.key !== 'objects' && <ObjectSidebar />}
             panel={OpenPanel && <OpenPanel {...panel.params} />}>
             <View style={styles.top}>
-                <View style={[styles.topLeft, short && styles.besideMiddle]}>
+                <View style={styles.topLeft}>
                     <View style={styles.chips}>
                         {roomy && (
                             <IconButton
@@ -64,7 +64,7 @@ export function ArrangeMode({status, notice, onBack}) {
                     {toolbox.notices.map((Notices, index) => (
                         <Notices key={index} />
                     ))}
-                    {notice || (!OpenPanel && <FirstHints />)}
+                    {notice || (!OpenPanel && <FirstHints style={short && styles.besideMiddle} />)}
                 </View>
                 {(wide || !OpenPanel) && <ViewButtons />}
             </View>

@@ -11,7 +11,7 @@ const HINTS = {
 };
 
 /** Brief hints in the first scene that is opened on this device, until they are dismissed. */
-export function FirstHints() {
+export function FirstHints({style}) {
     const {sceneId} = useEditor();
     const {hintSceneId = sceneId, update} = useSettings();
     const empty = useScene().count('objects') === 0;
@@ -21,5 +21,7 @@ export function FirstHints() {
         update({hintSceneId});
     }, [hintSceneId, update]);
     const hint = (empty && HINTS.empty) || (selected ? HINTS.selected : HINTS.idle);
-    return sceneId && hintSceneId === sceneId && !crowded ? <Notice icon={Pointer} {...hint} onDismiss={() => update({hintSceneId: null})} /> : null;
+    return sceneId && hintSceneId === sceneId && !crowded ? (
+        <Notice icon={Pointer} {...hint} style={style} onDismiss={() => update({hintSceneId: null})} />
+    ) : null;
 }

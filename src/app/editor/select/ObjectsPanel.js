@@ -22,7 +22,15 @@ export function ObjectsPanel() {
     const whole = objects.length === all.length;
     const footer = objects.length > 0 && (
         <Row>
-            <Button grow small variant="soft" icon={SlidersHorizontal} label={`Edit ${selectionLabel(objects)}`} onPress={() => editor.openPanel('edit')} />
+            <Button
+                grow
+                small
+                variant="soft"
+                icon={SlidersHorizontal}
+                label="Edit"
+                aria-label={`Edit ${selectionLabel(objects)}`}
+                onPress={() => editor.openPanel('edit')}
+            />
             <IconButton variant="muted" icon={Copy} label="Duplicate" onPress={actions.duplicate} />
             <IconButton variant="muted" icon={Trash} label="Delete" onPress={actions.remove} />
             <IconButton variant="muted" icon={EllipsisVertical} label="Object actions" onPress={actions.showMenu} />

@@ -62,7 +62,7 @@ export function useTextDraft({id: editedId, labelFor}) {
             editor.change([addRecord('objects', {...draft, name: freeName(scene, name), textProps: {...props, content: data}})], {gesture: typing.current});
             // The sample goes before the next render, which would read its words in place of the typed ones.
             scene.preview([], PREVIEW);
-            editor.select(scene.stored(id) ? [id] : []);
+            editor.store.setState({selection: scene.stored(id) ? [id] : [], handle: 'move'});
         } else if (success) {
             // A new text is named after its words; an older one keeps a name that it was given.
             const named = !editedId || stored.name === firstLine(props.content);
