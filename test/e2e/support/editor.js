@@ -32,6 +32,8 @@ export function editorOf({page, touch}) {
         async type(label, text) {
             await editor.field(label).fill(text);
             await editor.field(label).press('Enter');
+            // A number is committed on blur, which the preview's field does in a timer. This one queues behind it.
+            await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
         },
         /** Waits until the scene has loaded, the layout and camera have come to rest, and that is drawn. */
         async settled() {
