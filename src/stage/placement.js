@@ -4,9 +4,13 @@ import {beginTransform, withAttached} from 'core/scene';
 const DOWN = new Vector3(0, -1, 0);
 const GAP = 0.12;
 const FOOTING = [0.5, 0.15, 0.85];
+const GOLDEN_ANGLE = 2.39996;
 
-// Spots are tried to the viewer's left and right, where a new object neither hides nor is hidden.
-const sideways = (step) => (step % 2 ? 1 : -1) * (1 + ((step * 0.618) % 0.9));
+// Each is `[distance, angle]`. The viewer's left and right come first, because there a new object neither hides nor is hidden.
+const SPOTS = [
+    ...Array.from({length: 41}, (_, step) => [0.1 * Math.ceil(step / 2), (step % 2 ? 0.5 : -0.5) * Math.PI]),
+    ...Array.from({length: 200}, (_, step) => [0.3 * Math.sqrt(step), step * GOLDEN_ANGLE]),
+];
 
 /** The middle of a free patch of floor near what the viewer looks at, for something of this `size` in metres. */
 export function freeFloorSpot(stage, [width, height, depth]) {
@@ -18,8 +22,8 @@ export function freeFloorSpot(stage, [width, height, depth]) {
         const room = new Box3(new Vector3(-span / 2, 0.02, -span / 2), new Vector3(span / 2, Math.max(height, 0.03), span / 2)).translate(spot);
         return taken.filter((box) => box.intersectsBox(room));
     };
-    for (let step = 0; step < 200; step++) {
-        const spot = new Vector3().setFromCylindricalCoords(0.3 * Math.max(span, 0.6) * Math.sqrt(step), theta + sideways(step), 0).add(target);
+    for (const [distance, angle] of SPOTS) {
+        const spot = new Vector3().setFromCylindricalCoords(distance * Math.max(span, 0.6), theta + angle, 0).add(target);
         if (inTheWay(spot).length === 0) {
             return spot;
         }

@@ -23,7 +23,7 @@ const EMBEDDED = {
     'twitter:image': 'barn.jpg, JPG',
 };
 
-test('the Browser lists what a page holds, and imports it', async ({phone, server, site}) => {
+test('acceptance 2, acceptance 3: the Browser lists what a page holds, and imports it', async ({phone, server, site}) => {
     const {page} = phone;
     const editor = editorOf(phone);
     const web = webPageOf(phone);
@@ -44,7 +44,7 @@ test('the Browser lists what a page holds, and imports it', async ({phone, serve
         await expect(page.getByText('Only http and https pages can be opened')).toBeVisible();
     });
 
-    await test.step('acceptance 2 and 3: a GLB and a PNG are added, and the SVG is not listed', async () => {
+    await test.step('a GLB and a PNG are added, and the SVG is not listed', async () => {
         await visit('/');
         await editor.press('5 files');
         expect(await listed()).toEqual(['Balloon, JPG', 'Butterfly, GIF', 'Lighthouse, PNG', 'Robot photo, WebP', 'Toy robot, GLB']);

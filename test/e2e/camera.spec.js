@@ -13,7 +13,7 @@ const ROOM = {x: 10, y: 580, width: 60, height: 60};
 const TEN_DEGREES = (422 * Math.tan(10 * DEGREE) * Math.cos(25 * DEGREE)) / Math.tan(33.5 * DEGREE);
 const isRed = ([r, g, b]) => r > 120 && g < 70 && b < 70;
 
-test('the camera view: denied, allowed, turned, placed, drawn in, and played', async ({server, openPhone}) => {
+test('acceptance 12: the camera view is denied, allowed, turned, placed, drawn in, and played', async ({server, openPhone}) => {
     const user = await server.signUp();
     const viewpoint = {position: [1, 2, 4], target: [0, 0.25, 0]};
     const lamp = newObject({id: randomUUID(), kind: 'light', position: [-0.7, 0.25, 0.5], lightProps: {color: '#0000FF', intensity: 6, range: 0.6}});
@@ -33,7 +33,7 @@ test('the camera view: denied, allowed, turned, placed, drawn in, and played', a
     }
     await point(phone);
 
-    await test.step('acceptance check 12: with the camera denied, a scene opens on the backdrop with a banner', async () => {
+    await test.step('with the camera denied, a scene opens on the backdrop with a banner', async () => {
         await editor.open('Desk');
         await expect(page.getByText('Camera access is off')).toBeVisible();
         expect((await phone.pixels()).find(isRed).count).toBeGreaterThan(1000);

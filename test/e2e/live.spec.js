@@ -27,7 +27,7 @@ function personOn(phone) {
     };
 }
 
-test('a host and a guest build, draw and play together, through a lost connection', async ({server, openPhone}) => {
+test('acceptance 10: a host and a guest build, draw and play together, through a lost connection', async ({server, openPhone}) => {
     const [owner, visitor] = await Promise.all([server.signUp({displayName: 'paperkite'}), server.signUp({displayName: 'clackfox'})]);
     const sceneId = await storeScene(owner, alley());
     const host = personOn(await openPhone({user: owner}));

@@ -7,7 +7,7 @@ import {expect, test} from './support/index.js';
 const isModel = ([red, green, blue]) => red > green + 60 && blue > green + 60;
 const strongestChannel = (colour) => colour.indexOf(Math.max(...colour));
 
-test('acceptance 1, 4 and 9: a scene is made, synced and published, and someone else collects and plays it', async ({server, openPhone}) => {
+test('acceptance 1, acceptance 4, acceptance 9: a scene is made, synced and published, and someone else collects and plays it', async ({server, openPhone}) => {
     const maker = await openPhone({user: null});
     const account = {email: `${randomUUID()}@example.com`, password: randomUUID()};
     const editor = editorOf(maker);

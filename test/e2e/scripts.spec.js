@@ -5,7 +5,7 @@ import {expect, test} from './support/index.js';
 
 const viewpoint = {position: [0, 2, 5], target: [0, 0.3, 0]};
 
-test('a script is written, checked and run, and its errors name their line', async ({server, openPhone}) => {
+test('acceptance 11: a script is written, checked and run, and its errors name their line', async ({server, openPhone}) => {
     const user = await server.signUp();
     const sceneId = await storeScene(user, {title: 'Desk', viewpoint, objects: [shape('Cube', 'cube')]});
     const phone = await openPhone({user});
@@ -19,7 +19,7 @@ test('a script is written, checked and run, and its errors name their line', asy
     await editor.select('Cube');
     await editor.press('More', 'Script');
 
-    await test.step('acceptance check 11: Run shows a syntax error with its line, and the scene lives', async () => {
+    await test.step('Run shows a syntax error with its line, and the scene lives', async () => {
         await code.pressSequentially('if (1) {\nsay');
         await editor.press('Round brackets');
         await page.keyboard.type('‘a’');

@@ -10,7 +10,7 @@ const strokesOf = ({page}) => page.evaluate(() => window.scenelark.stage.scene.a
 const expectCount = ({page}, text) => expect(page.getByText(text, {exact: true})).toBeVisible();
 const blueAround = async (phone, {x, y}) => (await phone.pixels()).find(INK_BLUE, {x: x - 12, y: y - 12, width: 24, height: 24}).count;
 
-test('two strokes, one undo and Done make one sketch with one stroke, and a reload loses only the line in progress', async ({phone}) => {
+test('acceptance 6: two strokes, one undo and Done make one sketch with one stroke, and a reload loses only the line in progress', async ({phone}) => {
     const {page, touch} = phone;
     const editor = editorOf(phone);
     await editor.create('Doodle');

@@ -9,7 +9,9 @@ const HEADSET = {kind: 'headset', name: 'Studio headset'};
 const working = (phone) => ({...phone, editor: editorOf(phone), library: libraryOf(phone)});
 const namesIn = ({objects}) => objects.map(({name}) => name).sort();
 
-test('a new scene syncs, an offline edit waits and then syncs, and the second of two offline devices gets the choice', async ({openPhone}) => {
+test('acceptance 7, acceptance 8: a new scene syncs, an offline edit waits and then syncs, and the second of two offline devices gets the choice', async ({
+    openPhone,
+}) => {
     const first = working(await openPhone());
     const {user} = first;
     const onServer = async () => user.must.get(`/scenes/${(await user.must.get('/scenes')).scenes[0].id}`);

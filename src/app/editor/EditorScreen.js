@@ -26,7 +26,9 @@ function OwnSceneEditor({sceneId, opened, onBack, onNavigate}) {
     useEffect(() => opened.scene.subscribe(({source}) => (pictureStale.current ||= source === 'user' || source === 'undo')), [opened]);
 
     async function save(editor) {
-        await Promise.race([editor.stage.whenReady(), new Promise((resolve) => setTimeout(resolve, LOAD_PATIENCE_MS))]);
+        let patience;
+        await Promise.race([editor.stage.whenReady(), new Promise((resolve) => (patience = setTimeout(resolve, LOAD_PATIENCE_MS)))]);
+        clearTimeout(patience);
         pictureStale.current = false;
         const thumbnail = await editor.capture().catch(toast.error);
         await opened.save({thumbnail: thumbnail ?? undefined});
