@@ -21,13 +21,13 @@ const jestStep = (name, ...args) => ({
     }),
 });
 
-// The two lanes run side by side, and take about as long as each other.
+// The lanes run side by side, and take about as long as each other.
 const LANES = [
     [
         {name: 'lint', command: ['npm', 'run', '--silent', 'lint']},
         jestStep('jest', `--maxWorkers=${halfTheCores}`, '--workerIdleMemoryLimit=1GB', '--ignoreProjects', 'phone'),
-        jestStep('phone', '--runInBand', '--selectProjects', 'phone'),
     ],
+    [jestStep('phone', '--runInBand', '--selectProjects', 'phone')],
     [
         {
             name: 'e2e',
