@@ -1,41 +1,63 @@
 import {createHash} from 'node:crypto';
-import {open, rm} from 'node:fs/promises';
+import {constants, copyFile, open, rm} from 'node:fs/promises';
 import {AppError} from '../../src/core/errors.js';
 import {MB} from '../../src/core/limits.js';
 import {assetIdOf} from '../../src/core/media/assetId.js';
 import {inspectAsset} from '../../src/core/media/inspect/index.js';
-import {ORIGINAL} from './createStorage.js';
+import {DISPLAY_COPY, ORIGINAL, POSTER, orIfMissing} from './createStorage.js';
 
 async function readInto(buffer, handle, offset) {
     const {bytesRead} = await handle.read(buffer, 0, buffer.length, offset);
     return buffer.subarray(0, bytesRead);
 }
 
-async function examine(path) {
+async function withFile(path, read) {
     const handle = await open(path);
     try {
-        const {size} = await handle.stat();
-        const {type} = await inspectAsset({size, read: (offset, length) => readInto(Buffer.alloc(length), handle, offset)});
-        const hash = createHash('sha256');
-        // One buffer for the whole file, where a stream would leave a trail of them for the collector.
-        const chunk = Buffer.alloc(MB);
-        for (let offset = 0; offset < size; offset += chunk.length) {
-            hash.update(await readInto(chunk, handle, offset));
-        }
-        return {type, bytes: size, sha256: hash.digest('hex')};
+        return await read(handle, (await handle.stat()).size);
     } finally {
         await handle.close();
     }
 }
 
+async function hashOf(handle, size) {
+    const hash = createHash('sha256');
+    // One buffer for the whole file, where a stream would leave a trail of them for the collector.
+    const chunk = Buffer.alloc(MB);
+    for (let offset = 0; offset < size; offset += chunk.length) {
+        hash.update(await readInto(chunk, handle, offset));
+    }
+    return hash.digest('hex');
+}
+
+async function examine(handle, size) {
+    const {type} = await inspectAsset({size, read: (offset, length) => readInto(Buffer.alloc(length), handle, offset)});
+    return {type, bytes: size, sha256: await hashOf(handle, size)};
+}
+
 /** Returns the function that turns an uploaded file into its owner's asset, or finds the one with that hash. The file is moved or deleted. */
 export function createIntake({sequelize}, {Asset, storage, usage, displays}) {
+    // An asset from a remix or a guest has its original's id and sha256, but a reduced file.
+    const isReduced = async ({storageKey, bytes}, original) =>
+        bytes !== original.bytes || (await orIfMissing(withFile(storage.pathOf(storageKey, ORIGINAL), hashOf), original.sha256)) !== original.sha256;
+
+    // The old folder may be being read, so it is left to the sweep.
+    async function giveOriginal(asset, {ownerId, bytes, sourceUrl}, path, transaction) {
+        await usage.makeRoom(ownerId, bytes - asset.bytes, transaction);
+        const storageKey = await storage.newKey(ownerId);
+        const keep = (from, to) => copyFile(storage.pathOf(asset.storageKey, from), to, constants.COPYFILE_FICLONE);
+        await (asset.displayFile && storage.writeWhole(storageKey, DISPLAY_COPY, (target) => keep(asset.displayFile, target)));
+        await (asset.hasPoster && storage.writeWhole(storageKey, POSTER, (target) => keep(POSTER, target)));
+        await storage.moveIn(path, storageKey, ORIGINAL);
+        return asset.update({storageKey, bytes, sourceUrl, displayFile: asset.displayFile && DISPLAY_COPY}, {transaction});
+    }
+
     async function store(fields, path, transaction) {
         const {ownerId, id} = fields;
         await usage.lockOwner(ownerId, transaction);
         const [, [existing]] = await Asset.update({wantedAt: new Date()}, {where: {ownerId, id}, returning: true, transaction});
         if (existing) {
-            return existing;
+            return (await isReduced(existing, fields)) ? giveOriginal(existing, fields, path, transaction) : existing;
         }
         await usage.makeRoom(ownerId, fields.bytes, transaction);
         const storageKey = await storage.newKey(ownerId);
@@ -47,7 +69,7 @@ export function createIntake({sequelize}, {Asset, storage, usage, displays}) {
 
     return async function takeIn(ownerId, path, {sha256, sourceUrl = null}) {
         try {
-            const facts = await examine(path);
+            const facts = await withFile(path, examine);
             if (facts.sha256 !== sha256) {
                 throw new AppError('invalid', "The file doesn't match its sha256. Send it again.", {field: 'sha256'});
             }

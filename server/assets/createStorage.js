@@ -9,7 +9,7 @@ export const POSTER = 'poster';
 const ASSETS = 'assets';
 const INCOMING = 'incoming';
 
-const orIfMissing = (promise, fallback) => promise.catch((error) => (error.code === 'ENOENT' ? fallback : Promise.reject(error)));
+export const orIfMissing = (promise, fallback) => promise.catch((error) => (error.code === 'ENOENT' ? fallback : Promise.reject(error)));
 
 async function flush(path) {
     const handle = await open(path);

@@ -124,7 +124,7 @@ describe('the display copy', () => {
     });
 });
 
-test('others get no location, from a publication or a remix, and the remix outlives its source', async () => {
+test('others get no location, from a publication or a remix, which outlives its source and gives way to the true originals', async () => {
     const video = await makeVideo({quickTime: true, rotation: 90});
     const sticker = await sharp(await makeJpeg())
         .keepExif()
@@ -158,6 +158,13 @@ test('others get no location, from a publication or a remix, and the remix outli
     expect(remixed.some(tells)).toBe(false);
     expect(await Promise.all(remixed.map(inspectBytes))).toMatchObject([{type: 'mp4'}, {type: 'jpg'}, {type: 'webp', width: 96}, {type: 'gif', frames: 4}]);
     expect((await displayOf(ben, assets[3].id)).body).toEqual(prepared[3].copy);
+    expect((await displayOf(ben, assets[0].id, {part: 'poster'})).status).toBe(200);
+
+    for (const [index, original] of originals.entries()) {
+        expect(await ben.must.upload(original)).toMatchObject({id: assets[index].id, bytes: original.length});
+        expect((await ben.must.get(`/assets/${assets[index].id}`)).equals(original)).toBe(true);
+        expect((await displayOf(ben, assets[index].id)).body).toEqual(prepared[index].copy);
+    }
     expect((await displayOf(ben, assets[0].id, {part: 'poster'})).status).toBe(200);
 });
 

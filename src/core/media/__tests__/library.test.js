@@ -52,6 +52,20 @@ test('the same file twice is one asset, sent once', async () => {
     expect(ports.api.download).not.toHaveBeenCalled();
 });
 
+test('the true original replaces a reduced file that was downloaded in its place, and is sent', async () => {
+    const glb = await makeGlb({textured: true});
+    const {id} = await assets.importBytes(glb);
+    await assets.uploadPending([id]);
+    await assets.evict([id]);
+    ports.api.download.mockImplementationOnce(async (_path, {to}) => ports.files.writeBytes(to, await makeGlb()));
+    expect(await ports.files.size(await assets.originalPath(id))).toBeLessThan(glb.length);
+
+    await assets.importBytes(glb);
+    await assets.uploadPending([id]);
+    expect(await ports.files.size(await assets.originalPath(id))).toBe(glb.length);
+    expect(ports.api.upload).toHaveBeenCalledTimes(2);
+});
+
 test('an animation imported offline shows its first frame, and moves once it has synced', async () => {
     isOnline = false;
     const {id} = await assets.importBytes(await makeAnimation());

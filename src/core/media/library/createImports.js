@@ -47,6 +47,9 @@ export function createImports({store, files, pictures, network, newId, uploads, 
         }
     }
 
+    // What was downloaded as the original of a remix's or a guest's asset is a reduced file.
+    const hashOfHeld = async (row) => row?.hasOriginal && (row.sha256 ?? files.sha256(store.pathOf(row.id, originalName(row))));
+
     async function keep(asset, incoming, {sha256, sourceUrl, onProgress, signal}) {
         const {id, type, bytes, info} = asset;
         await files.move(incoming, store.pathOf(id, originalName(asset)));
@@ -86,7 +89,7 @@ export function createImports({store, files, pictures, network, newId, uploads, 
             onProgress?.(0.5);
             const known = await store.get(asset.id);
             newAssetId = known ? undefined : asset.id;
-            if (!known?.hasOriginal) {
+            if ((await hashOfHeld(known)) !== sha256) {
                 const address = uploadFields.shape.sourceUrl.safeParse(sourceUrl).data;
                 await keep(asset, incoming, {sha256, sourceUrl: address, onProgress: between(0.5, 1), signal});
             }
