@@ -20,11 +20,16 @@ export function DataSheet({editor, id, table, onClose}) {
     const dialogs = useDialogs();
     const [replacing, setReplacing] = useState(false);
 
-    const onChange = (next, more = []) => editor.change([...setTable(scene, scene.get(id), next), ...more]);
-    const onReshape = (next) => editor.change(replaceTable(scene, scene.get(id), next, editor.newId));
+    // A question outlasts this sheet when someone else deletes the chart meanwhile.
+    const change = (editsFor) => scene.get(id)?.chartProps && editor.change(editsFor(scene.get(id)));
+    const onChange = (next) => change((object) => setTable(scene, object, next));
+    const onReshape = (next) => change((object) => replaceTable(scene, object, next, editor.newId));
     const onGrow = (next) =>
-        onChange(next, setChart(id, {values: [...scene.get(id).chartProps.values, next.columns.length - 1].slice(0, CHART_LIMITS.series)}));
-    const {grid, addColumn} = useTableEditing({readTable: () => tableOf(scene, scene.get(id)), onChange, onReshape, onGrow});
+        change((object) => [
+            ...setTable(scene, object, next),
+            ...setChart(id, {values: [...object.chartProps.values, next.columns.length - 1].slice(0, CHART_LIMITS.series)}),
+        ]);
+    const {grid, addColumn} = useTableEditing({readTable: () => tableOf(scene, {id}), onChange, onReshape, onGrow});
 
     const addRow = () => onChange(withRowAt(table, table.rows.length));
     const showMenu = () =>
