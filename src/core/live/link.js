@@ -6,8 +6,8 @@ const RETRY_GAPS_MS = [200, 500, 1000, 2000];
 const BEAT_MS = 3000;
 // Counted in beats, so that time spent suspended behind another app doesn't use it up.
 const RETRY_BEATS = 30000 / BEAT_MS;
-// A phone's socket can go quiet without closing. A welcome may carry a whole scene, so it gets longer.
-const SILENT_BEATS = {live: 3, waiting: 15};
+// A phone's socket can go quiet without closing, or never open. A welcome may carry a whole scene, so it gets longer.
+const SILENT_BEATS = {usual: 3, beforeWelcome: 15};
 
 const noConnection = () => new AppError('offline', 'No connection');
 
@@ -83,15 +83,20 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
 
     function connect() {
         let silentBeats = 0;
+        let patience = SILENT_BEATS.usual;
         hangUp();
         const own = sockets.open(`/sessions/${code}/live`, {
-            onOpen: () => own.send(JSON.stringify({type: 'hello', token: api.session.accessToken(), ...hello()})),
+            onOpen() {
+                patience = SILENT_BEATS.beforeWelcome;
+                own.send(JSON.stringify({type: 'hello', token: api.session.accessToken(), ...hello()}));
+            },
             onClose: dropped,
             onText(text) {
                 silentBeats = 0;
                 for (const event of eventsIn(text)) {
                     if (event.type === 'welcome') {
                         isLive = true;
+                        patience = SILENT_BEATS.usual;
                         stopRetrying();
                     }
                     if (socket === own) {
@@ -101,7 +106,7 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
             },
         });
         socket = own;
-        beat = setInterval(() => (++silentBeats > SILENT_BEATS[isLive ? 'live' : 'waiting'] ? dropped() : own.send('{"type":"ping"}')), BEAT_MS);
+        beat = setInterval(() => (++silentBeats > patience ? dropped() : own.send('{"type":"ping"}')), BEAT_MS);
     }
 
     return {

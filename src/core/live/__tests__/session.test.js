@@ -78,6 +78,17 @@ test('a silent socket is retried for 30 s, then what wasn’t sent is named, and
     expect(guest.sentChanges()).toEqual([2]);
 });
 
+test('a retry that never opens doesn’t use up the 30 s', async () => {
+    const guest = await joinByHand();
+    guest.socket().onClose('');
+    jest.advanceTimersByTime(200);
+    const hanging = guest.socket();
+    jest.advanceTimersByTime(13000);
+    expect(guest.socket()).not.toBe(hanging);
+    guest.welcome();
+    expect(guest.getState().status).toBe('live');
+});
+
 test('a token that has run out is renewed on the way back in', async () => {
     const guest = await joinByHand();
     guest.socket().onClose('');
