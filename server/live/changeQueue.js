@@ -1,13 +1,15 @@
 import {toRefusal} from '../http/errors.js';
 
 const MOST_AT_ONCE = 250;
+// Each refused change costs transactions of its own, so one client's backlog must not all come before the others' turn.
+const MOST_FROM_ONE = 50;
 
 /**
- * Stores one session's changes in the order in which they came. Those that gather during a write go together as the
+ * Stores one session's changes, each client's in its own order. Those that gather during a write go together as the
  * next version, so a busy session costs few transactions. `add` resolves once its change is stored or refused.
  */
 export function createChangeQueue({store, onStored}) {
-    const waiting = [];
+    let waiting = [];
     let isWriting = false;
 
     // A numbered change was made on a scene that others may have changed since, so what still fits of it is kept.
@@ -31,9 +33,20 @@ export function createChangeQueue({store, onStored}) {
         }
     }
 
+    function takeGroup() {
+        const counts = new Map();
+        const [group, later] = [[], []];
+        for (const change of waiting) {
+            counts.set(change.peer, (counts.get(change.peer) ?? 0) + 1);
+            (group.length < MOST_AT_ONCE && counts.get(change.peer) <= MOST_FROM_ONE ? group : later).push(change);
+        }
+        waiting = later;
+        return group;
+    }
+
     async function writeAll() {
         while (waiting.length > 0) {
-            const group = waiting.splice(0, MOST_AT_ONCE);
+            const group = takeGroup();
             await write(group);
             group.forEach(({done}) => done());
         }

@@ -2,6 +2,7 @@ import {AppError} from '../../src/core/errors.js';
 import {LIMITS} from '../../src/core/limits.js';
 import {assetsNamedBy} from '../../src/core/live/wire.js';
 import {PAST_ASSET_LIMIT} from '../../src/core/sync/wire.js';
+import {respellEdits} from '../scenes/readSave.js';
 import {endingOf} from './sessions.js';
 
 export const viewOnly = () => new AppError('view_only', 'You can view this scene, but not change it');
@@ -10,7 +11,7 @@ export const viewOnly = () => new AppError('view_only', 'You can view this scene
  * Folds participants' changes into the host's scene, through the writer that saves use.
  * A change is `{peer, edits, id?}`, and its edits are applied all or none.
  */
-export function createChanges({sequelize, scenes, assets}, {models: {Seat}, journal, sessions, seats}) {
+export function createChanges({sequelize, scenes, assets}, {models: {Seat}, journal, sessions, seats, records}) {
     async function write(session, scene, changes, {mend, transaction}) {
         const roles = new Map((await seats.taken(session.id, transaction)).map(({socketId, role}) => [socketId, role]));
         // A client whose seat has gone to its next socket sends these again there.
@@ -23,7 +24,8 @@ export function createChanges({sequelize, scenes, assets}, {models: {Seat}, jour
         }
         await journal.addOutsideSaves(session, transaction, scene);
 
-        const sent = seated.flatMap(({peer, edits}) => edits.map((edit) => ({...edit, ts: edit.ts ?? Date.now(), by: peer.user.id})));
+        const signed = seated.flatMap(({peer, edits}) => edits.map((edit) => ({...edit, ts: edit.ts ?? Date.now(), by: peer.user.id})));
+        const sent = await respellEdits(records, session.sceneId, signed, transaction);
         const saved = await scenes.save({ownerId: session.hostId, sceneId: session.sceneId, edits: sent, cause: 'session', mend}, {transaction});
         // An edit that changed nothing is still answered. After the edits come the repairs that they called for.
         const edits = mend ? saved.edits : [...new Set([...sent, ...saved.edits])];
@@ -41,8 +43,9 @@ export function createChanges({sequelize, scenes, assets}, {models: {Seat}, jour
         /** Stores changes as one version and gives their batch of events, or null when none of them counts any more. */
         store: ({id, hostId, sceneId}, changes, {mend}) =>
             sequelize.transaction(async (transaction) => {
-                // The scene is locked before the session, as when it is deleted.
-                const scene = await scenes.find(hostId, sceneId, {transaction, lock: true, includeDeleted: true});
+                // The scene is locked before the session, as when it is deleted. Its key stays free, because
+                // whoever holds the session and changes that row twice has its reference to the scene checked again.
+                const scene = await scenes.find(hostId, sceneId, {transaction, lock: transaction.LOCK.NO_KEY_UPDATE, includeDeleted: true});
                 return journal.withSession(id, (session) => write(session, scene, changes, {mend, transaction}), transaction);
             }),
 

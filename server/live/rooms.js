@@ -16,6 +16,8 @@ export function createRooms({sql}, parts) {
         if (!ending) {
             await (hasDeadSeats && seats.freeDead(id));
             await (hasOutsideSaves && journal.withSession(id, (session, transaction) => session.ending || journal.addOutsideSaves(session, transaction)));
+            // A process passes over its own notice of a save.
+            await (hasOutsideSaves && rooms.get(id)?.catchUp(Infinity));
             await (isExpired && sessions.end(id));
         }
     }

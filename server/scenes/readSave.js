@@ -1,11 +1,16 @@
 import {createHash} from 'node:crypto';
 import {stringify} from 'safe-stable-stringify';
 import {assetIdOf as uuidOfHash} from '../../src/core/media/assetId.js';
+import {targetOf} from '../../src/core/scene/edits.js';
 import {SCENE} from '../../src/core/scene/schema.js';
 import {editsFromWire} from '../../src/core/sync/wire.js';
 
 // In JSON, a whole text or field name that is a uuid.
 const QUOTED_ID = /("assetId":)?"([0-9a-fA-F]{8}(?:-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12})"/g;
+
+const idsIn = (text) => new Set(Array.from(text.matchAll(QUOTED_ID), ([, , id]) => id));
+
+const hasCapitals = (id) => id !== id.toLowerCase();
 
 const hashOf = (text) => createHash('sha256').update(text).digest('hex');
 
@@ -24,11 +29,21 @@ export function withStrokeIds(body) {
  * A client that holds ids as uuids writes them in its own case, whichever it was given. Each is put back as the scene
  * spells it, or a changed object would become a second one.
  */
-function respelled(body, text, ids, presentIds) {
-    const ownIds = Object.values(body).flatMap((list) => (Array.isArray(list) ? list.map((record) => record?.id).filter((id) => ids.has(id)) : []));
-    const spellings = new Map([...ownIds, ...presentIds].map((id) => [id.toLowerCase(), id]));
+function respelled(text, knownIds) {
+    const spellings = new Map(knownIds.map((id) => [id.toLowerCase(), id]));
     const respell = (_, assetField, id) => (assetField ? `${assetField}"${id.toLowerCase()}"` : `"${spellings.get(id.toLowerCase()) ?? id}"`);
     return JSON.parse(text.replace(QUOTED_ID, respell));
+}
+
+/** A live session's edits, with their ids spelled as a save's are. */
+export async function respellEdits(records, sceneId, sent, transaction) {
+    const edits = sent.map((edit) => (edit.field === 'assetId' && typeof edit.value === 'string' ? {...edit, value: edit.value.toLowerCase()} : edit));
+    const text = JSON.stringify(edits);
+    const ids = idsIn(text);
+    const present = await records.presentIds(sceneId, [...ids], transaction);
+    const ownIds = edits.map(targetOf).filter((id) => ids.has(id));
+    // A new record keeps the spelling with which it was first named.
+    return [...ids, ...present].some(hasCapitals) ? respelled(text, [...ownIds.reverse(), ...present]) : edits;
 }
 
 /** The writer's `digest` and `edits` for the body of a save. The order of fields, which some clients shuffle, changes neither. */
@@ -39,9 +54,10 @@ export function readSave(records, sceneId, sent) {
         digest: hashOf(text),
         async edits(transaction) {
             const [own] = await records.around(sceneId, [SCENE], [], transaction);
-            const ids = new Set(Array.from(text.matchAll(QUOTED_ID), ([, , id]) => id));
+            const ids = idsIn(text);
             const present = own && ids.size > 0 ? await records.presentIds(sceneId, [...ids], transaction) : [];
-            const save = [...ids, ...present].some((id) => id !== id.toLowerCase()) ? respelled(body, text, ids, present) : body;
+            const ownIds = Object.values(body).flatMap((list) => (Array.isArray(list) ? list.map((record) => record?.id).filter((id) => ids.has(id)) : []));
+            const save = [...ids, ...present].some(hasCapitals) ? respelled(text, [...ownIds, ...present]) : body;
             // A record that was made and deleted between two saves is gone already.
             const held = new Set(present);
             return editsFromWire({...save, removed: save.removed?.filter((id) => held.has(id) || !ids.has(id))}, own?.record);

@@ -1,6 +1,41 @@
 import {visit} from '../../../test/support/liveClients.js';
-import {cube} from '../../../test/support/sceneParts.js';
+import {createRandom} from '../../../test/support/random.js';
+import {cube, sketch, stroke} from '../../../test/support/sceneParts.js';
+import {waitFor} from '../../../test/support/waitFor.js';
+import {createChangeQueue} from '../changeQueue.js';
 import {move} from './protocol.js';
+
+const ODD_VALUES = [
+    undefined,
+    null,
+    true,
+    -1,
+    1e308,
+    '',
+    'scene',
+    'constructor',
+    'a\0',
+    '\ud800',
+    'text',
+    [],
+    [null],
+    {},
+    {length: 9},
+    {toString: 1},
+    cube(1).id,
+];
+const FIELDS = 'id kind name title order position parentId objectId assetId physics.mass motion textProps points rows source objects version other'.split(' ');
+const COLLECTIONS = 'objects objects strokes scripts tracks tables steps rules scene others __proto__'.split(' ');
+
+/** An event of the right shape with the wrong things in it. */
+function oddEdit({pick, uuid}) {
+    const [objectId, field, value] = [pick([cube(1).id, cube(2).id, cube(3).id, 'scene', 'a\0']), pick(FIELDS), pick(ODD_VALUES)];
+    const record = {...pick([cube(1), stroke(3, 2), {}]), id: uuid(), [field]: value};
+    return pick([
+        {type: 'edit', objectId, field, value},
+        {type: 'add', collection: pick(COLLECTIONS), record},
+    ]);
+}
 
 export const describeGuards = (world) =>
     describe('bad input', () => {
@@ -59,6 +94,36 @@ export const describeGuards = (world) =>
                 'invalid',
             ]);
             expect((await scene.read()).objects.filter(({position}) => position[0] !== 0)).toHaveLength(2);
+        });
+
+        test('each of many odd edits is stored or refused, and the app’s own edits between them are all kept', async () => {
+            const random = createRandom(1);
+            const {scene, enter, join} = await world.start({objects: [cube(1), sketch(2), cube(4)], strokes: [stroke(3, 2)]});
+            const [odd, app] = [await enter(world.guests[0]), await join(world.guests[1])];
+            const statuses = new Set();
+            app.subscribe(({status}) => statuses.add(status));
+            const edits = Array.from({length: 60}, (_, ts) => ({...oddEdit(random), ts}));
+            odd.send(edits);
+            app.scene.apply([move(4, 7)]);
+            await waitFor(() => odd.socket.readyState !== odd.socket.OPEN || odd.events.some(({ts}) => ts === edits.length - 1));
+            expect(edits.filter(({ts}) => !odd.events.some((event) => event.ts === ts))).toEqual([]);
+
+            odd.send(move(4, 0, {field: 'name', value: 'Last'}));
+            await waitFor(() => app.isSettled() && app.scene.get(cube(4).id).name === 'Last');
+            const {objects} = await scene.read();
+            expect(objects).toContainEqual(cube(4, {name: 'Last', position: [7, 0, 0]}));
+            expect(objects.map(({id}) => app.scene.stored(id))).toEqual(objects);
+            expect(statuses).not.toContain('reconnecting');
+        });
+
+        test('one client’s backlog doesn’t all come before another’s change', async () => {
+            const stored = [];
+            const queue = createChangeQueue({store: async (changes) => stored.push(...changes), onStored() {}});
+            const [busy, other] = [{}, {peer: {}}];
+            const backlog = Array.from({length: 1000}, (_, index) => ({peer: busy, id: index + 1}));
+            await Promise.all([...backlog, other].map(queue.add));
+            expect(stored.findIndex(({peer}) => peer === other.peer)).toBeLessThan(100);
+            expect(stored.filter(({peer}) => peer === busy)).toMatchObject(backlog);
         });
 
         test.each([

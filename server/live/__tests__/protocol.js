@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import pg from 'pg';
 import {makePng} from '../../../test/support/fixtures.js';
 import {numberedId} from '../../../test/support/ids.js';
 import {cube, sketch, stroke} from '../../../test/support/sceneParts.js';
 import {waitFor} from '../../../test/support/waitFor.js';
+import {connectionOptions} from '../../db/connect.js';
 
 export const move = (number, x, more) => ({type: 'edit', objectId: numberedId(number), field: 'position', value: [x, 0, 0], ...more});
 const add = (record, collection = 'objects') => ({type: 'add', collection, record});
@@ -72,6 +74,49 @@ export const describeProtocol = (world) =>
             await guest.next('edit');
             expect(await guest.next('add', ({collection}) => collection === 'objects')).toMatchObject({record: cube(3)});
             expect(await guest.next('remove')).toMatchObject({objectId: numberedId(2)});
+
+            // Also while no one is editing.
+            await world.host.must.put(scene.path, {baseVersion: (await scene.read()).version, saveId: randomUUID(), removed: [numberedId(3)]});
+            expect(await guest.next('remove')).toMatchObject({objectId: numberedId(3)});
+        });
+
+        test('an id names the same record in either case', async () => {
+            const [lower, upper] = [cube(1, {id: 'aaaaaaaa-0000-4000-8000-000000000001'}), cube(2, {id: 'BBBBBBBB-0000-4000-8000-000000000002'})];
+            const assetId = (await world.host.must.upload(await makePng())).id;
+            const {scene, enter} = await world.start({objects: [lower, upper]});
+            const client = await enter(world.host);
+            client.send([
+                add({...lower, id: lower.id.toUpperCase(), name: 'Renamed'}),
+                {type: 'edit', objectId: upper.id.toLowerCase(), field: 'parentId', value: lower.id.toUpperCase()},
+                {type: 'edit', objectId: upper.id, field: 'assetId', value: assetId.toUpperCase()},
+            ]);
+            await client.next('edit', ({field}) => field === 'assetId');
+            expect(new Set((await scene.read()).objects)).toEqual(
+                new Set([
+                    {...lower, name: 'Renamed'},
+                    {...upper, parentId: lower.id, assetId},
+                ]),
+            );
+            expect((await client.next('add')).record.id).toBe(lower.id);
+        });
+
+        test('End and an edit that wait for the session together don’t deadlock', async () => {
+            const {code, path, enter} = await world.start();
+            const guest = await enter(world.guests[0]);
+            const blocked = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock' AND query LIKE '%' || $1 || '%'";
+            const holder = new pg.Client(connectionOptions(world.server.databaseUrl));
+            world.keep({close: () => holder.end()});
+            await holder.connect();
+            await holder.query('BEGIN');
+            const {rows} = await holder.query('SELECT id FROM sessions WHERE code = $1 FOR UPDATE', [code]);
+            const whenWaiting = (count) => waitFor(async () => (await world.server.sql(blocked, [rows[0].id])).length === count);
+            const ended = world.host.delete(path);
+            await whenWaiting(1);
+            guest.send(move(1, 1));
+            await whenWaiting(2);
+            await holder.query('COMMIT');
+            expect((await ended).ok).toBe(true);
+            expect((await guest.closed).reason).toBe('ended');
         });
 
         test('a process that lost its LISTEN connection catches up when it has it again', async () => {
