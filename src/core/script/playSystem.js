@@ -5,7 +5,7 @@ import {relayEvent} from './play/events.js';
 import {createLog} from './play/log.js';
 import {createRoster} from './play/roster.js';
 
-const {sceneFrameMs, rebuildMs} = SCRIPT_LIMITS;
+const {sceneFrameMs, rebuildMs, signalsAFrame} = SCRIPT_LIMITS;
 const SPARE_MS_A_FRAME = 10;
 
 /**
@@ -15,8 +15,9 @@ const SPARE_MS_A_FRAME = 10;
 export function createScriptSystem(play, now = readClock) {
     const log = createLog();
     const cast = createCast(play);
-    const world = {play, cast, log, now, post, spareMs: rebuildMs};
+    const world = {play, cast, log, now, post, spareMs: rebuildMs, signals: 0};
     const {instances, inOrder, failures, enlist, dismiss, giveTurn} = createRoster(world);
+    const warned = new WeakSet();
     let round = [];
     let turn = 0;
 
@@ -24,15 +25,18 @@ export function createScriptSystem(play, now = readClock) {
     function post(event, objectIds = Array.from(instances.keys()), senderId = null) {
         objectIds.forEach((id) => {
             const instance = id !== senderId && instances.get(id);
-            if (instance && !instance.post(event)) {
+            if (instance && !instance.post(event) && !warned.has(instance)) {
+                warned.add(instance);
                 log.add({level: 'warning', objectId: instance.script.objectId, text: 'Too many events at once: some were left out'});
             }
         });
     }
 
     // Once the scene's budget is spent, the rest of the round waits for the next frame, so touches get through in between.
+    // Signals count against it too, since their events are handed out after the round.
     function runRound() {
         const began = now();
+        world.signals = 0;
         if (turn >= round.length) {
             round = inOrder();
             turn = 0;
@@ -41,6 +45,9 @@ export function createScriptSystem(play, now = readClock) {
             const instance = round[turn++];
             if (!instance.isClosed) {
                 giveTurn(instance, time);
+            }
+            if (world.signals > signalsAFrame) {
+                break;
             }
         }
         log.flush();

@@ -101,6 +101,7 @@ test.each([
     ['self.text = "a"', 'Box 1 isn’t a text object'],
     ['self.push("up")', 'Box 1 is a static body'],
     ['self.playMotion()', 'Box 1 has no motion'],
+    ['scene.gravity = 0', 'Can’t change "gravity": the scene has no such property'],
     ['scene.say({})', 'say needs text, not an object'],
     ['scene.say("a".repeat(201))', 'say takes at most 200 characters'],
     ['scene.addToCounter("Lives", 1)', 'There is no counter called "Lives". Add it under Rules'],

@@ -38,6 +38,7 @@ const PROGRAMS = {
     text: `print('a-b'.replace('-', "[$&$$$\`$'$1]")); print('abc'.split('', 2)); print((255).toString(16) + (1.005).toPrecision(2)); print(String.fromCodePoint(128512));
         print(JSON.stringify({a: [], b: {toJSON: () => 1}, c() {}, d: [() => 1]}, null, '\\t')); print(JSON.stringify({a: 1, b: 2}, ['b']));
         print(JSON.parse('{"a": [1, 2]}', (k, v) => (typeof v === 'number' ? v * 2 : v)).a); print({valueOf: () => 2} * 3 + 2 ** 3); print(Math.hypot(3, 4));
+        print([Math.hypot(6, 6, 7), (1234.5).toExponential(2), 'planet'.substr(1, 3), 'planet'.substr(-2), 'planet'.substr(2, -1)]);
         print(['b', 'A', 'a', 'C'].sort((x, y) => x.localeCompare(y)));`,
 };
 
@@ -63,6 +64,10 @@ test.each([
     ['async () => {};', 'Line 2: Scripts can’t use async and await. Use after() or every()'],
     ['function f() { await f(); }', 'Line 2: Scripts can’t use async and await'],
     ['function* f() {}', 'Line 2: Scripts can’t use generators'],
+    ['if (5 % 2 = 0) {}', 'Line 2: Only a variable or a property can be given a value. To compare, use ==='],
+    ['print(“a”);', `Line 2: “ is a curly quote. Use a straight one: ' or "`],
+    ['class A extends Map {\nconstructor() {} }', 'Line 3: This class extends another, so its constructor must call super()'],
+    ['alert(1);', 'Line 2: Scripts can’t use alert. Use scene.say(text)'],
     ['10n;', 'Line 2: Scripts can’t use BigInt'],
     ['import("fs");', 'Line 2: Scripts can’t use import and export'],
     ['eval("1");', 'Line 2: Scripts can’t use eval'],

@@ -4,6 +4,7 @@ import {ESCAPES, tryEscape} from '../../../../test/scripts/escapes.js';
 import {startScripts, tickingClock} from '../../../../test/scripts/harness.js';
 import {RUNAWAYS, playRunaway} from '../../../../test/scripts/runaways.js';
 import {BUILT_INS} from '../builtins/index.js';
+import {compileScript} from '../compile/index.js';
 import {invoke} from '../runtime/calls.js';
 import {Thrown} from '../runtime/errors.js';
 import {Halt, metered} from '../runtime/meter.js';
@@ -79,6 +80,53 @@ test('however many scripts are slow, a frame runs only one past its budget, and 
     });
     expect(Math.max(...frames)).toBeLessThan(25 + 50 + 5);
     expect(game.errors()).toHaveLength(30);
+});
+
+test.each(['return', 'throw 0'])('long code is interrupted on its way out of a recursion, by %s', (exit) => {
+    const source = `let n = 0; function down(depth) { try { depth ? down(depth - 1) : runOutOfTime(); } catch {} ${'n++;'.repeat(700)} ${exit}; }
+        try { down(3); } catch {}`;
+    let time = 0;
+    const now = () => time;
+    const {program} = compileScript(source, ['runOutOfTime'], now);
+    expect(() => metered(now, 50, () => program.run([createFunction('', () => (time = 51))]))).toThrow(Halt);
+});
+
+test('an error’s message is paid for', () => {
+    const game = startScripts([`const kept = []; for (let i = 0; i < 400; i++) try { ${'a'.repeat(60000)}; } catch (error) { kept.push(error); }`], {
+        now: () => 0,
+    });
+    expect(game.errors()).toEqual(['Line 1: Used more than 32 MB in one frame']);
+});
+
+test('a message to all is paid for', () => {
+    const game = startScripts([`for (let i = 0; i < 99; i++) scene.send('a');`], {now: tickingClock(5)});
+    expect(game.errors()).toEqual(['Line 1: Took more than 50 ms in one frame']);
+});
+
+test('a removed object’s script can’t listen again', () => {
+    const game = startScripts([`after(0, () => { self.remove(); on('frame', () => console.log('alive')); });`]);
+    game.run(0.1);
+    expect(game.printed()).toEqual([]);
+});
+
+test('scripts that flood counters take turns, and each is warned once of the events that it misses', () => {
+    const flood = `on('counter', () => {}); on('frame', () => { for (let i = 0; i < 200; i++) scene.addToCounter('Score', 1); });`;
+    const game = startScripts(Array(6).fill(flood), {now: () => 0});
+    game.run(1 / 60);
+    expect(game.score()).toBe(400);
+    game.run(5 / 60);
+    expect(game.play.systems.scripts.log.lines().map(({count}) => count)).toEqual(Array(6).fill(1));
+});
+
+test('a script can’t set runaway rules off hundreds of times in a frame', () => {
+    const actions = [0, 1, 0, 1].map((value) => ({type: 'setCounter', counterId: 'score', value}));
+    const rules = [{when: {type: 'counter', counterId: 'score', value: 1}, actions}];
+    const game = startScripts([`on('tap', () => { for (let i = 0; i < 300; i++) scene.setCounter('Score', i % 2); });`], {now: () => 0, rules});
+    let changes = 0;
+    game.play.state.subscribe(() => changes++);
+    game.tap(1);
+    expect(changes).toBeLessThan(10000);
+    expect(game.play.state.get().problem).toContain('keep setting each other off');
 });
 
 test('garbage doesn’t count as held memory', () => {

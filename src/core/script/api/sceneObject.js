@@ -51,5 +51,7 @@ export function createSceneObject(host) {
             host.send(name, data);
         },
     });
+    // Otherwise `scene.gravity = 0` would silently do nothing, and `scene.score` would look shared.
+    scene.frozen = 'the scene has no such property';
     return defineAccessors(scene, {time: {get: () => play.time}, step: {get: () => cast.stepNumber(play.state.get().stepId)}});
 }

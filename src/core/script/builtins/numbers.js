@@ -27,11 +27,16 @@ const folding = (combine, start) => (_self, args) => {
     return result;
 };
 
+const foldedHypot = folding(Math.hypot, 0);
+
+// Folding rounds at each step, and would make the length of (6, 6, 7) a little over 11.
+const hypot = (self, args) => (args.length === 3 ? Math.hypot(toNumber(args[0]), toNumber(args[1]), toNumber(args[2])) : foldedHypot(self, args));
+
 const math = defineMethods(createObject(), {
     ...tableOf(OF_TWO, (name) => (_self, args) => Math[name](toNumber(args[0]), toNumber(args[1]))),
     min: folding(Math.min, Infinity),
     max: folding(Math.max, -Infinity),
-    hypot: folding(Math.hypot, 0),
+    hypot,
     random: () => Math.random(),
 });
 defineValues(math, {...tableOf(OF_ONE, ofOne), ...tableOf(MATH_CONSTANTS, (name) => Math[name])});
@@ -56,6 +61,7 @@ defineMethods(
     PROTOTYPES.number,
     {
         toFixed: formatting('toFixed', 0, 100),
+        toExponential: formatting('toExponential', 0, 100),
         toPrecision: formatting('toPrecision', 1, 100),
         toString: formatting('toString', 2, 36),
         valueOf: (value) => value,

@@ -38,6 +38,7 @@ const methods = {
     codePointAt: (text, [place]) => text.codePointAt(toInteger(place)),
     slice: (text, [start, end]) => ownText(text.slice(toInteger(start), toInteger(end, Infinity))),
     substring: (text, [start, end]) => ownText(text.substring(toInteger(start), toInteger(end, Infinity))),
+    substr: (text, [start, length]) => ownText(text.slice(toInteger(start)).slice(0, Math.max(0, toInteger(length, Infinity)))),
     concat: (text, args) => joinTexts([text].concat(mapPaid(args, toText))),
     toString: (text) => text,
     valueOf: (text) => text,

@@ -1,10 +1,12 @@
 import {initialize, isConstructor, prototypeFor} from '../runtime/calls.js';
 import {typeError, wrongValue} from '../runtime/errors.js';
+import {Halt} from '../runtime/meter.js';
 import {checkChangeable} from '../runtime/properties.js';
 import {checkAncestry, createFunction, createObject, defineProperty, setPrototype} from '../runtime/values.js';
 import {compileCode} from './functions.js';
 import {compileDefinition} from './literals.js';
 import {OWN_CLASS, compileKey} from './members.js';
+import {lineOf} from './parse.js';
 import {createNames, createScope, declare} from './scopes.js';
 import {compileBinding} from './statements.js';
 
@@ -44,6 +46,9 @@ function ClassExpression(node, outer) {
     const slots = [OWN_CLASS, node.id?.name].filter(Boolean).map((variable) => declare(names, variable, true));
     const context = {...outer, names, isStatic: false, privateKeys: withPrivateKeys(members, outer.privateKeys)};
     const written = members.find(({kind}) => kind === 'constructor');
+    if (node.superClass && written && !written.value.callsSuper) {
+        throw new Halt('This class extends another, so its constructor must call super()', {line: lineOf(written)});
+    }
     const compileAll = (type, compileOne) =>
         [false, true].map((isStatic) =>
             members

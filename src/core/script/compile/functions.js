@@ -1,9 +1,11 @@
-import {meter, refuel} from '../runtime/meter.js';
+import {meter, pay, refuel} from '../runtime/meter.js';
 import {createArray, createFunction, createObject} from '../runtime/values.js';
 import {lineOf} from './parse.js';
 import {compilePattern} from './patterns.js';
 import {createNames, createScope, declare, declareLexicals, namesIn} from './scopes.js';
 import {NO_RESULT, compileBinding, compileSequence} from './statements.js';
+
+const LONG_CODE = 300;
 
 /** Steps of `(scope, self, args, fn)` that fill in all but the plain parameters at the front. */
 function compileParameters(params, plainCount, context) {
@@ -17,6 +19,15 @@ function compileParameters(params, plainCount, context) {
 }
 
 const filling = (slot, valueOf) => (scope, self, _args, fn) => (scope[slot] = valueOf(self, fn));
+
+/** A call pays on the way in, so what follows a recursive call would run at every level with no reading of the clock. */
+const payingOnReturn = (execute, cost) => (scope) => {
+    try {
+        return execute(scope);
+    } finally {
+        pay(cost);
+    }
+};
 
 /** The `run` of a function. `node` has `params`, a `body`, and the survey's notes. */
 export function compileCode(node, outer) {
@@ -40,7 +51,8 @@ export function compileCode(node, outer) {
 
     const isBlock = body?.type === 'BlockStatement';
     declareLexicals(names, isBlock ? body.body : []);
-    const execute = isBlock ? compileSequence(body.body, {...outer, names}) : {...outer, names}.compile(body);
+    const code = isBlock ? compileSequence(body.body, {...outer, names}) : {...outer, names}.compile(body);
+    const execute = cost > LONG_CODE ? payingOnReturn(code, cost) : code;
     const line = lineOf(body ?? node);
     const preparationCount = preparations.length;
 

@@ -3,6 +3,11 @@ import {Halt, pay} from '../runtime/meter.js';
 
 const TOKEN_COST = 40;
 const CLOSERS = new Map(Object.entries({'(': ')', '[': ']', '{': '}', '${': '}'}));
+const PLAINER = new Map([
+    ['Unterminated string constant', 'This string has no closing quote'],
+    ['Assigning to rvalue', 'Only a variable or a property can be given a value. To compare, use ==='],
+    ...Array.from('‘’“”', (quote) => [`Unexpected character '${quote}'`, `${quote} is a curly quote. Use a straight one: ' or "`]),
+]);
 
 export const TOO_NESTED = 'This code is nested too deeply';
 
@@ -30,7 +35,7 @@ function explain(error, source, open) {
         return leftOut(found === 'await' ? 'async and await' : 'generators', line);
     }
     if (message !== 'Unexpected token') {
-        return new Halt(message.replace('Unterminated string constant', 'This string has no closing quote'), {line});
+        return new Halt(PLAINER.get(message) ?? message, {line});
     }
     if (found) {
         return new Halt(`Unexpected "${found}"`, {line});

@@ -25,7 +25,7 @@ const CLOSURES = new Set([...OWN_THIS, 'ArrowFunctionExpression', 'ClassBody']);
 
 /**
  * Refuses what the language leaves out, and notes on each node what compiling needs to know beforehand: its `cost` in fuel
- * (loops and calls aside), whether it `hasClosure` inside, and for a function its `vars` and whether it `usesThis`.
+ * (loops and calls aside), whether it `hasClosure` inside, and for a function its `vars` and whether it `usesThis` and `callsSuper`.
  */
 export function survey(node, depth = 0, varOwner = node, thisOwner = node) {
     const missing = missingFeature(node);
@@ -37,6 +37,8 @@ export function survey(node, depth = 0, varOwner = node, thisOwner = node) {
     }
     if (node.type === 'ThisExpression' || node.type === 'Super') {
         thisOwner.usesThis = true;
+    } else if (node.callee?.type === 'Super') {
+        thisOwner.callsSuper = true;
     } else if (node.kind === 'var') {
         (varOwner.vars ??= []).push(node);
     }

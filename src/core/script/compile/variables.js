@@ -11,6 +11,8 @@ const LEFT_OUT = new Map([
     ['Promise', ['promises', 'after() or every()']],
     ['setTimeout', ['setTimeout', 'after(seconds, callback)']],
     ['setInterval', ['setInterval', 'every(seconds, callback)']],
+    ['requestAnimationFrame', ['requestAnimationFrame', "on('frame', callback)"]],
+    ['alert', ['alert', 'scene.say(text)']],
     ['Date', ['Date', 'scene.time']],
     ['arguments', ['"arguments"', '(...args)']],
 ]);

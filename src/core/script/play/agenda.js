@@ -10,6 +10,7 @@ const NONE = [];
 /** One script's listeners and timers. Lists are replaced, never changed, so a callback may add or cancel others. */
 export function createAgenda(play) {
     let lists = Object.create(null);
+    let isClosed = false;
     const all = () => Object.values(lists).flat();
 
     function add(type, entry) {
@@ -18,7 +19,8 @@ export function createAgenda(play) {
         if (count >= SCRIPT_LIMITS.listeners) {
             throw new Halt(`A script can have at most ${formatCount(SCRIPT_LIMITS.listeners)} listeners and timers`);
         }
-        lists[type] = (lists[type] ?? NONE).concat(entry);
+        // A script runs on after `self.remove()`, but its memory no longer counts, so it may keep nothing.
+        lists[type] = isClosed ? NONE : (lists[type] ?? NONE).concat(entry);
         entry.cancel = () => {
             entry.isCancelled = true;
             lists[type] = (lists[type] ?? NONE).filter((other) => other !== entry);
@@ -57,6 +59,7 @@ export function createAgenda(play) {
         },
 
         close() {
+            isClosed = true;
             all().forEach((entry) => (entry.isCancelled = true));
             lists = Object.create(null);
         },

@@ -16,7 +16,7 @@ const REBUILDING = new Set(['spawn', 'show', 'hide', 'color', 'setText', 'goToSt
 
 /**
  * What one running script's API works through. It meters the scene's work, and turns the scene's refusals into the script's errors.
- * @param world what all scripts of a play share: `{play, cast, now, log, post, spareMs}`
+ * @param world what all scripts of a play share: `{play, cast, now, log, post, spareMs, signals}`
  */
 export function createHost(world, script, handle) {
     const {play, cast, now} = world;
@@ -63,6 +63,7 @@ export function createHost(world, script, handle) {
         /** An action that sets off events. What those cost comes after the script's turn, so they are counted. */
         signal(action) {
             ration('signals', SCRIPT_LIMITS.signalsAFrame, 'change counters and steps');
+            world.signals++;
             host.act(action);
         },
 
@@ -80,6 +81,7 @@ export function createHost(world, script, handle) {
             const name = readText(given, 'send', LIMITS.titleLength);
             const json = readText(toJson(data) ?? '', 'A message’s data, as JSON,', SCRIPT_LIMITS.messageLength);
             const argsFor = (receiver) => [name, json ? fromJson(json) : undefined, receiver.thingFor(handle)];
+            pay(objectId ? 1 : LIMITS.sceneObjects);
             world.post({type: 'message', argsFor}, objectId && [objectId], objectId ? undefined : handle.id);
         },
 

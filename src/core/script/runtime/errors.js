@@ -1,5 +1,5 @@
 import {meter} from './meter.js';
-import {shorten} from './text.js';
+import {reserveText, shorten} from './text.js';
 import {PROTOTYPES, createObject, defineProperty, isObject} from './values.js';
 
 const KIND_WORDS = {array: 'an array', function: 'a function', map: 'a Map', set: 'a Set', error: 'an error', thing: 'a scene object', object: 'an object'};
@@ -12,7 +12,10 @@ export class Thrown {
     }
 }
 
-export const scriptError = (name, message) => new Thrown(defineProperty(createObject(PROTOTYPES[name], 'error'), 'message', message));
+export function scriptError(name, message) {
+    reserveText(message.length);
+    return new Thrown(defineProperty(createObject(PROTOTYPES[name], 'error'), 'message', message));
+}
 
 export const typeError = (message) => scriptError('TypeError', message);
 
