@@ -9,11 +9,12 @@ const UNREAD_BYTES = 8 * MB;
 const SILENT_BEATS = 3;
 
 /** A WebSocket that carries events, and that closes on a client which is malformed, flooding, dead or too slow to read. */
-export function createLine(socket, onEvent) {
+export function createLine(socket, connection, onEvent) {
     let used = {events: 0, bytes: 0};
     let outgoing = [];
     let largestSent = 0;
     let silentBeats = 0;
+    let bytesRead = 0;
 
     const isOpen = () => socket.readyState === socket.OPEN;
 
@@ -43,7 +44,6 @@ export function createLine(socket, onEvent) {
         if (used.events > ALLOWANCE.events || used.bytes > ALLOWANCE.bytes) {
             close('flooding');
         }
-        silentBeats = isOpen() ? 0 : silentBeats;
     }
 
     function receive(data) {
@@ -75,6 +75,9 @@ export function createLine(socket, onEvent) {
         },
         beat() {
             used = {events: 0, bytes: 0};
+            // Any byte is a sign of life, because a large change on a slow uplink holds up the pongs behind it.
+            silentBeats = isOpen() && connection.bytesRead > bytesRead ? 0 : silentBeats;
+            bytesRead = connection.bytesRead;
             // A client that doesn't answer a close gets less patience.
             silentBeats += isOpen() ? 1 : SILENT_BEATS;
             return silentBeats > SILENT_BEATS ? socket.terminate() : isOpen() && socket.ping();

@@ -21,11 +21,11 @@ export function serveSockets(context, parts) {
     let tending = null;
 
     /** One socket's whole stay, from its hello until its seat is free again. */
-    function receive(socket, whence) {
+    function receive(socket, connection, whence) {
         const closed = new Promise((resolve) => socket.once('close', () => resolve()));
         const early = [];
         let hear;
-        const line = createLine(socket, (event) => hear(event));
+        const line = createLine(socket, connection, (event) => hear(event));
         const patience = setTimeout(() => line.close('unauthorized'), HELLO_MS);
         const greeted = new Promise((resolve) => {
             hear = (first) => {
@@ -69,7 +69,7 @@ export function serveSockets(context, parts) {
         const [, code] = PATH.exec(req.url) ?? [];
         if (code) {
             const whence = {code: unescape(code), address: proxyAddress(req, app.get('trust proxy fn'))};
-            server.handleUpgrade(req, connection, head, (socket) => receive(socket, whence));
+            server.handleUpgrade(req, connection, head, (socket) => receive(socket, connection, whence));
         } else {
             connection.on('error', () => {}).end('HTTP/1.1 404 Not Found\r\nConnection: close\r\n\r\n', () => connection.destroy());
         }

@@ -1,4 +1,5 @@
 import {AppError} from '../errors.js';
+import {KB} from '../limits.js';
 import {ENDINGS, ending} from './endings.js';
 import {eventsIn} from './wire.js';
 
@@ -8,6 +9,8 @@ const BEAT_MS = 3000;
 const RETRY_BEATS = 30000 / BEAT_MS;
 // A phone's socket can go quiet without closing, or never open. A welcome may carry a whole scene, so it gets longer.
 const SILENT_BEATS = {usual: 3, beforeWelcome: 15};
+// What a poor uplink carries. Pings wait behind a large change, so it earns more silent beats.
+const BYTES_A_BEAT = 32 * KB;
 
 const noConnection = () => new AppError('offline', 'No connection');
 
@@ -24,6 +27,7 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
     let nextTry;
     let countdown = null;
     let tries = 0;
+    let sendingBeats = 0;
 
     function hangUp() {
         clearInterval(beat);
@@ -31,6 +35,7 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
         socket?.close();
         socket = null;
         isLive = false;
+        sendingBeats = 0;
     }
 
     function stopRetrying() {
@@ -106,7 +111,11 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
             },
         });
         socket = own;
-        beat = setInterval(() => (++silentBeats > patience ? dropped() : own.send('{"type":"ping"}')), BEAT_MS);
+        beat = setInterval(() => {
+            silentBeats += sendingBeats > 0 ? 0 : 1;
+            sendingBeats = Math.max(0, sendingBeats - 1);
+            return silentBeats > patience ? dropped() : own.send('{"type":"ping"}');
+        }, BEAT_MS);
     }
 
     return {
@@ -121,6 +130,7 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
             const text = isLive ? JSON.stringify(event) : '';
             if (text && text.length <= most) {
                 socket.send(text);
+                sendingBeats += Math.floor(text.length / BYTES_A_BEAT);
             }
             return text.length;
         },

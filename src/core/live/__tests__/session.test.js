@@ -78,6 +78,15 @@ test('a silent socket is retried for 30 s, then what wasn’t sent is named, and
     expect(guest.sentChanges()).toEqual([2]);
 });
 
+test('a large change gets time to leave before its silence counts as a drop', async () => {
+    const guest = await joinByHand();
+    guest.scene.apply([setField('scene', 'notes', 'x'.repeat(1000000))]);
+    jest.advanceTimersByTime(90000);
+    expect(guest.getState().status).toBe('live');
+    jest.advanceTimersByTime(15000);
+    expect(guest.getState().status).toBe('reconnecting');
+});
+
 test('a retry that never opens doesn’t use up the 30 s', async () => {
     const guest = await joinByHand();
     guest.socket().onClose('');
