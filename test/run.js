@@ -21,21 +21,21 @@ const jestStep = (name, ...args) => ({
     }),
 });
 
-// The lanes run side by side, and take about as long as each other.
+// These two lanes run side by side, and take about as long as each other.
 const LANES = [
     [
         {name: 'lint', command: ['npm', 'run', '--silent', 'lint']},
         jestStep('jest', `--maxWorkers=${halfTheCores}`, '--workerIdleMemoryLimit=1GB', '--ignoreProjects', 'phone'),
     ],
     [jestStep('phone', '--runInBand', '--selectProjects', 'phone')],
-    [
-        {
-            name: 'e2e',
-            command: ['node', 'test/e2e/run.js', `--workers=${Math.max(2, halfTheCores)}`],
-            count: ({stats}) => ({passed: stats.expected, failed: stats.unexpected + stats.flaky, skipped: stats.skipped}),
-        },
-    ],
 ];
+
+// Chromium fills every core by itself, so it comes afterwards.
+const BROWSER_STEP = {
+    name: 'e2e',
+    command: ['node', 'test/e2e/run.js', `--workers=${Math.max(2, halfTheCores)}`],
+    count: ({stats}) => ({passed: stats.expected, failed: stats.unexpected + stats.flaky, skipped: stats.skipped}),
+};
 
 async function runStep({name, command: [program, ...args], count}) {
     const started = Date.now();
@@ -65,7 +65,7 @@ async function main() {
     rmSync(fromRoot('test-results'), {recursive: true, force: true});
     mkdirSync(fromRoot('test-results'));
 
-    const results = (await Promise.all(LANES.map(runLane))).flat();
+    const results = [...(await Promise.all(LANES.map(runLane))).flat(), await runStep(BROWSER_STEP)];
     console.log();
     results.forEach((result) => console.log(`${result.name.padEnd(5)} | ${tally([result])} in ${result.seconds} s`));
     console.log(tally(results));

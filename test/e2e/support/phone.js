@@ -10,6 +10,16 @@ export const DEVICES = {
 // Chromium logs each refused or failed request, and tests cause those on purpose. A server's crash is never expected.
 const NETWORK_NOISE = [/^Failed to load resource(?!.*status of 500)/, /^WebSocket connection to/];
 
+// Runs in the page. Android doesn't multisample either, and React keeps its warnings without its profiling marks.
+function spareTheProcessor() {
+    const {getContext} = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (type, options) {
+        return getContext.call(this, type, {...options, antialias: false});
+    };
+    delete console.timeStamp;
+    delete console.createTask;
+}
+
 /**
  * Opens the app in a browser context with storage of its own, which stands for one phone. It is signed in as `user`:
  * a new account by default, nobody if null. Further options, such as `colorScheme`, are Playwright's.
@@ -23,6 +33,7 @@ export async function createPhone({browser, server, previewUrl}, {user, path = '
         timezoneId: 'UTC',
         ...options,
     });
+    await context.addInitScript(spareTheProcessor);
     const page = await context.newPage();
     const cdp = await context.newCDPSession(page);
     const setInsets = (name) => cdp.send('Emulation.setSafeAreaInsetsOverride', {insets: DEVICES[name].insets});
