@@ -1,4 +1,4 @@
-import {readdirSync} from 'node:fs';
+import {listFolder} from './listFolder.js';
 import {waitFor} from './waitFor.js';
 
 /** The answer to a request for a display copy, once it is no longer 202. */
@@ -17,6 +17,6 @@ export async function prepare(user, bytes) {
 
 /** An account's stored files, and any upload that is lying about. */
 export const filesOf = (server, user) =>
-    readdirSync(server.mediaDir, {recursive: true, withFileTypes: true})
+    listFolder(server.mediaDir)
         .filter((entry) => entry.isFile() && (entry.parentPath.includes(`assets/${user.id}`) || entry.parentPath.endsWith('incoming')))
         .map((entry) => entry.name);

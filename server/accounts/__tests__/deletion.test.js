@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
-import {readdir} from 'node:fs/promises';
 import {join} from 'node:path';
 import {makeGlb, makeJpeg, makePng} from '../../../test/support/fixtures.js';
 import {visit} from '../../../test/support/liveClients.js';
+import {listFolder} from '../../../test/support/listFolder.js';
 import {startTestServer} from '../../../test/support/server.js';
 import {waitFor} from '../../../test/support/waitFor.js';
 
@@ -38,7 +38,7 @@ async function everything() {
         "SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables WHERE schemaname NOT IN ('pg_catalog', 'information_schema')",
     );
     const rows = await server.sql(tables.map(({name}) => `SELECT '${name}' AS place, t::text AS text FROM ${name} t`).join(' UNION ALL '));
-    const entries = await readdir(server.mediaDir, {recursive: true, withFileTypes: true});
+    const entries = listFolder(server.mediaDir);
     return [...rows, ...entries.map((entry) => ({place: entry.isFile() ? 'files' : 'folders', text: join(entry.parentPath, entry.name)}))];
 }
 
