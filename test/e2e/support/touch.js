@@ -10,7 +10,7 @@ async function pointOf(target) {
 
 /** Real touch and pen input. A point is `{x, y}` on the page; `tap`, `drag` and `pinch` also take a locator for its centre. */
 export function createTouch(cdp) {
-    const send = (type, points) => cdp.send('Input.dispatchTouchEvent', {type, touchPoints: points.map(({x, y}, id) => ({x, y, id}))});
+    const send = (type, points, timestamp) => cdp.send('Input.dispatchTouchEvent', {type, timestamp, touchPoints: points.map(({x, y}, id) => ({x, y, id}))});
     const down = (...points) => send('touchStart', points);
     const move = (...points) => send('touchMove', points);
     const up = () => send('touchEnd', []);
@@ -21,7 +21,9 @@ export function createTouch(cdp) {
             await move(...fingersAt(step / steps));
         }
         if (!hold) {
-            await up();
+            // Dated as if the finger had rested, or Chromium starts a fling and spends the next tap on stopping it.
+            // The stage times touches by its own clock, so a flick is still a flick.
+            await send('touchEnd', [], Date.now() / 1000 + 0.15);
         }
     }
 
