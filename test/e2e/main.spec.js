@@ -88,7 +88,7 @@ test('acceptance 1, acceptance 4, acceptance 9: a scene is made, synced and publ
         await expectDesk(tablet);
         await editorOf(tablet).open('Desk');
         expect(await cubeHeight(editorOf(tablet))).toBe(lifted);
-        expect((await tablet.pixels()).find(isModel).count).toBeGreaterThan(500);
+        await expect.poll(async () => (await tablet.pixels()).find(isModel).count).toBeGreaterThan(500);
         await tablet.close();
     });
 
@@ -110,6 +110,6 @@ test('acceptance 1, acceptance 4, acceptance 9: a scene is made, synced and publ
         await screen.press('Desk');
         await screen.settled();
         await expect.poll(() => cubeHeight(screen)).toBeCloseTo(0.25, 1);
-        expect((await player.pixels()).find(isModel).count).toBeGreaterThan(500);
+        await expect.poll(async () => (await player.pixels()).find(isModel).count).toBeGreaterThan(500);
     });
 });
