@@ -16,7 +16,7 @@ test('acceptance 1, acceptance 4, acceptance 9: a scene is made, synced and publ
 
     await test.step('a new account makes a scene', async () => {
         await editor.press('Create account');
-        await editor.field('Display name').fill('Maker');
+        await editor.field('Display name').fill('Desk Maker');
         await maker.signIn(account);
         await expect(maker.page.getByText('No scenes yet')).toBeVisible();
         await editor.create('Desk');
@@ -103,7 +103,9 @@ test('acceptance 1, acceptance 4, acceptance 9: a scene is made, synced and publ
         const screen = editorOf(player);
         await screen.press('Browse Discovery');
         await player.page.getByLabel('Search titles and tags').fill('Desk');
-        await screen.press('Desk', 'Collect');
+        // Another test publishes a Desk too.
+        await player.page.getByText('Desk Maker').tap();
+        await screen.press('Collect');
         await expect(player.page.getByRole('group', {name: '1 Collected'})).toBeVisible();
         await screen.press('Back', 'Back');
         await player.page.getByRole('tab', {name: 'Collected'}).tap();
