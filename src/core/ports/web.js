@@ -12,6 +12,7 @@
  * @property {() => void} [onShown] the page has something to show
  * @property {(failure: {url, shownUrl?}) => void} [onError] `url` couldn't be reached, or crashed; `shownUrl` is the page that the
  *     view has stayed on, if it has. An HTTP error is no failure: it shows the site's own page.
+ * @property {(url: string) => void} [onDownload] the page led to a file instead of a page. Nothing is saved, and the view stays where it was.
  * @property {(url: string) => boolean} [shouldLoad] false keeps the page from going to that address
  * @property {{current: {load(url), back(), forward(), reload(), stop(), run(source)}}} [ref] `run` evaluates source in the page
  */

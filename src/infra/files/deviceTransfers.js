@@ -1,6 +1,6 @@
 import BlobUtil from 'react-native-blob-util';
 import {createTransfers} from './createTransfers';
-import {barePathOf} from './devicePaths';
+import {barePathOf, fileAt} from './devicePaths';
 
 const PROGRESS = {interval: 100};
 // On Android a download has no timeout of its own, so a stalled one would never end.
@@ -25,12 +25,24 @@ function receive({url, headers, to, onBytes}) {
     const task = BlobUtil.config({path: barePathOf(to), overwrite: true}).fetch('GET', url, headers);
     const cancel = () => task.cancel();
     let timer = setTimeout(cancel, SILENCE_MS);
+    let announcedBytes = 0;
     task.progress(PROGRESS, (done, total) => {
         clearTimeout(timer);
         timer = setTimeout(cancel, SILENCE_MS);
-        onBytes(done, total);
+        announcedBytes = total;
+        // Without an announced length, blob-util reports no bytes until the end, which may never come.
+        onBytes(total < 0 ? fileAt(to).size : done, total);
     });
-    return {answer: task.then((response) => response.info()).finally(() => clearTimeout(timer)), cancel};
+    function answerOf(response) {
+        const answer = {headers: {}, ...response.info()};
+        const isEncoded = Object.keys(answer.headers).some((name) => /^content-encoding$/i.test(name));
+        // iOS takes no notice of a write that fails.
+        if (!isEncoded && fileAt(to).size < announcedBytes) {
+            throw new Error('The download was not stored whole');
+        }
+        return answer;
+    }
+    return {answer: task.then(answerOf).finally(() => clearTimeout(timer)), cancel};
 }
 
 export const createDeviceTransfers = (files) => createTransfers(files, {send, receive});

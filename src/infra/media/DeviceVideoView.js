@@ -8,6 +8,8 @@ export function DeviceVideoView({uri, loop, muted, paused, startAt, onTime, onSh
     const player = useVideoPlayer(uri, (fresh) => {
         // Several videos play at once, and none should stop the others or the user's music.
         fresh.audioMixingMode = 'mixWithOthers';
+        // A video that loops on a wall would keep an unattended phone awake until its battery is flat.
+        fresh.keepScreenOnWhilePlaying = false;
         fresh.timeUpdateEventInterval = 0.25;
         fresh.currentTime = startAt();
     });

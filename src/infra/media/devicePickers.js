@@ -19,7 +19,7 @@ const pickedDocument = ({uri, name, size}) => ({
 
 // iOS converts when asked; Android's picker hands over whatever the camera saved.
 function pickedPhoto({uri, fileName, fileSize, mimeType}) {
-    const needsConverting = /^image\/(hei[cf]|avif)/.test(mimeType ?? '');
+    const needsConverting = /^image\/(?!png|jpe?g|gif|webp)/.test(mimeType ?? '');
     return {
         name: fileName ?? '',
         size: needsConverting ? undefined : fileSize,

@@ -5,6 +5,8 @@ import {posterSeconds} from 'core/media/limits';
 import {moveIn} from '../files/devicePaths';
 import {savePicture} from './savePicture';
 
+const LOAD_PATIENCE_MS = 5000;
+
 // expo-gl decodes a file itself when it is handed {localUri} as pixels, and three passes only a data texture's pixels through.
 // It must be a real DataTexture: GLTFLoader clones textures, and a clone would lose a flag set by hand.
 const fileTexture = (localUri, {width, height}) =>
@@ -14,6 +16,21 @@ const fileTexture = (localUri, {width, height}) =>
         generateMipmaps: true,
         needsUpdate: true,
     });
+
+// replaceAsync resolves before the length is known, and on iOS before the player has the video at all.
+async function loadVideo(player, uri) {
+    let timer, listening;
+    const settled = new Promise((resolve) => {
+        timer = setTimeout(resolve, LOAD_PATIENCE_MS);
+        listening = player.addListener('statusChange', ({status}) => ['readyToPlay', 'error'].includes(status) && resolve());
+    });
+    try {
+        await Promise.all([player.replaceAsync(uri), settled]);
+    } finally {
+        clearTimeout(timer);
+        listening.remove();
+    }
+}
 
 /** @returns {import('core/ports/pictures').Pictures} */
 export function createDevicePictures(files) {
@@ -29,7 +46,7 @@ export function createDevicePictures(files) {
         async makePoster(from, to, {side}) {
             const player = createVideoPlayer(null);
             try {
-                await player.replaceAsync(await files.uriOf(from));
+                await loadVideo(player, await files.uriOf(from));
                 const [frame] = await player.generateThumbnailsAsync([posterSeconds(player.duration)], {maxWidth: side, maxHeight: side});
                 await saveAs(to, frame, {type: 'jpg'}).finally(() => frame.release());
             } finally {

@@ -3,8 +3,8 @@ import Share from 'react-native-share';
 import {AppError} from 'core/errors';
 import {fileAt} from '../files/devicePaths';
 
-// Names often come from a scene's title. A slash would leave the folder, and "#" or "%" would break the file's address.
-const safeName = (name) => name.replace(/[\\/:*?"<>|#%\s]+/g, ' ').replace(/^[. ]+(?=.*\.)/, '');
+// Names often come from a scene's title. A slash would leave the folder, and "#", "%" or on Android a bracket would break the file's address.
+const safeName = (name) => name.replace(/[\\/:*?"<>|#%[\]^\s]+/g, ' ').replace(/^[. ]+(?=.*\.)/, '');
 
 async function openSheet(options) {
     // Cancelling throws unless the sheet is told not to.

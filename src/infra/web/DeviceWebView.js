@@ -8,7 +8,7 @@ const OWN_PAGE = 'https://localhost/';
 // The library hands any address that isn't on this list to another app, so all are listed and `allows` decides.
 const EVERY_ORIGIN = ['*'];
 
-// Neither platform has a setting that turns the file chooser off.
+// patches/ turns the file chooser off, but before iOS 18.4 only a script can.
 const NO_FILE_CHOOSER = `
     addEventListener('click', (event) => event.composedPath()[0].type === 'file' && event.preventDefault(), true);
     for (const name of ['click', 'showPicker']) {
@@ -23,10 +23,11 @@ const SHOWS_AT_PROGRESS = 0.7;
 const nothing = () => null;
 
 /** @param {import('core/ports/web').WebViewProps} props */
-export function DeviceWebView({url, html, label, script, onMessage, onState, onShown, onError, shouldLoad, ref}) {
+export function DeviceWebView({url, html, label, script, onMessage, onState, onShown, onError, onDownload, shouldLoad, ref}) {
     const view = useRef(null);
     const shownUrl = useRef(url);
     const wantedUrl = useRef(url);
+    const drawnUrl = useRef(undefined);
     const [uri, setUri] = useState(url);
     const [hasCrashed, setHasCrashed] = useState(false);
 
@@ -67,8 +68,18 @@ export function DeviceWebView({url, html, label, script, onMessage, onState, onS
     function advance({nativeEvent: {progress}}) {
         onState?.({progress, loading: progress < 1});
         if (progress >= SHOWS_AT_PROGRESS) {
+            drawnUrl.current = shownUrl.current;
             onShown?.();
         }
+    }
+
+    // The view stays on its page, though the file has been named as the next one.
+    function download({nativeEvent: {downloadUrl}}) {
+        if (shownUrl.current === downloadUrl) {
+            shownUrl.current = drawnUrl.current ?? downloadUrl;
+        }
+        onState?.({url: shownUrl.current, loading: false});
+        onDownload?.(downloadUrl);
     }
 
     // Android can't reuse a view whose process has gone, so the next load makes another.
@@ -101,7 +112,9 @@ export function DeviceWebView({url, html, label, script, onMessage, onState, onS
             onMessage={onMessage && (({nativeEvent}) => onMessage(nativeEvent.data))}
             onNavigationStateChange={report}
             onLoadProgress={advance}
+            onLoad={({nativeEvent}) => (drawnUrl.current = nativeEvent.url)}
             onError={fail}
+            onFileDownload={download}
             onRenderProcessGone={crash}
             onContentProcessDidTerminate={crash}
             renderLoading={nothing}
@@ -109,6 +122,8 @@ export function DeviceWebView({url, html, label, script, onMessage, onState, onS
             mediaCapturePermissionGrantType="deny"
             geolocationEnabled={false}
             allowFileAccess={false}
+            // Its menu opens a link in another app.
+            allowsLinkPreview={false}
             allowsInlineMediaPlayback
         />
     );

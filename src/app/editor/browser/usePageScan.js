@@ -1,16 +1,19 @@
 import {useEffect, useState, useSyncExternalStore} from 'react';
-import {parseAddress} from 'core/browser/address';
-import {typeByName} from 'core/browser/fileTypes';
+import {isWebAddress, parseAddress} from 'core/browser/address';
+import {typeByContent, typeByName} from 'core/browser/fileTypes';
 import {createPageScan} from 'core/browser/pageScan';
 import {SCAN_SCRIPT} from 'core/browser/scanScript';
+import {unsupported} from 'core/media/refusals';
+import {useToast} from 'app/components';
 import {usePorts} from 'app/providers/PortsProvider';
 
 /**
- * The files of a `page` from useWebPage. `view` holds the WebView's props for the scan. A web view can't show a model,
- * so going to one lists it instead, and calls `onModel`.
+ * The files of a `page` from useWebPage. `view` holds the WebView's props for the scan. A web view can't show a model
+ * or a download, so going to one lists it instead, and calls `onFile`.
  */
-export function usePageScan(page, onModel) {
+export function usePageScan(page, onFile) {
     const {webFiles} = usePorts();
+    const toast = useToast();
     const [scan] = useState(() => createPageScan(webFiles));
     const [notModels] = useState(() => new Set());
     const {url, loading, failure} = page;
@@ -29,10 +32,19 @@ export function usePageScan(page, onModel) {
         const {contentType} = await webFiles.peek(address);
         if (contentType && !contentType.startsWith('text/html')) {
             scan.add({url: address});
-            onModel();
+            onFile();
         } else {
             notModels.add(address);
             page.go(address);
+        }
+    }
+
+    async function onDownload(address) {
+        if (isWebAddress(address) && (await webFiles.peek(address).then(typeByContent))) {
+            scan.add({url: address, isFile: true});
+            onFile();
+        } else {
+            toast.error(unsupported('Only a public PNG, JPG, GIF, WebP or GLB can be taken from a page.'));
         }
     }
 
@@ -44,5 +56,5 @@ export function usePageScan(page, onModel) {
         return !mayBeModel;
     }
 
-    return {...useSyncExternalStore(scan.subscribe, scan.get), view: {script: SCAN_SCRIPT, onMessage: scan.hear, shouldLoad}};
+    return {...useSyncExternalStore(scan.subscribe, scan.get), view: {script: SCAN_SCRIPT, onMessage: scan.hear, onDownload, shouldLoad}};
 }

@@ -103,6 +103,12 @@ test('only a whole 200 answer becomes the file', async () => {
     serve('s', {status: 200}, (report) => report(1, 5000));
     await expect(download({maxBytes: 3})).rejects.toMatchObject({code: 'too_large'});
 
+    serve('endless', new Promise(() => {}), (report) => report(0, -1));
+    await expect(download({maxBytes: 3})).rejects.toMatchObject({code: 'too_large'});
+
+    serve('all that the disk took', {status: 200}, (report) => report(5000, 5000));
+    await expect(download()).rejects.toThrow();
+
     serve('too long, and no progress said so', {status: 200});
     await expect(download({maxBytes: 3})).rejects.toMatchObject({code: 'too_large'});
 

@@ -63,8 +63,30 @@ test('a still is fitted by its upright size, and native pictures are released', 
     expect(release).toHaveBeenCalledTimes(3);
 });
 
+// Like the one on iOS, it has its video only a moment after replaceAsync has resolved.
+function playerThat(makeFrame) {
+    let report;
+    const player = {
+        release,
+        duration: 0,
+        addListener: (_event, listener) => (report = listener) && {remove() {}},
+        replaceAsync: async () => setImmediate(() => report(Object.assign(player, {duration: 60, status: 'readyToPlay'}))),
+        generateThumbnailsAsync: async (times) => (player.duration > 0 ? times.map(makeFrame) : []),
+    };
+    createVideoPlayer.mockReturnValue(player);
+}
+
+test('a poster is taken once the video has loaded', async () => {
+    playerThat((seconds) => ({seconds, release}));
+    await createDevicePictures(createMemoryFiles()).makePoster('film', 'poster', {side: 1024});
+    expect(ImageManipulator.manipulate).toHaveBeenCalledWith(expect.objectContaining({seconds: 2}));
+    expect(moveIn).toHaveBeenCalledWith('file:///cache/saved.jpeg', 'poster');
+});
+
 test('a player that makes no poster is still released', async () => {
-    createVideoPlayer.mockReturnValue({release, replaceAsync: async () => {}, generateThumbnailsAsync: () => Promise.reject(new Error('No decoder'))});
+    playerThat(() => {
+        throw new Error('No decoder');
+    });
     await expect(createDevicePictures(createMemoryFiles()).makePoster('film', 'poster', {side: 1024})).rejects.toThrow('No decoder');
     expect(release).toHaveBeenCalledTimes(1);
 });

@@ -38,7 +38,7 @@ test('closing the sheet is no error', async () => {
 
 test('a file is shared from the cache under a safe name, and its copy stays until the next share', async () => {
     await sharing.shareFile({path: 'ann/video', name: 'First.mp4', type: 'video/mp4'});
-    await expect(sharing.shareFile({path: 'ann/video', name: '../100% #1 AC/DC.mp4', type: 'video/mp4'})).resolves.toBe(true);
+    await expect(sharing.shareFile({path: 'ann/video', name: '../100% #1 [AC/DC.mp4', type: 'video/mp4'})).resolves.toBe(true);
 
     const url = 'file:///cache/shared/100 1 AC DC.mp4';
     expect(Share.open).toHaveBeenLastCalledWith(expect.objectContaining({url, type: 'video/mp4'}));

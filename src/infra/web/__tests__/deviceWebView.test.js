@@ -41,6 +41,16 @@ test('a failure names the page that failed, where iOS names the one before', () 
     expect(onError).toHaveBeenCalledWith({url: SECOND, shownUrl: FIRST});
 });
 
+test('a download is handed to the app, and the address goes back to the page that iOS had already left', () => {
+    const [onState, onDownload] = [jest.fn(), jest.fn()];
+    const {native} = show({url: FIRST, onState, onDownload});
+    native().onLoadProgress({nativeEvent: {progress: 0.8}});
+    native().onNavigationStateChange({url: SECOND, loading: true});
+    native().onFileDownload({nativeEvent: {downloadUrl: SECOND}});
+    expect(onState).toHaveBeenLastCalledWith({url: FIRST, loading: false});
+    expect(onDownload.mock.calls).toEqual([[SECOND]]);
+});
+
 test('a view whose process has gone is replaced at the next load', () => {
     const {ref, native, onError} = show();
     act(() => native().onRenderProcessGone());
