@@ -41,7 +41,7 @@ module.exports = {
             testEnvironment: 'node',
             testEnvironmentOptions: {customExportConditions: ['node', 'require', 'react-native']},
         }),
-        project('server', ['server', 'dev', 'test/contract', 'test/simulation']),
+        project('server', ['server', 'dev', 'test/contract', 'test/releases', 'test/simulation']),
         project('phone', ['test/phone']),
     ],
 };

@@ -33,8 +33,11 @@ export function createMailbox(all) {
     return {all, next};
 }
 
-/** The production server in a process of its own, with a throwaway database, media folder and mail catcher. */
-export async function startTestServer({env: overrides, nodeOptions, onMail, onLine} = {}) {
+/**
+ * The production server in a process of its own, with a throwaway database, media folder and mail catcher.
+ * `fill(server)` runs before it starts, while the database and the folder are empty.
+ */
+export async function startTestServer({env: overrides, nodeOptions, onMail, onLine, fill} = {}) {
     const databaseUrl = siblingDatabase(devDatabaseUrl(), `scenelark_test_${randomBytes(6).toString('hex')}`);
     await ensureDatabase(databaseUrl);
     const mediaDir = await mkdtemp(join(tmpdir(), 'scenelark-media-'));
@@ -82,6 +85,7 @@ export async function startTestServer({env: overrides, nodeOptions, onMail, onLi
         },
     };
     try {
+        await fill?.(server);
         server.process = await launch();
     } catch (error) {
         await server.stop();

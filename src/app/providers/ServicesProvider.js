@@ -1,4 +1,5 @@
-import {createContext, useContext, useMemo} from 'react';
+import {createContext, useContext, useEffect, useMemo} from 'react';
+import {AppState} from 'react-native';
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {ErrorState, LoadingState, Screen} from 'app/components';
 import {openServices} from 'app/services/openServices';
@@ -21,6 +22,11 @@ export function ServicesProvider({children}) {
         [ports, userId],
     );
     const {value: services = null, error, retry} = useOpened(open);
+
+    useEffect(() => {
+        const returning = AppState.addEventListener('change', (state) => state === 'active' && services?.sync.wake());
+        return () => returning?.remove();
+    }, [services]);
 
     if (status === 'loading' || (userId && !services)) {
         return <Screen scroll>{error ? <ErrorState title="Your scenes couldn’t be opened" error={error} onRetry={retry} /> : <LoadingState />}</Screen>;

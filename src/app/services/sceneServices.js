@@ -1,4 +1,3 @@
-import {AppState} from 'react-native';
 import {createSceneKeeping} from 'core/sync';
 import {cacheLimitOf} from 'app/store/cacheLimit';
 import {useSettings} from 'app/store/settings';
@@ -14,9 +13,7 @@ export async function openSceneServices(services) {
         collected: {cached: () => services.collection.cached(), evict: (id) => services.collection.evict(id)},
         cacheLimit: () => cacheLimitOf(useSettings.getState()),
     });
-    const returning = AppState.addEventListener('change', (state) => state === 'active' && scenes.sync.wake());
     services.onClose(close);
-    services.onClose(() => returning?.remove());
     services.onClose(useSettings.subscribe((now, before) => cacheLimitOf(now) < cacheLimitOf(before) && scenes.cache.trim()));
     scenes.sync.wake();
     return scenes;

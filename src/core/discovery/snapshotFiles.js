@@ -1,5 +1,5 @@
 import {assetIdsOf} from '../scene/objects.js';
-import {entriesFromWire} from '../scene/wire.js';
+import {entriesFromWire, entriesToWire} from '../scene/wire.js';
 import {coverPathOf} from './links.js';
 
 export const originOf = (publicationId) => ({type: 'publication', id: publicationId});
@@ -23,13 +23,13 @@ export function createSnapshotFiles({api, files, assets, folder}) {
             const {id, snapshotKey} = publication;
             const entries = await fetch(id, options);
             await api.download(coverPathOf(publication), {to: pathOf(id, snapshotKey, 'cover.jpg'), signal: options.signal});
-            await files.writeBytes(pathOf(id, snapshotKey, 'entries.json'), new TextEncoder().encode(JSON.stringify(entries)));
+            await files.writeBytes(pathOf(id, snapshotKey, 'scene.json'), new TextEncoder().encode(JSON.stringify(entriesToWire(entries))));
             return assetIdsOf(entries);
         },
 
-        read: async (id, key) => JSON.parse(new TextDecoder().decode(await files.readBytes(pathOf(id, key, 'entries.json')))),
+        read: async (id, key) => entriesFromWire(JSON.parse(new TextDecoder().decode(await files.readBytes(pathOf(id, key, 'scene.json'))))),
 
-        size: async (id, key) => (await files.size(pathOf(id, key, 'entries.json'))) + (await files.size(pathOf(id, key, 'cover.jpg'))),
+        size: async (id, key) => (await files.size(pathOf(id, key, 'scene.json'))) + (await files.size(pathOf(id, key, 'cover.jpg'))),
 
         coverUri: (id, key) => files.uriOf(pathOf(id, key, 'cover.jpg')),
 

@@ -6,6 +6,7 @@
  * @typedef {object} Transfers
  * @property {(request: {url, method?, headers?, file, fields?, onProgress?, signal?}) => Promise<{status, body}>} upload
  *     Multipart, the fields before the part named "file", when `fields` is given; otherwise the file is the body.
- * @property {(request: {url, headers?, to, maxBytes?, onProgress?, signal?}) => Promise<{status, headers, body?}>} download
+ * @property {(request: {url, headers?, to, maxBytes?, refusePages?, onProgress?, signal?}) => Promise<{status, headers, body?}>} download
  *     Only a whole 200 answer is written to `to`. Header names are in lower case.
+ *     With `refusePages`, a web page counts as `offline`: it is a Wi-Fi network's sign-in page.
  */

@@ -26,7 +26,8 @@ export const objectNameField = textField('The name', {max: LIMITS.titleLength});
 const sceneFields = {
     id: z.literal(SCENE),
     title: titleField,
-    format: z.int().min(1).default(SCENE_FORMAT),
+    // A scene that names no format is in the first, whatever the newest is.
+    format: z.int().min(1).default(1),
     viewpoint: viewpointField.nullish(),
     ...settingFields,
     ...playSceneFields,
@@ -49,7 +50,7 @@ const objectFields = {
     scriptId: idField.nullish(),
 };
 
-const KINDS = new Map(
+export const KINDS = new Map(
     Object.entries({
         ...mediaKinds,
         shape: {shapeProps: shapeSchema.prefault({})},

@@ -52,6 +52,6 @@ export function createApi({serverUrl, secrets, transfers}) {
         patch: withBody('patch'),
         delete: withBody('delete'),
         upload: async (path, request) => (await call((sent) => transfers.upload(sent), path, request)).body,
-        download: (path, request) => call((sent) => transfers.download(sent), path, request),
+        download: (path, request) => call((sent) => transfers.download({...sent, refusePages: true}), path, request),
     };
 }

@@ -21,7 +21,7 @@ export async function sendJson({method, url, headers, body, signal}) {
         const progress = {onUploadProgress: body && waitAgain, onDownloadProgress: waitAgain};
         const {status, data} = await axios.request({method, url, headers, data: body, signal: controller.signal, validateStatus: null, ...progress});
         // Text in place of JSON is a Wi-Fi network's sign-in page, or half an answer.
-        if (status < 300 && data && typeof data !== 'object') {
+        if (status < 300 && status !== 204 && typeof data !== 'object') {
             throw new Error('The answer is not JSON');
         }
         return {status, body: data || undefined};

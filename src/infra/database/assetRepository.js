@@ -10,7 +10,7 @@ export const createAssetRepository = (db) => ({
     merge: (id, fields, {deviceBytes, usedAt}) =>
         db.transaction(async (tx) => {
             const row = {...(await read(tx, id)), ...fields, id};
-            await tx.query('INSERT OR REPLACE INTO assets (id, fields, pending, device_bytes, used_at) VALUES (?, ?, ?, ?, ?)', [
+            await tx.query('INSERT OR REPLACE INTO assets (id, fields, pending, deviceBytes, usedAt) VALUES (?, ?, ?, ?, ?)', [
                 id,
                 JSON.stringify(row),
                 row.pending ? 1 : 0,
@@ -19,9 +19,9 @@ export const createAssetRepository = (db) => ({
             ]);
             return row;
         }),
-    markUsed: (id, usedAt) => db.query('UPDATE assets SET used_at = ? WHERE id = ?', [usedAt, id]),
+    markUsed: (id, usedAt) => db.query('UPDATE assets SET usedAt = ? WHERE id = ?', [usedAt, id]),
     async list() {
-        const rows = await db.query('SELECT id, device_bytes AS bytes, used_at AS usedAt, pending FROM assets ORDER BY used_at', []);
+        const rows = await db.query('SELECT id, deviceBytes AS bytes, usedAt AS usedAt, pending FROM assets ORDER BY usedAt', []);
         return rows.map((row) => ({...row, pending: Boolean(row.pending)}));
     },
     remove: (id) => db.query('DELETE FROM assets WHERE id = ?', [id]),

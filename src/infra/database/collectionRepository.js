@@ -7,9 +7,9 @@ export const createCollectionRepository = (db) => ({
         return rows.map((row) => ({
             publication: JSON.parse(row.publication),
             wanted: Boolean(row.wanted),
-            savedKey: row.saved_key,
-            keepOffline: Boolean(row.keep_offline),
-            usedAt: row.used_at,
+            savedKey: row.savedKey,
+            keepOffline: Boolean(row.keepOffline),
+            usedAt: row.usedAt,
         }));
     },
 
@@ -19,9 +19,9 @@ export const createCollectionRepository = (db) => ({
                 tx,
                 items,
                 ({publication, wanted, savedKey, keepOffline, usedAt}) => [publication.id, JSON.stringify(publication), wanted, savedKey, keepOffline, usedAt],
-                (values) => `INSERT INTO collected (id, publication, wanted, saved_key, keep_offline, used_at) VALUES ${values}
-                    ON CONFLICT (id) DO UPDATE SET publication = excluded.publication, wanted = excluded.wanted, saved_key = excluded.saved_key,
-                        keep_offline = excluded.keep_offline, used_at = excluded.used_at`,
+                (values) => `INSERT INTO collected (id, publication, wanted, savedKey, keepOffline, usedAt) VALUES ${values}
+                    ON CONFLICT (id) DO UPDATE SET publication = excluded.publication, wanted = excluded.wanted, savedKey = excluded.savedKey,
+                        keepOffline = excluded.keepOffline, usedAt = excluded.usedAt`,
             ),
         ),
 
@@ -29,14 +29,14 @@ export const createCollectionRepository = (db) => ({
 
     keepAssets: (id, assetIds) =>
         db.transaction(async (tx) => {
-            await tx.query('DELETE FROM collected_assets WHERE publication_id = ?', [id]);
+            await tx.query('DELETE FROM collectedAssets WHERE publicationId = ?', [id]);
             await writeInBatches(
                 tx,
                 assetIds,
                 (assetId) => [id, assetId],
-                (values) => `INSERT INTO collected_assets (publication_id, asset_id) VALUES ${values}`,
+                (values) => `INSERT INTO collectedAssets (publicationId, assetId) VALUES ${values}`,
             );
         }),
 
-    assetIds: async (id) => (await db.query('SELECT asset_id FROM collected_assets WHERE publication_id = ?', [id])).map((row) => row.asset_id),
+    assetIds: async (id) => (await db.query('SELECT assetId FROM collectedAssets WHERE publicationId = ?', [id])).map((row) => row.assetId),
 });

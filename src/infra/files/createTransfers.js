@@ -1,4 +1,3 @@
-import uuid from 'react-native-uuid';
 import {stopIfCancelled} from 'core/cancel';
 import {AppError} from 'core/errors';
 import {KB} from 'core/limits';
@@ -6,6 +5,9 @@ import {tooLarge} from 'core/media/refusals';
 import {formatBytes} from 'core/numbers';
 
 const ERROR_BODY_BYTES = 64 * KB;
+const UNFINISHED = 'downloading';
+
+const noConnection = (cause) => new AppError('offline', 'No connection', {cause});
 
 function jsonOf(text) {
     try {
@@ -21,10 +23,19 @@ async function finish(task, signal) {
         return await task.answer;
     } catch (cause) {
         stopIfCancelled(signal);
-        throw new AppError('offline', 'No connection', {cause});
+        throw noConnection(cause);
     } finally {
         signal?.removeEventListener('abort', task.cancel);
     }
+}
+
+let partsMade = 0;
+let clearing;
+
+/** A path to download to. The app's first call clears away what a killed app left half done. */
+async function newPart(files) {
+    await (clearing ??= files.remove(UNFINISHED).catch(() => {}));
+    return `${UNFINISHED}/${++partsMade}`;
 }
 
 const asFraction = (onProgress) => (done, total) => total > 0 && onProgress?.(Math.min(1, done / total));
@@ -43,11 +54,16 @@ export function createTransfers(files, {send, receive}) {
             }
             stopIfCancelled(signal);
             const {status, text} = await finish(send({...request, method, headers, onBytes: asFraction(onProgress)}), signal);
-            return {status, body: jsonOf(text)};
+            const body = jsonOf(text);
+            // As a Wi-Fi network's sign-in page does, something else has answered for the server.
+            if (status === 200 && !body) {
+                throw noConnection('The answer is not JSON');
+            }
+            return {status, body};
         },
 
-        async download({url, headers = {}, to, maxBytes = Infinity, onProgress, signal}) {
-            const part = `${to}.${uuid.v4()}.part`;
+        async download({url, headers = {}, to, maxBytes = Infinity, refusePages, onProgress, signal}) {
+            const part = await newPart(files);
             const report = asFraction(onProgress);
             let seenBytes = 0;
             const checkSize = () => {
@@ -74,6 +90,9 @@ export function createTransfers(files, {send, receive}) {
                 };
                 if (answer.status !== 200) {
                     return {...result, body: jsonOf(new TextDecoder().decode(await files.readBytes(part, {length: ERROR_BODY_BYTES})))};
+                }
+                if (refusePages && /^text\/html/i.test(result.headers['content-type'])) {
+                    throw noConnection('The answer is a web page');
                 }
                 seenBytes = await files.size(part);
                 checkSize();

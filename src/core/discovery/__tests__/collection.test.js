@@ -50,7 +50,7 @@ test('a collected scene plays offline after a restart, and follows its author', 
     Object.assign(server, {online: true, publication: {...server.publication, title: 'Second', snapshotKey: 'two'}});
     expect(await titlePlayed(collection)).toBe('Second');
     await settled(collection);
-    expect(files.paths()).toEqual([`collected/${ID}/two/cover.jpg`, `collected/${ID}/two/entries.json`]);
+    expect(files.paths()).toEqual([`collected/${ID}/two/cover.jpg`, `collected/${ID}/two/scene.json`]);
 
     server.publication = {id: ID, status: 'removed'};
     await expect(collection.open(ID)).rejects.toThrow('No longer available');

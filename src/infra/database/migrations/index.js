@@ -1,6 +1,4 @@
-import {sceneTables} from './001-scenes';
-import {assetTables} from './002-assets';
-import {collectionTables} from './003-collection';
+import {firstTables} from './001-tables';
 
 /** Each migration is a list of SQL statements. Its place here is its number, so a released one never moves or changes. */
-export const migrations = [sceneTables, assetTables, collectionTables];
+export const migrations = [firstTables];

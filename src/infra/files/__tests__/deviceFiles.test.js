@@ -112,7 +112,16 @@ test('only a whole 200 answer becomes the file', async () => {
     serve('too long, and no progress said so', {status: 200});
     await expect(download({maxBytes: 3})).rejects.toMatchObject({code: 'too_large'});
 
-    expect([await files.list('a'), await textAt('a/film')]).toEqual([['film'], 'kept']);
+    serve('<h1>Sign in to the Wi-Fi</h1>', {status: 200, headers: {'Content-Type': 'text/html; charset=utf-8'}});
+    await expect(download({refusePages: true})).rejects.toMatchObject({code: 'offline'});
+
+    expect([await files.list('downloading'), await textAt('a/film')]).toEqual([[], 'kept']);
+});
+
+test('an upload that a Wi-Fi network’s sign-in page answers hasn’t arrived', async () => {
+    await files.writeBytes('film', bytesOf('bytes'));
+    BlobUtil.fetch.mockImplementation(() => taskThat(async () => ({status: 200, text: '<h1>Sign in to the Wi-Fi</h1>'})));
+    await expect(transfers.upload({url: ADDRESS, file: 'film', fields: {}})).rejects.toMatchObject({code: 'offline'});
 });
 
 test('a download is given up for a minute of silence, not for being slow', async () => {

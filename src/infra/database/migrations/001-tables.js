@@ -1,5 +1,5 @@
-// core/ports/sceneStore.js says what the columns mean.
-export const sceneTables = [
+export const firstTables = [
+    // core/ports/sceneStore.js says what the columns mean.
     `CREATE TABLE scenes (
         id TEXT PRIMARY KEY,
         title TEXT NOT NULL,
@@ -48,4 +48,27 @@ export const sceneTables = [
     'CREATE TABLE conflicts (sceneId TEXT PRIMARY KEY REFERENCES scenes ON DELETE CASCADE, other TEXT NOT NULL)',
     'CREATE TABLE sidesSetAside (id TEXT PRIMARY KEY, sceneId TEXT NOT NULL REFERENCES scenes ON DELETE CASCADE, body TEXT NOT NULL)',
     'CREATE TABLE listCursor (id INTEGER PRIMARY KEY CHECK (id = 1), since TEXT NOT NULL)',
+
+    `CREATE TABLE assets (
+        id TEXT PRIMARY KEY,
+        fields TEXT NOT NULL,
+        pending INTEGER NOT NULL,
+        deviceBytes INTEGER NOT NULL,
+        usedAt INTEGER NOT NULL
+    )`,
+
+    // `savedKey` names the snapshot whose files are on this device. `wanted` says that they should be.
+    `CREATE TABLE collected (
+        id TEXT PRIMARY KEY,
+        publication TEXT NOT NULL,
+        wanted INTEGER NOT NULL,
+        savedKey TEXT,
+        keepOffline INTEGER NOT NULL,
+        usedAt INTEGER NOT NULL
+    )`,
+    `CREATE TABLE collectedAssets (
+        publicationId TEXT NOT NULL REFERENCES collected ON DELETE CASCADE,
+        assetId TEXT NOT NULL,
+        PRIMARY KEY (publicationId, assetId)
+    )`,
 ];
