@@ -7,7 +7,8 @@ import {MB} from '../src/core/limits.js';
 const REQUIRED = ['DATABASE_URL', 'MEDIA_DIR', 'PUBLIC_URL', 'SMTP_URL', 'MAIL_FROM'];
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 const BAD_PORT = 'PORT must be a number from 0 to 65535.';
-const BAD_QUOTA = 'STORAGE_QUOTA_MB must be a number above 0.';
+
+const megabytes = (name) => z.coerce.number(`${name} must be a number above 0.`).positive();
 
 const environmentSchema = z.object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'DATABASE_URL must look like postgres://user:password@host/database.'),
@@ -18,7 +19,8 @@ const environmentSchema = z.object({
     PORT: z.coerce.number(BAD_PORT).int(BAD_PORT).min(0, BAD_PORT).max(65535, BAD_PORT).default(3000),
     HOST: z.string().default('127.0.0.1'),
     TRUST_PROXY: z.string().default('0'),
-    STORAGE_QUOTA_MB: z.coerce.number(BAD_QUOTA).positive(BAD_QUOTA).default(5120),
+    STORAGE_QUOTA_MB: megabytes('STORAGE_QUOTA_MB').default(5120),
+    SCENE_QUOTA_MB: megabytes('SCENE_QUOTA_MB').default(2048),
     LOG_LEVEL: z.enum(LOG_LEVELS, `LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}.`).default('info'),
 });
 
@@ -45,7 +47,8 @@ export function readSettings(environment) {
         port: values.PORT,
         host: values.HOST,
         trustProxy: readTrustProxy(values.TRUST_PROXY),
-        storageQuotaBytes: values.STORAGE_QUOTA_MB * MB,
+        storageQuotaBytes: Math.round(values.STORAGE_QUOTA_MB * MB),
+        sceneQuotaBytes: Math.round(values.SCENE_QUOTA_MB * MB),
         logLevel: values.LOG_LEVEL,
     };
 }

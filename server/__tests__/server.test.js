@@ -26,9 +26,12 @@ describe('starting', () => {
         expect(() => readSettings({...server.env, [name]: ' '})).toThrow(`Set ${name} in`);
     });
 
-    test.each(['DATABASE_URL', 'PUBLIC_URL', 'SMTP_URL', 'MAIL_FROM', 'PORT', 'LOG_LEVEL', 'STORAGE_QUOTA_MB'])('names a malformed %s', (name) => {
-        expect(() => readSettings({...server.env, [name]: 'nonsense'})).toThrow(`${name} must`);
-    });
+    test.each(['DATABASE_URL', 'PUBLIC_URL', 'SMTP_URL', 'MAIL_FROM', 'PORT', 'LOG_LEVEL', 'STORAGE_QUOTA_MB', 'SCENE_QUOTA_MB'])(
+        'names a malformed %s',
+        (name) => {
+            expect(() => readSettings({...server.env, [name]: 'nonsense'})).toThrow(`${name} must`);
+        },
+    );
 
     function asUnknownRole() {
         const url = new URL(server.databaseUrl);

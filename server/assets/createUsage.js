@@ -84,9 +84,13 @@ export function createUsage({sql, settings}, storage) {
             const used = await usedBytes(ownerId, transaction);
             if (used + bytes > quota) {
                 const reason = `Your account's storage is full: ${formatBytes(used)} of ${formatBytes(quota)} is used, and this needs ${formatBytes(bytes)}.`;
-                throw Object.assign(tooLarge(`${reason} Delete scenes that you no longer need.`), {code: 'storage_full'});
+                throw Object.assign(tooLarge(`${reason} Delete scenes that you no longer need, then clear History in Settings → Storage.`), {
+                    code: 'storage_full',
+                });
             }
         },
+
+        dropUnused: async (ownerId) => removeFiles(await deleteUnused({grace: GRACE_WHEN_FULL, ownerId})),
 
         async sweep() {
             const keys = await deleteUnused({grace: GRACE});

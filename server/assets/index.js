@@ -17,13 +17,12 @@ export function setUpAssets(context) {
     const usage = createUsage(context, storage);
     const displays = createDisplays(context, {Asset, storage});
     const sending = createSending({Asset, storage});
-    addAssetRoutes(context, {storage, usage, sending, takeIn: createIntake(context, {Asset, storage, usage, displays})});
+    addAssetRoutes(context, {storage, sending, takeIn: createIntake(context, {Asset, storage, usage, displays})});
 
     context.jobs.define('assets-sweep', () => Promise.all([usage.sweep(), displays.resume()]), {cron: '23 * * * *'});
     context.events.on('account.purge', ({userId}) => storage.removeOwner(userId));
     context.command({
         name: 'sweep-assets',
-        usage: '',
         summary: 'Delete the files that nothing has used for a day, without waiting for the hourly job',
         run: async () => `Deleted ${countOf(await usage.sweep(), 'asset')}.`,
     });
@@ -31,6 +30,8 @@ export function setUpAssets(context) {
     return {
         assets: {
             check: usage.check,
+            usedBytes: usage.usedBytes,
+            dropUnused: usage.dropUnused,
             keepWhileIn: usage.keepWhileIn,
             describe: sending.describe,
             sendDisplay: sending.sendDisplay,

@@ -1,5 +1,4 @@
 import {writeFile} from 'node:fs/promises';
-import * as z from 'zod';
 import {AppError} from '../../src/core/errors.js';
 import {assetSchema, displayQuery, uploadFields} from '../../src/core/media/wire.js';
 import {POSTER} from './createStorage.js';
@@ -8,7 +7,7 @@ import {receiveAsset, takePicture} from './receiving.js';
 
 const REFUSALS = {413: 'The file, or what it decodes to, is past a limit', 415: 'The file is of another type, empty or damaged'};
 
-export function addAssetRoutes({route, limits, settings}, {storage, usage, sending, takeIn}) {
+export function addAssetRoutes({route, limits}, {storage, sending, takeIn}) {
     const limit = limits.define('asset-uploads', {points: 1500, seconds: 600});
 
     route({
@@ -62,13 +61,5 @@ export function addAssetRoutes({route, limits, settings}, {storage, usage, sendi
             await storage.writeWhole(asset.storageKey, POSTER, (path) => writeFile(path, poster));
             await asset.update({hasPoster: true});
         },
-    });
-
-    route({
-        method: 'get',
-        path: '/account/storage',
-        summary: "How much of the account's storage is used",
-        response: z.object({usedBytes: z.int(), quotaBytes: z.int()}),
-        handler: async ({user}) => ({usedBytes: await usage.usedBytes(user.id), quotaBytes: settings.storageQuotaBytes}),
     });
 }

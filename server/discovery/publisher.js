@@ -23,7 +23,7 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
         }
     }
 
-    async function freeze({ownerId, snapshotKey}, {sceneId, viewpoint, cover, ...listing}, transaction) {
+    async function freeze({ownerId, snapshotKey, coverBytes}, {sceneId, viewpoint, cover, ...listing}, transaction) {
         const {version, entries} = await scenes.read(ownerId, sceneId, {transaction, lock: true});
         const earlier = await Publication.findOne({where: {ownerId, sceneId}, transaction, lock: true});
         if (earlier?.review === 'removed') {
@@ -51,8 +51,9 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
         }
         const publication = await (earlier?.update(fields, {transaction}) ?? Publication.create({ownerId, sceneId, ...fields}, {transaction}));
         const frozen = withSceneFields(withoutUnshownColumns(entries), {title: listing.title, viewpoint: viewpoint ?? own.viewpoint});
-        await snapshots.write(publication, {version, entries: frozen}, transaction);
+        const bytes = await snapshots.write(publication, {version, entries: frozen, coverBytes}, transaction);
         await searchIndex.update({added: listing.visibility === 'public' ? words : [], dropped}, transaction);
+        await scenes.charge(ownerId, bytes, transaction);
     }
 
     return {
@@ -60,21 +61,23 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
             const cover = {ownerId, snapshotKey: randomUUID()};
             const picture = await covers.choose(ownerId, request);
             await sequelize.transaction(async (transaction) => {
-                await freeze(cover, request, transaction);
+                await freeze({...cover, coverBytes: picture.length}, request, transaction);
                 // Last, so that a refusal leaves no file. It is never taken back: a commit that seems to fail may have happened.
                 await covers.write(cover, picture);
             });
         },
 
-        /** Takes down the publications that match, and gives their number. */
+        /** Takes down one owner's publications that match, and gives their number. */
         async withdraw(where, transaction) {
             const [count, withdrawn] = await Publication.update({withdrawn: true}, {where, transaction, returning: true});
+            let freed = 0;
             for (const publication of withdrawn) {
-                await snapshots.remove(publication.id, transaction);
+                freed += await snapshots.remove(publication.id, transaction);
                 await covers.removeAfter(transaction, publication);
             }
             if (count > 0) {
                 await searchIndex.update({dropped: withdrawn.flatMap(({words}) => words)}, transaction);
+                await scenes.charge(withdrawn[0].ownerId, -freed, transaction);
             }
             return count;
         },

@@ -19,6 +19,7 @@ export function addPublishingRoutes({route, sql, sequelize, limits}, {listings, 
         errors: {
             403: 'A moderator removed it',
             404: "The scene isn't the caller's",
+            413: "The caller's storage is full",
             415: "The cover isn't a picture",
             422: 'The object in `objectId` has no usable file',
         },

@@ -4,14 +4,14 @@ import {assetIdsOf, entriesFromWire} from '../../src/core/scene/index.js';
 import {httpError} from '../http/errors.js';
 import {withSceneFields} from './publisher.js';
 
-export function addRemixRoutes({route, sequelize, limits, scenes, assets, models}, {listings, snapshots, covers}) {
+export function addRemixRoutes({route, sequelize, limits, scenes, assets}, {listings, snapshots, covers}) {
     async function remix({user, device}, id, sceneId, transaction) {
         // The lock keeps the snapshot, and so its assets, until they are copied.
         const source = await listings.seenBy(null, id, transaction);
         if (!source.allow_remix) {
             throw httpError(403, 'remix_off', 'Remixing is turned off for this scene');
         }
-        if ((await models.Scene.count({where: {id: sceneId, ownerId: user.id}, transaction})) === 0) {
+        if (!(await scenes.exists(user.id, sceneId, transaction))) {
             const remixedFrom = {sceneId: source.scene_id, title: source.title, authorName: source.author_name};
             const entries = withSceneFields(entriesFromWire(JSON.parse(await snapshots.readJson(id, transaction))), {remixedFrom});
             await assets.copyTo(source.owner_id, user.id, assetIdsOf(entries), {transaction});

@@ -26,6 +26,7 @@ export function setUpLive(context) {
     addSessionRoutes(context, parts);
     serveSockets(context, parts);
     context.jobs.define('sessions-sweep', sessions.sweep, {cron: '*/5 * * * *'});
+    context.scenes.keepHistoryWhileIn('SELECT scene_id FROM sessions WHERE ending IS NULL');
 
     context.events.on('scene.deleted', ({sceneId}, transaction) => sessions.endAll({sceneId}, transaction));
     context.events.on('devices.signedOut', ({userId, deviceIds}, transaction) => seats.freeEverywhere({userId, deviceId: deviceIds}, transaction));

@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import {recordLists} from '../../src/core/sync/wire.js';
 
+export const FULL = 'The request is too large or, with the code `storage_full`, the account has no room for it.';
+
 const device = z.object({id: z.uuid(), kind: z.string(), name: z.string()}).nullable();
 
 export const summaryAnswer = z.object({

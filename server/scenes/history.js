@@ -1,5 +1,5 @@
-import {isSameMinute} from 'date-fns/isSameMinute';
 import {Op} from 'sequelize';
+import {AppError} from '../../src/core/errors.js';
 import {assetIdsOf} from '../../src/core/scene/objects.js';
 import {createTable} from '../../src/core/scene/table.js';
 import {entriesToWire} from '../../src/core/scene/wire.js';
@@ -8,6 +8,7 @@ import {outlineChanges} from '../../src/core/sync/describe.js';
 import {editsFromWire} from '../../src/core/sync/wire.js';
 import {notFound} from '../http/errors.js';
 import {applyInSlices} from './partialScene.js';
+import {bytesOfRows} from './quota.js';
 import {withStrokeIds} from './readSave.js';
 import {summaryOf} from './sceneRows.js';
 
@@ -24,26 +25,41 @@ const itemOf = ({id, version, cause = 'notChosen', device, changes, objectCount,
     createdAt,
 });
 
-// A device saves every few seconds while its user works. Of such a run, the list keeps one version a minute and each before a removal.
-const continues = (previous, next) =>
-    !next.removes &&
-    [null, 'session'].some((cause) => previous.cause === cause && (next.cause ?? null) === cause) &&
-    previous.device?.id === next.device?.id &&
-    isSameMinute(previous.createdAt, next.createdAt);
+const usedSaveId = () => new AppError('invalid', 'That saveId was already used for another save', {field: 'saveId'});
 
-export function createHistory(context, {models: {Scene, SceneVersion, SceneSide}, rows, records}) {
+export function createHistory({sequelize, sql, assets}, {models: {SceneVersion, SceneSide}, rows, records, quota}) {
     const find = (ownerId, sceneId, options) => rows.find(ownerId, sceneId, {includeDeleted: true, ...options});
     const isKept = (scene, version) => version >= scene.oldestVersion && version <= scene.version;
 
     return {
         isKept,
 
-        async addVersion(next, transaction) {
-            const previous = await SceneVersion.findOne({where: {sceneId: next.sceneId, version: next.version - 1}, transaction});
-            if (previous && continues(previous, next)) {
-                await previous.update({listed: false}, {transaction});
+        /** A device saves every few seconds while its user works. Of such a run, the list keeps one version a minute and each before a removal. */
+        async addVersion({sceneId, version, saveId, digest, cause, device, changes, objectCount, createdAt, removes}, transaction) {
+            const continuesRun = !removes && (!cause || cause === 'session');
+            const [added] = await sql(
+                `WITH thinned AS (
+                     UPDATE scene_versions SET listed = false
+                     WHERE $10 AND scene_id = $1 AND version = $2 - 1 AND date_trunc('minute', created_at) = date_trunc('minute', $9::timestamptz)
+                         AND (cause, device ->> 'id') IS NOT DISTINCT FROM ($5, $6::json ->> 'id')
+                 )
+                 INSERT INTO scene_versions (scene_id, version, save_id, digest, cause, device, changes, object_count, created_at)
+                 VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT (scene_id, save_id) DO NOTHING RETURNING version`,
+                [sceneId, version, saveId, digest, cause, device, changes, objectCount, createdAt, continuesRun],
+                transaction,
+            );
+            if (!added) {
+                throw usedSaveId();
             }
-            await SceneVersion.create(next, {transaction, returning: false});
+        },
+
+        /** The version that a save made when it first came, if it has come before. */
+        async versionMadeBy({sceneId, saveId, digest}, transaction) {
+            const earlier = saveId && (await SceneVersion.findOne({where: {sceneId, saveId}, transaction}));
+            if (earlier && earlier.digest !== digest) {
+                throw usedSaveId();
+            }
+            return earlier?.version;
         },
 
         async list(ownerId, sceneId, cursor) {
@@ -81,32 +97,35 @@ export function createHistory(context, {models: {Scene, SceneVersion, SceneSide}
 
         /** Keeps the side of a conflict that wasn't chosen. Its `baseVersion` serves only to say what it changed. */
         setAside: ({ownerId, sceneId, body, device}) =>
-            context.sequelize.transaction(async (transaction) => {
+            sequelize.transaction(async (transaction) => {
                 const scene = await find(ownerId, sceneId, {transaction});
                 const side = createTable();
                 await applyInSlices(side, editsFromWire(withStrokeIds(body)), {mend: true});
                 const entries = [...side.entries.values()];
                 const base = isKept(scene, body.baseVersion) ? await records.at(sceneId, body.baseVersion, transaction) : entries;
+                const changes = outlineChanges(changesBetween(byId(base), byId(entries)), (id) => side.entries.get(id)?.record);
                 const assetIds = assetIdsOf(entries);
-                const {missing} = await context.assets.check(ownerId, assetIds, {transaction});
-                const row = {
-                    sceneId,
-                    id: body.saveId,
-                    version: scene.version,
-                    device,
-                    changes: outlineChanges(changesBetween(byId(base), byId(entries)), (id) => side.entries.get(id)?.record),
-                    objectCount: side.totals().objects,
-                    assetIds,
-                    body: JSON.stringify(entriesToWire(entries, {whole: true})),
-                };
-                await SceneSide.bulkCreate([row], {ignoreDuplicates: true, returning: false, transaction});
+                const {missing} = await assets.check(ownerId, assetIds, {transaction});
+                const [{bytes}] = await sql(
+                    `WITH kept AS (
+                         INSERT INTO scene_sides (scene_id, id, version, device, changes, object_count, asset_ids, body)
+                         VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT DO NOTHING RETURNING octet_length(body) AS bytes
+                     )
+                     SELECT ${bytesOfRows('kept')} AS bytes`,
+                    [
+                        sceneId,
+                        body.saveId,
+                        scene.version,
+                        device,
+                        changes,
+                        side.totals().objects,
+                        assetIds,
+                        JSON.stringify(entriesToWire(entries, {whole: true})),
+                    ],
+                    transaction,
+                );
+                await quota.charge(ownerId, bytes, transaction);
                 return {id: body.saveId, missingAssets: missing};
             }),
-
-        async deletedScenes(ownerId) {
-            const hasHistory = context.sequelize.literal('(oldest_version <= version OR EXISTS (SELECT FROM scene_sides WHERE scene_id = "Scene".id))');
-            const scenes = await Scene.findAll({where: {ownerId, deleted: true, [Op.and]: hasHistory}, order: [['updatedAt', 'DESC']], raw: true});
-            return {scenes: scenes.map(summaryOf)};
-        },
     };
 }

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import {idField} from '../../src/core/fields.js';
 import {SAVE_BODY_BYTES, historyQuery, setAsideBody} from '../../src/core/sync/wire.js';
-import {historyAnswer, sceneAnswer, summaryAnswer} from './answers.js';
+import {FULL, historyAnswer, sceneAnswer, summaryAnswer} from './answers.js';
 
-export function addHistoryRoutes(context, {history}) {
+export function addHistoryRoutes(context, {rows, history, limit}) {
     context.route({
         method: 'get',
         path: '/scenes/:id/history',
@@ -29,10 +29,12 @@ export function addHistoryRoutes(context, {history}) {
         path: '/scenes/:id/history',
         summary: 'Keep the side of a conflict that wasn’t chosen',
         description: 'The body is the whole scene, with the `baseVersion` that it grew from. Repeating a `saveId` changes nothing.',
+        limit,
         body: setAsideBody,
         bodyLimit: SAVE_BODY_BYTES,
         status: 201,
         response: z.object({id: z.uuid(), missingAssets: z.array(z.uuid()).describe('The side is kept without them, until they are uploaded')}),
+        errors: {413: FULL},
         handler: ({params, body, user, device}) => history.setAside({ownerId: user.id, sceneId: params.id, body, device}),
     });
 
@@ -41,6 +43,6 @@ export function addHistoryRoutes(context, {history}) {
         path: '/deleted-scenes',
         summary: 'List the deleted scenes that History still holds',
         response: z.object({scenes: z.array(summaryAnswer)}),
-        handler: ({user}) => history.deletedScenes(user.id),
+        handler: ({user}) => rows.restorable(user.id),
     });
 }

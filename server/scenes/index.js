@@ -3,54 +3,58 @@ import {asAdded, editsFor} from '../../src/core/sync/changes.js';
 import {createHistory} from './history.js';
 import {addHistoryRoutes} from './historyRoutes.js';
 import {defineSceneModels} from './models.js';
-import {pruneHistory} from './pruning.js';
+import {createPruning} from './pruning.js';
+import {createQuota} from './quota.js';
 import {createRecords} from './records.js';
 import {restartClocks} from './restoring.js';
 import {addSceneRoutes} from './routes.js';
 import {createSceneRows} from './sceneRows.js';
+import {addStorageRoutes} from './storageRoutes.js';
 import {createThumbnails} from './thumbnails.js';
 import {createWriter} from './writer.js';
 
 export function setUpScenes(context) {
-    const models = defineSceneModels(context.sequelize);
-    const rows = createSceneRows(context, models);
+    const quota = createQuota(context);
+    const rows = createSceneRows(context, {quota});
     const records = createRecords(context);
-    const history = createHistory(context, {models, rows, records});
-    const writer = createWriter(context, {models, rows, records, history});
+    const history = createHistory(context, {models: defineSceneModels(context.sequelize), rows, records, quota});
+    const writer = createWriter(context, {rows, records, history});
     const thumbnails = createThumbnails(context, {rows});
+    const pruning = createPruning(context, {rows, quota, thumbnails});
+    // After a restore, a device sends all of its scenes again.
+    const limit = context.limits.define('scene-saves', {points: 6000, seconds: 600, message: 'You are saving very fast'});
 
-    addSceneRoutes(context, {rows, records, history, writer, thumbnails});
-    addHistoryRoutes(context, {history});
+    addSceneRoutes(context, {rows, records, history, writer, thumbnails, limit});
+    addHistoryRoutes(context, {rows, history, limit});
+    addStorageRoutes(context, {quota, pruning});
 
-    const prune = () => pruneHistory(context, {models, thumbnails});
-    context.jobs.define('scenes-prune', prune, {cron: '17 3 * * *'});
+    context.jobs.define('scenes-prune', pruning.dropExpired, {cron: '17 3 * * *'});
     context.command({
         name: 'prune-history',
-        usage: '',
         summary: 'Drops expired scene versions now, as the nightly job does',
-        run: async () => `Pruned the History of ${countOf(await prune(), 'scene')}.`,
+        run: async () => `Pruned the History of ${countOf(await pruning.dropExpired(), 'scene')}.`,
     });
     context.command({
         name: 'after-restore',
-        usage: '',
         summary: 'Has devices send again what they synced after the backup was made',
         run: async () => `The devices of ${countOf(await restartClocks(context), 'account')} will compare their scenes with the server’s.`,
     });
 
     context.events.on('account.purge', async ({userId}, transaction) => {
-        await models.Scene.destroy({where: {ownerId: userId}, transaction});
+        await context.sql('DELETE FROM scenes WHERE owner_id = $1', [userId], transaction);
         await thumbnails.removeAll(userId);
     });
 
-    context.assets.keepWhileIn(
-        `SELECT owner_id, asset_id FROM scene_records JOIN scenes ON scenes.id = scene_id WHERE asset_id IS NOT NULL
-         UNION SELECT owner_id, unnest(asset_ids) FROM scene_sides JOIN scenes ON scenes.id = scene_id`,
-    );
+    context.assets.keepWhileIn('SELECT owner_id, asset_id FROM scene_records JOIN scenes ON scenes.id = scene_id WHERE asset_id IS NOT NULL');
+    context.assets.keepWhileIn('SELECT owner_id, asset_id FROM scene_sides JOIN scenes ON scenes.id = scene_id, unnest(asset_ids) asset_id');
 
     return {
         scenes: {
             find: rows.find,
+            exists: rows.exists,
             save: writer.save,
+            charge: quota.charge,
+            keepHistoryWhileIn: pruning.keepWhileIn,
             readThumbnail: thumbnails.read,
             setThumbnail: thumbnails.set,
 

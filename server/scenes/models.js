@@ -1,6 +1,6 @@
 import {DataTypes} from 'sequelize';
 
-const {ARRAY, BIGINT, BOOLEAN, DATE, INTEGER, TEXT, UUID} = DataTypes;
+const {ARRAY, BOOLEAN, DATE, INTEGER, TEXT, UUID} = DataTypes;
 
 export function defineSceneModels(sequelize) {
     const historyEntry = () => ({
@@ -11,26 +11,6 @@ export function defineSceneModels(sequelize) {
         createdAt: DATE,
     });
     return {
-        Scene: sequelize.define(
-            'Scene',
-            {
-                id: {type: UUID, primaryKey: true},
-                ownerId: UUID,
-                title: TEXT,
-                version: INTEGER,
-                oldestVersion: INTEGER,
-                deleted: BOOLEAN,
-                objectCount: INTEGER,
-                pointCount: INTEGER,
-                recordBytes: INTEGER,
-                thumbnailKey: TEXT,
-                tick: BIGINT,
-                updatedBy: DataTypes.JSON,
-                createdAt: DATE,
-                updatedAt: DATE,
-            },
-            {tableName: 'scenes'},
-        ),
         SceneVersion: sequelize.define(
             'SceneVersion',
             {...historyEntry(), version: {type: INTEGER, primaryKey: true}, saveId: UUID, digest: TEXT, cause: TEXT, listed: BOOLEAN},

@@ -2,7 +2,6 @@ import {createHash} from 'node:crypto';
 import {stringify} from 'safe-stable-stringify';
 import {assetIdOf as uuidOfHash} from '../../src/core/media/assetId.js';
 import {targetOf} from '../../src/core/scene/edits.js';
-import {SCENE} from '../../src/core/scene/schema.js';
 import {editsFromWire} from '../../src/core/sync/wire.js';
 
 // In JSON, a whole text or field name that is a uuid.
@@ -40,7 +39,7 @@ export async function respellEdits(records, sceneId, sent, transaction) {
     const edits = sent.map((edit) => (edit.field === 'assetId' && typeof edit.value === 'string' ? {...edit, value: edit.value.toLowerCase()} : edit));
     const text = JSON.stringify(edits);
     const ids = idsIn(text);
-    const present = await records.presentIds(sceneId, [...ids], transaction);
+    const {present} = await records.spellings(sceneId, ids, transaction);
     const ownIds = edits.map(targetOf).filter((id) => ids.has(id));
     // A new record keeps the spelling with which it was first named.
     return [...ids, ...present].some(hasCapitals) ? respelled(text, [...ownIds.reverse(), ...present]) : edits;
@@ -52,15 +51,14 @@ export function readSave(records, sceneId, sent) {
     const text = stringify(body);
     return {
         digest: hashOf(text),
-        async edits(transaction) {
-            const [own] = await records.around(sceneId, [SCENE], [], transaction);
+        async edits(transaction, scene) {
             const ids = idsIn(text);
-            const present = own && ids.size > 0 ? await records.presentIds(sceneId, [...ids], transaction) : [];
+            const {own, present} = await records.spellings(sceneId, scene.version > 0 ? ids : [], transaction);
             const ownIds = Object.values(body).flatMap((list) => (Array.isArray(list) ? list.map((record) => record?.id).filter((id) => ids.has(id)) : []));
             const save = [...ids, ...present].some(hasCapitals) ? respelled(text, [...ownIds, ...present]) : body;
             // A record that was made and deleted between two saves is gone already.
             const held = new Set(present);
-            return editsFromWire({...save, removed: save.removed?.filter((id) => held.has(id) || !ids.has(id))}, own?.record);
+            return editsFromWire({...save, removed: save.removed?.filter((id) => held.has(id) || !ids.has(id))}, own);
         },
     };
 }

@@ -1,5 +1,7 @@
 import {assetIdsOf} from '../../src/core/scene/objects.js';
 import {holderOf} from '../../src/core/scene/records.js';
+import {SCENE} from '../../src/core/scene/schema.js';
+import {bytesOfRows} from './quota.js';
 
 const toEntry = ({collection, body}) => ({collection, record: JSON.parse(body)});
 
@@ -43,20 +45,23 @@ export const createRecords = ({sql}) => ({
         return rows.map(toEntry);
     },
 
-    /** Those of `ids` that the scene has now, in upper or lower case too, as it spells them. */
-    async presentIds(sceneId, ids, transaction) {
-        const query = `SELECT id FROM (SELECT DISTINCT unnest(ARRAY[sent, lower(sent), upper(sent)]) AS wanted FROM unnest($2::text[]) sent) spellings,
-            LATERAL (SELECT id FROM scene_records WHERE scene_id = $1 AND until_version IS NULL AND id = wanted LIMIT 1) found`;
-        return (await sql(query, [sceneId, ids], transaction)).map(({id}) => id);
-    },
-
-    async write(sceneId, version, changes, transaction) {
-        const ended = changes.filter(({before}) => before).map(({id}) => id);
-        await sql(
-            'UPDATE scene_records SET until_version = $2 WHERE scene_id = $1 AND until_version IS NULL AND id = ANY($3::text[])',
-            [sceneId, version, ended],
+    /** Those of `ids` that the scene has now, in upper or lower case too, as it spells them; and its `own` record. */
+    async spellings(sceneId, ids, transaction) {
+        const rows = await sql(
+            `SELECT id, body FROM (SELECT DISTINCT unnest(ARRAY[sent, lower(sent), upper(sent)]) AS wanted FROM unnest($2::text[]) sent) spellings,
+             LATERAL (
+                 SELECT id, CASE id WHEN $3 THEN body END AS body FROM scene_records WHERE scene_id = $1 AND until_version IS NULL AND id = wanted LIMIT 1
+             ) found`,
+            [sceneId, [SCENE, ...ids], SCENE],
             transaction,
         );
+        const own = rows.find(({id}) => id === SCENE);
+        return {own: own && JSON.parse(own.body), present: rows.flatMap((row) => (row === own ? [] : row.id))};
+    },
+
+    /** Gives the bytes that the new rows count for. */
+    async write(sceneId, version, changes, transaction) {
+        const ended = changes.filter(({before}) => before).map(({id}) => id);
         const begun = changes.filter(({after}) => after);
         const columns = [
             ({id}) => id,
@@ -65,12 +70,20 @@ export const createRecords = ({sql}) => ({
             ({collection, after}) => assetIdsOf([{collection, record: after}])[0],
             ({after}) => JSON.stringify(after),
         ];
-        await sql(
-            `INSERT INTO scene_records (scene_id, from_version, id, collection, holder_id, asset_id, body)
-             SELECT $1, $2, * FROM unnest($3::text[], $4::text[], $5::text[], $6::uuid[], $7::text[])`,
-            [sceneId, version, ...columns.map((column) => begun.map(column))],
+        // Counting `ended` makes it run first, as the index of present rows needs.
+        const [{bytes}] = await sql(
+            `WITH ended AS (
+                 UPDATE scene_records SET until_version = $2 WHERE scene_id = $1 AND until_version IS NULL AND id = ANY($3::text[]) RETURNING id
+             ), begun AS (
+                 INSERT INTO scene_records (scene_id, from_version, id, collection, holder_id, asset_id, body)
+                 SELECT $1, $2, * FROM unnest($4::text[], $5::text[], $6::text[], $7::uuid[], $8::text[]) WHERE (SELECT count(*) FROM ended) >= 0
+                 RETURNING octet_length(body) AS bytes
+             )
+             SELECT ${bytesOfRows('begun')} AS bytes`,
+            [sceneId, version, ended, ...columns.map((column) => begun.map(column))],
             transaction,
         );
+        return bytes;
     },
 
     async presentAssetIds(sceneId, transaction) {

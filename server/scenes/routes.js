@@ -2,14 +2,14 @@ import * as z from 'zod';
 import {entriesToWire} from '../../src/core/scene/wire.js';
 import {SAVE_BODY_BYTES, deleteQuery, listQuery, readQuery, saveBody, saveQuery} from '../../src/core/sync/wire.js';
 import {notFound} from '../http/errors.js';
-import {listAnswer, sceneAnswer, versionAnswer} from './answers.js';
+import {FULL, listAnswer, sceneAnswer, versionAnswer} from './answers.js';
 import {readSave} from './readSave.js';
 import {summaryOf} from './sceneRows.js';
 
 const THUMBNAIL_SIDE = 1024;
 const CONFLICT = 'The scene isn’t at `baseVersion`. The body has its `version` and `deleted`.';
 
-export function addSceneRoutes(context, {rows, records, history, writer, thumbnails}) {
+export function addSceneRoutes(context, {rows, records, history, writer, thumbnails, limit}) {
     context.route({
         method: 'get',
         path: '/scenes',
@@ -48,11 +48,12 @@ export function addSceneRoutes(context, {rows, records, history, writer, thumbna
         description:
             'Each record is sent whole, and `baseVersion` is 0 for a new scene. The scene’s own fields stay as they are when left out; ' +
             '`scene.<name>` in `removed` drops one. Repeating a `saveId` gives its first answer again. A stroke without an `id` is given one.',
+        limit,
         query: saveQuery,
         body: saveBody,
         bodyLimit: SAVE_BODY_BYTES,
         response: versionAnswer,
-        errors: {409: CONFLICT, 422: 'Upload the assets in `missingAssets` first.'},
+        errors: {409: CONFLICT, 413: FULL, 422: 'Upload the assets in `missingAssets` first.'},
         async handler({params: {id: sceneId}, query: {cause}, body, user, device}) {
             const {version} = await writer.save({
                 ownerId: user.id,
@@ -83,9 +84,10 @@ export function addSceneRoutes(context, {rows, records, history, writer, thumbna
         method: 'put',
         path: '/scenes/:id/thumbnail',
         summary: 'Set a scene’s picture',
+        limit,
         consumes: 'image/*',
         response: z.object({thumbnailKey: z.string()}),
-        errors: {413: 'The picture is too large.', 415: 'It isn’t a picture.'},
+        errors: {413: FULL, 415: 'It isn’t a picture.'},
         async handler({params, user, req}) {
             await rows.find(user.id, params.id);
             return thumbnails.set(user.id, params.id, await context.assets.takePicture(req, {maxSide: THUMBNAIL_SIDE}));

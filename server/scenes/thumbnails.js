@@ -12,10 +12,10 @@ export function createThumbnails(context, {rows}) {
             rows.within(options.transaction, async (transaction) => {
                 const scene = await rows.find(ownerId, sceneId, {transaction, lock: true});
                 const thumbnailKey = createHash('sha256').update(picture).digest('hex').slice(0, 32);
+                await rows.announce(scene, {thumbnailKey, thumbnailBytes: picture.length}, {bytes: picture.length - scene.thumbnailBytes, transaction});
                 await mkdir(folderOf(ownerId), {recursive: true});
                 await writeFile(`${pathOf(scene)}.new`, picture);
                 await rename(`${pathOf(scene)}.new`, pathOf(scene));
-                await rows.announce(scene, {thumbnailKey}, transaction);
                 return {thumbnailKey};
             }),
 

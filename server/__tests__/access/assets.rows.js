@@ -10,5 +10,4 @@ export const rows = {
     'GET /assets/:id/display': {answers: OWNER_ONLY, params},
     // Only the owner is told that this asset is no video.
     'PUT /assets/:id/poster': {answers: [400, 404, 401], params, body: () => makePng()},
-    'GET /account/storage': {answers: SIGNED_IN},
 };

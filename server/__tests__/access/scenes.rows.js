@@ -8,6 +8,8 @@ const save = () => ({baseVersion: 1, saveId: randomUUID(), title: 'Changed'});
 export const rows = {
     'GET /scenes': {answers: SIGNED_IN},
     'GET /deleted-scenes': {answers: SIGNED_IN},
+    'GET /account/storage': {answers: SIGNED_IN},
+    'DELETE /account/history': {answers: SIGNED_IN},
     'GET /scenes/:id': ownScene,
     'PUT /scenes/:id': {...ownScene, body: save, repeatable: {params: () => ({id: randomUUID()}), body: () => ({...save(), baseVersion: 0})}},
     'DELETE /scenes/:id': {...ownScene, query: () => ({baseVersion: 1})},

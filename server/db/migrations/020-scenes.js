@@ -11,6 +11,7 @@ export const up = ({sql}) =>
             point_count integer NOT NULL DEFAULT 0,
             record_bytes integer NOT NULL DEFAULT 0,
             thumbnail_key text,
+            thumbnail_bytes integer NOT NULL DEFAULT 0,
             tick bigint NOT NULL DEFAULT 0,
             updated_by json,
             created_at timestamptz NOT NULL DEFAULT now(),
@@ -18,9 +19,12 @@ export const up = ({sql}) =>
         );
         CREATE INDEX scenes_by_tick ON scenes (owner_id, tick);
 
+        -- A cursor below first_tick was given out before the database was restored from a backup.
         CREATE TABLE scene_clocks (
             owner_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-            tick bigint NOT NULL
+            tick bigint NOT NULL DEFAULT 0,
+            first_tick bigint NOT NULL DEFAULT 0,
+            stored_bytes bigint NOT NULL DEFAULT 0
         );
 
         -- A row holds from one version until, and not including, another. Its body is text, because jsonb would reorder it.

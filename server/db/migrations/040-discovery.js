@@ -40,8 +40,10 @@ export const up = ({sql}) =>
 
         CREATE TABLE publication_snapshots (
             publication_id uuid PRIMARY KEY REFERENCES publications ON DELETE CASCADE,
-            gzipped bytea NOT NULL
+            gzipped bytea NOT NULL,
+            cover_bytes integer NOT NULL
         );
+        ALTER TABLE publication_snapshots ALTER gzipped SET STORAGE EXTERNAL;
 
         CREATE TABLE publication_assets (
             publication_id uuid REFERENCES publication_snapshots ON DELETE CASCADE,
@@ -49,6 +51,7 @@ export const up = ({sql}) =>
             asset_id uuid,
             PRIMARY KEY (publication_id, asset_id)
         );
+        CREATE INDEX publication_assets_by_owner ON publication_assets (owner_id, asset_id);
 
         -- No key to publications: a collector still sees "No longer available" once the author's account is gone.
         CREATE TABLE collections (

@@ -7,12 +7,14 @@ import {addRecord} from '../../../src/core/scene/index.js';
 import {runAdmin} from '../../../test/support/admin.js';
 import {makeGlb, makeJpeg, makePng} from '../../../test/support/fixtures.js';
 import {numberedId as id} from '../../../test/support/ids.js';
+import {publishScene} from '../../../test/support/publication.js';
 import {createRemoteScene} from '../../../test/support/remoteScene.js';
 import {cube} from '../../../test/support/sceneParts.js';
 import {startTestServer} from '../../../test/support/server.js';
 import {startSyncDevice} from '../../../test/support/syncDevice.js';
 import {waitFor} from '../../../test/support/waitFor.js';
 import {connectionOptions} from '../../db/connect.js';
+import {ROW_BYTES} from '../quota.js';
 
 let server;
 let ann;
@@ -80,6 +82,64 @@ test('assets total at most 500 MB', async () => {
     expect((await scene.put({baseVersion: 1, objects})).body.error.message).toBe('Limit reached: a scene holds 500 MB of files');
 });
 
+describe('an account’s room for scenes', () => {
+    const used = async () => (await ann.must.get('/account/storage')).sceneBytes;
+    const age = () =>
+        server.sql(`UPDATE scene_versions v SET created_at = now() - interval '1 hour' FROM scenes WHERE id = scene_id AND owner_id = $1`, [ann.id]);
+
+    test('once full, refuses whatever adds to it, and a device keeps its work until there is room', async () => {
+        const [scene, bulky] = [await createRemoteScene(ann, {objects: [cube(1), cube(2)]}), await createRemoteScene(ann, {notes: 'x'.repeat(50000)})];
+        const last = {baseVersion: 1, saveId: randomUUID(), title: 'Last'};
+        await scene.put(last);
+        await server.sql('UPDATE scene_clocks SET stored_bytes = $2 WHERE owner_id = $1', [ann.id, 2048 * MB]);
+
+        const refused = [
+            await scene.put({baseVersion: 2, objects: [cube(3)]}),
+            await ann.put(`${scene.path}/thumbnail`, await makeJpeg()),
+            await ann.post(`${scene.path}/history`, {saveId: randomUUID(), baseVersion: 1, title: 'Set aside'}),
+            await ann.post('/publications', {sceneId: scene.id, title: 'Desk', visibility: 'link'}),
+        ];
+        expect(refused.map(({status, body}) => `${status} ${body.error?.code}`)).toEqual(Array(4).fill('413 storage_full'));
+        expect([await used(), (await scene.put(last)).body]).toEqual([2048 * MB, {version: 2}]);
+        expect(await scene.save({removed: [id(2)]})).toEqual({version: 3});
+
+        const device = await startSyncDevice(ann);
+        const waiting = await device.library.create({title: 'Waiting', entries: [{collection: 'objects', record: cube(1)}]});
+        await device.sync.push(waiting);
+        expect((await device.library.list()).find((listed) => listed.id === waiting)).toMatchObject({
+            syncState: 'pending',
+            problem: expect.stringContaining('Your 2 GB for scenes on the server is full'),
+        });
+        await bulky.remove();
+        await ann.must.delete('/account/history');
+        await device.sync.flush(waiting);
+        expect((await ann.must.get(`/scenes/${waiting}`)).objects).toEqual([cube(1)]);
+        device.stop();
+    });
+
+    test('is all given back, but for the row that tells of a deletion', async () => {
+        const {scene, again} = await publishScene(ann, {}, {objects: [cube(1, {name: 'Würfel'})]});
+        await scene.save({objects: [cube(1), cube(2)]});
+        for (const width of [400, 40]) {
+            await ann.must.put(`${scene.path}/thumbnail`, await makeJpeg({width}));
+            await ann.must.post(`${scene.path}/history`, {saveId: id(9), baseVersion: 1, title: 'Set aside'});
+            await again();
+        }
+        await scene.remove();
+        expect((await ann.must.delete('/account/history')).sceneBytes).toBe(ROW_BYTES);
+    });
+
+    test('is cleared without touching the scenes, a live session’s History, or anyone else’s', async () => {
+        const bob = await server.signUp();
+        const [own, live, bobs] = await Promise.all([ann, ann, bob].map((owner) => createRemoteScene(owner, {objects: [cube(1), cube(2)]})));
+        await Promise.all([own, live].map((scene) => scene.save({removed: [id(2)]})));
+        await Promise.all([bobs.remove(), ann.must.post('/sessions', {sceneId: live.id}), age()]);
+        await ann.must.delete('/account/history');
+        expect(await Promise.all([own, live, bobs].map(async (scene) => (await scene.history()).items.length))).toEqual([1, 2, 1]);
+        expect(await own.read({sinceVersion: 1})).toMatchObject({full: true, objects: [cube(1)]});
+    });
+});
+
 test('History thins a run of saves, but lists the version before a removal', async () => {
     const scene = await createRemoteScene(ann, {objects: [cube(1), cube(2)]});
     for (let baseVersion = 1; baseVersion < 40; baseVersion++) {
@@ -113,11 +173,13 @@ test('after 30 days History lets go, and a device that was away that long still 
     expect((await ann.must.get('/deleted-scenes')).scenes).toEqual([]);
     expect(await readdir(join(server.mediaDir, 'thumbnails', ann.id))).toHaveLength(0);
 
+    expect((await deleted.put({baseVersion: 2, title: 'Without its records'})).status).toBe(409);
+
     device.setOnline(true);
     await device.sync.pull();
     await Promise.all([aged, deleted].map((scene) => device.sync.push(scene.id)));
     expect((await device.store.entries(aged.id)).map(({record}) => record.id).sort()).toEqual([id(1), id(3), 'scene']);
-    await device.conflicts.resolve(deleted.id, {choice: 'keepMine', version: 2});
+    await device.conflicts.resolve(deleted.id, {choice: 'keepMine', version: 3});
     await device.sync.flush(deleted.id);
     expect(await deleted.read()).toMatchObject({title: 'Still wanted', objects: [cube(1)]});
     device.stop();
