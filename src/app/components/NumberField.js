@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {Platform, TextInput, View} from 'react-native';
 import {formatNumber, readTypedNumber, withUnit} from 'core/numbers';
 import {makeStyles, useTheme} from 'app/theme';
-import {MAX_SYSTEM_TEXT_SCALE, Text} from './Text';
+import {Text} from './Text';
 import {useLatest} from './useLatest';
 
 // The decimal pads have no minus sign.
@@ -50,7 +50,7 @@ export function NumberField({range, label = range.label, value, digits = 2, pref
                 keyboardType={range.min < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
                 keyboardAppearance={scheme}
                 enterKeyHint="done"
-                maxFontSizeMultiplier={MAX_SYSTEM_TEXT_SCALE}
+                allowFontScaling={false}
                 // The number goes to what it was typed for, even if the selection changes before the blur.
                 onChangeText={(text) => setTyped({text, onCommit})}
                 onBlur={finish}

@@ -9,7 +9,7 @@ import {FieldError} from './FieldError';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Column, Row} from './Stack';
-import {MAX_SYSTEM_TEXT_SCALE, Text} from './Text';
+import {Text} from './Text';
 
 /** Inside a Sheet the new value comes one render late, and a phone's field would meanwhile take back the keystroke. */
 function useSteadyText({value, onChangeText}) {
@@ -54,7 +54,7 @@ export function TextField({label, hideLabel, hideError, note, hint, error, icon,
                     aria-invalid={Boolean(error)}
                     placeholderTextColor={colors.textMuted}
                     keyboardAppearance={scheme}
-                    maxFontSizeMultiplier={MAX_SYSTEM_TEXT_SCALE}
+                    allowFontScaling={false}
                     {...(secret && {secureTextEntry: !revealed, autoCapitalize: 'none', autoCorrect: false})}
                     onFocus={track(true, onFocus)}
                     onBlur={track(false, onBlur)}

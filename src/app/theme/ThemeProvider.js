@@ -1,14 +1,18 @@
 import {createContext, useContext, useMemo} from 'react';
-import {StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
 import {createTheme} from './tokens';
 
 const ThemeContext = createContext(createTheme('light'));
 
-/** `colorScheme` is 'light', 'dark' or 'system'. */
+// Past this, the editor's bars and panels no longer fit a small phone.
+const MAX_TEXT_SCALE = 1.5;
+
+/** `colorScheme` is 'light', 'dark' or 'system'. The theme's `textScale` is this one times the system's, so layouts make room for both. */
 export function ThemeProvider({colorScheme = 'system', textScale = 1, children}) {
     const system = useColorScheme() === 'dark' ? 'dark' : 'light';
     const scheme = colorScheme === 'system' ? system : colorScheme;
-    const theme = useMemo(() => createTheme(scheme, textScale), [scheme, textScale]);
+    const scale = Math.min(textScale * Math.max(1, useWindowDimensions().fontScale), MAX_TEXT_SCALE);
+    const theme = useMemo(() => createTheme(scheme, scale), [scheme, scale]);
     return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -3,7 +3,6 @@ import {ScrollView, TextInput, View} from 'react-native';
 import {highlight} from 'core/script/editing/highlight';
 import {placeOf} from 'core/script/editing/typing';
 import {Text, useLatest} from 'app/components';
-import {MAX_SYSTEM_TEXT_SCALE} from 'app/components/Text';
 import {makeStyles, useTheme} from 'app/theme';
 import {CodeLine} from './CodeLine';
 import {useScrollAxis} from './useScrollAxis';
@@ -82,7 +81,7 @@ export function CodeField({text, input, markedLine, markedAt}) {
                         placeholderTextColor={colors.textMuted}
                         cursorColor={colors.accent}
                         keyboardAppearance={scheme}
-                        maxFontSizeMultiplier={MAX_SYSTEM_TEXT_SCALE}
+                        allowFontScaling={false}
                         scrollEnabled={isPlain}
                         style={[styles.input, !isPlain && styles.seeThrough, {height: Math.max(down.size, isPlain ? 0 : topOf(lines.length + 2))}]}
                         {...AS_TYPED}
