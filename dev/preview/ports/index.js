@@ -7,8 +7,9 @@ import {sharingPorts} from './sharingPorts';
 import {stagePorts} from './stagePorts';
 import {speechPorts} from './speechPorts';
 import {storagePorts} from './storagePorts';
+import {systemPorts} from './systemPorts';
 
-const groups = [accountPorts, browserPorts, cameraPorts, mediaPorts, sharingPorts, stagePorts, speechPorts, storagePorts];
+const groups = [accountPorts, browserPorts, cameraPorts, mediaPorts, sharingPorts, stagePorts, speechPorts, storagePorts, systemPorts];
 
 /** The preview's ports: browser stand-ins for what only a phone has. */
 export const createPreviewPorts = (serverUrl) => createPorts(serverUrl, groups);

@@ -6,7 +6,7 @@ import {toolbox} from 'app/editor/tools';
 import {startFakeServer} from '../../../test/fake/startFakeServer.js';
 import {publishScene} from '../../../test/support/publication.js';
 import {nativeFaults} from './nativeFaults';
-import {createPhonePorts} from './phonePorts';
+import {awake, createPhonePorts, uncaught} from './phonePorts';
 
 // Metro takes fiber's native entry, which Jest doesn't look for.
 jest.mock('@react-three/fiber', () => jest.requireActual('@react-three/fiber/native'));
@@ -121,7 +121,12 @@ describe.each(SYSTEMS)('on $os at $width × $height', ({os, template, ...size}) 
         await press('Add', 'Sketch', 'Guide', 'Close', 'Mirror', 'Close', 'Done');
         await press('Add', 'Search', 'Back');
 
-        await press('Play', 'Pause', 'Stop', 'Save');
+        await press('Play');
+        await find('Pause');
+        expect(awake.hasListeners()).toBe(true);
+        await press('Pause');
+        expect(awake.hasListeners()).toBe(false);
+        await press('Stop', 'Save');
         await screen.findByText('Saved');
         await press('Back');
         await find(`More for ${template}`);
@@ -134,7 +139,9 @@ describe.each(SYSTEMS)('on $os at $width × $height', ({os, template, ...size}) 
         await signIn(size);
         await press('Discovery', 'Harbour', 'Collect', 'Share', 'Close', 'Back', 'Back', 'Collected');
         await find('Harbour');
-        await press('Profile and settings', 'Display name', 'Back', 'Change password', 'Back', 'Storage', 'Back', 'Delete account', 'Back', 'Back');
+        await press('Profile and settings', 'Display name', 'Back', 'Change password', 'Back', 'Storage', 'Back', 'Delete account', 'Back');
+        act(() => uncaught.emit(new Error('In a handler')));
+        await press('Go back');
         expect(isShown('Discovery')).toBe(true);
     });
 });

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {DataTexture} from 'three';
+import {createSignal} from 'core/signal';
 import {createPorts} from 'infra/createPorts';
 import {createTransfers} from 'infra/files/createTransfers';
 import {paceFrames} from 'infra/frames/paceFrames';
@@ -8,6 +9,9 @@ import {createApiClient} from '../../../test/support/api.js';
 import {openTestDatabase} from '../../../test/support/deviceDatabase.js';
 import {createMemoryFiles} from '../../../test/support/memoryFiles.js';
 import {nodeFonts} from '../../../test/support/nodeFonts.js';
+
+/** The one has a listener while the screen is kept on, and the other stands for an error in a handler. */
+export const [awake, uncaught] = [createSignal(), createSignal()];
 
 function memoryStore() {
     const values = new Map();
@@ -46,6 +50,8 @@ function standIns() {
             textureFromFile: async (path, {width, height}) => Object.assign(new DataTexture({localUri: path}, width, height), {needsUpdate: true}),
         },
         paceFrames,
+        keepAwake: () => awake.on(() => {}),
+        onUncaughtError: uncaught.on,
         snapshots: glSnapshots,
         speech: {speak: async () => {}, stop() {}},
         camera: {access: async () => 'denied'},

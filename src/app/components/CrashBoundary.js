@@ -4,11 +4,13 @@ import {Button} from './Button';
 import {Screen} from './Screen';
 import {EmptyState} from './States';
 
-/** Catches a crash in a screen and offers a way on. */
+/** Catches a crash in a screen and offers a way on. Its ref's `crash()` does the same for an error outside of rendering. */
 export class CrashBoundary extends Component {
     state = {crashed: false};
 
     static getDerivedStateFromError = () => ({crashed: true});
+
+    crash = () => this.setState({crashed: true});
 
     render() {
         const {onBack, children} = this.props;

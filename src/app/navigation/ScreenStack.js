@@ -1,7 +1,8 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {DefaultTheme, NavigationContainer, useIsFocused, useNavigationContainerRef} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {CrashBoundary, ScreenFocus, useReduceMotion} from 'app/components';
+import {usePorts} from 'app/providers/PortsProvider';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useTheme} from 'app/theme';
 import {accountRoutes, signedOutRoutes} from './accountRoutes';
@@ -18,9 +19,15 @@ const signedInRoutes = {...libraryRoutes, ...editorRoutes, ...discoveryRoutes, .
 const PAGE_TITLE = {formatter: () => 'Scenelark'};
 
 function RouteFrame({navigation, children}) {
+    const {onUncaughtError} = usePorts();
+    const focused = useIsFocused();
+    const boundary = useRef(null);
+    useEffect(() => (focused ? onUncaughtError?.(boundary.current.crash) : undefined), [focused, onUncaughtError]);
     return (
-        <ScreenFocus value={useIsFocused()}>
-            <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashBoundary>
+        <ScreenFocus value={focused}>
+            <CrashBoundary ref={boundary} onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+                {children}
+            </CrashBoundary>
         </ScreenFocus>
     );
 }

@@ -1,12 +1,22 @@
 import {useEffect} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Notice, useBackButton, useLatest, useLayout} from 'app/components';
+import {usePorts} from 'app/providers/PortsProvider';
 import {useTheme} from 'app/theme';
 import {messageOf} from 'core/errors';
 import {Pill} from './Pill';
 import {PlayBar} from './PlayBar';
 import {PlayOverlays} from './PlayOverlays';
 import {usePlay} from './usePlay';
+import {usePlayState} from './usePlayState';
+
+/** A story or a video is watched without a touch, for longer than a phone waits before it locks. */
+function StayAwake({play}) {
+    const {keepAwake} = usePorts();
+    const isPlaying = usePlayState(play, (state) => state.status === 'playing');
+    useEffect(() => (isPlaying ? keepAwake() : undefined), [isPlaying, keepAwake]);
+    return null;
+}
 
 /**
  * Plays `scene` on `stage` while it is rendered, as a Viewport's child. `systems` replaces the usual ones (see core/play/systems).
@@ -26,6 +36,7 @@ export function PlayControls({stage, scene, title, systems, following, extras, o
     return (
         <>
             <View style={[styles.spacer, {height: top + target}]} />
+            {play && <StayAwake play={play} />}
             {play ? (
                 <PlayOverlays key={round} {...{play, stage, onRestart}} />
             ) : (

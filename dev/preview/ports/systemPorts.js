@@ -1,0 +1,3 @@
+import {keepAwake} from '../../../web/adapters/keepAwake.js';
+
+export const systemPorts = () => ({keepAwake});
