@@ -40,6 +40,19 @@ function flexFault(style, parent) {
     return (style.flex > 0 || style.flexGrow > 0) && `Yoga stretches its parent to the whole ${axis}`;
 }
 
+const PROP_TYPES = {
+    string: ['accessibilityLabel', 'accessibilityHint', 'aria-label', 'placeholder'],
+    boolean: ['aria-disabled', 'aria-busy', 'readOnly', 'disabled', 'busy', 'selected', 'expanded'],
+};
+
+/** Android casts each prop to its type, so `hint={isSo && 'Words'}` crashes there. */
+function propFaults(props) {
+    const given = {...props, ...props.accessibilityState};
+    const wrongOf = ([type, names]) =>
+        names.filter((name) => (given[name] ?? null) !== null && typeof given[name] !== type).map((name) => `${name} is no ${type}`);
+    return [...Object.entries(PROP_TYPES).flatMap(wrongOf), props.role === 'slider' && 'VoiceOver can’t adjust it'];
+}
+
 function faultsIn(node, parent) {
     if (typeof node === 'string') {
         return [`"${node}" is outside a Text, in ${parent.name}`];
@@ -56,7 +69,7 @@ function faultsIn(node, parent) {
         // On Android, gesture-handler looks through any view that has no background.
         overScene: parent.overScene && (!style.backgroundColor || style.pointerEvents === 'box-none'),
     };
-    const own = [flexFault(style, parent), view.overScene && props.onClick && 'Android gives its touches to the scene'];
+    const own = [...propFaults(props), flexFault(style, parent), view.overScene && props.onClick && 'Android gives its touches to the scene'];
     const inner = TEXTS.includes(type) || type.startsWith('RNSVG') ? [] : (children ?? []);
     const sceneAt = inner.findIndex((child) => child.children?.some((part) => part.props?.['aria-label'] === '3D view'));
     // The preset's scroll view leaves its content container unstyled.

@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, StatusBar, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, useTheme} from 'app/theme';
+import {touches} from './useTypedText';
 
 const LayoutContext = createContext({width: 390, height: 844, wide: false, short: false, insets: {top: 0, right: 0, bottom: 0, left: 0}});
 
@@ -17,12 +18,17 @@ function Measured({insets: given, children}) {
     const measured = useSafeAreaInsets();
     const insets = given ?? measured;
     const [size, setSize] = useState(null);
-    const layout = useMemo(() => size && layoutOf(size, insets), [size, insets]);
+    const [clearHeight, setClearHeight] = useState(Infinity);
+    // An open keyboard covers the home bar, which then needs no room.
+    const bottom = size?.height - clearHeight > insets.bottom ? 0 : insets.bottom;
+    const layout = useMemo(() => size && layoutOf(size, {...insets, bottom}), [size, insets, bottom]);
     return (
-        <View style={styles.frame} onLayout={(event) => setSize(event.nativeEvent.layout)}>
+        <View style={styles.frame} onLayout={(event) => setSize(event.nativeEvent.layout)} onTouchStart={() => touches.emit()}>
             <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
             <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-                <View style={styles.frame}>{layout && <LayoutContext value={layout}>{children}</LayoutContext>}</View>
+                <View style={styles.frame} onLayout={(event) => setClearHeight(event.nativeEvent.layout.height)}>
+                    {layout && <LayoutContext value={layout}>{children}</LayoutContext>}
+                </View>
             </KeyboardAvoidingView>
         </View>
     );

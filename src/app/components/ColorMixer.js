@@ -8,6 +8,7 @@ import {Slider} from './Slider';
 import {Row} from './Stack';
 import {Text} from './Text';
 import {TextField} from './TextField';
+import {useTypedText} from './useTypedText';
 
 const CHANNELS = {h: 'Hue', s: 'Saturation', l: 'Lightness'};
 const STOPS = [0, 1, 2, 3, 4, 5, 6].map((index) => index / 6);
@@ -33,7 +34,6 @@ function Gradient({colorAt}) {
 export function ColorMixer({value, onChange, onCommit}) {
     const styles = useStyles();
     const [mixed, setMixed] = useState(null);
-    const [typed, setTyped] = useState(null);
     const [problem, setProblem] = useState(null);
     // Grey has no hue, so the sliders keep their own places while they still describe the colour.
     const hsl = mixed && (mixed.held || hexOf(mixed) === value) ? mixed : new Color(value).getHSL({}, SRGBColorSpace);
@@ -43,14 +43,13 @@ export function ColorMixer({value, onChange, onCommit}) {
         setMixed(next);
         report?.(hexOf(next));
     };
-    function finishTyping() {
-        const read = typed !== null && colorField.safeParse(`#${typed.trim().replace('#', '').toUpperCase()}`);
+    const [typed, typing] = useTypedText((text) => {
+        const read = colorField.safeParse(`#${text.trim().replace('#', '').toUpperCase()}`);
         setProblem(read.error?.issues[0].message);
-        setTyped(null);
         if (read.success) {
             onCommit(read.data);
         }
-    }
+    });
 
     return (
         <View>
@@ -75,8 +74,7 @@ export function ColorMixer({value, onChange, onCommit}) {
                 autoCorrect={false}
                 value={typed ?? hexOf(hsl)}
                 error={problem}
-                onChangeText={setTyped}
-                onBlur={finishTyping}
+                {...typing}
                 trailing={<View style={[styles.sample, {backgroundColor: hexOf(hsl)}]} />}
             />
         </View>

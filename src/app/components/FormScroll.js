@@ -1,13 +1,14 @@
-import {useRef} from 'react';
+import {useImperativeHandle, useRef} from 'react';
 import {Platform, ScrollView, TextInput} from 'react-native';
 
 // Room under a field for its error.
 const MARGIN = 32;
 
 /** A scrolling column that keeps the focused field in sight when the keyboard shrinks it. Only iOS doesn't by itself. */
-export function FormScroll(props) {
+export function FormScroll({ref, ...props}) {
     const scroller = useRef(null);
     const offset = useRef(0);
+    useImperativeHandle(ref, () => scroller.current);
 
     function showField({nativeEvent: {layout}}) {
         function scrollUnder(_x, top, _width, height) {

@@ -9,6 +9,7 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
+import {useAnnouncement} from './useAnnouncement';
 
 const LOOKS = {info: [Info, 'accent'], success: [CircleCheck, 'accent'], warning: [TriangleAlert, 'warning'], danger: [CircleAlert, 'danger']};
 
@@ -16,6 +17,7 @@ const LOOKS = {info: [Info, 'accent'], success: [CircleCheck, 'accent'], warning
 export function Notice({message, detail, tone = 'info', icon, action, onDismiss, style}) {
     const styles = useStyles();
     const [glyph, color] = LOOKS[tone];
+    useAnnouncement(tone === 'danger' && message);
     return (
         <Row role={tone === 'danger' ? 'alert' : 'status'} gap={0} style={[styles.notice, style]}>
             <Icon as={icon ?? glyph} size={18} tone={color} />

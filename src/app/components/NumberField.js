@@ -1,9 +1,8 @@
-import {useEffect, useState} from 'react';
 import {Platform, TextInput, View} from 'react-native';
 import {formatNumber, readTypedNumber, withUnit} from 'core/numbers';
 import {makeStyles, useTheme} from 'app/theme';
 import {Text} from './Text';
-import {useLatest} from './useLatest';
+import {useTypedText} from './useTypedText';
 
 // The decimal pads have no minus sign.
 const SIGNED_KEYBOARD = Platform.select({ios: 'numbers-and-punctuation', default: 'numeric'});
@@ -15,24 +14,15 @@ const SIGNED_KEYBOARD = Platform.select({ios: 'numbers-and-punctuation', default
 export function NumberField({range, label = range.label, value, digits = 2, prefix, prefixTone, disabled, onCommit, onProblem, style}) {
     const styles = useStyles();
     const {scheme} = useTheme();
-    const [typed, setTyped] = useState(null);
-
-    function finish() {
-        if (!typed) {
-            return;
-        }
-        setTyped(null);
+    const [typed, typing] = useTypedText((text) => {
         try {
-            const number = readTypedNumber(typed.text, range);
+            const number = readTypedNumber(text, range);
             onProblem?.(null);
-            typed.onCommit(number);
+            onCommit(number);
         } catch (error) {
             onProblem?.(error.message);
         }
-    }
-    // Closing a panel removes the field without a blur.
-    const latestFinish = useLatest(finish);
-    useEffect(() => () => latestFinish.current(), [latestFinish]);
+    });
 
     return (
         <View style={[styles.target, disabled && styles.disabled, style]}>
@@ -44,16 +34,14 @@ export function NumberField({range, label = range.label, value, digits = 2, pref
             )}
             <TextInput
                 aria-label={label}
-                value={typed?.text ?? withUnit(formatNumber(value, digits), range.unit)}
+                value={typed ?? withUnit(formatNumber(value, digits), range.unit)}
                 readOnly={disabled}
                 selectTextOnFocus
                 keyboardType={range.min < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
                 keyboardAppearance={scheme}
                 enterKeyHint="done"
                 allowFontScaling={false}
-                // The number goes to what it was typed for, even if the selection changes before the blur.
-                onChangeText={(text) => setTyped({text, onCommit})}
-                onBlur={finish}
+                {...typing}
                 style={[styles.input, prefix && styles.afterPrefix]}
             />
         </View>

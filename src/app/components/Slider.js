@@ -65,7 +65,8 @@ export function Slider({range, label = range.label, value, log, digits = 2, vert
             <View
                 accessible
                 collapsable={false}
-                role="slider"
+                // VoiceOver can adjust it under this name, and not as a "slider".
+                accessibilityRole="adjustable"
                 aria-label={label}
                 aria-disabled={disabled}
                 aria-valuemin={0}

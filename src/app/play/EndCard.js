@@ -1,6 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {ScrollView, View} from 'react-native';
-import {Button, Column, Rise, Row, Text} from 'app/components';
+import {Button, Column, Rise, Row, Text, useAnnouncement} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {useShownCounters} from './Scoreboard';
 
@@ -8,11 +8,13 @@ import {useShownCounters} from './Scoreboard';
 export function EndCard({play, onRestart}) {
     const styles = useStyles();
     const counters = useShownCounters(play);
+    const ending = play.state.get().ending || 'Game over';
+    useAnnouncement(ending);
     return (
         <Rise role="alert" style={styles.card}>
             <ScrollView contentContainerStyle={styles.content}>
                 <Text role="heading" variant="title" center>
-                    {play.state.get().ending || 'Game over'}
+                    {ending}
                 </Text>
                 {counters.length > 0 && (
                     <Row wrap center gap={20}>

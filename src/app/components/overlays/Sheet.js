@@ -56,7 +56,10 @@ export function SheetLayer(props) {
     const styles = useStyles();
     const {wide, insets} = useLayout();
     return (
-        <View style={[styles.layer, wide && styles.centered, {paddingTop: insets.top + 12}]}>
+        <View
+            accessibilityViewIsModal
+            onAccessibilityEscape={() => props.onClose?.()}
+            style={[styles.layer, wide && styles.centered, {paddingTop: insets.top + 12}]}>
             <Pressable aria-hidden accessible={false} onPress={() => props.onClose?.()} style={StyleSheet.absoluteFill} />
             <Rise
                 role="dialog"

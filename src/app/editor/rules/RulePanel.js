@@ -3,13 +3,13 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import {useRef} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ACTIONS} from 'core/play/actions';
 import {draftPart} from 'core/play/rules/drafts';
 import {TRIGGERS} from 'core/play/rules/triggers';
 import {PLAY_LIMITS} from 'core/play/schema';
 import {removeRecord, setField} from 'core/scene';
-import {Button, IconButton, Row, Section, ToggleRow, useDialogs} from 'app/components';
+import {Button, FormScroll, IconButton, Row, Section, ToggleRow, useDialogs} from 'app/components';
 import {useEditor, useScene} from '../hooks';
 import {Panel} from '../Panel';
 import {PartCard} from './PartCard';
@@ -78,7 +78,7 @@ function RuleFields({rule: {id, when, actions, once}}) {
     const remove = <IconButton icon={Trash} label="Delete rule" tone="textMuted" onPress={() => change([removeRecord(id)]) && backToList()} />;
     return (
         <Panel tall title="Rule" actions={remove} footer={footer} onClose={backToList} scroll={false}>
-            <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" onContentSizeChange={revealNewAction} contentContainerStyle={styles.body}>
+            <FormScroll ref={scroller} onContentSizeChange={revealNewAction} contentContainerStyle={styles.body}>
                 <Section title="When">
                     <PartCard table={TRIGGERS} part={when} when={when} menuLabel="Change when" onMenu={replaceTrigger} onChange={changeTrigger} />
                     <ToggleRow
@@ -101,7 +101,7 @@ function RuleFields({rule: {id, when, actions, once}}) {
                         />
                     ))}
                 </Section>
-            </ScrollView>
+            </FormScroll>
         </Panel>
     );
 }

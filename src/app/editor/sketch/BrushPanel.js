@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {STROKE_SIZE} from 'core/sketch';
-import {ColorPicker, Divider, FieldError, IconButton, NumberField, Row, Slider, Swatch, Text, useLayout} from 'app/components';
+import {ColorPicker, Divider, FieldError, FormScroll, IconButton, NumberField, Row, Slider, Swatch, Text, useLayout} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {PAINTS} from 'app/theme/paints';
 import {BrushPicker} from './BrushPicker';
@@ -56,10 +56,7 @@ export function BrushPanel({easel, onOptions}) {
 
     return (
         <View role="region" aria-label="Brushes" style={[wide ? styles.side : styles.bottom, room]}>
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
-                alwaysBounceVertical={false}
-                contentContainerStyle={[styles.content, {paddingBottom: Math.max(8, insets.bottom)}]}>
+            <FormScroll contentContainerStyle={[styles.content, {paddingBottom: Math.max(8, insets.bottom)}]}>
                 <BrushPicker wrap={wide} value={brush} onChange={(name) => easel.set({brush: name, tool: 'brush'})} />
                 <Colors {...{color, recentColors}} onChange={(next) => easel.set({color: next.toUpperCase(), tool: tool === 'recolor' ? tool : 'brush'})} />
                 <Size size={size} onChange={(next) => easel.set({size: next})}>
@@ -67,7 +64,7 @@ export function BrushPanel({easel, onOptions}) {
                 </Size>
                 {wide && <Divider />}
                 {wide && <BrushOptions easel={easel} />}
-            </ScrollView>
+            </FormScroll>
         </View>
     );
 }

@@ -6,7 +6,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import {progressOf} from 'core/story/playSystem';
 import {goToStepView} from 'stage/story/stepCamera';
-import {Button, Column, Icon, Row, Text, Touchable, useLayout} from 'app/components';
+import {Button, Column, Icon, Row, Text, Touchable, useAnnouncement, useLayout} from 'app/components';
 import {makeStyles, useTheme} from 'app/theme';
 import {usePlayState} from '../usePlayState';
 import {StepDots} from './StepDots';
@@ -49,6 +49,7 @@ function StepCard({play, stage, progress: {step, index, count, onward}}) {
     const canStepBack = usePlayState(play, (state) => state.canStepBack);
     const [aloud, setAloud] = useReadAloud(play, step);
     useStepView(stage, step);
+    useAnnouncement(!aloud && `Step ${index + 1} of ${count}. ${step.title}`);
     const send = (input) => () => play.input({type: input});
     return (
         <Column role="region" aria-label="Story" gap={8} style={styles.card}>

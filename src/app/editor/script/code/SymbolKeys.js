@@ -1,5 +1,4 @@
-import {useSyncExternalStore} from 'react';
-import {Keyboard, ScrollView} from 'react-native';
+import {ScrollView} from 'react-native';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -22,17 +21,11 @@ const KEYS = [
     pair('Value in a template', '${', '}'),
 ];
 
-function watchKeyboard(notify) {
-    const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((event) => Keyboard.addListener(event, notify));
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
 /** What code needs and a phone's keyboard hides, and arrows for the caret. `onEdit` gets a function of the text and selection. */
 export function SymbolKeys({onEdit}) {
     const styles = useStyles();
     const {insets} = useLayout();
-    const isOnKeyboard = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
-    const paddingBottom = isOnKeyboard ? 0 : Math.max(0, insets.bottom - 8);
+    const paddingBottom = Math.max(0, insets.bottom - 8);
     const step = (by) => () => onEdit((text, selection) => afterArrow(text, selection, by));
     return (
         <Row role="toolbar" aria-label="Symbols" gap={0} style={[styles.bar, {paddingBottom}]}>
