@@ -21,9 +21,16 @@ generateModules();
 
 const defaults = getDefaultConfig(__dirname);
 
+// Metro takes the CommonJS build for a `require`, and for some imports too, so each of these would be bundled twice.
+const WITH_TWO_BUILDS = ['three', '@gltf-transform/core', 'react-hook-form'];
+
 module.exports = mergeConfig(defaults, {
     // Metro's cache notices neither of these by itself.
     cacheVersion: JSON.stringify([serverUrl, babelConfig]),
+    resolver: {
+        resolveRequest: (context, name, platform) =>
+            context.resolveRequest(WITH_TWO_BUILDS.includes(name) ? {...context, isESMImport: true} : context, name, platform),
+    },
     transformer: {
         getTransformOptions(entryFiles, options, ...rest) {
             if (!options.dev && !serverUrl.startsWith('https://')) {

@@ -1,8 +1,5 @@
 import {Platform} from 'react-native';
 
-// three's CommonJS entry calls this Node function as it loads.
-process.emitWarning = () => {};
-
 // Expo's own bundler would set these. The second keeps React Native's fetch.
 Object.assign(process.env, {EXPO_OS: Platform.OS, EXPO_PUBLIC_USE_RN_FETCH: '1'});
 

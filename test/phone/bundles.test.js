@@ -51,6 +51,11 @@ describe.each(PLATFORMS)('the %s release bundle', (platform) => {
         expect([...phone.imports.keys()].filter((path) => /[.-](dev|development)\.js$/.test(path))).toEqual([]);
     });
 
+    test('takes one build of each library', () => {
+        const stems = [...phone.imports.keys()].map((path) => path.replace(/(\.(module|esm|cjs))?\.[cm]?js$/, ''));
+        expect(stems.filter((stem, index) => stems.indexOf(stem) < index)).toEqual([]);
+    });
+
     test("has the server's address built in", () => {
         expect(code.includes(JSON.stringify(SERVER_URL))).toBe(true);
     });
