@@ -9,6 +9,8 @@ import {devDatabaseUrl, ensureDatabase, siblingDatabase} from '../dev/services/p
 import {chromiumOptions} from './support/chromium.js';
 
 const halfTheCores = Math.min(4, Math.ceil(availableParallelism() / 2));
+// Babel and ESLint make short-lived objects by the million, and a larger young generation collects them less often.
+const env = {...process.env, NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`};
 const reportPath = (name) => fromRoot('test-results', `${name}.json`);
 
 const jestStep = (name, ...args) => ({
@@ -39,7 +41,7 @@ const BROWSER_STEP = {
 
 async function runStep({name, command: [program, ...args], count}) {
     const started = Date.now();
-    const child = spawn(program, args, {cwd: fromRoot(), stdio: ['ignore', 'pipe', 'pipe']});
+    const child = spawn(program, args, {cwd: fromRoot(), env, stdio: ['ignore', 'pipe', 'pipe']});
     [child.stdout, child.stderr].forEach((input) => createInterface({input}).on('line', (line) => console.log(`${name.padEnd(5)} | ${line}`)));
     const [code] = await once(child, 'close');
     const counts = existsSync(reportPath(name)) ? count(JSON.parse(readFileSync(reportPath(name)))) : {passed: code === 0 ? 1 : 0, failed: 0, skipped: 0};

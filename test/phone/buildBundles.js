@@ -8,6 +8,7 @@ async function buildBundles(platforms) {
     const config = await Metro.loadConfig({cwd: fromRoot()});
     const checked = Metro.mergeConfig(config, {
         maxWorkers: 1,
+        transformerPath: fromRoot('test/phone/transformOnce.cjs'),
         reporter: {update() {}},
         // Paths instead of numbers for ids let the checks tell the modules apart.
         serializer: {createModuleIdFactory: () => (path) => relative(fromRoot(), path)},
