@@ -1,6 +1,6 @@
 import {memo, useEffect, useLayoutEffect, useRef} from 'react';
 import {Canvas, useFrame, useThree} from '@react-three/fiber';
-import {WebGLRenderer} from 'three';
+import {WebGLRenderer, setConsoleFunction} from 'three';
 import {createSurface} from './surface';
 
 // After a pause the time since the last frame is no time that anything should move by.
@@ -9,6 +9,9 @@ const LONGEST_FRAME_SECONDS = 0.1;
 const REDRAWS_AFTER_RESIZE_MS = [100, 400];
 const UNTOUCHABLE = {pointerEvents: 'none'};
 const RESIZE = {offsetSize: true, scroll: false};
+// Fiber makes a Clock for every canvas, and three warns about each.
+setConsoleFunction((level, message, ...details) => message.startsWith('THREE.Clock:') || console[level](message, ...details));
+
 const surfaces = new WeakMap();
 
 function createRenderer({canvas}) {

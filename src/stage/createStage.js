@@ -135,8 +135,8 @@ export function createStage({loader, fonts, scheme = 'light'}) {
             signals.beforeRender.emit();
             setting.follow(view.camera, view.target(), changedSinceDrawn || animating);
             const outlined = stage.playing ? [] : look.selection.filter(stage.isShown);
-            const contents = outlined.map((id) => graph.items.get(id).content);
-            outline.prepare({contents, corners: stage.corners(outlined), color: stage.palette.accent, view, renderTo: surface.renderTo});
+            const items = outlined.map((id) => graph.items.get(id));
+            outline.prepare({items, box: stage.boundsOf(outlined), color: stage.palette.accent, view, renderTo: surface.renderTo});
             changedSinceDrawn = false;
             matricesStale = false;
             surface.renderer.render(root, view.camera);

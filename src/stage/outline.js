@@ -1,6 +1,7 @@
 import {Box2, Color, DoubleSide, Mesh, MeshBasicMaterial, PlaneGeometry, Scene, ShaderMaterial, Vector2, Vector4, WebGLRenderTarget} from 'three';
+import {cornersOf} from './cameraRig';
 import {disposeTree} from './dispose';
-import {DECOR, GUIDE} from './layers';
+import {DECOR, GUIDE, SILHOUETTE} from './layers';
 
 const WIDTH_POINTS = 2.4;
 const MASK_PIXELS_PER_POINT = 2;
@@ -35,7 +36,7 @@ function screenAreaOf(points, camera, margin) {
         area.expandByPoint(point.applyMatrix4(camera.projectionMatrix));
     }
     area.expandByVector(margin);
-    return area.isEmpty() ? [0, 0, 0, 0] : [...area.min, ...area.max];
+    return [...area.min, ...area.max];
 }
 
 /** A line around the selected objects. It traces their silhouette, so flat, thin and buried ones get it too. */
@@ -51,22 +52,23 @@ export function createOutline() {
 
     return {
         object3d,
-        /** Draws the mask of `contents`, whose boxes have these `corners`, for the frame that follows. */
-        prepare({contents, corners, color, view, renderTo}) {
-            object3d.visible = contents.length > 0;
+        /** Draws the mask of some scene graph `items`, which lie within `box`, for the frame that follows. */
+        prepare({items, box, color, view, renderTo}) {
+            object3d.visible = !box.isEmpty();
             if (!object3d.visible) {
                 return;
             }
             const {camera, size} = view;
             uniforms.color.value.set(color);
             uniforms.reach.value.set(WIDTH_POINTS / size.width, WIDTH_POINTS / size.height);
-            uniforms.area.value.fromArray(screenAreaOf(corners, camera, uniforms.reach.value.clone().multiplyScalar(16)));
+            uniforms.area.value.fromArray(screenAreaOf(cornersOf(box), camera, uniforms.reach.value.clone().multiplyScalar(16)));
             target.setSize(Math.round(size.width * MASK_PIXELS_PER_POINT), Math.round(size.height * MASK_PIXELS_PER_POINT));
-            contents.forEach((content) => content.updateWorldMatrix(true, true));
+            items.forEach((item) => item.view.object3d.updateWorldMatrix(false, true));
             // They are listed here for one pass and keep their own parents.
-            silhouettes.children = contents;
+            silhouettes.children = items.map((item) => item.content);
             const {mask} = camera.layers;
             [DECOR, GUIDE].forEach((layer) => camera.layers.disable(layer));
+            camera.layers.enable(SILHOUETTE);
             renderTo(target, silhouettes, camera);
             camera.layers.mask = mask;
             silhouettes.children = [];

@@ -1,7 +1,8 @@
-import {Matrix3, Matrix4, Mesh, Ray, Raycaster, Vector3} from 'three';
+import {Box3, Matrix3, Matrix4, Mesh, Ray, Raycaster, Sphere, Vector3} from 'three';
 import {MeshBVH, acceleratedRaycast} from 'three-mesh-bvh';
+import {passesNear} from 'core/sketch/hulls';
 import {DECOR} from './layers';
-import {isShown, localBoundsOf} from './sceneGraph';
+import {isShown, localBoundsOf, measureInWorld} from './sceneGraph';
 
 // Building a tree costs several plain casts, so a mesh gets one only once it is cast at repeatedly.
 const CASTS_BEFORE_TREE = 4;
@@ -43,6 +44,22 @@ function normalOf({object, face, instanceId}, ray) {
 const inverse = new Matrix4();
 const localRay = new Ray();
 const entry = new Vector3();
+
+/** The items that a ray may meet when it is widened by `slack` metres for each metre. */
+export function itemsNear(items, ray, slack = 0) {
+    const box = new Box3();
+    const sphere = new Sphere();
+    const near = [];
+    items.forEach((item) => {
+        const {min, max} = measureInWorld(item, box);
+        sphere.center.lerpVectors(min, max, 0.5);
+        sphere.radius = min.distanceTo(max) / 2;
+        if (passesNear(sphere, ray, slack)) {
+            near.push(item);
+        }
+    });
+    return near;
+}
 
 function distanceToBox(item, ray) {
     const box = localBoundsOf(item);

@@ -1,9 +1,12 @@
 import {Box3, Raycaster, Vector2} from 'three';
 import {cornersOf} from './cameraRig';
-import {castRay} from './picking';
-import {isShown, localBoundsOf} from './sceneGraph';
+import {castRay, itemsNear} from './picking';
+import {isShown, localBoundsOf, measureInWorld} from './sceneGraph';
 
 const AROUND = [0.5, 1].flatMap((radius) => [0, 1, 2, 3, 4, 5].map((step) => [Math.cos(step + radius) * radius, Math.sin(step + radius) * radius]));
+
+// From this many objects on, it is quicker to bring all matrices up to date than each object's own.
+const MANY = 30;
 
 /** Questions about where things are, in the world and on screen (in points from the top left). */
 export function createQueries({graph, view, settleMatrices}) {
@@ -18,18 +21,27 @@ export function createQueries({graph, view, settleMatrices}) {
 
     function cast(ray, {accept} = {}) {
         settleMatrices();
-        return castRay(items, ray, {layers: camera.layers, accept});
+        return castRay(itemsNear(items, ray), ray, {layers: camera.layers, accept});
     }
 
-    function corners(ids = [...items.keys()].filter((id) => isShown(items.get(id).node))) {
-        return ids.flatMap((id) => {
-            const item = items.get(id);
-            if (!item || localBoundsOf(item).isEmpty()) {
-                return [];
-            }
-            item.content.updateWorldMatrix(true, false);
-            return cornersOf(localBoundsOf(item)).map((corner) => corner.applyMatrix4(item.content.matrixWorld));
-        });
+    function placedItems(ids = [...items.keys()].filter((id) => isShown(items.get(id).node))) {
+        const found = ids.map((id) => items.get(id)).filter(Boolean);
+        if (found.length >= MANY) {
+            settleMatrices();
+        } else {
+            found.forEach((item) => item.content.updateWorldMatrix(true, false));
+        }
+        return found;
+    }
+
+    const corners = (ids) =>
+        placedItems(ids).flatMap((item) =>
+            localBoundsOf(item).isEmpty() ? [] : cornersOf(localBoundsOf(item)).map((corner) => corner.applyMatrix4(item.content.matrixWorld)),
+        );
+
+    function boundsOf(ids) {
+        const box = new Box3();
+        return placedItems(ids).reduce((whole, item) => whole.union(measureInWorld(item, box)), new Box3());
     }
 
     return {
@@ -38,9 +50,13 @@ export function createQueries({graph, view, settleMatrices}) {
         cast,
         /** Like `cast`, through a point on screen. With `reach`, a near miss by that many points counts. */
         pick({x, y}, {reach = 0, accept} = {}) {
-            let hit = cast(rayAt({x, y}), {accept});
+            settleMatrices();
+            const ray = rayAt({x, y});
+            const near = itemsNear(items, ray, 1.5 * ray.direction.angleTo(rayAt({x: x + reach, y}).direction));
+            const options = {layers: camera.layers, accept};
+            let hit = castRay(near, ray, options);
             for (const [dx, dy] of reach ? AROUND : []) {
-                hit ??= cast(rayAt({x: x + dx * reach, y: y + dy * reach}), {accept});
+                hit ??= castRay(near, rayAt({x: x + dx * reach, y: y + dy * reach}), options);
             }
             return hit;
         },
@@ -52,7 +68,7 @@ export function createQueries({graph, view, settleMatrices}) {
         },
         /** The corners in the world of these objects' boxes, or of all shown objects' boxes. */
         corners,
-        boundsOf: (ids) => new Box3().setFromPoints(corners(ids)),
+        boundsOf,
         /** An object's box before its pose and scale. */
         localBounds: (id) => (items.has(id) ? localBoundsOf(items.get(id)).clone() : new Box3()),
         /** False when the object, or one that it is attached to, is hidden. */

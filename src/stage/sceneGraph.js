@@ -26,7 +26,37 @@ function measure(part, parentMatrix, box) {
 /** The box of what an item's view draws, before the object's pose and scale. */
 export const localBoundsOf = (item) => item.view.bounds?.() ?? (item.bounds ??= measure(item.view.object3d, new Matrix4(), new Box3()));
 
+/** Sets `box` to the upright box around an item in the world. It runs for every object on a tap or a drag, so it makes nothing. */
+export function measureInWorld(item, box) {
+    const {min, max} = localBoundsOf(item);
+    if (min.x > max.x) {
+        return box.makeEmpty();
+    }
+    const {abs} = Math;
+    const matrix = item.content.matrixWorld;
+    const e = matrix.elements;
+    const width = (max.x - min.x) / 2;
+    const height = (max.y - min.y) / 2;
+    const depth = (max.z - min.z) / 2;
+    const {x, y, z} = box.min.set(min.x + width, min.y + height, min.z + depth).applyMatrix4(matrix);
+    const across = abs(e[0]) * width + abs(e[4]) * height + abs(e[8]) * depth;
+    const up = abs(e[1]) * width + abs(e[5]) * height + abs(e[9]) * depth;
+    const away = abs(e[2]) * width + abs(e[6]) * height + abs(e[10]) * depth;
+    box.min.set(x - across, y - up, z - away);
+    box.max.set(x + across, y + up, z + away);
+    return box;
+}
+
 export const isShown = (node) => !node || (node.visible && isShown(node.parent));
+
+function hasOnlyMoved(object, before) {
+    for (const key in object) {
+        if (object[key] !== before[key] && key !== 'position' && key !== 'rotation') {
+            return false;
+        }
+    }
+    return true;
+}
 
 /**
  * Keeps three.js objects in step with a scene, touching only what changed. Each object is an item:
@@ -73,8 +103,8 @@ export function createSceneGraph(stage) {
         item.content.scale.fromArray(object.scale);
         if (item.object !== object) {
             const fresh = !item.object;
+            item.bounds = !fresh && hasOnlyMoved(object, item.object) ? item.bounds : null;
             item.object = object;
-            item.bounds = null;
             item.view.update(object, scene);
             if (fresh && stage.playing) {
                 item.view.setPlaying?.(true);

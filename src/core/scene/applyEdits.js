@@ -44,7 +44,7 @@ function checkEntry({collection, record}, before) {
 }
 
 /** applyEdits in steps, for a caller that must pause between them: `add` each edit, then `finish`, or `abandon` after a throw. */
-export function beginEdits(table, {mend = false, trusted = false, guard} = {}) {
+export function beginEdits(table, {mend = false, trusted = false, known = false, guard} = {}) {
     const lenient = mend || trusted;
     const totalsBefore = table.totals();
     const originals = new Map();
@@ -58,7 +58,7 @@ export function beginEdits(table, {mend = false, trusted = false, guard} = {}) {
         if (!result && !lenient) {
             throw new AppError('missing', 'That is no longer in the scene');
         }
-        if (result?.next && !trusted) {
+        if (result?.next && !trusted && !(known && edit.type === 'add')) {
             checkEntry(result.next, entry);
         }
         if (result && !equal(entry?.record, result.next?.record)) {
@@ -127,6 +127,8 @@ export function beginEdits(table, {mend = false, trusted = false, guard} = {}) {
  *
  * With `mend`, edits that no longer fit (a missing record, an attachment loop) are skipped or repaired instead of
  * refused. With `trusted`, fields and limits aren't checked either, for what the server has already accepted.
+ * With `known`, added records come from this scene, as in an undo or a copy, so their fields aren't checked: that is
+ * slow for thousands of strokes, and would refuse what a newer app made.
  * `guard` may refuse the result by throwing.
  *
  * @returns {{edits: Edit[], inverse: Edit[], changes: {id, collection, before, after}[]}} what was really applied

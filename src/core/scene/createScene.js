@@ -85,11 +85,11 @@ function openScene(entries, lastRead = new Map()) {
         entries: () => [...table.entries.values()].map(({collection, record}) => ({collection, record})),
 
         /**
-         * Applies edits or throws an AppError; see applyEdits for `mend` and `trusted`. `source` tells listeners who
+         * Applies edits or throws an AppError; see applyEdits for `mend`, `trusted` and `known`. `source` tells listeners who
          * made the change: 'user', 'undo', 'remote', 'play' or 'script'. Changes in a row with one `gesture` are one undo step.
          */
-        apply(edits, {source = 'user', gesture, mend, trusted} = {}) {
-            const change = {...applyEdits(table, edits, {mend, trusted, guard: guards.emit}), source, gesture};
+        apply(edits, {source = 'user', gesture, mend, trusted, known} = {}) {
+            const change = {...applyEdits(table, edits, {mend, trusted, known, guard: guards.emit}), source, gesture};
             if (change.changes.length > 0) {
                 revision += 1;
                 change.changes.forEach(({id}) => previewed.has(id) && layPreviews(id));

@@ -1,6 +1,7 @@
 import {generateKeyBetween} from 'fractional-indexing';
+import {POSE_RANGES} from '../fields.js';
 import {addRecord, removeRecord, setFields} from './edits.js';
-import {localPose, worldPose} from './poses.js';
+import {clampedTo, localPose, worldPose} from './poses.js';
 import {isPlainObject} from './records.js';
 import {SCENE, SCENE_FORMAT} from './schema.js';
 
@@ -27,9 +28,9 @@ export const newObject = (fields) => ({position: [0, 0, 0], rotation: [0, 0, 0, 
 
 export const nameOf = (object) => object.name || KIND_NAMES.get(object.kind) || 'Object';
 
-/** "Cube", or "Cube 2" when that is taken. */
-export function freeName(scene, wanted, alsoTaken = []) {
-    const taken = new Set([...scene.all('objects').map(nameOf), ...alsoTaken]);
+const namesIn = (scene) => new Set(scene.all('objects').map(nameOf));
+
+function nameBeside(taken, wanted) {
     const short = Array.from(wanted.trim()).slice(0, 55).join('').trim();
     const stem = short.replace(/ \d+$/, '');
     let name = short;
@@ -38,6 +39,9 @@ export function freeName(scene, wanted, alsoTaken = []) {
     }
     return name;
 }
+
+/** "Cube", or "Cube 2" when that is taken. */
+export const freeName = (scene, wanted) => nameBeside(namesIn(scene), wanted);
 
 /** A fractional key after `order`. Another client's key may not be in our alphabet; a longer text still sorts after it. */
 export function orderAfter(order) {
@@ -58,7 +62,10 @@ export function ancestorsOf(scene, id) {
 }
 
 /** Those of `ids` that aren't attached, however deeply, to another of them. */
-export const topmost = (scene, ids) => ids.filter((id) => !ancestorsOf(scene, id).some((ancestor) => ids.includes(ancestor)));
+export function topmost(scene, ids) {
+    const among = new Set(ids);
+    return ids.filter((id) => !ancestorsOf(scene, id).some((ancestor) => among.has(ancestor)));
+}
 
 const familyOf = (scene, id) => [id, ...scene.heldIds(id).flatMap((held) => familyOf(scene, held))];
 
@@ -92,16 +99,18 @@ function relink(value, newIds) {
 export function duplicateObjects(scene, ids, {newId, offset}) {
     const roots = topmost(scene, ids);
     const newIds = new Map(roots.flatMap((id) => familyOf(scene, id)).map((id) => [id, newId()]));
-    const names = [];
+    const isRoot = new Set(roots);
+    const names = namesIn(scene);
     let order = scene.all('objects').pop()?.order;
     const edits = [...newIds.keys()].map((id) => {
         const copy = relink(scene.stored(id), newIds);
-        if (roots.includes(id)) {
+        if (isRoot.has(id)) {
             const pose = worldPose(scene, id);
             pose.position.add(offset);
+            const position = clampedTo(POSE_RANGES.position, localPose(scene, copy.parentId, pose).position);
             order = orderAfter(order);
-            Object.assign(copy, {order, name: freeName(scene, nameOf(copy), names), position: localPose(scene, copy.parentId, pose).position});
-            names.push(copy.name);
+            Object.assign(copy, {order, position, name: nameBeside(names, nameOf(copy))});
+            names.add(copy.name);
         }
         return addRecord(scene.collectionOf(id), copy);
     });

@@ -1,7 +1,9 @@
-import {Matrix4, Quaternion, Vector3} from 'three';
+import {MathUtils, Matrix4, Quaternion, Vector3} from 'three';
 
 /** Stored numbers keep six decimals, a micrometre, so that rounding noise makes no edits. */
 export const tidy = (value) => Math.round(value * 1e6) / 1e6 + 0;
+
+export const clampedTo = ({min, max}, values) => values.map((value) => MathUtils.clamp(value, min, max));
 
 export const matrixOf = ({position, rotation, scale}) =>
     new Matrix4().compose(new Vector3(...position), new Quaternion(...rotation).normalize(), new Vector3(...scale));

@@ -25,7 +25,13 @@ function checkStorable(value, field, depth = 0) {
         throw new AppError('invalid', `${field} holds a value that can't be stored`, {field});
     }
     if (Array.isArray(value)) {
-        value.forEach((inner) => checkStorable(inner, field, depth + 1));
+        for (let index = 0; index < value.length; index++) {
+            const inner = value[index];
+            // A table has 200,000 cells, which are spared a call each.
+            if (depth === MAX_DEPTH || (typeof inner === 'number' ? inner - inner !== 0 : typeof inner === 'object')) {
+                checkStorable(inner, field, depth + 1);
+            }
+        }
     } else if (isPlainObject(value)) {
         checkedNames(value, field).forEach((name) => checkStorable(value[name], field, depth + 1));
     }
@@ -38,14 +44,13 @@ export function checkRecord(collection, record, before) {
     }
     const fields = fieldsOf(collection, record);
     const trusted = before && fieldsOf(collection, before) === fields;
-    const isNew = (key) => !trusted || record[key] !== before[key];
-    for (const key of Object.keys(fields).filter(isNew)) {
-        parseInput(fields[key], record[key] ?? undefined, [key]);
+    for (const key in fields) {
+        if (!trusted || record[key] !== before[key]) {
+            parseInput(fields[key], record[key] ?? undefined, [key]);
+        }
     }
-    for (const key of checkedNames(record, collection).filter(isNew)) {
-        checkStorable(record[key], key);
-    }
-    COLLECTIONS.get(collection)?.check?.(record);
+    checkedNames(record, collection).forEach((key) => (!trusted || record[key] !== before[key]) && checkStorable(record[key], key));
+    COLLECTIONS.get(collection)?.check?.(record, before);
 }
 
 /**
@@ -56,7 +61,7 @@ export function fillRecord(collection, record, earlier) {
     const fields = fieldsOf(collection, record);
     const reusable = earlier && fieldsOf(collection, earlier.record) === fields;
     const filled = {...record};
-    for (const key of Object.keys(fields)) {
+    for (const key in fields) {
         if (reusable && earlier.record[key] === record[key]) {
             filled[key] = earlier.filled[key];
         } else {

@@ -1,13 +1,10 @@
-import {MathUtils} from 'three';
 import {POSE_RANGES} from '../fields.js';
 import {setField} from './edits.js';
 import {topmost, withAttached} from './objects.js';
-import {localPose, tidy, worldPose} from './poses.js';
-
-const within = ({min, max}, values) => values.map((value) => MathUtils.clamp(value, min, max));
+import {clampedTo, localPose, tidy, worldPose} from './poses.js';
 
 const scaled = (scale, factors) =>
-    within(
+    clampedTo(
         POSE_RANGES.scale,
         scale.map((value, axis) => Number((value * factors[axis]).toPrecision(6))),
     );
@@ -27,7 +24,7 @@ export function beginTransform(scene, ids) {
 
     function place({object, pose}, position, rotation) {
         const local = localPose(scene, object.parentId, {position, rotation: rotation ?? pose.rotation});
-        const move = setField(object.id, 'position', settle(within(POSE_RANGES.position, local.position), object.position));
+        const move = setField(object.id, 'position', settle(clampedTo(POSE_RANGES.position, local.position), object.position));
         return rotation ? [move, setField(object.id, 'rotation', settle(local.rotation, object.rotation))] : [move];
     }
 
@@ -43,7 +40,7 @@ export function beginTransform(scene, ids) {
         scaleBy(factor, pivot) {
             const resize = (object) => setField(object.id, 'scale', scaled(object.scale, [factor, factor, factor]));
             const spread = ({position}) =>
-                within(
+                clampedTo(
                     POSE_RANGES.position,
                     position.map((value) => tidy(value * factor)),
                 );

@@ -43,7 +43,7 @@ export function createUndoHistory(scene) {
     function travel(from, to) {
         let change = null;
         while (from.length > 0 && !change?.changes.length) {
-            change = scene.apply(from[from.length - 1].edits, {source: 'undo', mend: true});
+            change = scene.apply(from[from.length - 1].edits, {source: 'undo', mend: true, known: true});
             from.pop();
         }
         if (change?.changes.length) {

@@ -1,6 +1,8 @@
+const {clz32} = Math;
+
 const zigzag = (value) => (value < 0 ? -2 * value - 1 : 2 * value);
 
-const bitLength = (value) => 32 - Math.clz32(value);
+const bitLength = (value) => 32 - clz32(value);
 
 /** The Exp-Golomb order that suits some whole numbers: about their typical length in bits. */
 export function orderFor(values) {
@@ -43,32 +45,38 @@ export function createBitWriter() {
 /** Reads what createBitWriter wrote. Throws a RangeError past the end. */
 export function createBitReader(bytes) {
     const end = bytes.length * 8;
+    const words = new Int32Array((bytes.length >> 2) + 3);
+    for (let byte = 0, count = bytes.length; byte < count; byte += 4) {
+        words[byte >> 2] = (bytes[byte] << 24) | (bytes[byte + 1] << 16) | (bytes[byte + 2] << 8) | bytes[byte + 3];
+    }
     let at = 0;
+
+    // A shift uses only the low five bits of its count.
+    const next32 = () => (words[at >> 5] << at) | ((words[(at >> 5) + 1] >>> 1) >>> ~at);
 
     function read(length) {
         if (at + length > end || length > 31) {
             throw new RangeError('The bits end too soon');
         }
-        let value = 0;
-        let left = length;
-        while (left > 0) {
-            const unread = 8 - (at & 7);
-            const taken = left < unread ? left : unread;
-            value = (value << taken) | ((bytes[at >> 3] >> (unread - taken)) & ((1 << taken) - 1));
-            at += taken;
-            left -= taken;
-        }
+        const value = next32() >>> (32 - length);
+        at += length;
         return value;
     }
 
     return {
         read,
         readSigned(order) {
-            const start = at;
-            while (at < end && (bytes[at >> 3] & (128 >> (at & 7))) === 0) {
-                at += 1;
+            const ahead = next32();
+            const zeros = clz32(ahead);
+            const length = 2 * zeros + order + 1;
+            let code = -(1 << order);
+            if (length < 32 && at + length <= end) {
+                code += ahead >>> (32 - length);
+                at += length;
+            } else {
+                at += zeros;
+                code += read(length - zeros);
             }
-            const code = read(at - start + order + 1) - (1 << order);
             return code & 1 ? -(code + 1) / 2 : code / 2;
         },
         bitsLeft: () => end - at,

@@ -65,19 +65,17 @@ export function unpackPath(packed) {
         throw new RangeError('Unknown packing');
     }
     const count = read(16);
-    const path = {positions: new Array(3 * count).fill(0), widths: new Array(count).fill(0), normals: new Array(3 * count).fill(0)};
+    const path = {positions: new Array(3 * count), widths: new Array(count), normals: new Array(3 * count)};
     for (const {list, stride, offset, steps, momentum} of CHANNELS) {
         const values = path[list];
         const order = read(5);
         let value = readSigned(0);
-        let speed = 0;
-        const end = order === CONSTANT && value === 0 ? 0 : count;
-        for (let index = 0; index < end; index++) {
-            if (index > 0 && order !== CONSTANT) {
+        for (let at = offset, end = values.length, speed = 0; at < end; at += stride) {
+            if (order !== CONSTANT && at !== offset) {
                 speed = speed * momentum + readSigned(order);
                 value += speed;
             }
-            values[index * stride + offset] = value / steps;
+            values[at] = value / steps;
         }
     }
     if (bitsLeft() >= 8) {

@@ -45,7 +45,13 @@ export function readPacked(packed) {
     }
 }
 
-const allWithin = (values, min, max) => values.every((value) => value >= min && value <= max);
+function allWithin(values, min, max) {
+    let at = values.length - 1;
+    while (at >= 0 && values[at] >= min && values[at] <= max) {
+        at -= 1;
+    }
+    return at < 0;
+}
 
 function findPackingFault(packed) {
     const count = packedPointCount(packed);
@@ -61,13 +67,13 @@ function findPackingFault(packed) {
     return inRange ? null : 'A stroke’s packed points are out of range';
 }
 
-/** Checks what spans several fields of a stroke, and throws an AppError. */
-export function checkStroke({packed, points}) {
+/** Checks what spans several fields of a stroke, and throws an AppError. Points that it shares with `before` aren't read again. */
+export function checkStroke({packed, points}, before) {
     const isPacked = typeof packed === 'string';
     if (isPacked === Array.isArray(points)) {
         throw new AppError('invalid', 'A stroke needs either points or packed, and not both', {field: 'points'});
     }
-    const fault = isPacked && findPackingFault(packed);
+    const fault = isPacked && packed !== before?.packed && findPackingFault(packed);
     if (fault) {
         throw new AppError('invalid', fault, {field: 'packed'});
     }

@@ -3,7 +3,7 @@ import {brushNamed} from './brushes.js';
 import {hullOf} from './hulls.js';
 import {knotsEvery, knotsOf} from './mesh/knots.js';
 import {meshPath} from './mesh/meshPath.js';
-import {BLOCK, indexCount, indexOf, joinPieces} from './mesh/pieces.js';
+import {indexCount, indexOf, joinPieces} from './mesh/pieces.js';
 import {STROKE_SIZE} from './schema.js';
 import {pathOf} from './strokes.js';
 
@@ -21,7 +21,7 @@ function firstThreeOfFour(values, unit) {
 
 function plainGeometry(pieces) {
     const {positions, normals, colors} = joinPieces(pieces);
-    const index = new Uint32Array(pieces.reduce((sum, {finish, blocks}) => sum + indexCount(finish, blocks), 0));
+    const index = new Uint32Array(pieces.reduce((sum, {form, blocks}) => sum + indexCount(form, blocks), 0));
     let written = 0;
     let firstVertex = 0;
     for (const piece of pieces) {
@@ -29,7 +29,7 @@ function plainGeometry(pieces) {
         for (let at = 0; at < own.length; at++) {
             index[written++] = own[at] + firstVertex;
         }
-        firstVertex += piece.blocks * BLOCK;
+        firstVertex += piece.normals.length;
     }
     const geometry = new BufferGeometry()
         .setIndex(new BufferAttribute(index, 1))
@@ -43,8 +43,10 @@ function plainGeometry(pieces) {
 /** A sketch as `[{finish, geometry}]`, with float positions, normals and linear colours, for other programs to read. */
 export function sketchGeometries(strokes) {
     const pieces = strokes.flatMap((stroke) => meshPath(pathOf(stroke), stroke).pieces);
-    const finishes = [...new Set(pieces.map((piece) => piece.finish))];
-    return finishes.map((finish) => ({finish, geometry: plainGeometry(pieces.filter((piece) => piece.finish === finish))}));
+    const kindOf = ({finish, form}) => `${finish} ${form.vertices}`;
+    return [...new Set(pieces.map(kindOf))]
+        .map((kind) => pieces.filter((piece) => kindOf(piece) === kind))
+        .map((alike) => ({finish: alike[0].finish, geometry: plainGeometry(alike)}));
 }
 
 const knotsOfStroke = (stroke) => knotsOf(pathOf(stroke), brushNamed(stroke.brush), stroke.size);

@@ -1,9 +1,17 @@
 import {ClipType, FillRule, PolyTree64, booleanOpWithPolyTree} from 'clipper2-ts';
-import {Path, Shape, ShapePath} from 'three';
+import {ShapePath} from 'three';
 
-const CURVE_SEGMENTS = 4;
+// How far a curve's straight pieces may stray from it, in ems: half a point, in a letter that fills a phone's width.
+const LEEWAY = 0.0015;
 
-function contoursOf(glyph) {
+function piecesOf(curve, leeway) {
+    const [from, middle, to] = curve.getPoints(2);
+    const sag = Math.abs(middle.sub(from).cross(to.sub(from).normalize()));
+    // A cubic curve can swing to both sides and cross its chord in the middle.
+    return curve.getPoints(Math.max(curve.isCubicBezierCurve ? 4 : 1, Math.ceil(Math.sqrt(sag / leeway))));
+}
+
+function contoursOf({glyph, font}) {
     const path = new ShapePath();
     for (const {type, x, y, x1, y1, x2, y2} of glyph.path.commands) {
         if (type === 'M') {
@@ -16,7 +24,7 @@ function contoursOf(glyph) {
             path.bezierCurveTo(x1, y1, x2, y2, x, y);
         }
     }
-    return path.subPaths.map((contour) => contour.getPoints(CURVE_SEGMENTS).map((point) => point.round()));
+    return path.subPaths.map(({curves}) => curves.flatMap((curve) => piecesOf(curve, LEEWAY * font.unitsPerEm)).map((point) => point.round()));
 }
 
 const childrenOf = (node) => Array.from({length: node.count}, (_, index) => node.child(index));
@@ -24,13 +32,16 @@ const childrenOf = (node) => Array.from({length: node.count}, (_, index) => node
 function shapesIn(node) {
     return childrenOf(node).flatMap((solid) => {
         const holes = childrenOf(solid);
-        return [Object.assign(new Shape(solid.poly), {holes: holes.map((hole) => new Path(hole.poly))}), ...holes.flatMap(shapesIn)];
+        return [[solid, ...holes].map(({poly}) => poly), ...holes.flatMap(shapesIn)];
     });
 }
 
-/** A glyph as shapes with holes, in font units. Fonts let contours cross, which no triangulator can fill, so they are united first. */
-export function glyphShapes(glyph) {
+/**
+ * A `{glyph, font}` as shapes in font units. Each is a list of contours of `{x, y}`: its outline, anticlockwise, and then its holes,
+ * clockwise. Fonts let contours cross, which no triangulator can fill, so they are united first.
+ */
+export function glyphShapes(placed) {
     const tree = new PolyTree64();
-    booleanOpWithPolyTree(ClipType.Union, contoursOf(glyph), null, tree, FillRule.NonZero);
+    booleanOpWithPolyTree(ClipType.Union, contoursOf(placed), null, tree, FillRule.NonZero);
     return shapesIn(tree);
 }

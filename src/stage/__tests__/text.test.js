@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import {Box3, Triangle, Vector3} from 'three';
 import {FONT_LABELS, missingCharacters} from 'core/text/fonts';
 import {flatText, textGeometry} from 'core/text/geometry';
 import {layOutLine} from 'core/text/layout';
@@ -34,6 +35,19 @@ test('a character that no font has is named, and keeps its place', async () => {
     const fonts = await loadFonts(nodeFonts, {font: 'a headset’s font', content});
     expect(missingCharacters(fonts, content)).toEqual(['月', '🌙']);
     expect(flatText(fonts, '月').positions.length).toBeGreaterThan(0);
+});
+
+test.each(Object.keys(FONT_LABELS))('solid letters in %s are closed, face outwards and know their box', async (font) => {
+    const fonts = await loadFonts(nodeFonts, {font});
+    const geometry = textGeometry(fonts, {content: 'Bag & 8', size: 1, depth: 0.2, align: 'left'});
+    const trianglesOf = (numbers) =>
+        Array.from({length: numbers.length / 9}, (_, face) => new Triangle(...[0, 3, 6].map((at) => new Vector3().fromArray(numbers, 9 * face + at))));
+    const {position, normal} = geometry.toNonIndexed().attributes;
+    const [faces, shadings] = [trianglesOf(position.array), trianglesOf(normal.array)];
+    const area = trianglesOf(flatText(fonts, 'Bag & 8').positions).reduce((sum, face) => sum + face.getArea(), 0);
+    expect(faces.reduce((volume, {a, b, c}) => volume + a.dot(b.clone().cross(c)) / 6, 0)).toBeCloseTo(0.2 * area, 5);
+    expect(faces.filter((face, at) => face.getArea() > 1e-7 && face.getNormal(new Vector3()).dot(shadings[at].a) < 0.9)).toEqual([]);
+    expect(new Box3().setFromBufferAttribute(position).max.distanceTo(geometry.boundingBox.max)).toBeCloseTo(0, 5);
 });
 
 test('lines are stacked, aligned and extruded around the origin', async () => {

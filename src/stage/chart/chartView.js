@@ -3,9 +3,8 @@ import {buildChart, chartCharacters} from 'core/chart/meshes/buildChart';
 import {pickMark} from 'core/chart/pickMark';
 import {describeMark, tableOf} from 'core/chart/series';
 import {disposeTree} from '../dispose';
-import {loadFonts} from '../text/loadFonts';
+import {waitForFonts} from '../text/loadFonts';
 
-const RETRY_MS = 3000;
 const MOST_INSTANCES_PICKED = 200;
 
 function meshOf({geometry, color, unlit, glow, matrices}) {
@@ -30,10 +29,8 @@ export function createChartView({id, stage}) {
 
     async function build(source) {
         const {chart, table, dark} = source;
-        const fonts = await loadFonts(stage.fonts, {content: chartCharacters(chart, table)}).catch(() => null);
-        if (source === wanted && !fonts) {
-            setTimeout(() => build(source), RETRY_MS);
-        } else if (source === wanted) {
+        const fonts = await waitForFonts(stage.fonts, {content: chartCharacters(chart, table)}, () => source === wanted && build(source));
+        if (fonts && source === wanted) {
             const {layout, parts} = buildChart(chart, table, {fonts, dark});
             [...object3d.children].forEach(disposeTree);
             object3d.add(...parts.map(meshOf));

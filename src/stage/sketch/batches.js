@@ -1,7 +1,13 @@
 import {Box3} from 'three';
-import {MAX_BLOCKS, indexCount, joinPieces, partOf} from 'core/sketch/mesh/pieces';
+import {indexCount, joinPieces, partOf} from 'core/sketch/mesh/pieces';
+import {createDetails} from './detail';
 import {hitStrokes} from './hitStrokes';
-import {disposeMesh, geometryOf, meshOf} from './pieceMesh';
+import {geometryOf, meshOf} from './pieceMesh';
+
+function free({mesh, details}) {
+    mesh?.removeFromParent();
+    details?.dispose();
+}
 
 /**
  * Draws many strokes with few meshes, under `group`. A batch has a fixed largest size, so changing one stroke costs
@@ -12,10 +18,10 @@ export function createBatches(group, materials) {
     const stale = new Set();
     let batches = [];
 
-    function batchFor({finish, blocks}) {
-        const roomy = batches.find((batch) => batch.finish === finish && batch.blocks + blocks <= MAX_BLOCKS);
+    function batchFor({finish, form, blocks}) {
+        const roomy = batches.find((batch) => batch.finish === finish && batch.form === form && batch.blocks + blocks <= form.mostBlocks);
         if (!roomy) {
-            batches.push({finish, blocks: 0, slots: [], mesh: null});
+            batches.push({finish, form, blocks: 0, slots: [], mesh: null, details: null});
         }
         return roomy ?? batches[batches.length - 1];
     }
@@ -31,6 +37,7 @@ export function createBatches(group, materials) {
             box.union(slot.hull.box);
         }
         batch.mesh = meshOf(geometryOf(joined, box), batch.finish, materials);
+        batch.details = createDetails(batch.mesh.geometry, [...batch.slots]);
         batch.mesh.raycast = ({ray}, hits) => {
             const hit = hitStrokes([batch], group.matrixWorld, ray);
             return hit && hits.push({distance: hit.distance, point: hit.point, object: batch.mesh, stroke: hit});
@@ -39,10 +46,10 @@ export function createBatches(group, materials) {
     }
 
     return {
-        add(id, pieces, hull) {
+        add({id, size}, pieces, hull) {
             const homes = pieces.map((piece) => {
                 const batch = batchFor(piece);
-                batch.slots.push({id, piece, hull});
+                batch.slots.push({id, size, piece, hull, distant: null});
                 batch.blocks += piece.blocks;
                 stale.add(batch);
                 return batch;
@@ -62,11 +69,16 @@ export function createBatches(group, materials) {
             return hitStrokes(throughFoliage ? batches.filter(({finish}) => finish !== 'leaf') : batches, group.matrixWorld, ray, slack);
         },
         flush() {
-            stale.forEach((batch) => batch.mesh && disposeMesh(batch.mesh));
+            stale.forEach(free);
             batches = batches.filter((batch) => batch.blocks > 0);
             batches.filter((batch) => stale.has(batch)).forEach(build);
             stale.clear();
         },
+        /** Gives each batch the detail that it needs from an eye; see createDetails. A `slight` of 0 gives all of it. */
+        seenFrom(eye, slight) {
+            batches.forEach(({mesh, details}) => mesh && (mesh.geometry = details.seenFrom(eye, slight)));
+        },
+
         /** Puts each batch's strokes in the order of `rankOf(id)`, as showUpTo needs. */
         sort(rankOf) {
             for (const batch of batches) {
@@ -76,17 +88,17 @@ export function createBatches(group, materials) {
                 }
             }
         },
-        /** Draws each stroke only as far as `shareOf(id)`, from 0 to 1, and none after the first unfinished one. */
+        /** Draws each stroke only as far as `shareOf(id)`, from 0 to 1, and none after the first unfinished one. It needs full detail. */
         showUpTo(shareOf) {
-            for (const {finish, slots, mesh} of batches) {
+            for (const {form, slots, details} of batches) {
                 let blocks = 0;
                 for (let index = 0, share = 1; index < slots.length && share === 1; index++) {
                     share = shareOf(slots[index].id);
                     blocks += Math.round(share * slots[index].piece.blocks);
                 }
-                mesh?.geometry.setDrawRange(0, indexCount(finish, blocks));
+                details?.full.setDrawRange(0, indexCount(form, blocks));
             }
         },
-        dispose: () => batches.forEach((batch) => batch.mesh && disposeMesh(batch.mesh)),
+        dispose: () => batches.forEach(free),
     };
 }

@@ -1,5 +1,5 @@
 import {BufferAttribute, BufferGeometry, Mesh, Sphere} from 'three';
-import {BLOCK, indexOf} from 'core/sketch/mesh/pieces';
+import {indexOf} from 'core/sketch/mesh/pieces';
 import {DECOR, putOnLayer} from '../layers';
 
 /** A piece as three's geometry. Its `box` is given, because measuring the vertices would cost more than making them. */
@@ -12,7 +12,7 @@ export function geometryOf(piece, box) {
         .setAttribute('color', new BufferAttribute(colors, 4, true));
     if (piece.finish === 'halo') {
         const ahead = new Float32Array(positions.length);
-        ahead.set(positions.subarray(3 * BLOCK));
+        ahead.set(positions.subarray(3 * piece.form.vertices));
         geometry.setAttribute('ahead', new BufferAttribute(ahead, 3));
     }
     return Object.assign(geometry, {boundingBox: box, boundingSphere: box.getBoundingSphere(new Sphere())});
@@ -21,9 +21,4 @@ export function geometryOf(piece, box) {
 export function meshOf(geometry, finish, materials) {
     const mesh = new Mesh(geometry, materials[finish]);
     return finish === 'halo' ? putOnLayer(mesh, DECOR) : Object.assign(mesh, {castShadow: true, receiveShadow: true});
-}
-
-export function disposeMesh(mesh) {
-    mesh.removeFromParent();
-    mesh.geometry.dispose();
 }

@@ -1,8 +1,8 @@
-import {Group} from 'three';
 import {pathOf} from 'core/sketch';
 import {hullOf} from 'core/sketch/hulls';
 import {meshPath} from 'core/sketch/mesh/meshPath';
 import {createBatches} from './batches';
+import {DetailGroup} from './detail';
 import {acquireMaterials} from './materials';
 import {prepareReplay} from './replay';
 import {runNow, runSoon} from './slices';
@@ -12,7 +12,7 @@ const SHOW_EVERY_MS = 200;
 
 /** Draws a sketch's strokes in batches, meshing them a slice of time at once so that a large one never holds up the screen. */
 export function createSketchView({id, stage}) {
-    const object3d = new Group();
+    const object3d = new DetailGroup((eye, slight) => finished.seenFrom(eye, play && !play.complete ? 0 : slight));
     const materials = acquireMaterials();
     const finished = createBatches(object3d, materials.value);
     // Other people's strokes in progress change many times a second, so they stay out of the large batches.
@@ -36,7 +36,7 @@ export function createSketchView({id, stage}) {
         if (stroke?.objectId === id && stroke.size && stroke.color) {
             const {pieces, knots} = meshPath(pathOf(stroke), stroke);
             const hull = hullOf(knots, stroke.brush);
-            (stage.scene.stored(strokeId) ? finished : unfinished).add(strokeId, pieces, hull);
+            (stage.scene.stored(strokeId) ? finished : unfinished).add(stroke, pieces, hull);
             strokes.set(strokeId, {id: strokeId, order: stroke.order, extent: hull.radius});
         }
     }

@@ -7,6 +7,8 @@ import robotoMono from '@expo-google-fonts/roboto-mono/600SemiBold/RobotoMono_60
 import {DEFAULT_FONT, missingCharacters, parseFont} from 'core/text/fonts';
 
 const FILES = new Map(Object.entries({inter, literata, comfortaa, robotoMono, oswald, pacifico}));
+const RETRY_MS = 3000;
+
 const loading = new Map();
 
 function loadFont(port, name) {
@@ -30,4 +32,12 @@ export async function loadFonts(port, {font = DEFAULT_FONT, content = ''} = {}) 
         }
     }
     return fonts;
+}
+
+/** Like loadFonts, for a view. In a browser fonts come over the network, so a failure gives null and calls `retry` a little later. */
+export function waitForFonts(port, text, retry) {
+    return loadFonts(port, text).catch(() => {
+        setTimeout(retry, RETRY_MS);
+        return null;
+    });
 }

@@ -1,30 +1,51 @@
-import {Box3, DoubleSide, FrontSide, Mesh, MeshStandardMaterial} from 'three';
+import equal from 'fast-deep-equal';
+import {Box3, BoxGeometry, DoubleSide, FrontSide, Mesh, MeshStandardMaterial} from 'three';
 import {textGeometry} from 'core/text/geometry';
 import {disposeTree} from '../dispose';
-import {loadFonts} from './loadFonts';
+import {SILHOUETTE, putOnLayer} from '../layers';
+import {waitForFonts} from './loadFonts';
 
-const RETRY_MS = 3000;
+// Between the letters and the selection's outline, in ems.
+const MARGIN = {x: 0.25, y: 0.2, z: 0.001};
+
+// The mesh is built one em large and scaled, so dragging its size, depth or colour builds nothing.
+const letteringOf = ({content, font, align, depth}) => ({content, font, align, size: 1, depth: depth > 0 ? 1 : 0});
 
 export function createTextView({id, stage}) {
     const object3d = Object.assign(new Mesh(undefined, new MeshStandardMaterial({roughness: 0.7})), {visible: false});
+    const plate = putOnLayer(new Mesh(new BoxGeometry()), SILHOUETTE);
+    const box = new Box3();
     let props;
+    let lettering;
     let built;
+    object3d.add(plate);
+
+    function measure() {
+        object3d.updateMatrix();
+        box.copy(object3d.geometry.boundingBox ?? box).applyMatrix4(object3d.matrix);
+    }
 
     async function build(wanted) {
-        const fonts = await loadFonts(stage.fonts, wanted).catch(() => null);
-        if (wanted !== props) {
-            return;
+        const fonts = await waitForFonts(stage.fonts, wanted, () => wanted === lettering && build(wanted));
+        if (fonts && wanted === lettering) {
+            object3d.geometry.dispose();
+            object3d.geometry = textGeometry(fonts, wanted);
+            object3d.visible = true;
+            const around = object3d.geometry.boundingBox.clone().expandByVector(MARGIN);
+            around.getCenter(plate.position);
+            around.getSize(plate.scale);
+            measure();
+            stage.reshaped(id);
         }
-        if (!fonts) {
-            // In a browser the font comes over the network.
-            setTimeout(() => build(wanted), RETRY_MS);
-            return;
-        }
-        object3d.geometry.dispose();
-        object3d.geometry = textGeometry(fonts, wanted);
-        object3d.geometry.computeBoundingBox();
-        object3d.visible = true;
-        stage.reshaped(id);
+    }
+
+    function paint({color, depth, faceViewer}) {
+        // A label lights itself in part, so it reads from the shaded side too.
+        const selfLit = faceViewer ? 0.6 : 0;
+        object3d.material.setValues({color, emissive: color, emissiveIntensity: selfLit, side: depth > 0 ? FrontSide : DoubleSide});
+        object3d.material.color.multiplyScalar(1 - selfLit);
+        object3d.material.needsUpdate = true;
+        object3d.castShadow = !faceViewer;
     }
 
     return {
@@ -34,33 +55,26 @@ export function createTextView({id, stage}) {
                 return;
             }
             props = textProps;
-            // A label lights itself in part, so it reads from the shaded side too.
-            const selfLit = props.faceViewer ? 0.6 : 0;
-            object3d.material.setValues({
-                color: props.color,
-                emissive: props.color,
-                emissiveIntensity: selfLit,
-                side: props.depth > 0 ? FrontSide : DoubleSide,
-            });
-            object3d.material.color.multiplyScalar(1 - selfLit);
-            object3d.material.needsUpdate = true;
-            object3d.castShadow = !props.faceViewer;
+            paint(props);
+            object3d.scale.set(props.size, props.size, props.depth || props.size);
             object3d.quaternion.identity();
-            built = build(props);
+            measure();
+            if (!equal(lettering, letteringOf(props))) {
+                lettering = letteringOf(props);
+                built = build(lettering);
+            }
         },
         tick() {
             if (props.faceViewer) {
                 stage.node(id).getWorldQuaternion(object3d.quaternion).invert().multiply(stage.camera.quaternion);
+                measure();
             }
             return false;
         },
-        bounds() {
-            object3d.updateMatrix();
-            return object3d.geometry.boundingBox?.clone().applyMatrix4(object3d.matrix) ?? new Box3();
-        },
+        bounds: () => box,
         ready: () => built,
         dispose() {
-            props = null;
+            lettering = null;
             disposeTree(object3d);
         },
     };

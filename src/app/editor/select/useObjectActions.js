@@ -32,7 +32,7 @@ export function useObjectActions(objects) {
     function duplicate() {
         const offset = new Vector3(Math.max(0.1, stage.boundsOf(ids).getSize(new Vector3()).x * 1.2), 0, 0);
         const copies = duplicateObjects(scene, ids, {newId: editor.newId, offset});
-        if (editor.change(copies.edits)) {
+        if (editor.change(copies.edits, {known: true})) {
             editor.select(copies.ids);
             editor.reveal(copies.ids);
         }

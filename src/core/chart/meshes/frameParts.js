@@ -1,4 +1,4 @@
-import {BoxGeometry, BufferAttribute, BufferGeometry, RingGeometry, Shape, ShapeGeometry} from 'three';
+import {BoxGeometry, BufferAttribute, BufferGeometry, Matrix4, RingGeometry, Shape, ShapeGeometry, Vector3} from 'three';
 import {RoundedBoxGeometry} from 'three/examples/jsm/geometries/RoundedBoxGeometry.js';
 import {mergeGeometries} from 'three/examples/jsm/utils/BufferGeometryUtils.js';
 import {flatText} from '../../text/geometry.js';
@@ -23,13 +23,12 @@ const roundedRectangle = (...sides) => new ShapeGeometry(roundedOutline(...sides
 
 function labelShapes(fonts, colors, {text, at: [x, y, z], size, align, ink, lean = 0, backed}) {
     const {positions, width} = flatText(fonts, text);
+    const frame = new Matrix4()
+        .makeRotationX(-lean)
+        .scale(new Vector3(size, size, 1))
+        .setPosition(x, y, z);
     const place = (geometry, lift) =>
-        geometry
-            .translate(-width * ALIGN_SHARES[align], -CAP_HEIGHT / 2, lift)
-            .scale(size, size, 1)
-            .rotateX(-lean)
-
-            .translate(x, y, z);
+        geometry.applyMatrix4(new Matrix4().makeTranslation(-width * ALIGN_SHARES[align], -CAP_HEIGHT / 2, lift).premultiply(frame));
     const words = {color: colors[ink], geometry: place(new BufferGeometry().setAttribute('position', new BufferAttribute(positions, 3)), 2 * LAYER)};
     return backed ? [words, {color: colors.board, geometry: place(roundedRectangle(-0.22, -0.22, width + 0.22, CAP_HEIGHT + 0.22, 0.3), LAYER)}] : [words];
 }

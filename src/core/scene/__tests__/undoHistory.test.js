@@ -128,3 +128,13 @@ test('undo takes back only the user’s own changes, and passes over those that 
     history.undo();
     expect(scene.all('objects')).toMatchObject([{id: planet, name: '', hidden: true}]);
 });
+
+test('undo brings back what a newer app made, though this one can’t read it', () => {
+    const star = newObject({id: planet, kind: 'shape', shapeProps: {type: 'star'}});
+    const stroke = {id: moon, objectId: planet, brush: 'tube', color: '#FFF', size: 0.01, packed: 'AgADJGxA'};
+    const scene = createScene([...blankEntries('Later'), {collection: 'objects', record: star}, {collection: 'strokes', record: stroke}]);
+    const history = createUndoHistory(scene);
+    scene.apply(deleteObjects(scene, [planet]));
+    history.undo();
+    expect([scene.stored(planet), scene.stored(moon)]).toEqual([star, stroke]);
+});

@@ -2,8 +2,9 @@ import fc from 'fast-check';
 import {Ray, Triangle, Vector3} from 'three';
 import {hitHull, hullOf} from '../hulls.js';
 import {BRUSHES, newStroke, pathThrough, sketchBounds, sketchGeometries, sketchSpheres} from '../index.js';
+import {distantIndexOf} from '../mesh/distant.js';
 import {meshPath} from '../mesh/meshPath.js';
-import {BLOCK, MAX_BLOCKS, indexOf, joinPieces} from '../mesh/pieces.js';
+import {TUBE, indexOf, joinPieces} from '../mesh/pieces.js';
 
 const style = {brush: 'tube', color: '#F6B234', size: 0.1};
 const NAMES = BRUSHES.map(({name}) => name);
@@ -14,12 +15,11 @@ const helix = along(120, (index) => [Math.cos(index / 8), index / 60, Math.sin(i
 const mesh = (points, fields, options) => meshPath(pathThrough(points, options), {...style, ...fields});
 const vertexOf = (piece, index) => new Vector3().fromArray(piece.positions, 3 * index);
 
-function trianglesOf(piece) {
-    const index = indexOf(piece);
+function trianglesOf(piece, index = indexOf(piece)) {
     return along(index.length / 3, (face) => new Triangle(...along(3, (corner) => vertexOf(piece, index[3 * face + corner]))));
 }
 
-const areaOf = (piece) => trianglesOf(piece).reduce((sum, triangle) => sum + triangle.getArea(), 0);
+const areaOf = (piece, index) => trianglesOf(piece, index).reduce((sum, triangle) => sum + triangle.getArea(), 0);
 
 test.each(NAMES)('%s gives finite geometry for dots, repeated points and reversals', (brush) => {
     const coordinate = fc.constantFrom(0, 0, 0.0001, 0.3, -0.3);
@@ -37,8 +37,9 @@ test.each(NAMES)('a tap with %s leaves a mark', (brush) => {
 
 test.each(SWEPT)('%s is closed at both ends and faces outwards', (brush) => {
     const [piece] = mesh(rod, {brush}).pieces;
-    for (const first of [0, (piece.blocks - 1) * BLOCK]) {
-        expect(along(BLOCK, (side) => vertexOf(piece, first + side).distanceTo(vertexOf(piece, first)))).toEqual(Array(BLOCK).fill(0));
+    const {vertices} = piece.form;
+    for (const first of [0, (piece.blocks - 1) * vertices]) {
+        expect(along(vertices, (side) => vertexOf(piece, first + side).distanceTo(vertexOf(piece, first)))).toEqual(Array(vertices).fill(0));
     }
     expect(trianglesOf(piece).reduce((volume, {a, b, c}) => volume + a.dot(b.cross(c)), 0)).toBeGreaterThan(0);
 });
@@ -47,7 +48,7 @@ test('a tube keeps its width and never twists, along a helix or round a sharp co
     const zigzag = along(9, (index) => [index % 2, index / 4, (index % 3) / 2]);
     for (const points of [helix, zigzag]) {
         const [piece] = mesh(points).pieces;
-        const spokes = along(piece.blocks, (ring) => vertexOf(piece, ring * BLOCK).sub(vertexOf(piece, ring * BLOCK + 4))).slice(3, -3);
+        const spokes = along(piece.blocks, (ring) => vertexOf(piece, ring * TUBE.vertices).sub(vertexOf(piece, ring * TUBE.vertices + 4))).slice(3, -3);
         spokes.forEach((spoke) => expect(spoke.length()).toBeCloseTo(0.1, 4));
         spokes.slice(1).forEach((spoke, index) => expect(spoke.angleTo(spokes[index])).toBeLessThan(points === helix ? 0.13 : Math.PI / 4));
     }
@@ -74,9 +75,27 @@ test('joining strokes adds no surface between them', () => {
     );
 });
 
+test('a tube drops the points that add nothing, and still passes within a millimetre of each', () => {
+    const arc = along(600, (index) => [Math.cos(index / 200), Math.sin(index / 200), 0]);
+    const {knots} = mesh(arc);
+    const hull = hullOf(knots, 'tube');
+    const strays = arc.map(([x, y]) => hitHull(hull, new Ray(new Vector3(x, y, 1), new Vector3(0, 0, -1))).core.distanceTo(new Vector3(x, y, 0)));
+    expect(knots.length).toBeLessThan(70);
+    expect(Math.max(...strays)).toBeLessThan(0.001);
+});
+
+test.each(NAMES)('from afar %s has under half the triangles and nearly the same surface', (brush) => {
+    const wave = along(80, (index) => [index / 100, Math.sin(index / 8) / 10, 0]);
+    for (const piece of mesh(wave, {brush, size: 0.02}).pieces) {
+        const distant = distantIndexOf(piece, 0.02);
+        expect(distant.length).toBeLessThan(indexOf(piece).length / 2);
+        expect(areaOf(piece, distant) / areaOf(piece)).toBeCloseTo(0.87, 0.5);
+    }
+});
+
 test('a stroke too big for one mesh is split', () => {
     const {pieces} = mesh(along(5000, (index) => [index % 2, index / 100, 0]));
-    expect(pieces.map(({blocks}) => blocks <= MAX_BLOCKS)).toEqual([true, true, true, true]);
+    expect(pieces.map(({blocks}) => blocks <= TUBE.mostBlocks)).toEqual([true, true, true, true]);
 });
 
 test('a ray finds a stroke’s surface and centre line, and a near miss only with slack', () => {

@@ -1,8 +1,9 @@
 import {Color, Vector3} from 'three';
-import {BLOCK, newPiece, packNormal} from './pieces.js';
+import {BLADE, newPiece} from './pieces.js';
 import {squareTo} from './rings.js';
 
 const PETALS = 5;
+const SHADES = 9;
 const WHITE = new Color('#FFFFFF');
 const POLLEN = new Color('#F6C453');
 
@@ -34,85 +35,116 @@ const HEART = blade(
     [0.14, 0.07, 0.06, 0, 0.5, 0.3],
 );
 
-function createBladeWriter({positions, normals, colors}) {
-    const side = new Vector3();
-    let vertex = 0;
-    return (shape, root, forward, facing, length, inner, outer) => {
-        const {x: sx, y: sy, z: sz} = side.crossVectors(facing, forward);
-        const {x: fx, y: fy, z: fz} = forward;
-        const {x: nx, y: ny, z: nz} = facing;
-        for (let index = 0; index < BLOCK; index++, vertex++) {
-            const {along, across, lift, tint, leanAlong, leanAcross} = shape[index];
-            positions[3 * vertex] = root.x + (fx * along + sx * across + nx * lift) * length;
-            positions[3 * vertex + 1] = root.y + (fy * along + sy * across + ny * lift) * length;
-            positions[3 * vertex + 2] = root.z + (fz * along + sz * across + nz * lift) * length;
-            normals[vertex] = packNormal(
-                100 * (nx + fx * leanAlong + sx * leanAcross),
-                100 * (ny + fy * leanAlong + sy * leanAcross),
-                100 * (nz + fz * leanAlong + sz * leanAcross),
-            );
-            colors[4 * vertex] = 65535 * (inner.r + (outer.r - inner.r) * tint);
-            colors[4 * vertex + 1] = 65535 * (inner.g + (outer.g - inner.g) * tint);
-            colors[4 * vertex + 2] = 65535 * (inner.b + (outer.b - inner.b) * tint);
-            colors[4 * vertex + 3] = 65535;
-        }
+/** The colours of a blade's corners. */
+function tinted(shape, inner, outer) {
+    const colors = new Uint16Array(4 * shape.length);
+    shape.forEach(({tint}, index) => {
+        colors[4 * index] = 65535 * (inner.r + (outer.r - inner.r) * tint);
+        colors[4 * index + 1] = 65535 * (inner.g + (outer.g - inner.g) * tint);
+        colors[4 * index + 2] = 65535 * (inner.b + (outer.b - inner.b) * tint);
+        colors[4 * index + 3] = 65535;
+    });
+    return colors;
+}
+
+const HEART_COLORS = tinted(HEART, POLLEN, POLLEN);
+
+/** Picks among a few shades, each made by `mix(share)` when first needed. Mixing one for every leaf took longer than shaping it. */
+function createShades(random, mix) {
+    const shades = [];
+    return () => {
+        const index = Math.floor(SHADES * random());
+        return (shades[index] ??= mix(index / (SHADES - 1)));
     };
 }
 
-/** A random direction at right angles to the line. */
-function outwardFrom({dx, dy, dz}, random) {
-    const direction = dx || dy || dz ? new Vector3(dx, dy, dz) : new Vector3(0, 1, 0);
-    return squareTo(direction).applyAxisAngle(direction, 2 * Math.PI * random());
+function createBladeWriter({positions, normals, colors}) {
+    let written = 0;
+    return (shape, {x, y, z}, {x: fx, y: fy, z: fz}, {x: nx, y: ny, z: nz}, length, shade) => {
+        const sx = ny * fz - nz * fy;
+        const sy = nz * fx - nx * fz;
+        const sz = nx * fy - ny * fx;
+        colors.set(shade, 4 * written);
+        for (let index = 0, count = shape.length, vertex = +written, at = 3 * vertex; index < count; index++, vertex++, at += 3) {
+            const {along, across, lift, leanAlong, leanAcross} = shape[index];
+            positions[at] = x + (fx * along + sx * across + nx * lift) * length;
+            positions[at + 1] = y + (fy * along + sy * across + ny * lift) * length;
+            positions[at + 2] = z + (fz * along + sz * across + nz * lift) * length;
+            normals[vertex] =
+                ((100 * (nx + fx * leanAlong + sx * leanAcross)) & 255) |
+                (((100 * (ny + fy * leanAlong + sy * leanAcross)) & 255) << 8) |
+                ((100 * (nz + fz * leanAlong + sz * leanAcross)) << 16);
+        }
+        written += shape.length;
+    };
 }
 
-const skyward = (random) => new Vector3(random() - 0.5, 0.55, random() - 0.5);
+/** Turns a vector about a unit axis that is square to it. three's general way is too slow for thousands of petals. */
+function swing(vector, axis, angle) {
+    const {x, y, z} = vector;
+    const cos = Math.cos(angle);
+    const sin = Math.sin(angle);
+    vector.x = x * cos + (axis.y * z - axis.z * y) * sin;
+    vector.y = y * cos + (axis.z * x - axis.x * z) * sin;
+    vector.z = z * cos + (axis.x * y - axis.y * x) * sin;
+    return vector;
+}
+
+/** Sets `outward` to a random direction at right angles to the line, and `heading` to the line's own. */
+function branchOff({dx, dy, dz}, random, heading, outward) {
+    heading.set(dx, dx || dy || dz ? dy : 1, dz);
+    swing(squareTo(heading, outward), heading, 2 * Math.PI * random());
+}
+
+const skyward = (vector, random) => vector.set(random() - 0.5, 0.55, random() - 0.5);
+
+const scratchVectors = () => [0, 1, 2, 3].map(() => new Vector3());
 
 /** A leaf at each spot, sprouting forwards and outwards from the line, and turned to the sky. */
 export function growLeaves(spots, color, random) {
-    const piece = newPiece('leaf', spots.length);
+    const piece = newPiece('leaf', BLADE, spots.length);
     const writeBlade = createBladeWriter(piece);
-    for (const spot of spots) {
-        const outward = outwardFrom(spot, random);
-        const root = new Vector3().copy(spot).addScaledVector(outward, 0.5 * spot.radius * random());
-        const forward = new Vector3(spot.dx, spot.dy, spot.dz)
-            .multiplyScalar(0.2 + random())
-            .add(outward)
-            .normalize();
-        const facing = skyward(random)
-            .projectOnPlane(forward)
-            .normalize()
-            .applyAxisAngle(forward, 2 * random() - 1);
-        const outer = color
-            .clone()
-            .offsetHSL(0.07 * (random() - 0.6), 0, 0)
-            .multiplyScalar(0.6 + 0.4 * random());
-        writeBlade(LEAF, root, forward, facing, spot.radius * (1.5 + random()), outer.clone().multiplyScalar(0.55), outer);
-    }
+    const [outward, root, forward, facing] = scratchVectors();
+    const pickShade = createShades(random, (share) => {
+        const outer = color.clone().offsetHSL(0.07 * (random() - 0.6), 0, 0);
+        outer.multiplyScalar(0.6 + 0.4 * share);
+        return tinted(LEAF, outer.clone().multiplyScalar(0.55), outer);
+    });
+    spots.forEach((spot) => {
+        branchOff(spot, random, forward, outward);
+        root.copy(spot).addScaledVector(outward, 0.5 * spot.radius * random());
+        forward.multiplyScalar(0.2 + random());
+        forward.add(outward).normalize();
+        skyward(facing, random).addScaledVector(forward, -facing.dot(forward));
+        swing(facing.normalize(), forward, 2 * random() - 1);
+        writeBlade(LEAF, root, forward, facing, spot.radius * (1.5 + random()), pickShade());
+    });
     return piece;
 }
 
 /** A five-petalled flower near each spot, from the full colour to nearly white. Most open towards the artist, and the first is exactly on its spot. */
 export function growBlossom(spots, color, random) {
-    const piece = newPiece('leaf', spots.length * (PETALS + 1));
+    const piece = newPiece('leaf', BLADE, spots.length * (PETALS + 1));
     const writeBlade = createBladeWriter(piece);
+    const [outward, root, forward, facing] = scratchVectors();
     const deep = color.clone().multiply(color).lerp(color, 0.1);
+    const pickShade = createShades(random, (share) => {
+        const paleness = 1.25 * share - 0.45;
+        return tinted(PETAL, deep, color.clone().lerp(paleness > 0 ? WHITE : deep, Math.abs(paleness)));
+    });
     spots.forEach((spot, index) => {
-        const outward = outwardFrom(spot, random);
-        const root = new Vector3().copy(spot).addScaledVector(outward, index && spot.radius * (0.5 + 1.5 * random()));
-        const front = new Vector3(spot.nx, spot.ny, spot.nz).multiplyScalar(index % 3 === 2 ? -1 : 1);
-        const facing = skyward(random)
-            .multiplyScalar(0.7)
-            .add(front)
-            .addScaledVector(outward, index ? 0.9 : 0.2)
-            .normalize();
-        const forward = squareTo(facing).applyAxisAngle(facing, 2 * Math.PI * random());
+        branchOff(spot, random, forward, outward);
+        root.copy(spot).addScaledVector(outward, index && spot.radius * (0.5 + 1.5 * random()));
+        skyward(facing, random).multiplyScalar(0.7);
+        facing.addScaledVector(forward.set(spot.nx, spot.ny, spot.nz), index % 3 === 2 ? -1 : 1);
+        facing.addScaledVector(outward, index ? 0.9 : 0.2).normalize();
+        swing(squareTo(facing, forward), facing, 2 * Math.PI * random());
         const length = spot.radius * (0.75 + 0.45 * random());
-        const paleness = 1.35 * random() - 0.5;
-        const outer = color.clone().lerp(paleness > 0 ? WHITE : deep, Math.abs(paleness));
+        const shade = pickShade();
         for (let petal = 0; petal < PETALS; petal++) {
-            writeBlade(PETAL, root, forward.applyAxisAngle(facing, (2 * Math.PI) / PETALS), facing, length, deep, outer);
+            writeBlade(PETAL, root, swing(forward, facing, (2 * Math.PI) / PETALS), facing, length, shade);
         }
-        writeBlade(HEART, root, forward, facing, length, POLLEN, POLLEN);
+        writeBlade(HEART, root, forward, facing, length, HEART_COLORS);
     });
     return piece;
 }

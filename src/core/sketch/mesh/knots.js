@@ -1,5 +1,10 @@
+import {thinned} from './thin.js';
+
 const SAME_PLACE = 0.00005;
 const PROFILE_STEPS = 16;
+
+// How far a tube may stray from its points. Its eight flat sides already stray from a circle by 4% of its size.
+const LEEWAY = {share: 0.03, most: 0.001};
 
 /**
  * A point of a stroke's line, with the way it faces, its distance `along` the line, and the unit direction
@@ -64,7 +69,7 @@ export function knotsEvery(knots, gap) {
         const from = knots[index - 1];
         const to = knots[index];
         while (spots.length * gap <= to.along) {
-            spots.push(knotBetween(from, to, (spots.length * gap - from.along) / (to.along - from.along)));
+            spots[spots.length] = knotBetween(from, to, (spots.length * gap - from.along) / (to.along - from.along));
         }
     }
     return spots;
@@ -79,12 +84,29 @@ function withProfile(knots, profile, size) {
         for (let step = 1; step < steps; step++) {
             shaped.push(knotBetween(knots[index - 1], knots[index], step / steps));
         }
-        shaped.push(knots[index]);
+        shaped[shaped.length] = knots[index];
     }
     // A stroke grows out of its dot, and takes on the profile as it gets longer than it is wide.
     const strength = Math.min(1, length / size / 2);
     shaped.forEach((knot) => (knot.radius *= 1 + (profile(knot.along / length, length / size) - 1) * strength));
     return shaped;
+}
+
+/** A tube's knots without those that add nothing to its shape. The rest are turned to match. */
+export function neededKnots(knots, size) {
+    const kept = thinned(knots, Math.min(LEEWAY.most, LEEWAY.share * size));
+    for (let index = 1; index < kept.length; index++) {
+        const from = kept[index - 1];
+        const knot = kept[index];
+        const dx = knot.x - from.x;
+        const dy = knot.y - from.y;
+        const dz = knot.z - from.z;
+        const step = Math.sqrt(dx * dx + dy * dy + dz * dz);
+        knot.dx = dx / step;
+        knot.dy = dy / step;
+        knot.dz = dz / step;
+    }
+    return kept;
 }
 
 /** @returns {Knot[]} a path without its repeated points, and with the brush's widths */

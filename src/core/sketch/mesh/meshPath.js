@@ -1,6 +1,6 @@
 import {Color} from 'three';
 import {brushNamed} from '../brushes.js';
-import {knotsOf} from './knots.js';
+import {knotsOf, neededKnots} from './knots.js';
 import {splitPiece} from './pieces.js';
 import {scatter} from './scatter.js';
 import {sweep} from './sweep.js';
@@ -11,7 +11,9 @@ import {sweep} from './sweep.js';
  */
 export function meshPath(path, style) {
     const brush = brushNamed(style.brush);
-    const knots = knotsOf(path, brush, style.size);
+    const all = knotsOf(path, brush, style.size);
+    // A flat stroke keeps every point, because a short cut would dip under what it is painted on.
+    const knots = brush.scatter || brush.thickness ? all : neededKnots(all, style.size);
     if (knots.length === 0) {
         return {pieces: [], knots};
     }

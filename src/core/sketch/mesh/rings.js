@@ -1,11 +1,11 @@
 import {Vector3} from 'three';
-import {BLOCK, packNormal} from './pieces.js';
+import {packNormal} from './pieces.js';
 
 // A ribbon is shaded as if it were a little rounded, which shows its curves in any light.
-const FLAT_EDGE_SHADING = 0.45;
+const FLAT_EDGE_SHADING = 0.28;
 
 /** Some unit vector at right angles to a direction. */
-export const squareTo = ({x, y, z}) => (Math.abs(y) < 0.9 ? new Vector3(z, 0, -x) : new Vector3(0, -z, y)).normalize();
+export const squareTo = ({x, y, z}, into = new Vector3()) => (Math.abs(y) < 0.9 ? into.set(z, 0, -x) : into.set(0, -z, y)).normalize();
 
 /**
  * Fills a piece with rings. Each ring takes its "up" from the one before, so a tube never twists; a flat ring turns
@@ -14,6 +14,9 @@ export const squareTo = ({x, y, z}) => (Math.abs(y) < 0.9 ? new Vector3(z, 0, -x
 export function createRingWriter(piece, {thickness, scale, facing}) {
     const {sqrt} = Math;
     const up = facing.clone();
+    const half = piece.form.vertices / 2;
+    // A tube's vertices start at 22.5° from "up" and are 45° apart. A band has only the four of them at its edges.
+    const [firstCos, firstSin] = thickness ? [0.3826834, 0.9238795] : [0.9238795, 0.3826834];
     let written = 0;
 
     /** A ring around the unit direction t, `out` metres along it from the knot, with normals that `lean` along it. */
@@ -56,7 +59,11 @@ export function createRingWriter(piece, {thickness, scale, facing}) {
         const sideways = thickness ? upward * FLAT_EDGE_SHADING : upward;
 
         // Each turn writes a vertex and the one opposite it.
-        for (let vertex = +written, end = vertex + 4, at = 3 * vertex, cos = 0.9238795, sin = 0.3826834; vertex < end; vertex++, at += 3) {
+        for (
+            let vertex = +written, end = vertex + half, at = 3 * vertex, across = 3 * end, cos = +firstCos, sin = +firstSin;
+            vertex < end;
+            vertex++, at += 3, across += 3
+        ) {
             const rise = cos * high;
             const spread = sin * wide;
             const ox = ux * rise + vx * spread;
@@ -65,9 +72,9 @@ export function createRingWriter(piece, {thickness, scale, facing}) {
             positions[at] = x + ox;
             positions[at + 1] = y + oy;
             positions[at + 2] = z + oz;
-            positions[at + 12] = x - ox;
-            positions[at + 13] = y - oy;
-            positions[at + 14] = z - oz;
+            positions[across] = x - ox;
+            positions[across + 1] = y - oy;
+            positions[across + 2] = z - oz;
 
             const a = cos * upward;
             const b = sin * sideways;
@@ -77,17 +84,17 @@ export function createRingWriter(piece, {thickness, scale, facing}) {
             if (tilt === 0) {
                 const normal = (nx & 255) | ((ny & 255) << 8) | (nz << 16);
                 normals[vertex] = normal;
-                normals[vertex + 4] = ~normal;
+                normals[vertex + half] = ~normal;
             } else {
                 normals[vertex] = packNormal(tx * tilt + nx, ty * tilt + ny, tz * tilt + nz);
-                normals[vertex + 4] = packNormal(tx * tilt - nx, ty * tilt - ny, tz * tilt - nz);
+                normals[vertex + half] = packNormal(tx * tilt - nx, ty * tilt - ny, tz * tilt - nz);
             }
 
             const turned = (cos - sin) * 0.70710678;
             sin = (cos + sin) * 0.70710678;
             cos = turned;
         }
-        written += BLOCK;
+        written += 2 * half;
     }
 
     return {write, facing: () => up.clone()};

@@ -1,5 +1,5 @@
 import {Vector3} from 'three';
-import {BLOCK, newPiece} from './pieces.js';
+import {BAND, TUBE, newPiece} from './pieces.js';
 import {createRingWriter, squareTo} from './rings.js';
 
 // The cosine of the sharpest turn that one ring can take without pinching the tube.
@@ -84,12 +84,15 @@ function writeTube(rings, knots, end) {
     }
 }
 
-function paint({colors}, {r, g, b}, {grain = 0, whiten = 0}) {
-    STREAKS.forEach((streak, side) => {
-        const shade = (1 - grain * streak) * 65535;
-        colors.set([(r + (1 - r) * whiten) * shade, (g + (1 - g) * whiten) * shade, (b + (1 - b) * whiten) * shade, 65535], side * 4);
-    });
-    for (let filled = 4 * BLOCK; filled < colors.length; filled *= 2) {
+function paint({colors, form}, {r, g, b}, {grain = 0, whiten = 0}) {
+    for (let side = 0; side < form.vertices; side++) {
+        const shade = (1 - grain * STREAKS[side]) * 65535;
+        colors[4 * side] = (r + (1 - r) * whiten) * shade;
+        colors[4 * side + 1] = (g + (1 - g) * whiten) * shade;
+        colors[4 * side + 2] = (b + (1 - b) * whiten) * shade;
+        colors[4 * side + 3] = 65535;
+    }
+    for (let filled = 4 * form.vertices; filled < colors.length; filled *= 2) {
         colors.set(colors.subarray(0, Math.min(filled, colors.length - filled)), filled);
     }
 }
@@ -101,7 +104,7 @@ function paint({colors}, {r, g, b}, {grain = 0, whiten = 0}) {
 export function sweep(lines, {thickness, squareEnds}, layer, color) {
     const endOf = (knots) => (squareEnds && knots.length > 1 ? SQUARE_END : ROUND_END);
     const blocks = lines.reduce((sum, knots) => sum + knots.length + 2 * endOf(knots).length + (CORNER_RINGS - 1) * countCorners(knots), 0);
-    const piece = newPiece(layer.finish, blocks);
+    const piece = newPiece(layer.finish, thickness ? BAND : TUBE, blocks);
     const rings = createRingWriter(piece, {thickness, scale: layer.scale ?? 1, facing: thickness ? facingOf(lines[0]) : new Vector3(0, 0, 1)});
     lines.forEach((knots) => writeTube(rings, knots, endOf(knots)));
     paint(piece, color, layer);

@@ -4,6 +4,7 @@ import {doodledSketch} from '../../../../test/support/doodles.js';
 import {numberedId} from '../../../../test/support/ids.js';
 import {createRandom} from '../../../../test/support/random.js';
 import {openEasel} from '../../../../test/support/sketching.js';
+import {waitFor} from '../../../../test/support/waitFor.js';
 
 async function open(strokes) {
     const {entries, objectId} = doodledSketch(createRandom(4), {strokes, points: 60});
@@ -30,6 +31,22 @@ test('strokes share a few meshes, a change rebuilds only one, and all are freed'
     expect(live.size).toBe(before.length - 1);
     stage.dispose();
     expect(live.size).toBe(0);
+});
+
+test('a distant sketch is drawn with a third of its triangles, over the same vertices, and all of them come back nearby', async () => {
+    const {stage, objectId, meshes, drawn} = await open(200);
+    const [whole, {position}] = [drawn(), meshes()[0].geometry.attributes];
+    const shareFrom = (distance) => {
+        stage.view.goTo({position: [0, 1, distance], target: [0, 1, 0]}, {seconds: 0});
+        stage.viewOf(objectId).object3d.update(stage.camera);
+        return drawn() / whole;
+    };
+    await waitFor(() => shareFrom(30) < 0.34);
+    expect(meshes()[0].geometry.attributes.position).toBe(position);
+    await waitFor(() => shareFrom(10) < 0.9);
+    expect(shareFrom(10)).toBeGreaterThan(0.5);
+    expect(shareFrom(2)).toBe(1);
+    stage.dispose();
 });
 
 test('a tap picks the sketch at a stroke’s surface, in any brush and at any scale', async () => {

@@ -1,13 +1,17 @@
 import {Box3, Group} from 'three';
 import {meshPath} from 'core/sketch/mesh/meshPath';
 import {acquireMaterials} from '../materials';
-import {disposeMesh, geometryOf, meshOf} from '../pieceMesh';
+import {geometryOf, meshOf} from '../pieceMesh';
 
 /** The line under the finger. Its small buffers are replaced whole, since a phone's GL layer can't update part of one. */
 export function createLiveLine() {
     const object3d = new Group();
     const materials = acquireMaterials();
-    const clear = () => [...object3d.children].forEach(disposeMesh);
+
+    function clear() {
+        object3d.children.forEach((mesh) => mesh.geometry.dispose());
+        object3d.clear();
+    }
 
     return {
         object3d,
