@@ -23,6 +23,15 @@ const NATIVE = ['react-native', 'react-native/*', 'react-native-*', '@react-nati
 const SHARED_WITH_PREVIEW = ['react-native', 'react-native-svg', 'react-native-gesture-handler', 'react-native-safe-area-context'];
 const ADAPTERS_ONLY = ['node:*', 'axios', ...NATIVE, ...SHARED_WITH_PREVIEW.map((name) => `!${name}`)];
 
+// The preview has these, so only a phone would show the mistake.
+const NOT_IN_HERMES = [
+    {property: 'toSorted'},
+    {object: 'Object', property: 'groupBy'},
+    {object: 'Map', property: 'groupBy'},
+    {object: 'Array', property: 'fromAsync'},
+    ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map((property) => ({object: 'Intl', property})),
+].map((member) => ({...member, message: 'Hermes lacks it.'}));
+
 const forbid = (group, message) => ({
     'no-restricted-imports': [
         'error',
@@ -50,7 +59,10 @@ module.exports = {
         {
             files: ['src/**'],
             excludedFiles: TESTS,
-            rules: {'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator', 'Buffer', 'Blob', 'fetch']},
+            rules: {
+                'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'navigator', 'Buffer', 'Blob', 'fetch'],
+                'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+            },
         },
         {
             files: ['src/core/**'],

@@ -1,6 +1,7 @@
 import {EventEmitter} from 'node:events';
 import {createContext, runInContext} from 'node:vm';
 import nitroPackage from 'react-native-nitro-modules/package.json';
+import {keepHermesBuiltIns} from './hermesBuiltIns.js';
 
 const SCREEN = {width: 390, height: 844, scale: 3, fontScale: 1};
 
@@ -84,7 +85,7 @@ export function startOnStubbedPhone(code, platform) {
             };
         },
     });
-    runInContext('delete globalThis.WebAssembly; delete globalThis.SharedArrayBuffer;', phone);
+    keepHermesBuiltIns(runInContext('globalThis', phone));
     runInContext(code, phone, {filename: `${platform}.bundle`});
     return {imports, load: phone.__r, errors, evaluate: (expression) => runInContext(expression, phone)};
 }

@@ -4,6 +4,7 @@ import {act, configure, fireEvent, render, screen, waitFor} from '@testing-libra
 import {App} from 'app/App';
 import {toolbox} from 'app/editor/tools';
 import {startFakeServer} from '../../../test/fake/startFakeServer.js';
+import {keepHermesBuiltIns} from '../../../test/phone/hermesBuiltIns.js';
 import {publishScene} from '../../../test/support/publication.js';
 import {nativeFaults} from './nativeFaults';
 import {awake, createPhonePorts, uncaught} from './phonePorts';
@@ -21,6 +22,9 @@ jest.mock('expo-file-system', () => ({
 }));
 jest.mock('infra/media/savePicture', () => ({savePicture: async (uri) => ({uri})}));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+keepHermesBuiltIns(globalThis);
+require('device/polyfills');
 
 configure({asyncUtilTimeout: 30000});
 // Cached answers expire after minutes, which would keep Jest from ending.
