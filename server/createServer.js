@@ -1,6 +1,4 @@
-import {access, constants, mkdir} from 'node:fs/promises';
 import http from 'node:http';
-import {AppError} from '../src/core/errors.js';
 import {createDatabase} from './db/connect.js';
 import {migrate, withSchemaLock} from './db/migrate.js';
 import {createEvents} from './events.js';
@@ -13,19 +11,11 @@ import {addServiceRoutes} from './http/serviceRoutes.js';
 import {createJobs} from './jobs/createJobs.js';
 import {createLog} from './log.js';
 import {createMail} from './mail/createMail.js';
+import {createMediaFolder} from './mediaFolder.js';
 import {subjects} from './subjects.js';
 
 // A 200 MB video on a slow connection needs more than Node's five minutes, and idle connections must outlast a proxy's.
 const HTTP_TIMEOUTS = {requestTimeout: 60 * 60 * 1000, keepAliveTimeout: 75 * 1000};
-
-async function prepareMediaDir(mediaDir) {
-    try {
-        await mkdir(mediaDir, {recursive: true});
-        await access(mediaDir, constants.W_OK);
-    } catch (error) {
-        throw new AppError('settings', `The server can't write to ${mediaDir} (${error.code}): correct MEDIA_DIR or its permissions.`);
-    }
-}
 
 /** Puts the server together without touching the database, the disk or the network. */
 export function createServer(settings) {
@@ -47,6 +37,7 @@ export function createServer(settings) {
         jobs: createJobs(database, log),
         limits: createLimits(database),
         mail: createMail(settings),
+        media: createMediaFolder(settings.mediaDir),
         events: createEvents(),
         routes: [],
         commands: [],
@@ -71,7 +62,7 @@ export function createServer(settings) {
         /** Brings the database up to date. Enough for an operator's command. */
         async open() {
             await database.check();
-            await prepareMediaDir(settings.mediaDir);
+            await context.media.open();
             await migrate(database, log);
             await withSchemaLock(database, context.jobs.open);
             for (const start of starters) {
@@ -93,7 +84,6 @@ export function createServer(settings) {
                 await stop();
             }
             await Promise.all([drained, context.jobs.close()]);
-            context.mail.close();
             await database.close();
         },
     };

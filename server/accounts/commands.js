@@ -19,11 +19,11 @@ export function addRoleCommands({command, models: {User}}, {users}) {
         return `${user.email} is now a ${user.role}.`;
     }
 
-    command({name: 'grant', usage, summary: 'Gives an account a role.', run: (args) => setRole(args, true)});
-    command({name: 'revoke', usage, summary: 'Takes a role away.', run: (args) => setRole(args, false)});
+    command({name: 'grant', usage, summary: 'Give an account a role', run: (args) => setRole(args, true)});
+    command({name: 'revoke', usage, summary: 'Take a role away', run: (args) => setRole(args, false)});
     command({
         name: 'roles',
-        summary: 'Lists the accounts that have a role.',
+        summary: 'List the accounts that have a role',
         async run() {
             const holders = await User.findAll({where: {role: GRANTED, closedAt: null}, order: ['email']});
             return holders.map(({email, role}) => `${email}\t${role}`).join('\n') || 'No account has a role.';

@@ -5,6 +5,7 @@ import {addDeviceRoutes} from './deviceRoutes.js';
 import {createDevices} from './devices.js';
 import {defineAccountModels} from './models.js';
 import {addResetRoutes} from './resetRoutes.js';
+import {createRestores} from './restores.js';
 import {createTokens} from './tokens.js';
 import {createUsers} from './users.js';
 
@@ -12,7 +13,7 @@ export function setUpAccounts(context) {
     defineAccountModels(context.sequelize);
     const tokens = createTokens(context);
     const devices = createDevices(context, tokens);
-    const users = createUsers(context, devices);
+    const users = createUsers(context, {devices, restores: createRestores(context)});
 
     for (const add of [addAuthRoutes, addResetRoutes, addAccountRoutes, addDeviceRoutes, addRoleCommands]) {
         add(context, {users, devices, tokens});

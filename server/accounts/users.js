@@ -4,7 +4,7 @@ import {hashSecret, matchesHash} from './hashing.js';
 
 const MINUTE = 60;
 
-export function createUsers({sequelize, models: {ResetCode, User}, limits}, devices) {
+export function createUsers({sequelize, models: {ResetCode, User}, limits, events}, {devices, restores}) {
     // Only wrong passwords count. One stranger can't lock an account, and one pupil can't lock out a class.
     const guessesAtAddress = limits.define('password-address', {points: 400, seconds: 15 * MINUTE});
     const guessesAtPair = limits.define('password-pair', {points: 10, seconds: 15 * MINUTE});
@@ -15,11 +15,15 @@ export function createUsers({sequelize, models: {ResetCode, User}, limits}, devi
     return {
         findByEmail,
 
-        async signUp({email, password, displayName, device}) {
+        async signUp({email, password, displayName, device, formerAccount}) {
             const passwordHash = await hashSecret(password);
             try {
                 return await sequelize.transaction(async (transaction) => {
-                    const user = await User.create({email, displayName, passwordHash}, {transaction});
+                    const isBack = formerAccount && (await restores.wasLost(formerAccount, transaction));
+                    const user = await User.create({email, displayName, passwordHash, ...(isBack && {id: formerAccount.id})}, {transaction});
+                    if (isBack) {
+                        await events.emit('accounts.restored', {userId: user.id}, transaction);
+                    }
                     return devices.signIn(user, device, transaction);
                 });
             } catch (error) {

@@ -1,26 +1,25 @@
-import {constants, copyFile, stat, writeFile} from 'node:fs/promises';
 import {whenPrepared} from '../../src/core/media/whenPrepared.js';
-import {DISPLAY_COPY, ORIGINAL, POSTER} from './createStorage.js';
 import {writeWithoutMetadata} from './display/picture.js';
+import {DISPLAY_COPY, ORIGINAL, POSTER, fileOf, newFolder} from './fileKeys.js';
 
 /** Gives another owner assets of their own, with the same ids and types and none of the originals' metadata. */
-export function createCopies({sequelize}, {Asset, storage, usage}) {
-    async function copyFiles(source, storageKey) {
-        const copy = (from, to) => copyFile(storage.pathOf(source.storageKey, from), storage.pathOf(storageKey, to), constants.COPYFILE_FICLONE);
-        const original = storage.pathOf(storageKey, ORIGINAL);
+export function createCopies({sequelize, media}, {Asset, usage}) {
+    async function copyFiles(source, folder) {
+        const copy = (from, to) => media.copy(fileOf(source, from), fileOf(folder, to));
+        const original = fileOf(folder, ORIGINAL);
         if (source.hasPoster) {
             await copy(POSTER, POSTER);
         }
         if (source.state === 'failed') {
             // Nothing of it can be shared, but a scene that names it must still save.
-            await writeFile(original, '');
+            await media.write(original, '');
             return null;
         }
         if (source.display.type === source.type) {
             await copy(source.displayFile, ORIGINAL);
             return ORIGINAL;
         }
-        await writeWithoutMetadata(source.type, storage.pathOf(source.storageKey, ORIGINAL), original);
+        await media.writeWhole(original, (target) => writeWithoutMetadata(source.type, media.pathOf(fileOf(source, ORIGINAL)), target));
         await copy(source.displayFile, DISPLAY_COPY);
         return DISPLAY_COPY;
     }
@@ -40,15 +39,15 @@ export function createCopies({sequelize}, {Asset, storage, usage}) {
         try {
             for (const source of await preparedSources(fromOwnerId, missing, transaction)) {
                 const {id, type, sha256, state, display, hasPoster} = source;
-                const storageKey = await storage.newKey(ownerId);
-                keys.push(storageKey);
-                const displayFile = await copyFiles(source, storageKey);
-                const {size: bytes} = await stat(storage.pathOf(storageKey, ORIGINAL));
+                const folder = await newFolder(media, ownerId);
+                keys.push(folder.storageKey);
+                const displayFile = await copyFiles(source, folder);
+                const bytes = await media.sizeOf(fileOf(folder, ORIGINAL));
                 await usage.makeRoom(ownerId, bytes, transaction);
-                await Asset.create({ownerId, id, type, storageKey, bytes, sha256, state, displayFile, display, hasPoster}, {transaction});
+                await Asset.create({ownerId, id, type, ...folder, bytes, sha256, state, displayFile, display, hasPoster}, {transaction});
             }
         } catch (error) {
-            await Promise.all(keys.map(storage.remove));
+            await Promise.all(keys.map(media.remove));
             throw error;
         }
     }

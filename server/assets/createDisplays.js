@@ -1,26 +1,25 @@
-import {stat} from 'node:fs/promises';
-import {DISPLAY_COPY, ORIGINAL} from './createStorage.js';
 import {makeDisplayCopy} from './display/index.js';
+import {DISPLAY_COPY, ORIGINAL, fileOf} from './fileKeys.js';
 
 const JOB = 'assets-prepare';
 const MOST_ATTEMPTS = 5;
 
 /** Makes each asset's display copy, once, in a job. */
-export function createDisplays({jobs, log, onStart}, {Asset, storage}) {
+export function createDisplays({jobs, log, media, onStart}, {Asset}) {
     const request = ({ownerId, id}, transaction) => jobs.send(JOB, {ownerId, id}, {transaction});
 
-    async function convert({type, storageKey}) {
-        const facts = await storage.writeWhole(storageKey, DISPLAY_COPY, (target) => makeDisplayCopy(type, storage.pathOf(storageKey, ORIGINAL), target));
-        const {size} = await stat(storage.pathOf(storageKey, DISPLAY_COPY));
-        return {state: 'ready', displayFile: DISPLAY_COPY, display: {...facts, bytes: size}};
+    async function convert(asset) {
+        const copy = fileOf(asset, DISPLAY_COPY);
+        const facts = await media.writeWhole(copy, (target) => makeDisplayCopy(asset.type, media.pathOf(fileOf(asset, ORIGINAL)), target));
+        return {state: 'ready', displayFile: DISPLAY_COPY, display: {...facts, bytes: await media.sizeOf(copy)}};
     }
 
     async function outcomeOf(asset) {
         try {
             return await convert(asset);
         } catch (error) {
-            // A full or missing disk says nothing about the file, so the job is tried again.
-            if (error.syscall || /No space left/.test(error.message)) {
+            // A full or missing disk, or packages that an upgrade is replacing, say nothing about the file, so the job is tried again.
+            if (error.syscall || /MODULE_NOT_FOUND/.test(error.code) || /No space left/.test(error.message)) {
                 await asset.decrement('attempts');
                 throw error;
             }

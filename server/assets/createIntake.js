@@ -1,10 +1,11 @@
 import {createHash} from 'node:crypto';
-import {constants, copyFile, open, rm} from 'node:fs/promises';
+import {open, rm} from 'node:fs/promises';
 import {AppError} from '../../src/core/errors.js';
 import {MB} from '../../src/core/limits.js';
 import {assetIdOf} from '../../src/core/media/assetId.js';
 import {inspectAsset} from '../../src/core/media/inspect/index.js';
-import {DISPLAY_COPY, ORIGINAL, POSTER, orIfMissing} from './createStorage.js';
+import {orIfMissing} from '../mediaFolder.js';
+import {DISPLAY_COPY, ORIGINAL, POSTER, fileOf, newFolder} from './fileKeys.js';
 
 async function readInto(buffer, handle, offset) {
     const {bytesRead} = await handle.read(buffer, 0, buffer.length, offset);
@@ -36,20 +37,24 @@ async function examine(handle, size) {
 }
 
 /** Returns the function that turns an uploaded file into its owner's asset, or finds the one with that hash. The file is moved or deleted. */
-export function createIntake({sequelize}, {Asset, storage, usage, displays}) {
-    // An asset from a remix or a guest has its original's id and sha256, but a reduced file.
-    const isReduced = async ({storageKey, bytes}, original) =>
-        bytes !== original.bytes || (await orIfMissing(withFile(storage.pathOf(storageKey, ORIGINAL), hashOf), original.sha256)) !== original.sha256;
+export function createIntake({sequelize, media}, {Asset, usage, displays}) {
+    // An asset from a remix or a guest has its original's id and sha256, but a reduced file. One from a backup may have lost its files.
+    const lacksOriginal = async (asset, {bytes, sha256}) =>
+        asset.bytes !== bytes || (await orIfMissing(withFile(media.pathOf(fileOf(asset, ORIGINAL)), hashOf))) !== sha256;
 
     // The old folder may be being read, so it is left to the sweep.
     async function giveOriginal(asset, {ownerId, bytes, sourceUrl}, path, transaction) {
         await usage.makeRoom(ownerId, bytes - asset.bytes, transaction);
-        const storageKey = await storage.newKey(ownerId);
-        const keep = (from, to) => copyFile(storage.pathOf(asset.storageKey, from), to, constants.COPYFILE_FICLONE);
-        await (asset.displayFile && storage.writeWhole(storageKey, DISPLAY_COPY, (target) => keep(asset.displayFile, target)));
-        await (asset.hasPoster && storage.writeWhole(storageKey, POSTER, (target) => keep(POSTER, target)));
-        await storage.moveIn(path, storageKey, ORIGINAL);
-        return asset.update({storageKey, bytes, sourceUrl, displayFile: asset.displayFile && DISPLAY_COPY}, {transaction});
+        const folder = await newFolder(media, ownerId);
+        const keep = async (from, to) => (await orIfMissing(media.copy(fileOf(asset, from), fileOf(folder, to)), false)) !== false;
+        const hasCopy = Boolean(asset.displayFile) && (await keep(asset.displayFile, DISPLAY_COPY));
+        const hasPoster = asset.hasPoster && (await keep(POSTER, POSTER));
+        await media.moveIn(path, fileOf(folder, ORIGINAL));
+        if (!hasCopy) {
+            await displays.request(asset, transaction);
+        }
+        const copy = hasCopy ? {displayFile: DISPLAY_COPY} : {displayFile: null, state: 'pending', attempts: 0};
+        return asset.update({...folder, ...copy, bytes, sourceUrl, hasPoster}, {transaction});
     }
 
     async function store(fields, path, transaction) {
@@ -57,12 +62,11 @@ export function createIntake({sequelize}, {Asset, storage, usage, displays}) {
         await usage.lockOwner(ownerId, transaction);
         const [, [existing]] = await Asset.update({wantedAt: new Date()}, {where: {ownerId, id}, returning: true, transaction});
         if (existing) {
-            return (await isReduced(existing, fields)) ? giveOriginal(existing, fields, path, transaction) : existing;
+            return (await lacksOriginal(existing, fields)) ? giveOriginal(existing, fields, path, transaction) : existing;
         }
         await usage.makeRoom(ownerId, fields.bytes, transaction);
-        const storageKey = await storage.newKey(ownerId);
-        const asset = await Asset.create({...fields, storageKey, state: 'pending'}, {transaction});
-        await storage.moveIn(path, storageKey, ORIGINAL);
+        const asset = await Asset.create({...fields, ...(await newFolder(media, ownerId)), state: 'pending'}, {transaction});
+        await media.moveIn(path, fileOf(asset, ORIGINAL));
         await displays.request(asset, transaction);
         return asset;
     }

@@ -1,11 +1,9 @@
-import {promisify} from 'node:util';
 import {parseInput} from '../../src/core/fields.js';
-import {ASSET_TYPES} from '../../src/core/media/limits.js';
 import {displayQuery} from '../../src/core/media/wire.js';
 import {httpError, notFound} from '../http/errors.js';
-import {ORIGINAL, POSTER} from './createStorage.js';
+import {ORIGINAL, POSTER, fileOf} from './fileKeys.js';
 
-export function createSending({Asset, storage}) {
+export function createSending({media}, {Asset}) {
     async function find(ownerId, id) {
         const asset = await Asset.findOne({where: {ownerId, id}});
         if (!asset) {
@@ -14,19 +12,7 @@ export function createSending({Asset, storage}) {
         return asset;
     }
 
-    async function sendFile(res, asset, name, type) {
-        // Asked for again each time, since access can end; never compressed, which would break ranges.
-        const headers = {'Content-Type': ASSET_TYPES[type].mime, 'Cache-Control': 'private, no-cache, no-transform'};
-        try {
-            await promisify(res.sendFile).call(res, name, {root: storage.pathOf(asset.storageKey), headers});
-        } catch (error) {
-            // Players hang up whenever they seek.
-            if (!res.headersSent && error.code !== 'ECONNABORTED') {
-                throw error;
-            }
-            res.destroy();
-        }
-    }
+    const sendFile = (res, asset, name, type) => media.send(res, fileOf(asset, name), {type});
 
     return {
         find,

@@ -1,5 +1,8 @@
 import {tooLarge} from '../../src/core/media/refusals.js';
 import {formatBytes} from '../../src/core/numbers.js';
+import {notFound} from '../http/errors.js';
+import {INCOMING} from '../mediaFolder.js';
+import {ASSETS} from './fileKeys.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -8,7 +11,7 @@ const GRACE = '1 day';
 const GRACE_WHEN_FULL = '1 hour';
 
 /** Which assets are still wanted, and how much an account may store. */
-export function createUsage({sql, settings}, storage) {
+export function createUsage({sql, settings, media}) {
     const uses = [];
 
     async function deleteUnused({grace, ownerId = null, transaction}) {
@@ -23,19 +26,19 @@ export function createUsage({sql, settings}, storage) {
 
     async function removeFiles(keys) {
         for (const key of keys) {
-            await storage.remove(key);
+            await media.remove(key);
         }
     }
 
     // What a crash or a rolled-back transaction left on disk.
     async function removeStrays() {
-        for (const parent of await storage.parentKeys()) {
+        for (const parent of [INCOMING, ...(await media.keysIn(ASSETS))]) {
             const strays = await sql('SELECT key FROM unnest($1::text[]) key WHERE NOT EXISTS (SELECT 1 FROM assets WHERE storage_key = key)', [
-                await storage.keysIn(parent),
+                await media.keysIn(parent),
             ]);
             for (const {key} of strays) {
-                if ((await storage.ageOf(key)) > DAY_MS) {
-                    await storage.remove(key);
+                if ((await media.ageOf(key)) > DAY_MS) {
+                    await media.remove(key);
                 }
             }
         }
@@ -71,8 +74,13 @@ export function createUsage({sql, settings}, storage) {
             return {missing: ids.filter((id) => !held.has(id.toLowerCase())), bytes: rows.reduce((sum, row) => sum + row.bytes, 0)};
         },
 
-        /** Makes the transaction the only one that is adding to this owner's assets. */
-        lockOwner: (ownerId, transaction) => sql('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`assets ${ownerId}`], transaction),
+        /** Makes the transaction the only one that is adding to this owner's assets, and holds off the purge of their files. */
+        async lockOwner(ownerId, transaction) {
+            if ((await sql('SELECT FROM users WHERE id = $1 FOR KEY SHARE', [ownerId], transaction)).length === 0) {
+                throw notFound('That account');
+            }
+            await sql('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [`assets ${ownerId}`], transaction);
+        },
 
         async makeRoom(ownerId, bytes, transaction) {
             const quota = settings.storageQuotaBytes;

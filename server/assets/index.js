@@ -3,24 +3,21 @@ import {createCopies} from './createCopies.js';
 import {createDisplays} from './createDisplays.js';
 import {createIntake} from './createIntake.js';
 import {createSending} from './createSending.js';
-import {createStorage} from './createStorage.js';
 import {createUsage} from './createUsage.js';
+import {ownerFolder} from './fileKeys.js';
 import {defineAsset} from './models.js';
 import {cleanPicture, takePicture} from './receiving.js';
 import {addAssetRoutes} from './routes.js';
 
 export function setUpAssets(context) {
     const Asset = defineAsset(context.sequelize);
-    const storage = createStorage(context.settings.mediaDir);
-    context.onStart(storage.open);
-
-    const usage = createUsage(context, storage);
-    const displays = createDisplays(context, {Asset, storage});
-    const sending = createSending({Asset, storage});
-    addAssetRoutes(context, {storage, sending, takeIn: createIntake(context, {Asset, storage, usage, displays})});
+    const usage = createUsage(context);
+    const displays = createDisplays(context, {Asset});
+    const sending = createSending(context, {Asset});
+    addAssetRoutes(context, {sending, takeIn: createIntake(context, {Asset, usage, displays})});
 
     context.jobs.define('assets-sweep', () => Promise.all([usage.sweep(), displays.resume()]), {cron: '23 * * * *'});
-    context.events.on('account.purge', ({userId}) => storage.removeOwner(userId));
+    context.events.on('account.purge', ({userId}) => context.media.remove(ownerFolder(userId)));
     context.command({
         name: 'sweep-assets',
         summary: 'Delete the files that nothing has used for a day, without waiting for the hourly job',
@@ -35,7 +32,7 @@ export function setUpAssets(context) {
             keepWhileIn: usage.keepWhileIn,
             describe: sending.describe,
             sendDisplay: sending.sendDisplay,
-            ...createCopies(context, {Asset, storage, usage}),
+            ...createCopies(context, {Asset, usage}),
             takePicture,
             cleanPicture,
         },

@@ -10,6 +10,7 @@ import {ASSET_TYPES, DISPLAY, WHAT_IS_ACCEPTED} from '../../src/core/media/limit
 import {damaged, tooLarge, unsupported} from '../../src/core/media/refusals.js';
 import {uploadFields} from '../../src/core/media/wire.js';
 import {formatBytes} from '../../src/core/numbers.js';
+import {INCOMING} from '../mediaFolder.js';
 
 const FORM_LIMITS = {files: 1, fields: 8, fieldSize: 8 * KB};
 
@@ -31,8 +32,8 @@ async function readWith(parser, req, {maxBytes, reason}) {
 }
 
 /** Middleware that streams an upload's file to disk, as `req.file`. */
-export function receiveAsset(storage) {
-    const form = formWith(multer.diskStorage({destination: (_req, _file, done) => done(null, storage.incomingFolder())}), LIMITS.videoBytes);
+export function receiveAsset(media) {
+    const form = formWith(multer.diskStorage({destination: (_req, _file, done) => done(null, media.pathOf(INCOMING))}), LIMITS.videoBytes);
     return async (req, _res, next) => {
         await readWith(form, req, {maxBytes: LIMITS.videoBytes, reason: `This file is too large. ${WHAT_IS_ACCEPTED}`});
         if (!req.file) {

@@ -1,13 +1,12 @@
-import {writeFile} from 'node:fs/promises';
 import {AppError} from '../../src/core/errors.js';
 import {assetSchema, displayQuery, uploadFields} from '../../src/core/media/wire.js';
-import {POSTER} from './createStorage.js';
+import {POSTER, fileOf} from './fileKeys.js';
 import {assetToWire} from './models.js';
 import {receiveAsset, takePicture} from './receiving.js';
 
 const REFUSALS = {413: 'The file, or what it decodes to, is past a limit', 415: 'The file is of another type, empty or damaged'};
 
-export function addAssetRoutes({route, limits}, {storage, sending, takeIn}) {
+export function addAssetRoutes({route, limits, media}, {sending, takeIn}) {
     const limit = limits.define('asset-uploads', {points: 1500, seconds: 600});
 
     route({
@@ -18,7 +17,7 @@ export function addAssetRoutes({route, limits}, {storage, sending, takeIn}) {
         consumes: 'multipart/form-data',
         files: ['file'],
         limit,
-        use: [receiveAsset(storage)],
+        use: [receiveAsset(media)],
         body: uploadFields,
         response: assetSchema,
         errors: REFUSALS,
@@ -57,8 +56,7 @@ export function addAssetRoutes({route, limits}, {storage, sending, takeIn}) {
             if (asset.type !== 'mp4') {
                 throw new AppError('invalid', 'Only a video has a poster');
             }
-            const poster = await takePicture(req);
-            await storage.writeWhole(asset.storageKey, POSTER, (path) => writeFile(path, poster));
+            await media.write(fileOf(asset, POSTER), await takePicture(req));
             await asset.update({hasPoster: true});
         },
     });

@@ -1,28 +1,25 @@
 import {randomUUID} from 'node:crypto';
-import {mkdir, rm, writeFile} from 'node:fs/promises';
-import {join} from 'node:path';
 import {AppError} from '../../src/core/errors.js';
 import {prepareItem} from './prepareItem.js';
 
-export const previewNameOf = (id) => `${id}.preview`;
+export const fileOf = ({storageKey, id}) => `${storageKey}/${id}`;
+export const previewOf = (item) => `${fileOf(item)}.preview`;
 
 /**
  * The catalog changes a pack at a time, whole or not at all. A pack is `{name, items}`, and an item is
  * `{label, title, tags, licence, credit, read}`, where `read()` gives the bytes of its `file` and `preview`.
  */
-export function createPacks({sequelize, sql, settings}, CatalogItem) {
-    const removeFiles = (storageKey) => rm(join(settings.mediaDir, storageKey), {recursive: true, force: true});
-
+export function createPacks({sequelize, sql, media}, CatalogItem) {
     async function writeFiles({name, items}, storageKey) {
-        const folder = join(settings.mediaDir, storageKey);
         const rows = new Map();
         const problems = [];
-        await mkdir(folder, {recursive: true});
+        await media.makeFolder(storageKey);
         for (const [position, item] of items.entries()) {
             try {
                 const {row, file, preview} = await prepareItem(name, item);
-                await Promise.all([writeFile(join(folder, row.id), file), writeFile(join(folder, previewNameOf(row.id)), preview)]);
-                rows.set(row.id, {...row, position, storageKey});
+                const stored = {...row, position, storageKey};
+                await Promise.all([media.write(fileOf(stored), file), media.write(previewOf(stored), preview)]);
+                rows.set(row.id, stored);
             } catch (error) {
                 if (!(error instanceof AppError)) {
                     throw error;
@@ -51,17 +48,17 @@ export function createPacks({sequelize, sql, settings}, CatalogItem) {
         /** Adds a pack, in place of any with its name. */
         async put(pack) {
             const storageKey = `catalog/${randomUUID()}`;
-            const undo = (error) => removeFiles(storageKey).then(() => Promise.reject(error));
+            const undo = (error) => media.remove(storageKey).then(() => Promise.reject(error));
             const rows = await writeFiles(pack, storageKey).catch(undo);
             const replaced = await replaceRows(pack.name, rows).catch(undo);
-            await Promise.all(replaced.map(removeFiles));
+            await Promise.all(replaced.map(media.remove));
             return {count: rows.length, isReplacement: replaced.length > 0};
         },
 
         /** False when there is no such pack. */
         async remove(name) {
             const removed = await replaceRows(name, []);
-            await Promise.all(removed.map(removeFiles));
+            await Promise.all(removed.map(media.remove));
             return removed.length > 0;
         },
     };

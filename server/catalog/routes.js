@@ -1,23 +1,10 @@
-import {join} from 'node:path';
-import {promisify} from 'node:util';
 import {catalogItemSchema, catalogPage, catalogQuery} from '../../src/core/catalog/wire.js';
-import {ASSET_TYPES} from '../../src/core/media/limits.js';
 import {pageSchema} from '../discovery/paging.js';
 import {notFound} from '../http/errors.js';
-import {previewNameOf} from './packs.js';
+import {fileOf, previewOf} from './packs.js';
 
-export function addCatalogRoutes({route, settings: {mediaDir, publicUrl}}, {CatalogItem, search}) {
-    async function send({params: {id}, res}, partOf) {
-        const item = await CatalogItem.findByPk(id);
-        if (!item) {
-            throw notFound('That catalog item');
-        }
-        const {name, type, cache} = partOf(item);
-        const headers = {'Content-Type': ASSET_TYPES[type].mime, 'Cache-Control': `${cache}, no-transform`};
-        await promisify(res.sendFile)
-            .call(res, name, {root: join(mediaDir, item.storageKey), headers})
-            .catch((error) => (res.headersSent || error.code === 'ECONNABORTED' ? res.destroy() : Promise.reject(error)));
-    }
+export function addCatalogRoutes({route, media, settings: {publicUrl}}, {CatalogItem, search}) {
+    const find = async ({id}) => (await CatalogItem.findByPk(id)) ?? Promise.reject(notFound('That catalog item'));
 
     route({
         method: 'get',
@@ -33,7 +20,10 @@ export function addCatalogRoutes({route, settings: {mediaDir, publicUrl}}, {Cata
         path: '/catalog/:id/file',
         summary: 'Download a catalog item',
         produces: 'application/octet-stream',
-        handler: (request) => send(request, ({id, fileType}) => ({name: id, type: fileType, cache: 'private, no-cache'})),
+        async handler({params, res}) {
+            const item = await find(params);
+            await media.send(res, fileOf(item), {type: item.fileType});
+        },
     });
 
     // An id comes from the item's bytes, so what it names never changes.
@@ -43,6 +33,6 @@ export function addCatalogRoutes({route, settings: {mediaDir, publicUrl}}, {Cata
         summary: "A catalog item's picture",
         auth: 'none',
         produces: 'image/webp',
-        handler: (request) => send(request, ({id}) => ({name: previewNameOf(id), type: 'webp', cache: 'public, max-age=31536000, immutable'})),
+        handler: async ({params, res}) => media.send(res, previewOf(await find(params)), {type: 'webp', cache: 'public, max-age=31536000, immutable'}),
     });
 }

@@ -49,6 +49,8 @@ export function createDatabase(databaseUrl, log) {
         logging: false,
         pool: {max: 10},
         define: {underscored: true, timestamps: false},
+        // Compiling a query takes PostgreSQL longer than running any of ours.
+        hooks: {afterConnect: (connection) => connection.query('SET jit = off')},
     });
 
     // Jobs and rate limits have their own connections, so neither waits behind the requests that it serves.

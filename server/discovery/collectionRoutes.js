@@ -2,7 +2,10 @@ import * as z from 'zod';
 import {noLongerAvailable} from '../../src/core/discovery/availability.js';
 import {pageQuerySchema} from '../../src/core/discovery/schema.js';
 import {LISTING, listingSchema} from './listings.js';
-import {PAGE_LIMIT, pageSchema, readCursor, toPage} from './paging.js';
+import {pageSchema, readCursor, toPage} from './paging.js';
+
+// Devices mirror the whole list.
+const COLLECTION_PAGE = 250;
 
 const countSchema = z.object({collectCount: z.int()});
 const addedAt = z.iso.datetime();
@@ -52,11 +55,11 @@ export function addCollectionRoutes({route, sql, limits}, {listings}) {
             const rows = await sql(
                 `SELECT ${LISTING}, c.publication_id, c.position AS place, c.added_at
                  FROM collections c LEFT JOIN publications p ON p.id = c.publication_id
-                 WHERE c.user_id = $1 AND ($2::bigint IS NULL OR c.position < $2) ORDER BY c.position DESC LIMIT ${PAGE_LIMIT}`,
+                 WHERE c.user_id = $1 AND ($2::bigint IS NULL OR c.position < $2) ORDER BY c.position DESC LIMIT ${COLLECTION_PAGE + 1}`,
                 [user.id, readCursor(query.cursor)?.position ?? null],
             );
             const toItem = (row) => ({...(row.status === 'live' ? listings.toJson(row) : toGone(row)), addedAt: row.added_at});
-            return toPage(rows, toItem, ({place}) => ({position: place}));
+            return toPage(rows, toItem, ({place}) => ({position: place}), COLLECTION_PAGE);
         },
     });
 }

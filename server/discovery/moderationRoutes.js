@@ -70,10 +70,12 @@ export function addModerationRoutes({route, sql, sequelize, limits, log}, {Publi
                     (SELECT coalesce(json_object_agg(reason, total), '{}') FROM (
                         SELECT reason, count(*) AS total FROM reports WHERE publication_id = p.id AND reviewed_at IS NULL GROUP BY reason
                     ) reasons) AS reports
-                 FROM publications p
-                 WHERE id IN (SELECT publication_id FROM reports WHERE reviewed_at IS NULL UNION SELECT id FROM publications WHERE review = 'pending')
-                    AND status <> 'removed' AND ((status = 'live')::integer, position) > ($2, $3)
-                 ORDER BY turn, position LIMIT ${PAGE_LIMIT}`,
+                 FROM (
+                     SELECT id FROM (SELECT publication_id AS id FROM reports WHERE reviewed_at IS NULL UNION SELECT id FROM publications WHERE review = 'pending') open,
+                         LATERAL (SELECT status, position FROM publications WHERE id = open.id LIMIT 1) found
+                     WHERE status <> 'removed' AND ((status = 'live')::integer, position) > ($2, $3)
+                     ORDER BY status = 'live', position LIMIT ${PAGE_LIMIT}
+                 ) page JOIN publications p USING (id) ORDER BY turn, position`,
                 [user.id, count, position],
             );
             const toCase = (row) => ({...listings.toJson(row), reports: row.reports});

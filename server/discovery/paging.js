@@ -26,10 +26,10 @@ export function readCursor(cursor) {
     }
 }
 
-/** `{items, cursor}` from up to PAGE_LIMIT rows. */
-export function toPage(rows, toItem, placeOf = ({position}) => ({position})) {
-    const cursor = rows.length > PAGE_SIZE ? writeCursor(placeOf(rows[PAGE_SIZE - 1])) : null;
-    return {items: rows.slice(0, PAGE_SIZE).map((row) => toItem(row)), cursor};
+/** `{items, cursor}` from a page's rows and one more, if there is one. */
+export function toPage(rows, toItem, placeOf = ({position}) => ({position}), size = PAGE_SIZE) {
+    const cursor = rows.length > size ? writeCursor(placeOf(rows[size - 1])) : null;
+    return {items: rows.slice(0, size).map((row) => toItem(row)), cursor};
 }
 
 export const pageSchema = (item) => z.object({items: z.array(item), cursor: z.string().nullable().describe('Null on the last page')});

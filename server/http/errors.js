@@ -16,6 +16,8 @@ export const unavailable = () => httpError(503, 'unavailable', 'The server is bu
 // SQLSTATE classes: 22 bad data, 54 too big or too deep; 08 connection, 40 deadlock, 53 out of resources, 57 shut down.
 const BAD_DATA = /^(22|54)...$/;
 const PASSING_FAULT = /^((08|40|53|57)...|ECONNRESET|ECONNREFUSED|EPIPE|ETIMEDOUT)$/;
+// What a new row belongs to was deleted while the request ran.
+const PARENT_GONE = '23503';
 const LOST_CONNECTION = /^Connection terminated|is not queryable|timeout exceeded when trying to connect/;
 
 /** Any failure as the AppError that the caller is told. */
@@ -34,6 +36,9 @@ export function toRefusal(error) {
         return httpError(error.status, 'invalid', message, {headers: error.headers});
     }
     const code = String(error.parent?.code ?? error.code);
+    if (code === PARENT_GONE) {
+        return notFound();
+    }
     if (BAD_DATA.test(code)) {
         return unstorable();
     }

@@ -1,10 +1,7 @@
-import nodemailer from 'nodemailer';
-
-/** Sends plain-text mail through the operator's SMTP server. */
-export function createMail({smtpUrl, mailFrom}) {
-    const transport = nodemailer.createTransport(smtpUrl, {from: mailFrom});
-    return {
-        send: ({to, subject, text}) => transport.sendMail({to: {address: to}, subject, text}),
-        close: () => transport.close(),
-    };
-}
+/** Sends plain-text mail through the operator's SMTP server. Mail is rare, so its library is loaded with the first. */
+export const createMail = ({smtpUrl, mailFrom}) => ({
+    async send({to, subject, text}) {
+        const {default: nodemailer} = await import('nodemailer');
+        await nodemailer.createTransport(smtpUrl).sendMail({from: mailFrom, to: {address: to}, subject, text});
+    },
+});

@@ -31,15 +31,11 @@ export function setUpScenes(context) {
     context.jobs.define('scenes-prune', pruning.dropExpired, {cron: '17 3 * * *'});
     context.command({
         name: 'prune-history',
-        summary: 'Drops expired scene versions now, as the nightly job does',
+        summary: 'Drop expired scene versions now, as the nightly job does',
         run: async () => `Pruned the History of ${countOf(await pruning.dropExpired(), 'scene')}.`,
     });
-    context.command({
-        name: 'after-restore',
-        summary: 'Has devices send again what they synced after the backup was made',
-        run: async () => `The devices of ${countOf(await restartClocks(context), 'account')} will compare their scenes with the server’s.`,
-    });
 
+    context.events.on('accounts.restored', ({userId}, transaction) => restartClocks(context.sql, userId, transaction));
     context.events.on('account.purge', async ({userId}, transaction) => {
         await context.sql('DELETE FROM scenes WHERE owner_id = $1', [userId], transaction);
         await thumbnails.removeAll(userId);

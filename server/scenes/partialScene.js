@@ -32,7 +32,7 @@ export async function applyInSlices(table, edits, options) {
 export async function tryEdits(records, scene, edits, {mend, transaction}) {
     const removed = edits.filter((edit) => edit?.type === 'remove').map(targetOf);
     const table = createTable();
-    const entries = await records.around(scene.id, distinctIds(edits.flatMap(idsNamedBy)), distinctIds(removed), transaction);
+    const entries = scene.version > 0 ? await records.around(scene.id, distinctIds(edits.flatMap(idsNamedBy)), distinctIds(removed), transaction) : [];
     entries.forEach((entry) => table.put(entry.record.id, entry));
 
     const loaded = table.totals();

@@ -1,6 +1,6 @@
 import {httpError, notFound} from '../http/errors.js';
 
-const LIST_PAGE = 200;
+const LIST_PAGE = 500;
 
 const CHANGING = {
     title: 'title',

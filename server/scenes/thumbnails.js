@@ -1,11 +1,9 @@
 import {createHash} from 'node:crypto';
-import {mkdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
-import {join} from 'node:path';
 
-export function createThumbnails(context, {rows}) {
-    const folderOf = (ownerId) => join(context.settings.mediaDir, 'thumbnails', ownerId);
-    const pathOf = ({id, ownerId}) => join(folderOf(ownerId), `${id}.jpg`);
+const folderOf = (ownerId) => `thumbnails/${ownerId}`;
+const fileOf = ({id, ownerId}) => `${folderOf(ownerId)}/${id}.jpg`;
 
+export function createThumbnails({media}, {rows}) {
     return {
         /** `picture` is a JPEG that the server made. The scene moves up its owner's list, but gets no new version. */
         set: (ownerId, sceneId, picture, options = {}) =>
@@ -13,19 +11,18 @@ export function createThumbnails(context, {rows}) {
                 const scene = await rows.find(ownerId, sceneId, {transaction, lock: true});
                 const thumbnailKey = createHash('sha256').update(picture).digest('hex').slice(0, 32);
                 await rows.announce(scene, {thumbnailKey, thumbnailBytes: picture.length}, {bytes: picture.length - scene.thumbnailBytes, transaction});
-                await mkdir(folderOf(ownerId), {recursive: true});
-                await writeFile(`${pathOf(scene)}.new`, picture);
-                await rename(`${pathOf(scene)}.new`, pathOf(scene));
+                await media.makeFolder(folderOf(ownerId));
+                await media.write(fileOf(scene), picture);
                 return {thumbnailKey};
             }),
 
         async read(ownerId, sceneId, {transaction} = {}) {
             const scene = await rows.find(ownerId, sceneId, {transaction});
-            return scene.thumbnailKey && readFile(pathOf(scene)).catch((error) => (error.code === 'ENOENT' ? null : Promise.reject(error)));
+            return scene.thumbnailKey && media.read(fileOf(scene));
         },
 
-        remove: (scene) => rm(pathOf(scene), {force: true}),
+        remove: (scene) => media.remove(fileOf(scene)),
 
-        removeAll: (ownerId) => rm(folderOf(ownerId), {recursive: true, force: true}),
+        removeAll: (ownerId) => media.remove(folderOf(ownerId)),
     };
 }

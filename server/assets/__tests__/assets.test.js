@@ -1,5 +1,7 @@
 import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
+import {rm} from 'node:fs/promises';
+import {join} from 'node:path';
 import {promisify} from 'node:util';
 import {validateBytes} from 'gltf-validator';
 import sharp from 'sharp';
@@ -39,6 +41,13 @@ describe('uploads', () => {
         await displayOf(ann, answers[0].id);
         expect(new Set(answers.map(({storageKey}) => storageKey)).size).toBe(1);
         expect(filesOf(server, ann)).toEqual(['display', 'original']);
+    });
+
+    test('mend an asset whose files are gone', async () => {
+        const png = await makePng();
+        const {asset, copy} = await prepare(ann, png);
+        await rm(join(server.mediaDir, asset.storageKey), {recursive: true});
+        expect([(await prepare(ann, png)).copy, await ann.must.get(`/assets/${asset.id}`)]).toEqual([copy, png]);
     });
 
     test('that are refused leave nothing', async () => {

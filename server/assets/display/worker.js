@@ -1,6 +1,7 @@
-import {parentPort, workerData} from 'node:worker_threads';
+import {parentPort} from 'node:worker_threads';
 
-const {type, source, target} = workerData;
-const {writeCopy} = await (type === 'glb' ? import('./model.js') : import('./video.js'));
-
-parentPort.postMessage(await writeCopy(source, target));
+// A failure ends the worker, so that what a bad file left behind can't spoil the next.
+parentPort.on('message', async ({type, source, target}) => {
+    const {writeCopy} = await (type === 'glb' ? import('./model.js') : import('./video.js'));
+    parentPort.postMessage(await writeCopy(source, target));
+});

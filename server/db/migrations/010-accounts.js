@@ -39,8 +39,11 @@ export const up = ({sql}) =>
             expires_at timestamptz NOT NULL
         );
 
-        -- The columns that rate-limiter-flexible expects.
-        CREATE TABLE rate_limits (
+        -- For each backup that was restored, the time whose new accounts it lacks.
+        CREATE TABLE restores (lost tstzrange NOT NULL);
+
+        -- The columns that rate-limiter-flexible expects. Unlogged, so that counting a request doesn't wait for the disk.
+        CREATE UNLOGGED TABLE rate_limits (
             key varchar(255) PRIMARY KEY,
             points integer NOT NULL DEFAULT 0,
             expire bigint

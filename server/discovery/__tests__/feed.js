@@ -113,4 +113,11 @@ export function describeFeed(server) {
         await reader.must.delete(`/blocks/${author.id}`);
         expect(await seen()).toEqual(onlyOpen);
     });
+
+    test('a long collection comes whole, in large pages', async () => {
+        const collector = await server.signUp();
+        await server.sql('INSERT INTO collections (user_id, publication_id) SELECT $1, gen_random_uuid() FROM generate_series(1, 260)', [collector.id]);
+        expect((await collector.must.get('/collection')).items).toHaveLength(250);
+        expect(new Set((await readAllPages(collector, '/collection')).map(({id}) => id)).size).toBe(260);
+    });
 }

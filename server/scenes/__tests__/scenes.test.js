@@ -53,14 +53,14 @@ test('the cursor can’t pass a save that is slow to commit', async () => {
 
 test('a device gets a long list page by page', async () => {
     await server.sql(
-        `INSERT INTO scenes (id, owner_id, title, version, tick) SELECT gen_random_uuid(), $1, 'Scene ' || n, 1, n FROM generate_series(1, 450) n`,
+        `INSERT INTO scenes (id, owner_id, title, version, tick) SELECT gen_random_uuid(), $1, 'Scene ' || n, 1, n FROM generate_series(1, 1100) n`,
         [ann.id],
     );
-    await server.sql('INSERT INTO scene_clocks VALUES ($1, 450)', [ann.id]);
-    expect(await listSince()).toMatchObject({hasMore: true, scenes: {length: 200}});
+    await server.sql('INSERT INTO scene_clocks VALUES ($1, 1100)', [ann.id]);
+    expect(await listSince()).toMatchObject({hasMore: true, scenes: {length: 500}});
     const device = await startSyncDevice(ann);
     await device.sync.pull();
-    expect(await device.library.list()).toHaveLength(450);
+    expect(await device.library.list()).toHaveLength(1100);
     device.stop();
 });
 
@@ -232,4 +232,19 @@ test('after the server goes back to a backup, a device brings back what it had s
     await syncAll();
     expect(await changed.read()).toMatchObject({version: 3, title: 'Mine', objects: {length: 2}});
     device.stop();
+});
+
+test('an account that the backup lacks gets its id back by signing up again, and a deleted one doesn’t', async () => {
+    const deleted = {id: randomUUID(), createdAt: '2020-01-01T00:00:00Z'};
+    await createRemoteScene(ann);
+    const {cursor} = await listSince();
+    await server.sql('DELETE FROM users WHERE id = $1', [ann.id]);
+    await runAdmin(server, 'after-restore');
+
+    const back = await server.signUp({email: ann.email, formerAccount: ann.user});
+    await createRemoteScene(back);
+    expect([back.id, (await back.must.get('/scenes', {query: {since: cursor}})).restored]).toEqual([ann.id, true]);
+    for (const formerAccount of [ann.user, deleted]) {
+        expect((await server.signUp({formerAccount})).id).not.toBe(formerAccount.id);
+    }
 });

@@ -1,6 +1,7 @@
 import {create} from 'zustand';
 
 const LOADING = {status: 'loading', user: null, farewell: null};
+const FORMER_ACCOUNT = 'formerAccount';
 
 /**
  * `status` is 'loading', 'signedOut' or 'signedIn'. `farewell` (`{cause, email}`) says why Sign-in is showing, when the
@@ -9,7 +10,7 @@ const LOADING = {status: 'loading', user: null, farewell: null};
 export const useSession = create(() => LOADING);
 
 /** Restores the stored session and keeps the store in step with it. Returns the function that stops. */
-export function connectSession({api, network, deviceInfo: device}) {
+export function connectSession({api, network, secrets, deviceInfo: device}) {
     const {getState, setState} = useSession;
     const show = (user, farewell = null) => setState({status: user ? 'signedIn' : 'signedOut', user, farewell});
 
@@ -17,6 +18,18 @@ export function connectSession({api, network, deviceInfo: device}) {
         const signedIn = await api.post(path, {...fields, device});
         await api.session.begin(signedIn);
         show(signedIn.user);
+    }
+
+    // A server that went back to a backup may have lost the account, whose work is still on this device.
+    async function signUp(fields) {
+        const {email, ...formerAccount} = (await secrets.get(FORMER_ACCOUNT).catch(() => null)) ?? {};
+        await enter('/auth/signup', {...fields, ...(email === fields.email && {formerAccount})});
+    }
+
+    function onExpired() {
+        const {id, email, createdAt} = getState().user ?? {};
+        secrets.set(FORMER_ACCOUNT, {id, email, createdAt}).catch(() => {});
+        show(null, {cause: 'expired', email});
     }
 
     const leave = (farewell) => api.session.end().finally(() => show(null, farewell));
@@ -43,7 +56,7 @@ export function connectSession({api, network, deviceInfo: device}) {
     setState({
         ...LOADING,
         signIn: (fields) => enter('/auth/login', fields),
-        signUp: (fields) => enter('/auth/signup', fields),
+        signUp,
         requestReset: (fields) => api.post('/auth/reset/request', fields),
         resetPassword: (fields) => enter('/auth/reset', fields),
         refreshUser,
@@ -60,9 +73,6 @@ export function connectSession({api, network, deviceInfo: device}) {
         .then(show)
         .then(catchUp);
 
-    const stops = [
-        api.session.onExpired(() => show(null, {cause: 'expired', email: getState().user?.email})),
-        network.subscribe((online) => online && catchUp()),
-    ];
+    const stops = [api.session.onExpired(onExpired), network.subscribe((online) => online && catchUp())];
     return () => stops.forEach((stop) => stop());
 }

@@ -49,8 +49,19 @@ const deviceField = z
     })
     .optional();
 
+const formerAccountField = z
+    .object({id: idField, createdAt: z.iso.datetime()})
+    .describe('The account with this e-mail that the device last had. If a restored backup lost it, the new one gets its id.')
+    .optional();
+
 export const signInSchema = z.object({email: emailField, password: knownPasswordField, device: deviceField});
-export const signUpSchema = z.object({displayName: displayNameField, email: emailField, password: newPasswordField, device: deviceField});
+export const signUpSchema = z.object({
+    displayName: displayNameField,
+    email: emailField,
+    password: newPasswordField,
+    device: deviceField,
+    formerAccount: formerAccountField,
+});
 export const refreshSchema = z.object({refreshToken: z.string()});
 export const resetRequestSchema = z.object({email: emailField});
 export const resetSchema = z.object({email: emailField, code: resetCodeField, password: newPasswordField, device: deviceField});
