@@ -1,20 +1,16 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
 import {createSignal} from '../../src/core/signal.js';
+import {createUnpacker, packRelays} from './relayPacking.js';
 
-const NOTICES = 'live';
-// NOTIFY carries under 8,000 bytes. Each part begins with the number of those that follow.
-const PART = 7900;
+export const NOTICES = 'live';
 const RECONNECT_MS = 1000;
+// A NOTIFY for every frame would cost more of the processor than the frames do.
+const BATCH_GAP_MS = 3;
+const NOTIFY_ALL = {name: 'relay', text: 'SELECT pg_notify(channel, payload) FROM unnest($1::text[], $2::text[]) sent (channel, payload)'};
 
 const channelOf = (processId) => `live_${processId}`;
-
-function partsOf(text) {
-    const encoded = Buffer.from(text).toString('base64');
-    const count = Math.ceil(encoded.length / PART);
-    // The number also keeps PostgreSQL from dropping a part that equals another.
-    return Array.from({length: count}, (_, index) => `${count - index - 1} ${encoded.slice(index * PART, (index + 1) * PART)}`);
-}
 
 /** How server processes on one database tell each other of their sessions, over LISTEN and NOTIFY. */
 export function createBus({databaseOptions, sql, log}) {
@@ -22,31 +18,20 @@ export function createBus({databaseOptions, sql, log}) {
     const signals = {open: createSignal(), notice: createSignal(), relay: createSignal()};
     const outgoing = new Map();
     let client = null;
-    let parts = [];
     let isSending = false;
     let isClosed = false;
     let retry;
 
-    function hear({channel, payload}) {
-        if (channel === NOTICES) {
-            signals.notice.emit(JSON.parse(payload));
-            return;
-        }
-        // The parts of one text are sent in one transaction, so nothing comes between them.
-        const [left, part] = payload.split(' ');
-        parts.push(part);
-        if (left === '0') {
-            JSON.parse(Buffer.from(parts.splice(0).join(''), 'base64')).forEach(([sessionId, frame]) => signals.relay.emit({sessionId, frame}));
-        }
-    }
-
     async function open() {
-        const next = new pg.Client({...databaseOptions, keepAlive: true, application_name: 'scenelark-live'});
-        next.on('notification', hear);
+        const next = new pg.Client({...databaseOptions, application_name: 'scenelark-live'});
+        // The payloads of one batch are sent in one transaction, so nothing comes between them.
+        const unpack = createUnpacker();
+        next.on('notification', ({channel, payload}) =>
+            channel === NOTICES ? signals.notice.emit(JSON.parse(payload)) : unpack(payload).forEach((relay) => signals.relay.emit(relay)),
+        );
         next.on('error', (err) => log.warn({err}, 'Lost the connection that live sessions listen on'));
         next.once('end', () => {
             client = null;
-            parts = [];
             retry = isClosed || setTimeout(() => open().catch(() => {}), RECONNECT_MS);
         });
         await next.connect();
@@ -58,14 +43,11 @@ export function createBus({databaseOptions, sql, log}) {
     // What gathers while one batch is on its way goes as the next.
     async function send() {
         while (outgoing.size > 0) {
-            const rows = [...outgoing].flatMap(([to, relays]) => partsOf(JSON.stringify(relays)).map((part) => [channelOf(to), part]));
+            const rows = [...outgoing].flatMap(([to, relays]) => packRelays(relays).map((payload) => ({channel: channelOf(to), payload})));
             outgoing.clear();
-            await client
-                ?.query('SELECT pg_notify(channel, part) FROM unnest($1::text[], $2::text[]) sent (channel, part)', [
-                    rows.map(([channel]) => channel),
-                    rows.map(([, part]) => part),
-                ])
-                .catch((err) => log.warn({err}, 'Couldn’t relay to another process'));
+            const values = [rows.map(({channel}) => channel), rows.map(({payload}) => payload)];
+            const sent = client?.query({...NOTIFY_ALL, values}).catch((err) => log.warn({err}, 'Couldn’t relay to another process'));
+            await Promise.all([sent, sleep(BATCH_GAP_MS)]);
         }
         isSending = false;
     }
@@ -77,14 +59,14 @@ export function createBus({databaseOptions, sql, log}) {
         onOpen: signals.open.on,
         onNotice: signals.notice.on,
         onRelay: signals.relay.on,
-        /** Tells every process, this one too, when the transaction commits. */
-        announce: (notice, transaction) => sql('SELECT pg_notify($1, $2)', [NOTICES, JSON.stringify({...notice, from: processId})], transaction),
-        /** Passes on a frame that isn't stored. It is lost while the database is out of reach. */
-        relay(to, sessionId, frame) {
+        /** Has every process, this one too, look at a session's seats when the transaction commits. */
+        announceSeats: (sessionId, transaction) => sql('SELECT pg_notify($1, $2)', [NOTICES, JSON.stringify({sessionId, seats: true})], transaction),
+        /** Passes on `{sessionId, text, skippable}`, which isn't stored. It is lost while the database is out of reach. */
+        relay(to, relay) {
             if (!outgoing.has(to)) {
                 outgoing.set(to, []);
             }
-            outgoing.get(to).push([sessionId, frame]);
+            outgoing.get(to).push(relay);
             if (!isSending) {
                 isSending = true;
                 setImmediate(send);

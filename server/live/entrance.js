@@ -10,6 +10,7 @@ const TEN_MINUTES = 600;
 export function createEntrance({accounts, limits}, {sessions, seats, records}) {
     const byUser = limits.define('session-codes', {points: 15, seconds: TEN_MINUTES});
     const byAddress = limits.define('session-codes-address', {points: 400, seconds: TEN_MINUTES});
+    const joins = limits.define('session-joins', {points: 30, seconds: 60});
 
     // Past the limit a right code is refused too, or guessing could go on. Those who have joined before aren't guessing.
     async function findSession(typed, user, address) {
@@ -41,6 +42,9 @@ export function createEntrance({accounts, limits}, {sessions, seats, records}) {
                 throw ending('unauthorized');
             }
             const {id} = await findSession(code, caller.user, address);
+            await joins.consume(caller.user.id, id).catch((error) => {
+                throw error.code === 'rate_limited' ? ending('too_often') : error;
+            });
             const socketId = randomUUID();
             return {...caller, socketId, ...(await seats.admit(id, {...caller, socketId, clientId}))};
         },
@@ -50,7 +54,7 @@ export function createEntrance({accounts, limits}, {sessions, seats, records}) {
             seq: session.seq,
             scene: await sceneOf(session, sinceVersion),
             participants: participantsIn(taken),
-            you: {userId: seat.userId, seatId: seat.id, lastChange: seat.lastChange},
+            you: {userId: seat.userId, seatId: seat.id, lastChange: seat.lastChange, lastRefusal: JSON.parse(seat.lastRefusal ?? null)},
             expiresAt: session.expiresAt,
         }),
     };

@@ -18,9 +18,8 @@ export function setUpLive(context) {
     parts.changes = createChanges(context, parts);
     parts.rooms = createRooms(context, parts);
     parts.entrance = createEntrance(context, parts);
-    const {bus, sessions, seats, rooms} = parts;
+    const {bus, sessions, seats} = parts;
 
-    bus.onOpen(rooms.checkAll);
     context.onStart(bus.open);
     context.onStop(bus.close);
     addSessionRoutes(context, parts);

@@ -7,34 +7,28 @@ const ALLOWANCE = {events: 2500, bytes: 16 * MB};
 const LAGGING_BYTES = 256 * KB;
 const UNREAD_BYTES = 8 * MB;
 const SILENT_BEATS = 3;
+const AS_TEXT = {binary: false};
 
 /** A WebSocket that carries events, and that closes on a client which is malformed, flooding, dead or too slow to read. */
-export function createLine(socket, connection, onEvent) {
+export function createLine({socket, connection, frames}, onEvent) {
     let used = {events: 0, bytes: 0};
-    let outgoing = [];
     let largestSent = 0;
     let silentBeats = 0;
     let bytesRead = 0;
 
     const isOpen = () => socket.readyState === socket.OPEN;
 
-    function write(text) {
+    function write(frame) {
         if (socket.bufferedAmount > UNREAD_BYTES + largestSent) {
             socket.close(ENDINGS.get('too_slow').closeCode, 'too_slow');
         } else if (isOpen()) {
-            largestSent = Math.max(largestSent, text.length);
-            socket.send(text);
+            largestSent = Math.max(largestSent, frame.length);
+            socket.send(frame, AS_TEXT);
         }
     }
 
-    function flush() {
-        const texts = outgoing;
-        outgoing = [];
-        return texts.length > 0 && write(`[${texts.join()}]`);
-    }
-
     function close(reason) {
-        flush();
+        frames.flush(write);
         socket.close(ENDINGS.get(reason).closeCode, reason);
     }
 
@@ -68,11 +62,7 @@ export function createLine(socket, connection, onEvent) {
         /** Sends an event at once, in a frame of its own. */
         send: (event) => write(JSON.stringify(event)),
         /** Sends events' JSON with whatever else this turn of the event loop has for the client. */
-        push(text) {
-            if (outgoing.push(text) === 1) {
-                setImmediate(flush);
-            }
-        },
+        push: (text) => frames.add(write, text),
         beat() {
             used = {events: 0, bytes: 0};
             // Any byte is a sign of life, because a large change on a slow uplink holds up the pongs behind it.

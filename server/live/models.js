@@ -28,7 +28,18 @@ export function defineLiveModels(sequelize) {
         // One client of a member. It has a `socketId` while it is connected.
         Seat: sequelize.define(
             'SessionSeat',
-            {id: ownId(), sessionId: UUID, userId: UUID, clientId: UUID, deviceId: UUID, socketId: UUID, processId: UUID, lastChange: INTEGER, seenAt: DATE},
+            {
+                id: ownId(),
+                sessionId: UUID,
+                userId: UUID,
+                clientId: UUID,
+                deviceId: UUID,
+                socketId: UUID,
+                processId: UUID,
+                lastChange: INTEGER,
+                lastRefusal: TEXT,
+                seenAt: DATE,
+            },
             {tableName: 'session_seats'},
         ),
         // The events after `afterSeq` up to `seq`, as they are sent, for the other processes to read.

@@ -24,12 +24,16 @@ export function createPeer(line, {session, seat, seats, user, device, socketId},
         seq: session.seq,
         role: seats.find(({id}) => id === seat.id).role,
         hasFailed: false,
+        lastRefusal: null,
         push: line.push,
         isLagging: line.isLagging,
         close: line.close,
         refuse({id, edits: [edit] = []}, {code, message, field, reason}) {
             const what = id ? {id} : {objectId: targetOf(edit), field: edit?.field, ts: edit?.ts};
-            line.push(JSON.stringify({type: 'refused', ...what, error: {code, message, field, reason}}));
+            const text = JSON.stringify({type: 'refused', ...what, error: {code, message, field, reason}});
+            // If the socket loses it, the client would take a later change's answer for this one's too.
+            peer.lastRefusal = id ? text : peer.lastRefusal;
+            line.push(text);
         },
         fail(error) {
             peer.hasFailed = true;
@@ -38,9 +42,10 @@ export function createPeer(line, {session, seat, seats, user, device, socketId},
     };
     const room = rooms.enter(peer, seats);
 
-    function relay(event, {skippable = false} = {}) {
-        const text = JSON.stringify({...event, by: user.id});
-        return (!skippable || text.length <= PREVIEW_BYTES) && room.relay({text, skippable}, peer);
+    function relay(event, {skippable} = {}) {
+        event.by = user.id;
+        const text = JSON.stringify(event);
+        return (!skippable || text.length <= PREVIEW_BYTES) && room.relay(text, {from: peer, skippable});
     }
 
     function submit(edits, id) {

@@ -54,30 +54,36 @@ export function createRoom(session, {models: {Session, Batch}, bus, seats, chang
             .finally(() => (queued -= 1));
     }
 
-    const catchUp = (seq) => isBehind(seq) && enqueue(() => isBehind(seq) && readEvents());
+    /** Takes a batch that has been stored. One that comes out of turn or without its `body` is read from the journal. */
+    function stored(batch) {
+        if (batch.body) {
+            deliver(batch);
+        }
+        return isBehind(batch.seq) && enqueue(() => isBehind(batch.seq) && readEvents());
+    }
+
     const pushToAll = ({text, skippable}, except) => peers.forEach((peer) => peer !== except && !(skippable && peer.isLagging()) && peer.push(text));
+
+    /** Sends an event's JSON to everyone but `from`. A `skippable` one is soon replaced by the next, so a peer that lags goes without it. */
+    function relay(text, {from, skippable} = {}) {
+        const frame = {sessionId: session.id, text, skippable};
+        otherProcesses.forEach((processId) => bus.relay(processId, frame));
+        pushToAll(frame, from);
+    }
 
     return {
         peers,
-        catchUp,
+        stored,
+        relay,
         checkSeats: () => enqueue(readSeats),
+        /** For when notices and relays may have been missed, such as the end of a gesture or of Play. */
+        recover: () => enqueue(readSeats).then(() => relay('{"type":"ask"}')),
         enter(peer, taken) {
             peers.add(peer);
             noteProcesses(taken);
             enqueue(readSeats);
         },
-        changes: createChangeQueue({
-            store: (group, options) => changes.store(session, group, options),
-            onStored(batch) {
-                deliver(batch);
-                return catchUp(batch.seq);
-            },
-        }),
-        /** A `skippable` frame is soon replaced by the next, so a peer that lags goes without it. */
-        relay(frame, from) {
-            pushToAll(frame, from);
-            otherProcesses.forEach((processId) => bus.relay(processId, session.id, frame));
-        },
+        changes: createChangeQueue({store: (group, options) => changes.store(session, group, options), onStored: stored}),
         /** Takes what another process relayed. It waits for events that were stored before it, such as a drag's last edit. */
         relayed: (frame) => (queued > 0 ? enqueue(() => pushToAll(frame)) : pushToAll(frame)),
     };

@@ -6,18 +6,17 @@ export function createRooms({sql}, parts) {
     const {bus, journal, sessions, seats} = parts;
     const rooms = new Map();
 
-    bus.onRelay(({sessionId, frame}) => rooms.get(sessionId)?.relayed(frame));
+    bus.onRelay((relay) => rooms.get(relay.sessionId)?.relayed(relay));
     bus.onNotice((notice) => {
         const room = rooms.get(notice.sessionId);
-        return notice.seats ? room?.checkSeats() : notice.from !== bus.processId && room?.catchUp(notice.seq);
+        return notice.seats ? room?.checkSeats() : room?.stored(notice);
     });
+    bus.onOpen(() => rooms.forEach((room) => room.recover()));
 
     async function tend({id, ending, isExpired, hasDeadSeats, hasOutsideSaves}) {
         if (!ending) {
             await (hasDeadSeats && seats.freeDead(id));
             await (hasOutsideSaves && journal.withSession(id, (session, transaction) => session.ending || journal.addOutsideSaves(session, transaction)));
-            // A process passes over its own notice of a save.
-            await (hasOutsideSaves && rooms.get(id)?.catchUp(Infinity));
             await (isExpired && sessions.end(id));
         }
     }
@@ -35,9 +34,6 @@ export function createRooms({sql}, parts) {
             peers.delete(peer);
             return peers.size === 0 && rooms.delete(peer.session.id);
         },
-
-        /** For when notices may have been missed. */
-        checkAll: () => rooms.forEach((room) => room.checkSeats()),
 
         /** Keeps this process's seats, and sees to what no notice tells of: time passing, a dead process, a save from outside. */
         async beat() {

@@ -5,6 +5,7 @@ import {notFound} from '../http/errors.js';
 import {endingOf} from './sessions.js';
 
 const DEVICES_A_PERSON = 3;
+const FREE_SEATS_KEPT = 10;
 
 /** Matches a seat whose process has stopped vouching for it. */
 export const IS_DEAD = "socket_id IS NOT NULL AND seen_at < now() - interval '20 seconds'";
@@ -38,7 +39,7 @@ export function createSeats({sql}, {models: {Member, Seat}, journal, bus}) {
         const staying = (await taken(session.id, transaction)).map(({userId}) => userId);
         const gone = [...new Set(freed.map(({userId}) => userId))].filter((userId) => !staying.includes(userId));
         const events = gone.map((userId) => ({type: 'leave', userId}));
-        await (gone.length > 0 ? journal.append(session, events, {transaction}) : bus.announce({sessionId: session.id, seats: true}, transaction));
+        await (gone.length > 0 ? journal.append(session, events, {transaction}) : bus.announceSeats(session.id, transaction));
     }
 
     const free = (sessionId, where, outer) => journal.withSession(sessionId, (session, transaction) => vacate(session, where, transaction), outer);
@@ -59,10 +60,42 @@ export function createSeats({sql}, {models: {Member, Seat}, journal, bus}) {
         await journal.append(session, [{type: 'join', userId: user.id, displayName: user.displayName, role, color}], {transaction});
     }
 
+    // A free seat serves only to tell its client, when that comes back, which of its changes are stored.
+    const dropSpareSeats = (sessionId, userId, transaction) =>
+        sql(
+            `WITH free AS (SELECT * FROM session_seats WHERE session_id = $1 AND user_id = $2 AND socket_id IS NULL)
+             DELETE FROM session_seats WHERE id IN (SELECT id FROM free EXCEPT (SELECT id FROM free WHERE last_change > 0 ORDER BY seen_at DESC LIMIT $3))`,
+            [sessionId, userId, FREE_SEATS_KEPT],
+            transaction,
+        );
+
     return {
         taken,
         free,
         freeDead: (sessionId) => free(sessionId, literal(IS_DEAD)),
+
+        /**
+         * Locks a session and notes on its seats that `changes` are stored. Gives the session, with the `roles` of those
+         * of their sockets that still have a seat. Every row is read under a lock, so none is stale after the wait for the first.
+         */
+        async lockFor({id, hostId, sceneId}, changes, transaction) {
+            const lastIds = new Map();
+            changes.forEach(({peer, id: changeId}) => lastIds.set(peer, changeId ?? lastIds.get(peer) ?? 0));
+            const peers = [...lastIds.keys()];
+            const [row] = await sql(
+                `WITH locked AS (SELECT id, seq, version, ending, expires_at AS "expiresAt" FROM sessions WHERE id = $1 FOR NO KEY UPDATE),
+                      seated AS (
+                          UPDATE session_seats s SET last_change = greatest(last_change, change), last_refusal = coalesce(refusal, last_refusal), seen_at = now()
+                          FROM unnest($2::uuid[], $3::integer[], $4::text[]) sent (socket, change, refusal)
+                          WHERE session_id = (SELECT id FROM locked) AND socket_id = socket
+                          RETURNING socket_id, (SELECT role FROM session_members WHERE session_id = s.session_id AND user_id = s.user_id FOR SHARE)
+                      )
+                 SELECT *, (SELECT coalesce(json_object_agg(socket_id, role), '{}') FROM seated) AS roles FROM locked`,
+                [id, peers.map(({socketId}) => socketId), [...lastIds.values()], peers.map(({lastRefusal}) => lastRefusal)],
+                transaction,
+            );
+            return {hostId, sceneId, ...(row ?? {ending: 'ended', roles: {}})};
+        },
 
         // A seat that is being changed is passed over, so this never waits for a session's lock.
         vouchFor: (socketIds) =>
@@ -88,7 +121,7 @@ export function createSeats({sql}, {models: {Member, Seat}, journal, bus}) {
                 await journal.addOutsideSaves(session, transaction);
                 const seats = await taken(sessionId, transaction);
                 const own = seats.filter(({userId}) => userId === user.id);
-                await (own.length === 0 ? admitPerson(session, user, seats, transaction) : bus.announce({sessionId, seats: true}, transaction));
+                await (own.length === 0 ? admitPerson(session, user, seats, transaction) : bus.announceSeats(sessionId, transaction));
 
                 const [seat] = await Seat.findOrBuild({where: {sessionId, userId: user.id, clientId}, defaults: {lastChange: 0}, transaction});
                 await seat.set({socketId, deviceId: device.id, processId: bus.processId, seenAt: literal('clock_timestamp()')}).save({transaction});
@@ -96,6 +129,7 @@ export function createSeats({sql}, {models: {Member, Seat}, journal, bus}) {
                 if (others.length >= DEVICES_A_PERSON) {
                     await vacate(session, {id: others[0].id}, transaction);
                 }
+                await dropSpareSeats(sessionId, user.id, transaction);
                 return {session, seat, seats: await taken(sessionId, transaction)};
             }),
 

@@ -3,6 +3,7 @@ import proxyAddress from 'proxy-addr';
 import {WebSocketServer} from 'ws';
 import {ENDINGS} from '../../src/core/live/endings.js';
 import {FRAME_BYTES, clientEvent, helloEvent} from '../../src/core/live/wire.js';
+import {createFrames} from './frames.js';
 import {createLine} from './line.js';
 import {createPeer} from './peer.js';
 
@@ -16,6 +17,7 @@ export function serveSockets(context, parts) {
     const {log, app, httpServer} = context;
     const {entrance, seats, rooms} = parts;
     const server = new WebSocketServer({noServer: true, maxPayload: FRAME_BYTES});
+    const frames = createFrames();
     const visits = new Map();
     let beat;
     let tending = null;
@@ -25,7 +27,7 @@ export function serveSockets(context, parts) {
         const closed = new Promise((resolve) => socket.once('close', () => resolve()));
         const early = [];
         let hear;
-        const line = createLine(socket, connection, (event) => hear(event));
+        const line = createLine({socket, connection, frames}, (event) => hear(event));
         const patience = setTimeout(() => line.close('unauthorized'), HELLO_MS);
         const greeted = new Promise((resolve) => {
             hear = (first) => {

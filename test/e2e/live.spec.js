@@ -103,19 +103,20 @@ test('acceptance 10: a host and a guest build, draw and play together, through a
         await expect.poll(() => guest.heightOf('Ball')).toBe(await host.heightOf('Ball'));
     });
 
-    await test.step('after 30 s the guest is told what wasn’t sent, and rejoins', async () => {
+    await test.step('after 30 s the guest is told what wasn’t sent, and is back when the network is', async () => {
         await guest.goOffline();
         await guest.sees('Reconnecting…');
         await guest.press('Redo');
         await guest.page.clock.runFor(30000);
         await guest.sees(/^Not sent: Added Sketch/);
-        await guest.goOnline();
         await guest.press('Rejoin');
+        await guest.sees('No connection');
+        await guest.goOnline();
         await expect.poll(host.strokeCount).toBe(1);
     });
 
     await test.step('the host makes the guest a viewer, then ends the session', async () => {
-        await host.press('More', 'Multiplayer', 'clackfox: Can edit');
+        await host.press('2 participants', 'clackfox: Can edit');
         await host.page.getByText('Can view').tap();
         await guest.sees('View only');
         await expect(guest.button('Add')).toBeHidden();

@@ -34,6 +34,7 @@ export const up = ({sql}) =>
             socket_id uuid,
             process_id uuid NOT NULL,
             last_change integer NOT NULL DEFAULT 0,
+            last_refusal text,
             seen_at timestamptz NOT NULL,
             UNIQUE (session_id, user_id, client_id),
             FOREIGN KEY (session_id, user_id) REFERENCES session_members ON DELETE CASCADE

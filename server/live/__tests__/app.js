@@ -95,15 +95,14 @@ export const describeApp = (world) =>
         test('a held change that no longer fits is taken back with the reason', async () => {
             const {join} = await world.start({objects: Array.from({length: 299}, (_, index) => cube(index + 1))});
             const [ann, bo] = [await join(world.guests[0]), await join(world.guests[1])];
-            const refusal = new Promise(ann.onRefusal);
             ann.ports.setOnline(false);
             ann.scene.apply([addRecord('objects', cube(400))]);
             ann.scene.apply([move(1, 1)]);
             bo.scene.apply([addRecord('objects', cube(500))]);
             await waitFor(bo.isSettled);
             ann.ports.setOnline(true);
-            expect((await refusal).message).toBe('Limit reached: a scene holds 300 objects');
             await waitFor(ann.isSettled);
+            expect(ann.getState().takenBack.error.message).toBe('Limit reached: a scene holds 300 objects');
             expect([400, 500, 1].map((number) => xOf(ann, number))).toEqual([undefined, 0, 1]);
         });
 

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {visit} from '../../../test/support/liveClients.js';
 import {createRandom} from '../../../test/support/random.js';
 import {cube, sketch, stroke} from '../../../test/support/sceneParts.js';
@@ -71,6 +72,23 @@ export const describeGuards = (world) =>
             expect(answers.map(({reason}) => reason).sort()).toEqual(['rate_limited', ...Array(15).fill('wrong_code')]);
             expect((await unknown.knock(guesser).closed).reason).toBe('rate_limited');
             await known.enter(guesser);
+        });
+
+        test('rejoining is limited, and leaves few seats behind', async () => {
+            const {code, enter, knock} = await world.start();
+            const [guest] = world.guests;
+            for (let turn = 1; turn <= 14; turn++) {
+                const client = await enter(guest, {clientId: turn % 7 ? randomUUID() : undefined});
+                client.send({type: 'change', id: 1, edits: [move(1, turn)]});
+                await client.next('saved');
+                await client.close();
+            }
+            const seats = await world.server.sql('SELECT FROM session_seats JOIN sessions s ON s.id = session_id WHERE code = $1', [code]);
+            expect(seats.length).toBeLessThan(14);
+
+            await world.server.sql("UPDATE rate_limits SET points = 30, expire = expire + 600000 WHERE key LIKE 'session-joins:%'");
+            expect(await knock(guest).closed).toEqual({code: 4428, reason: 'too_often'});
+            await enter(world.guests[1]);
         });
 
         test('edits pass a save’s checks and limits, and a refused one takes no other with it', async () => {

@@ -45,6 +45,7 @@ export function Editor({scene, sceneId, loader, status, notice, onSave, onBack, 
     return (
         <EditorContext value={editor}>
             <Viewport stage={stage} covered={Mode?.coversScene} underlay={renderAll(toolbox.underlays)}>
+                {renderAll(toolbox.marks)}
                 {Mode ? <Mode {...mode.params} onBack={back} /> : <ArrangeMode status={shownStatus} notice={notice} onBack={back} />}
                 {renderAll(toolbox.overlays)}
             </Viewport>

@@ -32,6 +32,7 @@ import {textTool} from './text';
  * @property {Function} [ViewButton] a round button at the scene's right edge
  * @property {Function} [Status] wraps what stands under the title, and may show something else there
  * @property {Function} [Notices] banners under the selection's name
+ * @property {Function} [Marks] always mounted, over the scene and under the bars and panels
  * @property {Function} [Overlay] always mounted, above everything
  * @property {Function} [Underlay] always mounted, behind the scene
  */
@@ -67,6 +68,7 @@ export const toolbox = {
     viewButtons: listed('ViewButton'),
     statuses: listed('Status'),
     notices: listed('Notices'),
+    marks: listed('Marks'),
     overlays: listed('Overlay'),
     underlays: listed('Underlay'),
     panels: keyed('panels'),

@@ -8,17 +8,16 @@ import {createLink} from './link.js';
 import {createOutbox} from './outbox.js';
 import {createPresence} from './presence.js';
 import {createReplica} from './replica.js';
-import {FRAME_BYTES} from './wire.js';
-
-const CHANGE_BYTES = 0.9 * FRAME_BYTES;
+import {CHANGE_BYTES} from './wire.js';
 
 /**
  * @typedef {object} SessionState
- * @property {'joining'|'live'|'reconnecting'|'lost'|'over'} status a lost session can be joined again
+ * @property {'joining'|'live'|'reconnecting'|'lost'|'over'} status a lost session can be joined again, and is when the network returns
  * @property {?AppError} error why it is lost or over
  * @property {{userId, displayName, role, color: number}[]} participants
  * @property {Object<string, {doing: ?string, objectIds: string[]}>} presences the others', by user
  * @property {?string} round names the host's run of Play, while there is one
+ * @property {?{count: number, error: AppError}} takenBack the user's changes that were refused, and why the last one was
  */
 
 /**
@@ -26,10 +25,10 @@ const CHANGE_BYTES = 0.9 * FRAME_BYTES;
  * the server's `{version, entries}` that it grew from. `onSaved({version, changes})` then hears the server's records.
  */
 export function createLiveSession({code, ports, assets, scene = createScene([]), synced = {entries: []}, onSaved}) {
-    const signals = {changed: createSignal(), event: createSignal(), refusal: createSignal()};
+    const signals = {changed: createSignal(), event: createSignal()};
     const replica = createReplica(scene, synced.entries);
     const clientId = ports.newId();
-    let state = {status: 'joining', error: null, participants: [], presences: {}, round: null};
+    let state = {status: 'joining', error: null, participants: [], presences: {}, round: null, takenBack: null};
     let {version} = synced;
     let seatId;
     let arriving = [];
@@ -50,7 +49,7 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
     function refuse(changeId, error) {
         if (state.status !== 'over') {
             report(replica.withdraw(changeId));
-            signals.refusal.emit(error);
+            set({takenBack: {error, count: (state.takenBack?.count ?? 0) + 1}});
         }
     }
 
@@ -59,6 +58,9 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
 
     const handlers = {
         welcome({scene: body, participants, you, expiresAt}) {
+            if (you.lastRefusal && replica.pending().some(({id}) => id === you.lastRefusal.id && id < you.lastChange)) {
+                handlers.refused(you.lastRefusal);
+            }
             ({version} = body);
             ({seatId} = you);
             arriving = [];
@@ -75,7 +77,7 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
             ({version} = event);
             report(replica.take(arriving.splice(0), event.changes[seatId]));
         },
-        refused: ({id, error: {code: reason, message, ...details}}) => refuse(id, new AppError(reason, message, details)),
+        refused: ({id, error: {code: reason, message, ...details}}) => id && refuse(id, new AppError(reason, message, details)),
         join: ({userId, displayName, role, color}) => set({participants: [...without(userId), {userId, displayName, role, color}]}),
         role: ({userId, role}) => set({participants: state.participants.map((person) => (person.userId === userId ? {...person, role} : person))}),
         leave({userId}) {
@@ -107,6 +109,7 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
     const stops = [
         link.close,
         presence.stop,
+        ports.network.subscribe((online) => online && seatId && state.status === 'lost' && state.error.code === 'offline' && join().catch(() => {})),
         scene.subscribe(({source, edits}) => {
             if (source === 'user' || source === 'undo') {
                 replica.add(edits);
@@ -119,6 +122,18 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
             }
         }),
     ];
+
+    const join = () =>
+        new Promise((resolve, reject) => {
+            set({status: 'joining', error: null});
+            const stop = signals.changed.on(({status, error}) => {
+                if (status !== 'joining') {
+                    stop();
+                    (error ? reject : resolve)(error);
+                }
+            });
+            link.open();
+        });
 
     function close(error) {
         if (state.status !== 'over') {
@@ -135,23 +150,14 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
         subscribe: signals.changed.on,
         /** Hears every event from the server, after the session has acted on it. */
         onEvent: signals.event.on,
-        /** Hears why a change was taken back. */
-        onRefusal: signals.refusal.on,
+        dismissTakenBack: () => set({takenBack: null}),
         send: link.send,
         attend: presence.attend,
         unsent: replica.unsent,
         isSettled: () => replica.pending().length === 0,
 
         /** Connects, at first or once lost. Rejects with the reason when that fails. */
-        join: () =>
-            new Promise((resolve, reject) => {
-                set({status: 'joining', error: null});
-                const stop = signals.changed.on(({status, error}) => {
-                    stop();
-                    return status === 'live' || !error ? resolve() : reject(error);
-                });
-                link.open();
-            }),
+        join,
         close: () => close(),
     };
 }

@@ -55,6 +55,14 @@ export async function openHosting({userId, ports, store, assets, sync, library, 
         const paused = await pause(sceneId);
         let stored = Promise.resolve();
         let session;
+        // What the device failed to store goes along with the next version, or the base would move past it.
+        const unstored = new Map();
+        function onSaved({version, changes: latest}) {
+            latest.forEach((change) => unstored.set(change.id, change));
+            const changes = [...unstored.values()];
+            const tickOff = (change) => unstored.get(change.id) === change && unstored.delete(change.id);
+            stored = paused.advance({version, changes}).then(() => changes.forEach(tickOff), onError);
+        }
         async function takeBack() {
             await stored;
             running.delete(sceneId);
@@ -67,7 +75,7 @@ export async function openHosting({userId, ports, store, assets, sync, library, 
             hosted.set(sceneId, code);
             await remember();
             const synced = {version: (await store.get(sceneId)).baseVersion, entries: await store.syncedEntries(sceneId)};
-            session = createLiveSession({code, ports, assets, scene, synced, onSaved: (saved) => (stored = paused.advance(saved).catch(onError))});
+            session = createLiveSession({code, ports, assets, scene, synced, onSaved});
             await session.join();
         } catch (error) {
             session?.close();

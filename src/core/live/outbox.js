@@ -1,11 +1,13 @@
 import {assetsNamedBy} from './wire.js';
 
 const UPLOAD_RETRY_MS = 2000;
+// What was held through a long drop would count as a flood if it all went at once.
+const BURST = {changes: 30, everyMs: 100};
 
 /** Sends a replica's changes in order, each after the files that it names. */
 export function createOutbox({replica, link, assets, onRefusal}) {
     let sentUpTo = 0;
-    let uploadedFor = 0;
+    let uploadedFor;
     let isUploading = false;
     let retry;
 
@@ -17,7 +19,7 @@ export function createOutbox({replica, link, assets, onRefusal}) {
         );
         isUploading = false;
         if (!error) {
-            uploadedFor = change.id;
+            uploadedFor = change;
         } else if (error.code === 'offline' || error.status >= 500) {
             retry = link.isLive() && setTimeout(send, UPLOAD_RETRY_MS);
             return;
@@ -29,15 +31,17 @@ export function createOutbox({replica, link, assets, onRefusal}) {
 
     function send() {
         clearTimeout(retry);
-        for (const change of link.isLive() && !isUploading ? replica.pending().filter(({id}) => id > sentUpTo) : []) {
+        const unsent = link.isLive() && !isUploading ? replica.pending().filter(({id}) => id > sentUpTo) : [];
+        for (const change of unsent.slice(0, BURST.changes)) {
             const assetIds = assetsNamedBy(change.edits);
-            if (assetIds.length > 0 && change.id > uploadedFor) {
+            if (assetIds.length > 0 && change !== uploadedFor) {
                 upload(change, assetIds);
                 return;
             }
             link.send({type: 'change', ...change});
             sentUpTo = change.id;
         }
+        retry = unsent.length > BURST.changes && setTimeout(send, BURST.everyMs);
     }
 
     return {

@@ -1,15 +1,14 @@
 const SHORTEST_GAP_MS = 33;
-const BYTES_PER_MS = 400;
 
 /** Calls `send` at once when asked, but at most 30 times a second, and less often the more bytes it says that it sent. */
-export function createPacer(send) {
+export function createPacer(send, bytesPerMs = 400) {
     let timer = null;
     let isDue = false;
 
     function request() {
         isDue = timer !== null;
         if (!isDue) {
-            timer = setTimeout(rested, Math.max(SHORTEST_GAP_MS, send() / BYTES_PER_MS));
+            timer = setTimeout(rested, Math.max(SHORTEST_GAP_MS, send() / bytesPerMs));
         }
     }
 

@@ -1,11 +1,13 @@
 import equal from 'fast-deep-equal';
+import {LIMITS} from '../limits.js';
 import {targetOf} from '../scene/edits.js';
 import {createPacer} from './pacer.js';
 import {PREVIEW_BYTES} from './wire.js';
 
 const POSE_FIELDS = ['position', 'rotation', 'scale'];
+const GESTURE_BYTES_PER_MS = 200;
 
-const objectIdsOf = (edits) => [...new Set(edits.map((edit) => edit.record?.objectId ?? targetOf(edit)))];
+const objectIdsOf = (edits) => [...new Set(edits.map((edit) => edit.record?.objectId ?? targetOf(edit)))].slice(0, LIMITS.sceneObjects);
 
 function presenceOf(gesture, attention) {
     if (gesture.some(({collection}) => collection === 'strokes')) {
@@ -20,9 +22,12 @@ export function createPresence({scene, link}) {
     let gesture = [];
     let attention = {doing: null, objectIds: []};
     let told = attention;
+    let hasGestured = false;
 
-    const frames = createPacer(() => (gesture.length > 0 ? link.send({type: 'preview', edits: gesture}, PREVIEW_BYTES) : 0));
-
+    const sendGesture = () => link.send({type: 'preview', edits: gesture}, PREVIEW_BYTES);
+    // Every phone must take in all the gestures at once, so they share its pace.
+    const frames = createPacer(() => (gesture.length > 0 ? sendGesture() * (shown.size + 1) : 0), GESTURE_BYTES_PER_MS);
+    const endings = createPacer(() => (gesture.length === 0 ? sendGesture() : 0));
     const news = createPacer(() => link.send({type: 'presence', ...told}));
 
     function tell() {
@@ -44,15 +49,20 @@ export function createPresence({scene, link}) {
         }
         gesture = edits;
         if (edits.length > 0) {
+            hasGestured = true;
             frames.request();
         } else {
-            link.send({type: 'preview', edits});
+            sendGesture();
         }
         tell();
     });
 
     return {
-        tellAgain: news.request,
+        /** For those who may have missed it: a gesture whose end was lost would stay on their screens. */
+        tellAgain() {
+            news.request();
+            return hasGestured && endings.request();
+        },
         hide,
         hideAll: () => shown.forEach(hide),
         /** What the user is about between gestures: `{doing, objectIds}`. */
@@ -63,7 +73,7 @@ export function createPresence({scene, link}) {
         show({by, edits}) {
             // What is under this user's finger stays there.
             const inHand = new Set(gesture.map(targetOf));
-            shown.add(by);
+            shown[edits.length > 0 ? 'add' : 'delete'](by);
             try {
                 scene.preview(
                     edits.filter((edit) => !inHand.has(targetOf(edit))),
@@ -75,8 +85,7 @@ export function createPresence({scene, link}) {
         },
         stop() {
             stopListening();
-            frames.stop();
-            news.stop();
+            [frames, endings, news].forEach((pacer) => pacer.stop());
         },
     };
 }

@@ -5,6 +5,7 @@ import {entriesFromWire} from '../scene/wire.js';
 import {byId, changesBetween, editsFor} from '../sync/changes.js';
 import {outlineChanges} from '../sync/describe.js';
 import {changesFromDelta} from '../sync/wire.js';
+import {revivalsFor} from './revival.js';
 
 /** Gives a scene these records whole, also one whose id it has in another collection. */
 function overwrite(scene, changes) {
@@ -55,11 +56,6 @@ export function createReplica(scene, serverEntries) {
         return settled;
     }
 
-    function answered(upTo) {
-        pending = pending.filter(({id}) => id > upTo);
-        return show();
-    }
-
     const head = changesBetween(byId(serverEntries), byId(scene.entries()));
     if (head.length > 0) {
         add(editsFor(head));
@@ -71,13 +67,19 @@ export function createReplica(scene, serverEntries) {
         pending: () => pending,
         /** Takes a welcome's scene, whole or a delta, which includes this device's changes up to `upTo`. */
         catchUp(body, upTo) {
-            markApart(overwrite(confirmed, body.full ? changesBetween(byId(confirmed.entries()), byId(entriesFromWire(body))) : changesFromDelta(body)));
-            return answered(upTo);
+            const missed = overwrite(confirmed, body.full ? changesBetween(byId(confirmed.entries()), byId(entriesFromWire(body))) : changesFromDelta(body));
+            pending = pending.filter(({id}) => id > upTo);
+            const revivals = revivalsFor(pending, missed);
+            // The server holds none of these, so they can be numbered afresh.
+            pending = revivals.length > 0 ? [...revivals, ...pending].map((change) => Object.assign(change, {id: ++lastId})) : pending;
+            markApart(missed);
+            return show();
         },
         /** Takes the edits of one version. They go in together, because a scene may be invalid between two of them. */
         take(edits, upTo = 0) {
             markApart(confirmed.apply(edits, {trusted: true}).changes);
-            return answered(upTo);
+            pending = pending.filter(({id}) => id > upTo);
+            return show();
         },
         withdraw(changeId) {
             pending = pending.filter(({id}) => id !== changeId);

@@ -6,6 +6,8 @@ import {FRAME_BYTES, STORY_INPUTS, TOUCH_INPUTS} from './wire.js';
 // Poses come every second step. Spreading each over three hides an uneven network.
 const GLIDE_STEPS = 3;
 
+const isCallForAll = ({type}) => type === 'ask' || type === 'welcome';
+
 const rounded = (vector) => vector.toArray().map((value) => Math.round(value * 1e4) / 1e4);
 
 /** Shows the host's running `play` to the others and takes their inputs, until the returned function is called. */
@@ -44,7 +46,7 @@ export function leadPlay(session, play, round) {
     }
 
     function hear({type, by, userId, input}) {
-        if (type === 'ask' || type === 'welcome') {
+        if (isCallForAll({type})) {
             sendAll();
         } else if (type === 'input') {
             holders.set(by, input.type === 'hold' && input.objectId);
@@ -80,8 +82,14 @@ export function leadPlay(session, play, round) {
     };
 }
 
-/** Tells the others that no further round follows. */
-export const endSharedPlay = (session) => session.send({type: 'play', round: null});
+/** Tells the others that no further round follows, and again whenever that may have been lost, until the returned function is called. */
+export function endSharedPlay(session) {
+    // Another of the host's devices may have taken over.
+    const word = createPacer(() => (session.getState().round ? 0 : session.send({type: 'play', round: null})));
+    const stopListening = session.onEvent((event) => isCallForAll(event) && word.request());
+    word.request();
+    return () => [stopListening, word.stop].forEach((stop) => stop());
+}
 
 function createFollower(session, round, play) {
     const glides = new Map();

@@ -3,6 +3,7 @@ import {idField} from '../fields.js';
 import {KB, LIMITS, MB} from '../limits.js';
 
 export const FRAME_BYTES = 4 * MB;
+export const CHANGE_BYTES = 0.9 * FRAME_BYTES;
 export const PREVIEW_BYTES = 256 * KB;
 
 export const GUEST_ROLES = ['edit', 'view'];

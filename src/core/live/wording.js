@@ -3,6 +3,8 @@ import {nameOf} from '../scene/objects.js';
 
 const MINUTE_MS = 60000;
 
+export const HOST_AWAY = {message: 'The host is away', detail: 'Your changes are still saved in their scene.'};
+
 const ALONE = {drawing: 'Drawing', playing: 'Playing'};
 
 /** "Moving Ball", "Editing 3 objects" or "Watching". */
@@ -24,3 +26,18 @@ export function expiryOf(expiresAt, now) {
 
 /** A session's `unsent()` as a sentence, or an empty text. */
 export const unsentWords = ({lines, more}) => (lines.length === 0 ? '' : `Not sent: ${[...lines, ...(more ? [`${more} more`] : [])].join(', ')}.`);
+
+export const takenBackWords = ({count}) => (count === 1 ? 'Your change was taken back' : `${count} of your changes were taken back`);
+
+const NEWS = {
+    join: ({displayName, role}) => ({message: role === 'host' ? 'The host is back' : `${displayName} joined`}),
+    leave({userId}, {participants}) {
+        const person = participants.find((each) => each.userId === userId);
+        return person?.role === 'host' ? HOST_AWAY : person && {message: `${person.displayName} left`};
+    },
+    role: ({userId, role}, state) => userId === state.userId && {message: role === 'view' ? 'The host made you a viewer' : 'The host let you edit'},
+    refused: ({id, error}) => !id && {message: error.message},
+};
+
+/** What to tell the user of an event, if anything, as `{message, detail}`. `state` is the session's from before it. */
+export const newsOf = (event, state) => NEWS[event.type]?.(event, state);

@@ -42,7 +42,7 @@ export function CodeCard({session}) {
                     <Row grow gap={4} accessible role="img" aria-label={`Session code ${[...code].join(' ')}`}>
                         {[...code].map((character, index) => (
                             <View key={index} style={styles.box}>
-                                <Text variant="title" allowFontScaling={false}>
+                                <Text variant="title" style={styles.character}>
                                     {character}
                                 </Text>
                             </View>
@@ -58,6 +58,8 @@ export function CodeCard({session}) {
 
 const useStyles = makeStyles(({colors, radius}) => ({
     card: {padding: 12, backgroundColor: colors.background},
+    // Six of these fit a phone at no larger size.
+    character: {fontSize: 22, lineHeight: 28},
     box: {
         flex: 1,
         maxWidth: 44,

@@ -1,20 +1,19 @@
 import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLayout, useToast} from 'app/components';
-import {useServices} from 'app/providers/ServicesProvider';
-import {useOnline} from 'app/store/useOnline';
 import {useEditor, useEditorState} from '../hooks';
-import {Holders} from './Holders';
 import {SessionNotices} from './SessionNotices';
-import {useHosting} from './useHosting';
 import {useLeavingQuestion} from './useLeavingQuestion';
-import {useLiveSession, useLiveState} from './useLive';
+import {inSession, useLiveState} from './useLive';
+import {useOwnSession} from './useOwnSession';
 import {useSessionModes} from './useSessionModes';
+import {useSessionNews} from './useSessionNews';
 
 const DOING_IN_MODE = {sketch: 'drawing', play: 'playing', follow: 'playing'};
+const BELOW_BARS = 124;
 
-function InSession({session}) {
-    const {sceneId, store, toolbox} = useEditor();
+function Overlay({session}) {
+    const {sceneId, store} = useEditor();
     const {insets} = useLayout();
     const toast = useToast();
     const isOver = useLiveState(session, 'status') === 'over';
@@ -22,8 +21,8 @@ function InSession({session}) {
     const selection = useEditorState((state) => state.selection);
     useSessionModes(session);
     useLeavingQuestion(session);
+    useSessionNews(session);
 
-    useEffect(() => session.onRefusal(toast.error), [session, toast]);
     useEffect(() => {
         const doing = DOING_IN_MODE[mode];
         session.attend(doing ? {doing, objectIds: []} : {doing: selection.length > 0 ? 'editing' : null, objectIds: selection});
@@ -36,51 +35,21 @@ function InSession({session}) {
     }, [isOver, sceneId, session, store, toast]);
 
     return (
-        <>
-            {!toolbox.modes.get(mode)?.coversScene && <Holders session={session} />}
-            {mode && mode !== 'watch' && (
-                <View style={[styles.notices, {top: insets.top + 112, left: insets.left + 12, right: insets.right + 68}]}>
-                    <SessionNotices />
-                </View>
-            )}
-        </>
+        mode &&
+        mode !== 'watch' && (
+            <View style={[styles.notices, {top: insets.top + BELOW_BARS}]}>
+                <SessionNotices compact />
+            </View>
+        )
     );
 }
 
-/** A host who comes back to a scene rejoins the session that they left open. */
-function useOwnSession() {
-    const {sceneId, store} = useEditor();
-    const {hosting} = useServices();
-    const {start} = useHosting();
-    const online = useOnline();
-
-    useEffect(() => {
-        let isWanted = Boolean(sceneId) && online && !store.getState().session;
-        if (isWanted) {
-            hosting.isLeftOpen(sceneId).then(
-                (isOpen) => isOpen && isWanted && start(),
-                () => {},
-            );
-        }
-        return () => {
-            isWanted = false;
-        };
-    }, [sceneId, online, hosting, start, store]);
-
-    useEffect(
-        () => () => {
-            store.getState().session?.close();
-            store.setState({startingSession: false});
-        },
-        [store],
-    );
-}
+const SessionOverlay = inSession(Overlay);
 
 /** Ties the editor to its live session, whichever panel or mode is showing. */
 export function LiveOverlay() {
-    const session = useLiveSession();
     useOwnSession();
-    return session ? <InSession session={session} /> : null;
+    return <SessionOverlay />;
 }
 
-const styles = StyleSheet.create({notices: {position: 'absolute', maxWidth: 400, pointerEvents: 'box-none'}});
+const styles = StyleSheet.create({notices: {position: 'absolute', left: 16, right: 16, alignItems: 'center', pointerEvents: 'box-none'}});

@@ -1,7 +1,11 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Radio from 'lucide-react-native/icons/radio';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import {LIMITS} from 'core/limits';
-import {Button, Section, Text} from 'app/components';
+import {HOST_AWAY} from 'core/live/wording';
+import {Button, Icon, Notice, Row, Section, Text} from 'app/components';
 import {NeedsConnection} from 'app/screens/live/NeedsConnection';
 import {useOnline} from 'app/store/useOnline';
 import {useEditor, useEditorState} from '../hooks';
@@ -10,7 +14,13 @@ import {CodeCard} from './CodeCard';
 import {STATUS_LOOKS} from './LiveStatus';
 import {Participants} from './Participants';
 import {useHosting} from './useHosting';
-import {useLiveSession, useLiveState} from './useLive';
+import {inSession, useLiveState} from './useLive';
+
+const PROMISES = [
+    [UsersRound, `Build and play with up to ${LIMITS.sessionSeats - 1} guests`],
+    [CloudCheck, 'Their changes are saved in your scene'],
+    [RotateCcwClock, 'History keeps it as it is now'],
+];
 
 function Invitation() {
     const editor = useEditor();
@@ -18,11 +28,13 @@ function Invitation() {
     const {start} = useHosting();
     const starting = useEditorState((state) => state.startingSession);
     return (
-        <Panel title="Multiplayer" gap={12}>
-            <Text tone="textMuted">
-                Build and play this scene live with up to {LIMITS.sessionSeats - 1} guests. Their changes are saved in your scene, and History keeps it as it is
-                now.
-            </Text>
+        <Panel tall title="Multiplayer" gap={12}>
+            {PROMISES.map(([icon, text]) => (
+                <Row key={text} gap={12}>
+                    <Icon as={icon} size={20} tone="accent" />
+                    <Text grow>{text}</Text>
+                </Row>
+            ))}
             {!online && <NeedsConnection />}
             <Button icon={Radio} label="Start Session" busy={starting} disabled={!online} onPress={start} />
             <Button variant="secondary" icon={KeyRound} label="Join with a code" disabled={!online || starting} onPress={() => editor.navigate('Join')} />
@@ -34,7 +46,7 @@ function Running({session}) {
     const {leaveSession} = useEditor().store.getState();
     const {end} = useHosting();
     const {word, tone} = STATUS_LOOKS[useLiveState(session, 'status')];
-    const count = useLiveState(session, 'participants').length;
+    const participants = useLiveState(session, 'participants');
     const isHost = useLiveState(session, 'role') === 'host';
     const subtitle = (
         <Text variant="label" tone={tone}>
@@ -44,7 +56,8 @@ function Running({session}) {
     return (
         <Panel tall title="Multiplayer" subtitle={subtitle} gap={12}>
             <CodeCard session={session} />
-            <Section title="Participants" note={`${count} of ${LIMITS.sessionSeats}`} gap={4}>
+            {!participants.some(({role}) => role === 'host') && <Notice {...HOST_AWAY} />}
+            <Section title="Participants" note={`${participants.length} of ${LIMITS.sessionSeats}`} gap={4}>
                 <Participants session={session} />
             </Section>
             {isHost ? (
@@ -56,7 +69,4 @@ function Running({session}) {
     );
 }
 
-export function MultiplayerPanel() {
-    const session = useLiveSession();
-    return session ? <Running session={session} /> : <Invitation />;
-}
+export const MultiplayerPanel = inSession(Running, Invitation);

@@ -8,6 +8,7 @@ import {activityOf} from 'core/live/wording';
 import {Avatar, Column, Icon, Row, Text, Touchable, useDialogs} from 'app/components';
 import {makeStyles, useTheme} from 'app/theme';
 import {useScene} from '../hooks';
+import {useCramped} from './useCramped';
 import {useHosting} from './useHosting';
 import {useLiveState} from './useLive';
 
@@ -19,13 +20,17 @@ const ROLES = {
 
 function RoleBadge({role, opens}) {
     const styles = useStyles();
+    const isCramped = useCramped();
     const tone = role === 'host' ? 'onHighlight' : 'text';
+    const {label, icon} = ROLES[role];
     return (
-        <Row gap={5} style={[styles.badge, opens && styles.opener, role === 'host' && styles.host]}>
-            <Icon as={ROLES[role].icon} size={14} tone={tone} />
-            <Text variant={opens ? 'label' : 'caption'} weight={role === 'host' ? 600 : 500} tone={tone}>
-                {ROLES[role].label}
-            </Text>
+        <Row gap={5} accessible={!opens} role="img" aria-label={label} style={[styles.badge, opens && styles.opener, role === 'host' && styles.host]}>
+            <Icon as={icon} size={isCramped ? 18 : 14} tone={tone} />
+            {!isCramped && (
+                <Text variant={opens ? 'label' : 'caption'} weight={role === 'host' ? 600 : 500} tone={tone}>
+                    {label}
+                </Text>
+            )}
             {opens && <Icon as={ChevronDown} size={14} />}
         </Row>
     );
@@ -80,10 +85,10 @@ export function Participants({session}) {
 }
 
 const useStyles = makeStyles(({colors, radius, target}) => ({
-    person: {minHeight: 52},
+    person: {minHeight: 52, paddingVertical: 6},
     lined: {borderTopWidth: 1, borderColor: colors.border},
     menu: {minHeight: target, justifyContent: 'center'},
-    badge: {minHeight: 24, paddingHorizontal: 8, borderRadius: radius.pill, backgroundColor: colors.surfaceAlt},
+    badge: {paddingVertical: 4, paddingHorizontal: 8, borderRadius: radius.pill, backgroundColor: colors.surfaceAlt},
     opener: {minHeight: 32, paddingHorizontal: 12, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
     host: {backgroundColor: colors.highlight},
 }));

@@ -28,8 +28,14 @@ export function useHosting() {
             async end(session) {
                 const message = 'Your guests leave and the code stops working. Everything that you built together stays in your scene.';
                 const isSure = await dialogs.confirm({title: 'End the session?', message, confirmLabel: 'End session', destructive: true});
-                // Saving takes a thumbnail with the guests' work in it.
-                return isSure && hosting.end(session).then(save).catch(toast.error);
+                // Saving takes a thumbnail with the guests' work in it. A host who joined by the code has no scene here to save.
+                return (
+                    isSure &&
+                    hosting
+                        .end(session)
+                        .then(sceneId && save)
+                        .catch(toast.error)
+                );
             },
             setRole: (session, {userId}, role) => hosting.setRole(session, userId, role).catch(toast.error),
             async remove(session, {userId, displayName}) {

@@ -25,8 +25,9 @@ export function useLeavingQuestion(session) {
             return Boolean(choice === 'end' ? await hosting.end(session).then(() => true, toast.error) : choice);
         }
         function askGuest() {
-            const message = unsentWords(session.unsent());
-            return !message || dialogs.confirm({title: 'Leave without sending?', message, confirmLabel: 'Leave', cancelLabel: 'Stay', destructive: true});
+            const unsent = unsentWords(session.unsent());
+            const message = `${unsent} If you leave now, that is lost.`;
+            return !unsent || dialogs.confirm({title: 'Leave without sending?', message, confirmLabel: 'Leave', cancelLabel: 'Stay', destructive: true});
         }
         store.setState({mayLeave: sceneId ? askHost : askGuest});
         return () => store.setState({mayLeave: undefined});

@@ -1,8 +1,11 @@
 import {useStore} from 'zustand';
 import {useEditorState} from '../hooks';
 
-/** The live session that the editor's scene is in, if any. */
-export const useLiveSession = () => useEditorState((state) => state.session);
+/** A component that renders `Part` with the editor's live `session`, and `Otherwise` when there is none. */
+export const inSession = (Part, Otherwise) =>
+    function InSession(props) {
+        const session = useEditorState((state) => state.session);
+        return session ? <Part session={session} {...props} /> : Otherwise && <Otherwise {...props} />;
+    };
 
-/** A part of its state, for components that render only in a session. */
 export const useLiveState = (session, name) => useStore(session, (state) => state[name]);

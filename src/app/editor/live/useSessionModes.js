@@ -12,6 +12,7 @@ export function useSessionModes(session) {
     const isShared = useLiveState(session, 'round') !== null;
     const mode = useEditorState((state) => state.mode?.key);
     const play = useEditorState((state) => state.play);
+    const isPlaying = mode === 'play';
     const hasLed = useRef(false);
 
     useEffect(() => {
@@ -35,14 +36,10 @@ export function useSessionModes(session) {
     }, [editor, isShared]);
 
     useEffect(() => {
-        if (role === 'host' && mode === 'play' && play) {
+        if (role === 'host' && isPlaying && play) {
             hasLed.current = true;
             return leadPlay(session, play, editor.newId());
         }
-        if (mode !== 'play' && hasLed.current) {
-            hasLed.current = false;
-            endSharedPlay(session);
-        }
-        return undefined;
-    }, [editor, session, role, mode, play]);
+        return !isPlaying && hasLed.current ? endSharedPlay(session) : undefined;
+    }, [editor, session, role, isPlaying, play]);
 }

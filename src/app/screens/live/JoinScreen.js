@@ -7,6 +7,7 @@ import {usePorts} from 'app/providers/PortsProvider';
 import {useSession} from 'app/store/session';
 import {useOnline} from 'app/store/useOnline';
 import {useTheme} from 'app/theme';
+import {Company} from './Company';
 import {NeedsConnection} from './NeedsConnection';
 
 /** Asks for a session's code. `onJoin(code)` rejects with why it can't be joined. */
@@ -22,6 +23,7 @@ export function JoinScreen({onJoin, onBack}) {
     return (
         <Screen scroll title="Multiplayer" onBack={onBack}>
             <Column gap={8} style={styles.intro}>
+                <Company />
                 <Text role="heading" variant="display">
                     Join a session
                 </Text>
@@ -37,7 +39,7 @@ export function JoinScreen({onJoin, onBack}) {
                 autoComplete="off"
                 enterKeyHint="go"
                 hint="Six letters and digits"
-                inputStyle={[styles.code, {fontFamily: type.display.fontFamily, fontSize: type.display.fontSize}]}
+                inputStyle={[styles.code, {fontFamily: type.display.fontFamily}]}
                 trailing={
                     <IconButton icon={ClipboardPaste} label="Paste the code" tone="accent" onPress={() => paste().catch(toast.error)} style={styles.paste} />
                 }
@@ -47,7 +49,7 @@ export function JoinScreen({onJoin, onBack}) {
             <Button label="Join" busy={busy} disabled={!online} onPress={submit} />
             <Row center>
                 <Avatar name={name} size={24} />
-                <Text variant="label" weight={400} tone="textMuted" numberOfLines={1}>
+                <Text variant="label" weight={400} tone="textMuted" style={styles.name}>
                     The others see you as {name}
                 </Text>
             </Row>
@@ -60,7 +62,9 @@ export function JoinScreen({onJoin, onBack}) {
 
 const styles = StyleSheet.create({
     intro: {paddingVertical: 8},
-    code: {minHeight: 64, letterSpacing: 8, paddingLeft: 4},
+    name: {flexShrink: 1},
+    // Six wide letters fit a phone at no larger size.
+    code: {minHeight: 64, fontSize: 28, letterSpacing: 8, paddingLeft: 4},
     paste: {marginRight: 8},
     hosting: {marginTop: 'auto', paddingHorizontal: 24},
 });

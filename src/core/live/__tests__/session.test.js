@@ -2,20 +2,23 @@ import {numberedId} from '../../../../test/support/ids.js';
 import {cube, sketch, stroke} from '../../../../test/support/sceneParts.js';
 import {AppError} from '../../errors.js';
 import {addRecord, setField} from '../../scene/index.js';
+import {createSignal} from '../../signal.js';
 import {openSketchpad} from '../../sketch/drawing/sketchpad.js';
 import {codeField, invitationTo} from '../codes.js';
 import {createLiveSession} from '../createLiveSession.js';
-import {unsentWords} from '../wording.js';
+import {endSharedPlay} from '../sharedPlay.js';
+import {newsOf, unsentWords} from '../wording.js';
 
 const moveTo = (x) => setField(numberedId(1), 'position', [x, 0, 0]);
 
 /** A joined guest, for whom the test speaks as the server. */
 async function joinByHand({assets} = {}) {
     const sockets = [];
+    const network = createSignal();
     let token = 'first';
     const ports = {
         newId: () => numberedId(99),
-        network: {subscribe: () => () => {}},
+        network: {subscribe: network.on},
         api: {session: {accessToken: () => token}, get: async () => (token = 'renewed')},
         sockets: {
             open(_path, listeners) {
@@ -28,19 +31,19 @@ async function joinByHand({assets} = {}) {
     const session = createLiveSession({code: 'K7M4QX', ports, assets});
     const socket = () => sockets[sockets.length - 1];
     const say = (...events) => socket().onText(JSON.stringify(events));
-    function welcome(lastChange = 0) {
+    function welcome(lastChange = 0, {scene, lastRefusal} = {}) {
         socket().onOpen();
         say({
             type: 'welcome',
-            scene: {title: 'Desk', objects: [cube(1)], version: 1, full: true},
+            scene: {title: 'Desk', objects: [cube(1)], version: 1, full: true, ...scene},
             participants: [{userId: 'me', role: 'edit'}],
-            you: {userId: 'me', seatId: 'seat', lastChange},
+            you: {userId: 'me', seatId: 'seat', lastChange, lastRefusal},
         });
     }
     const joining = session.join();
     welcome();
     await joining;
-    return {...session, socket, say, welcome, sentChanges: () => socket().sent.flatMap(({type, id}) => (type === 'change' ? id : []))};
+    return {...session, network, socket, say, welcome, sentChanges: () => socket().sent.flatMap(({type, id}) => (type === 'change' ? id : []))};
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -76,6 +79,67 @@ test('a silent socket is retried for 30 s, then what wasn’t sent is named, and
     guest.welcome(1);
     await joining;
     expect(guest.sentChanges()).toEqual([2]);
+});
+
+test('a lost session is joined again when the network returns, and a long backlog goes in bursts', async () => {
+    const guest = await joinByHand();
+    guest.network.emit(false);
+    Array.from({length: 100}, (_, index) => guest.scene.apply([moveTo(index + 1)]));
+    jest.advanceTimersByTime(30000);
+    expect(guest.getState().status).toBe('lost');
+    guest.network.emit(true);
+    guest.welcome();
+    expect([guest.getState().status, guest.sentChanges().length]).toEqual(['live', 30]);
+    jest.advanceTimersByTime(300);
+    expect(guest.sentChanges()).toHaveLength(100);
+});
+
+test('strokes drawn while cut off bring back the sketch that someone removed meanwhile', async () => {
+    const guest = await joinByHand();
+    guest.say(addRecord('objects', sketch(2)), addRecord('strokes', stroke(3, 2)), {type: 'saved', version: 2, changes: {}});
+    guest.network.emit(false);
+    guest.scene.apply([addRecord('strokes', stroke(4, 2))]);
+    guest.network.emit(true);
+    guest.welcome(0, {scene: {objects: [], version: 3}});
+    const sent = guest.socket().sent.flatMap(({type, edits}) => (type === 'change' ? edits : []));
+    expect(sent.map(({record}) => record.id)).toEqual([2, 3, 4].map(numberedId));
+    expect([guest.scene.count('objects'), guest.scene.count('strokes')]).toEqual([1, 2]);
+});
+
+test('a refusal that the socket lost is told on the way back in', async () => {
+    const guest = await joinByHand();
+    [1, 2].forEach((x) => guest.scene.apply([moveTo(x)]));
+    guest.network.emit(false);
+    guest.network.emit(true);
+    guest.welcome(2, {lastRefusal: {id: 1, error: {code: 'limit', message: 'Limit reached'}}});
+    expect(guest.getState().takenBack).toMatchObject({count: 1, error: {message: 'Limit reached'}});
+});
+
+test('the ends of a gesture and of Play are told again after a drop', async () => {
+    const host = await joinByHand();
+    host.scene.preview([moveTo(1)]);
+    host.network.emit(false);
+    host.scene.preview([]);
+    endSharedPlay(host);
+    jest.advanceTimersByTime(100);
+    host.network.emit(true);
+    host.welcome();
+    expect(host.socket().sent).toContainEqual({type: 'preview', edits: []});
+    expect(host.socket().sent).toContainEqual({type: 'play', round: null});
+});
+
+test.each([
+    [{type: 'join', displayName: 'Cy', role: 'edit'}, 'Cy joined'],
+    [{type: 'leave', userId: 'bo'}, 'Bo left'],
+    [{type: 'leave', userId: 'ann'}, 'The host is away'],
+    [{type: 'role', userId: 'me', role: 'view'}, 'The host made you a viewer'],
+    [{type: 'role', userId: 'bo', role: 'view'}, undefined],
+])('the news of %j is %j', (event, message) => {
+    const participants = [
+        {userId: 'ann', role: 'host'},
+        {userId: 'bo', displayName: 'Bo'},
+    ];
+    expect(newsOf(event, {userId: 'me', participants}).message).toBe(message);
 });
 
 test('a large change gets time to leave before its silence counts as a drop', async () => {
@@ -114,7 +178,7 @@ test('an import whose upload is refused is taken back, and the changes behind it
     guest.scene.apply([addRecord('objects', cube(2, {assetId: numberedId(7)}))]);
     guest.scene.apply([moveTo(1)]);
     expect(guest.sentChanges()).toEqual([]);
-    expect(await new Promise(guest.onRefusal)).toBe(refusal);
+    expect((await new Promise(guest.subscribe)).takenBack).toEqual({count: 1, error: refusal});
     expect([guest.scene.count('objects'), guest.sentChanges()]).toEqual([1, [2]]);
 });
 
