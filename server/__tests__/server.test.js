@@ -6,6 +6,7 @@ import {freePort} from '../../dev/services/tcpPorts.js';
 import {startTestServer} from '../../test/support/server.js';
 import {waitFor} from '../../test/support/waitFor.js';
 import {readSettings} from '../settings.js';
+import {describeCrowding} from './crowding.js';
 import {describeOtherClient} from './otherClient.js';
 import {describeOutages} from './outages.js';
 import {describeOversized} from './oversized.js';
@@ -39,10 +40,14 @@ describe('starting', () => {
         return url.href;
     }
 
+    const upgradedDatabase = () => server.sql(`INSERT INTO migrations VALUES ('999-later.js')`);
+    afterEach(() => server.sql(`DELETE FROM migrations WHERE name = '999-later.js'`));
+
     test.each([
         ['no PostgreSQL', async () => ({DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/scenelark`}), /^PostgreSQL doesn't answer at .*\n$/],
         ['no such database', () => ({DATABASE_URL: siblingDatabase(server.databaseUrl, 'scenelark_missing')}), /^The database "scenelark_missing" .*\n$/],
         ['a refused login', () => ({DATABASE_URL: asUnknownRole()}), /^PostgreSQL refused the login .*\n$/],
+        ['a later version’s database', upgradedDatabase, /^A later version has upgraded this database .*\n$/],
         ['a taken port', () => ({}), /^Port \d+ is taken.*\n$/],
     ])('with %s, it stops with one sentence', async (_, changes, sentence) => {
         const env = {...process.env, ...server.env, HOST: '127.0.0.1', USER: undefined, ...(await changes())};
@@ -93,6 +98,7 @@ test('a page on another origin may send a token, and no cookies', async () => {
 
 describe('another client', () => describeOtherClient(server));
 describe('an oversized save is refused before it is all read', () => describeOversized(server));
+describe('costly requests', () => describeCrowding(server));
 describe('outages', () => describeOutages(server));
 
 test('stopping lets a request under way finish', async () => {

@@ -10,6 +10,7 @@ import {ASSET_TYPES, DISPLAY, WHAT_IS_ACCEPTED} from '../../src/core/media/limit
 import {damaged, tooLarge, unsupported} from '../../src/core/media/refusals.js';
 import {uploadFields} from '../../src/core/media/wire.js';
 import {formatBytes} from '../../src/core/numbers.js';
+import {inPictureTurn, unlessHungUp} from '../http/turns.js';
 import {INCOMING} from '../mediaFolder.js';
 
 const FORM_LIMITS = {files: 1, fields: 8, fieldSize: 8 * KB};
@@ -22,7 +23,7 @@ async function readWith(parser, req, {maxBytes, reason}) {
         throw tooLarge(reason);
     }
     try {
-        await promisify(parser)(req, req.res);
+        await unlessHungUp(req.res, promisify(parser)(req, req.res));
     } catch (error) {
         if (error.code === 'LIMIT_FILE_SIZE' || error.status === 413) {
             throw tooLarge(reason);
@@ -67,6 +68,6 @@ const pictureBody = express.raw({type: () => true, limit: LIMITS.imageBytes});
 /** Reads the picture that is a request's body, or its multipart `file`, and cleans it. */
 export async function takePicture(req, options) {
     const limit = {maxBytes: LIMITS.imageBytes, reason: `This picture is too large. The limit is ${formatBytes(LIMITS.imageBytes)}.`};
-    await readWith(req.is('multipart') ? pictureForm : pictureBody, req, limit);
-    return cleanPicture([req.file?.buffer, req.body].find(Buffer.isBuffer) ?? Buffer.alloc(0), options);
+    const receive = () => readWith(req.is('multipart') ? pictureForm : pictureBody, req, limit);
+    return inPictureTurn(req.user.id, () => cleanPicture([req.file?.buffer, req.body].find(Buffer.isBuffer) ?? Buffer.alloc(0), options), receive);
 }

@@ -6,6 +6,17 @@ import {AppError} from '../../src/core/errors.js';
 
 const CONNECT_TIMEOUT_MS = 20000;
 
+// Compiling a query takes longer than running any of ours. And a process whose machine has vanished must not hold its locks for hours.
+const SESSION_SETTINGS = 'SET jit = off; SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 5';
+
+// Sequelize listens for a new connection's errors only a moment after it opens, and a cut before then would end the process.
+class Client extends pg.Client {
+    constructor(config) {
+        super(config);
+        this.on('error', () => {});
+    }
+}
+
 /** Options for a pg client. As with psql, the role defaults to the system user; pg would read USER, which may be unset. */
 export function connectionOptions(databaseUrl) {
     let options;
@@ -42,15 +53,14 @@ export function createDatabase(databaseUrl, log) {
     const {user, password, database, host, port, ...dialectOptions} = options;
     const sequelize = new Sequelize(database, user, password, {
         dialect: 'postgres',
-        dialectModule: pg,
+        dialectModule: {...pg, Client},
         dialectOptions,
         host,
         port,
         logging: false,
         pool: {max: 10},
         define: {underscored: true, timestamps: false},
-        // Compiling a query takes PostgreSQL longer than running any of ours.
-        hooks: {afterConnect: (connection) => connection.query('SET jit = off')},
+        hooks: {afterConnect: (connection) => connection.query(SESSION_SETTINGS)},
     });
 
     // Jobs and rate limits have their own connections, so neither waits behind the requests that it serves.

@@ -74,13 +74,9 @@ export function createListings({sql, settings}, {snapshots}) {
             review: row.review,
         }),
 
-        /** The row of a publication that `user`, who may be no one, can see. In a transaction it is locked. */
-        async seenBy(user, id, transaction) {
-            const [row] = await sql(
-                `SELECT ${LISTING} FROM publications p WHERE id = $2 ${transaction ? 'FOR NO KEY UPDATE' : ''}`,
-                [user?.id ?? null, id],
-                transaction,
-            );
+        /** The row of a publication that `user`, who may be no one, can see. */
+        async seenBy(user, id, {transaction, lock} = {}) {
+            const [row] = await sql(`SELECT ${LISTING} FROM publications p WHERE id = $2 ${lock ? `FOR ${lock}` : ''}`, [user?.id ?? null, id], transaction);
             if (!row || !canSee(row, user)) {
                 throw noLongerAvailable();
             }

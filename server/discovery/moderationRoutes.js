@@ -36,7 +36,7 @@ export function addModerationRoutes({route, sql, sequelize, limits, log}, {Publi
     }
 
     async function decide(moderator, id, decision, transaction) {
-        await listings.seenBy(moderator, id, transaction);
+        await listings.seenBy(moderator, id, {transaction, lock: 'UPDATE'});
         await Publication.update({review: decision === 'remove' ? 'removed' : null}, {where: {id}, transaction});
         await sql('UPDATE reports SET reviewed_at = now() WHERE publication_id = $1 AND reviewed_at IS NULL', [id], transaction);
         if (decision === 'remove') {

@@ -69,7 +69,8 @@ export function createPublisher({sequelize, scenes, assets}, {Publication, snaps
 
         /** Takes down one owner's publications that match, and gives their number. */
         async withdraw(where, transaction) {
-            const [count, withdrawn] = await Publication.update({withdrawn: true}, {where, transaction, returning: true});
+            const withdrawn = await Publication.findAll({where, transaction, lock: true});
+            const [count] = await Publication.update({withdrawn: true}, {where: {id: withdrawn.map(({id}) => id)}, transaction});
             let freed = 0;
             for (const publication of withdrawn) {
                 freed += await snapshots.remove(publication.id, transaction);

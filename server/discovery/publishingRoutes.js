@@ -14,6 +14,7 @@ export function addPublishingRoutes({route, sql, sequelize, limits}, {listings, 
         limit: limits.define('publish', {points: 300, seconds: 600, message: 'You are publishing very fast'}),
         body: publishSchema,
         bodyLimit: 2 * MB,
+        costly: true,
         status: 201,
         response: detailSchema,
         errors: {

@@ -2,12 +2,13 @@ import * as z from 'zod';
 import {remixSchema} from '../../src/core/discovery/schema.js';
 import {assetIdsOf, entriesFromWire} from '../../src/core/scene/index.js';
 import {httpError} from '../http/errors.js';
+import {inWritingTurn} from '../http/turns.js';
 import {withSceneFields} from './publisher.js';
 
 export function addRemixRoutes({route, sequelize, limits, scenes, assets}, {listings, snapshots, covers}) {
     async function remix({user, device}, id, sceneId, transaction) {
-        // The lock keeps the snapshot, and so its assets, until they are copied.
-        const source = await listings.seenBy(null, id, transaction);
+        // The lock keeps the snapshot, and so its assets, until they are copied. It holds up no collect or other remix.
+        const source = await listings.seenBy(null, id, {transaction, lock: 'KEY SHARE'});
         if (!source.allow_remix) {
             throw httpError(403, 'remix_off', 'Remixing is turned off for this scene');
         }
@@ -35,7 +36,9 @@ export function addRemixRoutes({route, sequelize, limits, scenes, assets}, {list
             const source = await listings.seenBy(null, params.id);
             const assetIds = (await snapshots.assetsOf(source)).map(({id}) => id);
             await assets.waitUntilPrepared(source.owner_id, assetIds);
-            return sequelize.transaction((transaction) => remix(caller, params.id, body.sceneId.toLowerCase(), transaction));
+            return inWritingTurn(caller.user.id, () =>
+                sequelize.transaction((transaction) => remix(caller, params.id, body.sceneId.toLowerCase(), transaction)),
+            );
         },
     });
 }

@@ -1,3 +1,4 @@
+import {promisify} from 'node:util';
 import express from 'express';
 import {MAX_DEPTH, MAX_FIELDS} from '../../src/core/scene/records.js';
 import {httpError} from './errors.js';
@@ -51,8 +52,8 @@ function checkShape(_req, _res, bytes, encoding) {
     }
 }
 
-/** Middleware that parses a JSON body of at most `limit` bytes. */
-export function readJson(limit) {
-    const parse = express.json({limit, verify: checkShape});
-    return (req, res, next) => parse(req, res, (error) => next(error?.refusal ?? error));
+/** Gives the function that reads a JSON body of at most `limit` bytes into `req.body`. */
+export function jsonReader(limit) {
+    const parse = promisify(express.json({limit, verify: checkShape}));
+    return (req, res) => parse(req, res).catch((error) => Promise.reject(error.refusal ?? error));
 }

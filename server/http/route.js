@@ -3,7 +3,8 @@ import {idField, parseInput} from '../../src/core/fields.js';
 import {KB} from '../../src/core/limits.js';
 import {isPlainObject} from '../../src/core/scene/records.js';
 import {notFound, unauthorized} from './errors.js';
-import {readJson} from './readJson.js';
+import {jsonReader} from './readJson.js';
+import {LARGE_BYTES, inWritingTurn, unlessHungUp} from './turns.js';
 
 /**
  * One definition checks a route's requests and describes it in the OpenAPI file.
@@ -18,6 +19,7 @@ import {readJson} from './readJson.js';
  * @property {z.ZodObject} [query]
  * @property {z.ZodType} [body]
  * @property {number} [bodyLimit] in bytes
+ * @property {boolean} [costly] it waits its turn whatever its body's size, as a request with a large body does
  * @property {{consume: Function}} [limit] counted for each user, or each address when signed out
  * @property {Function[]} [use] middleware that runs after the caller is known and before the body is checked
  * @property {string} [consumes] the request's type, when it isn't JSON
@@ -57,6 +59,8 @@ function identify({auth, role}, authenticate) {
     };
 }
 
+const callerOf = (req) => req.user?.id ?? req.ip;
+
 function admit(route) {
     return async (req, res, next) => {
         const params = route.params.safeParse(req.params);
@@ -64,7 +68,7 @@ function admit(route) {
             throw notFound();
         }
         res.locals.input = {params: params.data, query: route.query ? parseInput(route.query, req.query) : {}};
-        await route.limit?.consume(req.user?.id ?? req.ip);
+        await route.limit?.consume(callerOf(req));
         next();
     };
 }
@@ -90,8 +94,22 @@ function answer(route) {
     };
 }
 
+// A body in chunks, or a packed one, may come to any size.
+const mayBeLarge = ({headers}) => headers['content-length'] > LARGE_BYTES || 'transfer-encoding' in headers || 'content-encoding' in headers;
+
+function readAndAnswer(route) {
+    const [read, respond] = [jsonReader(route.bodyLimit), answer(route)];
+    return async (req, res) => {
+        if (route.costly || (route.bodyLimit > LARGE_BYTES && mayBeLarge(req))) {
+            const receive = () => unlessHungUp(res, read(req, res));
+            return inWritingTurn(callerOf(req), () => respond(req, res), receive);
+        }
+        await read(req, res);
+        return respond(req, res);
+    };
+}
+
 /** A route's Express middleware. No body is read until the caller has been let in. */
 export function middlewareOf(route, authenticate) {
-    const parsers = route.body && !route.consumes ? [readJson(route.bodyLimit)] : [];
-    return [identify(route, authenticate), admit(route), ...parsers, ...route.use, answer(route)];
+    return [identify(route, authenticate), admit(route), ...route.use, route.body && !route.consumes ? readAndAnswer(route) : answer(route)];
 }

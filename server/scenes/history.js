@@ -7,6 +7,7 @@ import {byId, changesBetween} from '../../src/core/sync/changes.js';
 import {outlineChanges} from '../../src/core/sync/describe.js';
 import {editsFromWire} from '../../src/core/sync/wire.js';
 import {notFound} from '../http/errors.js';
+import {LARGE_BYTES, inReadingTurn} from '../http/turns.js';
 import {applyInSlices} from './partialScene.js';
 import {bytesOfRows} from './quota.js';
 import {withStrokeIds} from './readSave.js';
@@ -31,8 +32,15 @@ export function createHistory({sequelize, sql, assets}, {models: {SceneVersion, 
     const find = (ownerId, sceneId, options) => rows.find(ownerId, sceneId, {includeDeleted: true, ...options});
     const isKept = (scene, version) => version >= scene.oldestVersion && version <= scene.version;
 
+    function wholeAt({id, ownerId, recordBytes}, version) {
+        const read = () => records.at(id, version);
+        return recordBytes > LARGE_BYTES ? inReadingTurn(ownerId, read) : read();
+    }
+
     return {
-        isKept,
+        /** What changed in a scene after a version, or all of it if History doesn't hold that version. */
+        since: async (scene, version) =>
+            isKept(scene, version) ? records.between(scene.id, version, scene.version) : {entries: await wholeAt(scene, scene.version), full: true},
 
         /** A device saves every few seconds while its user works. Of such a run, the list keeps one version a minute and each before a removal. */
         async addVersion({sceneId, version, saveId, digest, cause, device, changes, objectCount, createdAt, removes}, transaction) {
@@ -86,7 +94,7 @@ export function createHistory({sequelize, sql, assets}, {models: {SceneVersion, 
             const scene = await find(ownerId, sceneId);
             const version = /^\d+$/.test(entryId) ? Number(entryId) : null;
             if (isKept(scene, version)) {
-                return {...summaryOf(scene), ...entriesToWire(await records.at(sceneId, version), {whole: true}), version, full: true};
+                return {...summaryOf(scene), ...entriesToWire(await wholeAt(scene, version), {whole: true}), version, full: true};
             }
             const side = version === null && (await SceneSide.findOne({where: {sceneId, id: entryId}}));
             if (!side) {

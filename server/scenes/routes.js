@@ -32,9 +32,7 @@ export function addSceneRoutes(context, {rows, records, history, writer, thumbna
         response: sceneAnswer,
         async handler({params, query: {sinceVersion, includeDeleted}, user}) {
             const scene = await rows.find(user.id, params.id, {includeDeleted});
-            const {entries, ...extent} = history.isKept(scene, sinceVersion)
-                ? await records.between(scene.id, sinceVersion, scene.version)
-                : {entries: await records.at(scene.id, scene.version), full: true};
+            const {entries, ...extent} = await history.since(scene, sinceVersion);
             const where = {ownerId: user.id, id: await records.presentAssetIds(scene.id)};
             const assets = where.id.length > 0 ? await context.models.Asset.findAll({where, attributes: ['id', 'type', 'bytes'], raw: true}) : [];
             return {...summaryOf(scene), ...entriesToWire(entries, {whole: true}), ...extent, assets};
