@@ -1,4 +1,4 @@
-import {Platform} from 'react-native';
+import {BackHandler, Platform} from 'react-native';
 import {timeoutManager} from '@tanstack/react-query';
 import {act, configure, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {App} from 'app/App';
@@ -6,6 +6,7 @@ import {toolbox} from 'app/editor/tools';
 import {startFakeServer} from '../../../test/fake/startFakeServer.js';
 import {keepHermesBuiltIns} from '../../../test/phone/hermesBuiltIns.js';
 import {publishScene} from '../../../test/support/publication.js';
+import {createRemoteScene} from '../../../test/support/remoteScene.js';
 import {nativeFaults} from './nativeFaults';
 import {awake, createPhonePorts, uncaught} from './phonePorts';
 
@@ -65,14 +66,15 @@ async function drawnContext() {
 }
 
 async function signIn(size) {
-    const {email, password} = await server.signUp();
+    const user = await server.signUp();
     render(<App ports={createPhonePorts(server.url)} />);
     await layOut(await measuring(() => true), size);
     await press('Forgot password?', 'Back', 'Sign in');
-    await type('E-mail', email);
-    await type('Password', password);
+    await type('E-mail', user.email);
+    await type('Password', user.password);
     await press('Sign in');
     await screen.findByText('No scenes yet');
+    return user;
 }
 
 async function openTool(label) {
@@ -148,4 +150,47 @@ describe.each(SYSTEMS)('on $os at $width × $height', ({os, template, ...size}) 
         await press('Go back');
         expect(isShown('Discovery')).toBe(true);
     });
+});
+
+test('Android’s back button closes the top sheet first, typed text and a deleted scene can be kept, and a double tap acts once', async () => {
+    Platform.OS = 'android';
+    const handlers = new Set();
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => handlers.add(handler) && {remove: () => handlers.delete(handler)});
+    const pressBack = () => act(async () => [...handlers].reverse().some((handler) => handler()));
+    async function pressTwice(name) {
+        const control = await find(name);
+        await act(async () => [control, control].forEach((same) => fireEvent.press(same)));
+    }
+    await publishScene(await server.signUp(), {title: 'Harbour'});
+    const scene = await createRemoteScene(await signIn({width: 360, height: 640}), {title: 'Desk'});
+
+    await press('Sync now');
+    await type('Search my scenes', 'lamp');
+    await screen.findByText('No matches');
+    await press('Clear', 'More for Desk', 'Rename');
+    await type('Title', 'Shelf');
+    await pressBack();
+    expect([isShown('Discard what you typed?'), isShown('Title')]).toEqual([true, false]);
+    await pressBack();
+    expect(await find('Title')).toHaveDisplayValue('Shelf');
+    await press('Cancel', 'More for Desk', 'Delete', 'Delete');
+    await screen.findByText('No scenes yet');
+    await press('Undo');
+    await find('More for Desk');
+    await waitFor(async () => expect(await scene.read()).toMatchObject({title: 'Desk', deleted: false}));
+
+    await press('Profile and settings', 'Display name');
+    await type('Display name', 'Kite');
+    await pressBack();
+    await press('Keep editing', 'Back', 'Discard', 'Storage');
+    await pressTwice('Back');
+    await find('Change password');
+    await pressBack();
+
+    await press('Discovery');
+    await pressTwice('Harbour');
+    await pressTwice('Report');
+    await pressBack();
+    await pressBack();
+    expect(isShown('Search titles and tags')).toBe(true);
 });

@@ -10,7 +10,14 @@ const LayoutContext = createContext({width: 390, height: 844, wide: false, short
 /** The app's own size and safe-area `insets`. `wide` is true on a tablet and in landscape, and `short` on a phone in landscape. */
 export const useLayout = () => useContext(LayoutContext);
 
-const layoutOf = ({width, height}, insets) => ({width, height, wide: width >= 700 || width > height, short: width > height && height < 500, insets});
+/** The app's width as text finds it: a phone with large text has the room of a narrower one. */
+export const useTextRoom = () => useLayout().width / useTheme().textScale;
+
+function layoutOf({width, height}, insets) {
+    // Half of a split screen is wider than it is tall, but no wider than a phone.
+    const landscape = width > height && width >= 560;
+    return {width, height, wide: width >= 700 || landscape, short: landscape && height < 500, insets};
+}
 
 function Measured({insets: given, children}) {
     const styles = useStyles();

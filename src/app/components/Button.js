@@ -30,7 +30,16 @@ export function Button({label, icon, iconAfter, filledIcon, variant = 'primary',
 const useStyles = makeStyles(({colors, radius, target}) => {
     const outlined = {backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border};
     return {
-        button: {minHeight: 48, paddingHorizontal: 20, borderRadius: radius.pill, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8},
+        button: {
+            minHeight: 48,
+            paddingHorizontal: 20,
+            paddingVertical: 4,
+            borderRadius: radius.pill,
+            flexDirection: 'row',
+            alignItems: 'center',
+            justifyContent: 'center',
+            gap: 8,
+        },
         small: {minHeight: target, minWidth: target, paddingHorizontal: 14, gap: 6},
         grow: {flex: 1, paddingHorizontal: 8},
         label: {flexShrink: 1},

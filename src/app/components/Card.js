@@ -27,7 +27,7 @@ export function Divider({style}) {
 export function Section({title, note, gap = 8, children}) {
     return (
         <Column gap={gap}>
-            <Row spread>
+            <Row spread wrap gap={4}>
                 <Text role="heading" variant="section" tone="textMuted">
                     {title}
                 </Text>

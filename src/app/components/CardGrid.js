@@ -1,35 +1,24 @@
 import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
 import {useTheme} from 'app/theme';
-import {useLayout} from './AppFrame';
+import {useLayout, useTextRoom} from './AppFrame';
 import {SceneCardSkeleton} from './SceneCard';
 
 const MARGIN = 16;
 const GAP = 12;
 const ROOMY_CARD = 220;
+const ROOM_FOR_TWO = 270;
 const SKELETON_ROWS = 3;
 
 /**
  * A scrolling grid of cards for `data` (items with an `id`), with as many columns of `cardWidth` as fit. While `loading` it shows
  * skeletons. `header`, `empty` and `footer` are elements. With `aboveFooter` it leaves no room for the home bar.
  */
-export function CardGrid({
-    label,
-    data = [],
-    renderCard,
-    cardWidth = ROOMY_CARD,
-    loading,
-    header,
-    empty,
-    footer,
-    aboveFooter,
-    refreshing = false,
-    onRefresh,
-    onEndReached,
-}) {
-    const {colors} = useTheme();
+export function CardGrid({label, data = [], renderCard, cardWidth, loading, header, empty, footer, aboveFooter, refreshing = false, onRefresh, onEndReached}) {
+    const {colors, textScale} = useTheme();
     const {width, insets} = useLayout();
     const room = width - insets.left - insets.right - 2 * MARGIN + GAP;
-    const columns = Math.max(2, Math.floor(room / cardWidth));
+    const fewest = useTextRoom() < ROOM_FOR_TWO && !cardWidth ? 1 : 2;
+    const columns = Math.max(fewest, Math.floor(room / (cardWidth ?? ROOMY_CARD * textScale)));
     const cell = {width: Math.floor(room / columns) - GAP};
     const skeletons = (
         <View role="progressbar" aria-label="Loading" style={[styles.row, styles.wrap]}>
@@ -58,7 +47,7 @@ export function CardGrid({
             windowSize={5}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
-            columnWrapperStyle={styles.row}
+            columnWrapperStyle={columns > 1 ? styles.row : undefined}
             contentContainerStyle={[styles.content, !aboveFooter && {paddingBottom: MARGIN + insets.bottom}]}
         />
     );

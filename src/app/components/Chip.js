@@ -5,11 +5,11 @@ import {Row} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-export function Chip({label, icon, selected, ...rest}) {
+export function Chip({label, icon, selected, style, ...rest}) {
     const styles = useStyles();
     const tone = selected ? 'accent' : 'text';
     return (
-        <Touchable label={label} style={styles.target} {...rest}>
+        <Touchable label={label} style={[styles.target, style]} {...rest}>
             <Row gap={6} style={[styles.chip, selected && styles.selected]}>
                 {icon && <Icon as={icon} size={14} tone={tone} />}
                 <Text variant="label" tone={tone} weight={selected ? 600 : 500} numberOfLines={1}>
@@ -20,8 +20,8 @@ export function Chip({label, icon, selected, ...rest}) {
     );
 }
 
-/** One choice among `options` (`{value, label, icon?}`), as chips that wrap, or with `scroll` stay on one line. */
-export function ChipGroup({label, options, value, onChange, scroll, style}) {
+/** One choice among `options` (`{value, label, icon?}`), as chips that wrap, fill even `columns`, or with `scroll` stay on one line. */
+export function ChipGroup({label, options, value, onChange, columns, scroll, style}) {
     const styles = useStyles();
     const group = (
         <View role="radiogroup" aria-label={label} style={[styles.group, !scroll && styles.wrap, style]}>
@@ -33,6 +33,7 @@ export function ChipGroup({label, options, value, onChange, scroll, style}) {
                     label={option.label}
                     icon={option.icon}
                     selected={option.value === value}
+                    style={columns && [styles.grow, {minWidth: `${90 / columns}%`}]}
                     onPress={() => onChange(option.value)}
                 />
             ))}
@@ -51,7 +52,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
     target: {minHeight: target, minWidth: target, maxWidth: '100%', justifyContent: 'center'},
     chip: {
         minHeight: 32,
-        paddingHorizontal: 13,
+        paddingHorizontal: 12,
         justifyContent: 'center',
         borderRadius: radius.pill,
         borderWidth: 1,
@@ -61,5 +62,6 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
     selected: {borderColor: colors.accent, backgroundColor: colors.accentSoft},
     group: {flexDirection: 'row', columnGap: 8},
     wrap: {flexWrap: 'wrap'},
+    grow: {flexGrow: 1},
     line: {flexGrow: 0, flexShrink: 0},
 }));

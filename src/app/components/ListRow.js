@@ -2,16 +2,25 @@ import {View} from 'react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {makeStyles} from 'app/theme';
+import {useTextRoom} from './AppFrame';
 import {Icon} from './Icon';
 import {Column, Row} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
+const ROOM_FOR_DETAIL = 270;
+
 /** A row of a list or menu. `detail` is short text at its end; `trailing` may hold buttons of its own. `flush` drops the side padding. */
 export function ListRow({label, hint, icon, leading, detail, trailing, chevron, selected, tone = 'text', flush, disabled, onPress}) {
     const styles = useStyles();
     const Main = onPress ? Touchable : View;
-    const pressable = onPress && {label, disabled, accessibilityHint: hint, onPress: () => onPress()};
+    const pressable = onPress && {label, disabled, accessibilityHint: [detail, hint].filter(Boolean).join('. '), onPress: () => onPress()};
+    const beside = useTextRoom() >= ROOM_FOR_DETAIL;
+    const detailText = Boolean(detail) && (
+        <Text tone="textMuted" numberOfLines={1} style={beside && styles.detail}>
+            {detail}
+        </Text>
+    );
     return (
         <Row gap={4} style={!flush && styles.padded}>
             <Main style={styles.main} {...pressable}>
@@ -26,12 +35,9 @@ export function ListRow({label, hint, icon, leading, detail, trailing, chevron, 
                             {hint}
                         </Text>
                     )}
+                    {!beside && detailText}
                 </Column>
-                {Boolean(detail) && (
-                    <Text tone="textMuted" numberOfLines={1} style={styles.detail}>
-                        {detail}
-                    </Text>
-                )}
+                {beside && detailText}
                 {selected && <Icon as={Check} tone="accent" />}
                 {chevron && <Icon as={ChevronRight} size={18} tone="textMuted" />}
             </Main>

@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import {makeStyles} from 'app/theme';
+import {useTextRoom} from './AppFrame';
 import {Button} from './Button';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
@@ -13,11 +14,15 @@ import {useAnnouncement} from './useAnnouncement';
 
 const LOOKS = {info: [Info, 'accent'], success: [CircleCheck, 'accent'], warning: [TriangleAlert, 'warning'], danger: [CircleAlert, 'danger']};
 
+const ROOM_FOR_ACTION = 290;
+
 /** A banner. `tone`: info, success, warning or danger. `action` is `{label, onPress}`. */
 export function Notice({message, detail, tone = 'info', icon, action, onDismiss, style}) {
     const styles = useStyles();
     const [glyph, color] = LOOKS[tone];
     useAnnouncement(tone === 'danger' && message);
+    const below = useTextRoom() < ROOM_FOR_ACTION;
+    const button = action && <Button small variant="plain" style={below && styles.below} {...action} />;
     return (
         <Row role={tone === 'danger' ? 'alert' : 'status'} gap={0} style={[styles.notice, style]}>
             <Icon as={icon ?? glyph} size={18} tone={color} />
@@ -30,8 +35,9 @@ export function Notice({message, detail, tone = 'info', icon, action, onDismiss,
                         {detail}
                     </Text>
                 )}
+                {below && button}
             </Column>
-            {action && <Button small variant="plain" {...action} />}
+            {!below && button}
             {onDismiss && <IconButton icon={X} label="Dismiss" tone="textMuted" onPress={onDismiss} />}
         </Row>
     );
@@ -39,5 +45,6 @@ export function Notice({message, detail, tone = 'info', icon, action, onDismiss,
 
 const useStyles = makeStyles(({colors, radius}) => ({
     notice: {paddingLeft: 14, paddingRight: 4, borderRadius: radius.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
+    below: {alignSelf: 'flex-start', marginLeft: -8, marginBottom: -10},
     words: {paddingVertical: 13, paddingHorizontal: 10},
 }));

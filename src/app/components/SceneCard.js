@@ -28,7 +28,7 @@ export function SceneCard({title, subtitle, warning, imageUri, badge, progress, 
                     {progress && <ProgressBar {...progress} style={styles.progress} />}
                 </ScenePicture>
                 <Column gap={2} style={[styles.fill, styles.words]}>
-                    <Text weight={600} numberOfLines={1}>
+                    <Text weight={600} numberOfLines={2}>
                         {title}
                     </Text>
                     {Boolean(subtitle) && (

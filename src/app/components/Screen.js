@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import {makeStyles, useTheme} from 'app/theme';
-import {useLayout} from './AppFrame';
+import {makeStyles} from 'app/theme';
+import {useLayout, useTextRoom} from './AppFrame';
 import {FormScroll} from './FormScroll';
 import {Icon} from './Icon';
 import {Row} from './Stack';
@@ -23,10 +23,10 @@ export function HeaderBar({children, style}) {
 
 export function Header({title, backLabel = 'Back', onBack, actions}) {
     const styles = useStyles();
-    const cramped = useLayout().width / useTheme().textScale < 320;
+    const cramped = useTextRoom() < 340;
     return (
         <HeaderBar>
-            <Row grow>
+            <Row grow style={styles.side}>
                 {onBack && (
                     <Touchable label="Back" onPress={() => onBack()} style={styles.back}>
                         <Icon as={ChevronLeft} size={26} tone="accent" />
@@ -38,10 +38,10 @@ export function Header({title, backLabel = 'Back', onBack, actions}) {
                     </Touchable>
                 )}
             </Row>
-            <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+            <Text role="heading" variant="heading" numberOfLines={1} style={!cramped && styles.title}>
                 {title}
             </Text>
-            <Row grow gap={0} style={styles.actions}>
+            <Row grow gap={0} style={[styles.side, styles.actions]}>
                 {actions}
             </Row>
         </HeaderBar>
@@ -85,6 +85,7 @@ const useStyles = makeStyles(({colors, target}) => ({
     bar: {backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border},
     barContent: {minHeight: 52, paddingHorizontal: 4},
     back: {minHeight: target, minWidth: target, flexShrink: 1, paddingRight: 8, flexDirection: 'row', alignItems: 'center'},
+    side: {minWidth: target},
     title: {maxWidth: '50%'},
     actions: {justifyContent: 'flex-end'},
     footer: {paddingTop: 12, backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.border},

@@ -3,19 +3,28 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {messageOf} from 'core/errors';
 import {makeStyles, useTheme} from 'app/theme';
+import {useLayout} from './AppFrame';
 import {Button} from './Button';
 import {Icon} from './Icon';
 import {Column} from './Stack';
 import {Text} from './Text';
 
-/** Fills a space that has nothing to show. Its children are the buttons that say what to do next. */
-export function EmptyState({icon, title, message, children}) {
+/** The large icon that heads a page or a state. */
+export function IconTile({icon}) {
+    return (
+        <View style={useStyles().badge}>
+            <Icon as={icon} size={32} tone="accent" />
+        </View>
+    );
+}
+
+/** Fills a space that has nothing to show, under an `icon` or a `picture`. Its children are the buttons that say what to do next. */
+export function EmptyState({icon, picture, title, message, children}) {
     const styles = useStyles();
+    const {short} = useLayout();
     return (
         <Column center gap={8} style={styles.state}>
-            <View style={styles.badge}>
-                <Icon as={icon} size={32} tone="accent" />
-            </View>
+            {!short && (picture ?? <IconTile icon={icon} />)}
             <Text role="heading" variant="title" center>
                 {title}
             </Text>

@@ -1,16 +1,25 @@
 import {View} from 'react-native';
 import {makeStyles} from 'app/theme';
+import {Icon} from './Icon';
 import {Column} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** A label with a switch. The whole row is the target. */
-export function ToggleRow({label, hint, value, onChange, disabled, style}) {
+export function ToggleRow({label, hint, icon, value, onChange, disabled, style}) {
     const styles = useStyles();
     return (
-        <Touchable role="switch" label={label} aria-checked={Boolean(value)} disabled={disabled} onPress={() => onChange(!value)} style={[styles.row, style]}>
+        <Touchable
+            role="switch"
+            label={label}
+            accessibilityHint={hint}
+            aria-checked={Boolean(value)}
+            disabled={disabled}
+            onPress={() => onChange(!value)}
+            style={[styles.row, style]}>
+            {icon && <Icon as={icon} tone="accent" />}
             <Column gap={2} grow>
-                <Text>{label}</Text>
+                <Text weight={icon && 500}>{label}</Text>
                 {Boolean(hint) && (
                     <Text variant="caption" tone="textMuted">
                         {hint}

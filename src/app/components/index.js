@@ -1,4 +1,4 @@
-export {AppFrame, useLayout} from './AppFrame';
+export {AppFrame, useLayout, useTextRoom} from './AppFrame';
 export {Avatar} from './Avatar';
 export {Button} from './Button';
 export {Card, Divider, Section} from './Card';
@@ -25,7 +25,8 @@ export {Skeleton} from './Skeleton';
 export {Slider} from './Slider';
 export {SliderRow} from './SliderRow';
 export {Column, Row} from './Stack';
-export {EmptyState, ErrorState, LoadingState} from './States';
+export {EmptyState, ErrorState, IconTile, LoadingState} from './States';
+export {Status} from './Status';
 export {SyncBadge} from './SyncBadge';
 export {Text} from './Text';
 export {SearchField, TextField} from './TextField';

@@ -10,6 +10,7 @@ import {discoveryRoutes} from './discoveryRoutes';
 import {editorRoutes} from './editorRoutes';
 import {libraryRoutes} from './libraryRoutes';
 import {liveRoutes} from './liveRoutes';
+import {movesFrom} from './movesFrom';
 import {useIncomingLinks} from './useIncomingLinks';
 
 const Stack = createNativeStackNavigator();
@@ -34,7 +35,7 @@ function RouteFrame({navigation, children}) {
 
 const frameRoute = (props) => <RouteFrame {...props} />;
 
-/** A route's component may carry its stack `options`, as one that shows a scene does to turn the back swipe off. */
+/** A route's component gets its `params` and its moves as `go`. It may carry stack `options`, such as to turn the back swipe off. */
 export function ScreenStack() {
     const {scheme, colors} = useTheme();
     const signedIn = Boolean(useServices());
@@ -50,8 +51,10 @@ export function ScreenStack() {
     return (
         <NavigationContainer ref={navigationRef} theme={theme} documentTitle={PAGE_TITLE} onReady={() => setReady(true)}>
             <Stack.Navigator initialRouteName={signedIn ? 'Library' : 'SignIn'} screenLayout={frameRoute} screenOptions={{headerShown: false, animation}}>
-                {Object.entries(signedIn ? signedInRoutes : signedOutRoutes).map(([name, component]) => (
-                    <Stack.Screen key={name} name={name} component={component} options={component.options} />
+                {Object.entries(signedIn ? signedInRoutes : signedOutRoutes).map(([name, Route]) => (
+                    <Stack.Screen key={name} name={name} options={Route.options}>
+                        {(props) => <Route go={movesFrom(props)} params={props.route.params} />}
+                    </Stack.Screen>
                 ))}
             </Stack.Navigator>
         </NavigationContainer>

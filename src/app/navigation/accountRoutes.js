@@ -5,25 +5,22 @@ import {SettingsScreen} from 'app/screens/settings/SettingsScreen';
 import {ResetPasswordScreen} from 'app/screens/signIn/ResetPasswordScreen';
 import {SignInScreen} from 'app/screens/signIn/SignInScreen';
 import {useSession} from 'app/store/session';
+import {useLeavingGuard} from './useLeavingGuard';
 
-function SignInRoute({navigation}) {
+function SignInRoute({go}) {
     const {farewell, signIn, signUp} = useSession();
-    return <SignInScreen farewell={farewell} onSignIn={signIn} onSignUp={signUp} onForgotPassword={(email) => navigation.navigate('ResetPassword', {email})} />;
+    return <SignInScreen farewell={farewell} onSignIn={signIn} onSignUp={signUp} onForgotPassword={(email) => go.open('ResetPassword', {email})} />;
 }
 
-function ResetPasswordRoute({navigation, route}) {
+function ResetPasswordRoute({go, params}) {
     const {requestReset, resetPassword} = useSession();
-    return <ResetPasswordScreen email={route.params?.email} onRequestCode={requestReset} onReset={resetPassword} onBack={navigation.goBack} />;
+    return <ResetPasswordScreen {...params} onRequestCode={requestReset} onReset={resetPassword} onBack={go.back} />;
 }
 
-const SettingsRoute = ({navigation}) => <SettingsScreen onOpen={navigation.navigate} onBack={navigation.goBack} />;
-
-// A save may be answered after the user has left its screen, and must not then close another.
-const backFrom = (navigation) => () => navigation.isFocused() && navigation.goBack();
-
-const DisplayNameRoute = ({navigation}) => <DisplayNameScreen onBack={backFrom(navigation)} />;
-const ChangePasswordRoute = ({navigation}) => <ChangePasswordScreen onBack={backFrom(navigation)} />;
-const DeleteAccountRoute = ({navigation}) => <DeleteAccountScreen onBack={navigation.goBack} />;
+const SettingsRoute = ({go}) => <SettingsScreen onOpen={go.open} {...go.leaving} />;
+const DisplayNameRoute = ({go}) => <DisplayNameScreen onUnsavedChange={useLeavingGuard()} {...go.leaving} />;
+const ChangePasswordRoute = ({go}) => <ChangePasswordScreen {...go.leaving} />;
+const DeleteAccountRoute = ({go}) => <DeleteAccountScreen {...go.leaving} />;
 
 export const signedOutRoutes = {SignIn: SignInRoute, ResetPassword: ResetPasswordRoute};
 

@@ -1,9 +1,6 @@
 import {EditorScreen} from 'app/editor/EditorScreen';
 
-function EditorRoute({navigation, route}) {
-    const {sceneId} = route.params;
-    return <EditorScreen key={sceneId} sceneId={sceneId} onBack={navigation.goBack} onNavigate={navigation.navigate} />;
-}
+const EditorRoute = ({go, params: {sceneId}}) => <EditorScreen key={sceneId} sceneId={sceneId} onBack={go.back} onNavigate={go.open} />;
 
 // A swipe from the edge orbits the view.
 EditorRoute.options = {gestureEnabled: false};

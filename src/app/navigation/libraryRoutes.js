@@ -5,40 +5,31 @@ import {VersionScreen} from 'app/screens/history/VersionScreen';
 import {LibraryScreen} from 'app/screens/library/LibraryScreen';
 import {StorageScreen} from 'app/screens/storage/StorageScreen';
 
-function LibraryRoute({navigation: {navigate}}) {
-    return (
-        <LibraryScreen
-            onOpen={(sceneId) => navigate('Editor', {sceneId})}
-            onResolve={(sceneId) => navigate('Conflict', {sceneId, backLabel: 'Library'})}
-            onHistory={(sceneId) => navigate('History', {sceneId, backLabel: 'Library'})}
-            onDeleted={() => navigate('RecentlyDeleted')}
-            onShowPublication={(publicationId) => navigate('Publication', {publicationId})}
-            onPlayPublication={(publicationId) => navigate('Player', {publicationId})}
-            onBrowse={() => navigate('Discovery')}
-            onJoin={() => navigate('Join')}
-            onProfile={() => navigate('Settings')}
-        />
-    );
-}
-
-function ConflictRoute({navigation: {goBack, popTo}, route}) {
-    // An editor beneath can't go on with a scene that is now deleted.
-    return <ConflictScreen {...route.params} onBack={goBack} onResolved={({deleted}) => (deleted ? popTo('Library') : goBack())} />;
-}
-
-function HistoryRoute({navigation: {goBack, navigate}, route: {params}}) {
-    return <HistoryScreen {...params} onBack={goBack} onView={(item) => navigate('Version', {sceneId: params.sceneId, item})} />;
-}
-
-const VersionRoute = ({navigation: {goBack, popTo}, route}) => <VersionScreen {...route.params} onBack={goBack} onDone={() => popTo('Library')} />;
-
-VersionRoute.options = {gestureEnabled: false};
-
-const RecentlyDeletedRoute = ({navigation: {goBack, navigate}}) => (
-    <RecentlyDeletedScreen onBack={goBack} onHistory={(sceneId) => navigate('History', {sceneId})} />
+const LibraryRoute = ({go: {open}}) => (
+    <LibraryScreen
+        onOpen={(sceneId) => open('Editor', {sceneId})}
+        onResolve={(sceneId) => open('Conflict', {sceneId})}
+        onHistory={(sceneId) => open('History', {sceneId})}
+        onDeleted={() => open('RecentlyDeleted')}
+        onShowPublication={(publicationId) => open('Publication', {publicationId})}
+        onPlayPublication={(publicationId) => open('Player', {publicationId})}
+        onBrowse={() => open('Discovery')}
+        onJoin={() => open('Join')}
+        onProfile={() => open('Settings')}
+    />
 );
 
-const StorageRoute = ({navigation}) => <StorageScreen backLabel="Settings" onBack={navigation.goBack} />;
+// An editor beneath can't go on with a scene that is now deleted.
+const ConflictRoute = ({go, params}) => <ConflictScreen {...params} {...go.leaving} onResolved={({deleted}) => (deleted ? go.show('Library') : go.back())} />;
+
+const HistoryRoute = ({go, params}) => <HistoryScreen {...params} {...go.leaving} onView={(item) => go.open('Version', {...params, item})} />;
+const RecentlyDeletedRoute = ({go}) => (
+    <RecentlyDeletedScreen {...go.leaving} onHistory={(sceneId) => go.open('History', {sceneId})} onRestored={() => go.show('Library')} />
+);
+const StorageRoute = ({go}) => <StorageScreen {...go.leaving} />;
+
+const VersionRoute = ({go, params}) => <VersionScreen {...params} {...go.leaving} onDone={() => go.show('Library')} />;
+VersionRoute.options = {gestureEnabled: false};
 
 export const libraryRoutes = {
     Library: LibraryRoute,

@@ -1,6 +1,6 @@
 import {GuestScreen} from 'app/screens/live/GuestScreen';
 
-const JoinRoute = ({navigation}) => <GuestScreen onBack={navigation.goBack} onNavigate={navigation.navigate} />;
+const JoinRoute = ({go}) => <GuestScreen onBack={go.back} onNavigate={go.open} />;
 
 // A swipe from the edge orbits the view.
 JoinRoute.options = {gestureEnabled: false};

@@ -1,8 +1,14 @@
-import {Fragment, createContext, useContext, useId, useLayoutEffect, useState} from 'react';
+import {createContext, useContext, useId, useLayoutEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {createStore, useStore} from 'zustand';
 
 const OverlayContext = createContext(null);
+const CoveredContext = createContext(false);
+
+/** Whether a modal layer lies over this one. */
+export const useCovered = () => useContext(CoveredContext);
+
+const anyModal = (layers) => layers.some(([, {modal}]) => modal);
 
 function createOverlays() {
     const store = createStore(() => ({layers: new Map()}));
@@ -27,11 +33,13 @@ export function OverlayHost({children}) {
     const layers = [...useStore(overlays.store).layers];
     return (
         <OverlayContext value={overlays}>
-            <View collapsable={false} aria-hidden={layers.some(([, {modal}]) => modal)} style={styles.screens}>
+            <View collapsable={false} aria-hidden={anyModal(layers)} style={styles.screens}>
                 {children}
             </View>
-            {layers.map(([key, {element}]) => (
-                <Fragment key={key}>{element}</Fragment>
+            {layers.map(([key, {element}], index) => (
+                <CoveredContext key={key} value={anyModal(layers.slice(index + 1))}>
+                    {element}
+                </CoveredContext>
             ))}
         </OverlayContext>
     );

@@ -7,9 +7,11 @@ import {FormScroll} from '../FormScroll';
 import {IconButton} from '../IconButton';
 import {Column, Row} from '../Stack';
 import {Text} from '../Text';
-import {useBackButton} from '../useBackButton';
+import {useBackButton, useScreenFocused} from '../useBackButton';
 import {useReduceMotion} from '../useReduceMotion';
-import {Portal} from './OverlayHost';
+import {Portal, useCovered} from './OverlayHost';
+
+const DOUBLE_TAP_MS = 300;
 
 /** Fades its children in from a little below. */
 export function Rise({style, ...rest}) {
@@ -52,13 +54,25 @@ export function SheetContent({title, subtitle, onClose, actions, scroll = true, 
     );
 }
 
+/** Takes the second half of a double tap, which would otherwise press whatever has just opened under the finger. */
+function TapShield() {
+    const [raised, setRaised] = useState(true);
+    useEffect(() => {
+        const timer = setTimeout(() => setRaised(false), DOUBLE_TAP_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return raised && <View onStartShouldSetResponder={() => true} style={StyleSheet.absoluteFill} />;
+}
+
 export function SheetLayer(props) {
     const styles = useStyles();
     const {wide, insets} = useLayout();
+    const covered = useCovered();
     return (
         <View
-            accessibilityViewIsModal
+            accessibilityViewIsModal={!covered}
             onAccessibilityEscape={() => props.onClose?.()}
+            aria-hidden={covered}
             style={[styles.layer, wide && styles.centered, {paddingTop: insets.top + 12}]}>
             <Pressable aria-hidden accessible={false} onPress={() => props.onClose?.()} style={StyleSheet.absoluteFill} />
             <Rise
@@ -68,16 +82,18 @@ export function SheetLayer(props) {
                 style={[styles.sheet, wide ? styles.card : {paddingBottom: Math.max(0, insets.bottom - 12)}]}>
                 <SheetContent {...props} />
             </Rise>
+            <TapShield />
         </View>
     );
 }
 
-/** A modal sheet, shown while it is rendered: from the bottom on a phone, centred on a tablet. */
-export const Sheet = (props) => (
-    <Portal>
-        <SheetLayer {...props} />
-    </Portal>
-);
+/** A modal sheet, shown while it is rendered and its screen is on top: from the bottom on a phone, centred on a tablet. */
+export const Sheet = (props) =>
+    useScreenFocused() && (
+        <Portal>
+            <SheetLayer {...props} />
+        </Portal>
+    );
 
 const useStyles = makeStyles(({colors, radius, target}) => ({
     layer: {position: 'absolute', inset: 0, justifyContent: 'flex-end', backgroundColor: colors.scrim},

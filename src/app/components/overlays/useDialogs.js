@@ -8,7 +8,7 @@ import {TextField} from '../TextField';
 import {useOverlays} from './OverlayHost';
 import {SheetLayer} from './Sheet';
 
-function Question({title, message, confirmLabel = 'OK', cancelLabel = 'Cancel', destructive, onConfirm, onCancel, children}) {
+function Question({title, message, confirmLabel = 'OK', cancelLabel = 'Cancel', destructive, onConfirm, onCancel, onClose = onCancel, children}) {
     const footer = (
         <Row>
             {cancelLabel && <Button grow variant="secondary" label={cancelLabel} onPress={onCancel} />}
@@ -16,7 +16,7 @@ function Question({title, message, confirmLabel = 'OK', cancelLabel = 'Cancel', 
         </Row>
     );
     return (
-        <SheetLayer title={title} onClose={onCancel} footer={footer}>
+        <SheetLayer title={title} onClose={onClose} footer={footer}>
             {Boolean(message) && <Text tone="textMuted">{message}</Text>}
             {children}
         </SheetLayer>
@@ -26,14 +26,17 @@ function Question({title, message, confirmLabel = 'OK', cancelLabel = 'Cancel', 
 const Confirm = ({answer, ...rest}) => <Question {...rest} onConfirm={() => answer(true)} onCancel={() => answer(false)} />;
 
 function Prompt({label, value = '', schema, input, answer, ...rest}) {
+    const dialogs = useDialogs();
     const [text, setText] = useState(value);
     const [error, setError] = useState(null);
     function submit() {
         const read = schema.safeParse(text);
         return read.success ? answer(read.data) : setError(read.error.issues[0].message);
     }
+    // People tap beside a sheet to put the keyboard away.
+    const close = async () => (text === value || (await dialogs.confirmDiscard())) && answer(null);
     return (
-        <Question {...rest} onConfirm={submit} onCancel={() => answer(null)}>
+        <Question {...rest} onConfirm={submit} onCancel={() => answer(null)} onClose={close}>
             <TextField
                 autoFocus
                 selectTextOnFocus
@@ -66,11 +69,14 @@ function Menu({title, subtitle, options, answer}) {
     );
 }
 
+const DISCARDING = {title: 'Discard what you typed?', confirmLabel: 'Discard', cancelLabel: 'Keep editing', destructive: true};
+
 let opened = 0;
 
 /**
  * Questions that resolve with their answer:
  * - `confirm({title, message, confirmLabel, cancelLabel, destructive})` gives true or false; a null `cancelLabel` makes it a notice.
+ * - `confirmDiscard()` asks before typed text is lost.
  * - `prompt({title, label, value, schema, confirmLabel, input})` gives the text as `schema` parsed it, or null.
  * - `choose({title, options: [{label, hint, icon, tone, selected, value, onPress}]})` gives the option's value, or null.
  */
@@ -87,6 +93,11 @@ export function useDialogs() {
                 Keyboard.dismiss();
                 overlays.set(key, <Dialog {...props} answer={answer} />);
             });
-        return {confirm: (props) => ask(Confirm, props), prompt: (props) => ask(Prompt, props), choose: (props) => ask(Menu, props)};
+        return {
+            confirm: (props) => ask(Confirm, props),
+            confirmDiscard: () => ask(Confirm, DISCARDING),
+            prompt: (props) => ask(Prompt, props),
+            choose: (props) => ask(Menu, props),
+        };
     }, [overlays]);
 }

@@ -23,7 +23,7 @@ function Toast({message, detail, tone, action, onDone}) {
     return (
         <View style={[styles.layer, {top: insets.top + 60}, action ? styles.touchable : styles.untouchable]}>
             <Rise style={styles.toast}>
-                <Notice {...{message, detail, tone}} action={action && {label: action.label, onPress: act}} />
+                <Notice {...{message, detail, tone}} action={action && {label: action.label, onPress: act}} onDismiss={action && onDone} />
             </Rise>
         </View>
     );

@@ -37,8 +37,8 @@ export function ChangeList({changes}) {
             <Text variant="section" tone="textMuted">
                 What changed
             </Text>
-            {shown.map(({kind, text}) => (
-                <Row key={text} style={styles.line}>
+            {shown.map(({kind, text}, index) => (
+                <Row key={index} style={styles.line}>
                     <Icon size={16} tone="textMuted" {...LOOKS[kind]} />
                     <Text variant="label" numberOfLines={3} grow>
                         {text}

@@ -1,31 +1,27 @@
-import {StyleSheet} from 'react-native';
+import Clock from 'lucide-react-native/icons/clock';
 import Trash from 'lucide-react-native/icons/trash';
 import {momentOf} from 'core/sync/times';
-import {Card, Column, Divider, Icon, Row, Text} from 'app/components';
+import {Card, Column, Divider, Icon, Status, Text} from 'app/components';
 import {deviceIcon} from 'app/components/deviceIcon';
-import {useTheme} from 'app/theme';
+import {makeStyles} from 'app/theme';
 import {ChangeList} from './ChangeList';
 import {SidePicture} from './SidePicture';
 
-export function SideCard({title, side, deviceKind, deviceName, pictureRef}) {
-    const {colors} = useTheme();
+export function SideCard({title, side, device, pictures, broad}) {
+    const styles = useStyles();
     return (
         <Card role="group" aria-label={title} style={styles.card}>
-            <Column center style={[styles.picture, {backgroundColor: colors.surfaceAlt}]}>
+            <Column center style={[styles.picture, broad && styles.broad]}>
                 {side.deleted ? (
                     <Icon as={Trash} size={32} tone="textMuted" />
                 ) : (
-                    <SidePicture ref={pictureRef} label={`Picture of ${title.toLowerCase()}`} entries={side.entries} />
+                    <SidePicture pictures={pictures} label={`Picture of ${title.toLowerCase()}`} entries={side.entries} />
                 )}
             </Column>
-            <Column gap={2} style={styles.part}>
+            <Column gap={3} style={styles.part}>
                 <Text weight={600}>{title}</Text>
-                <Row gap={4} style={styles.origin}>
-                    <Icon as={deviceIcon(deviceKind)} size={15} tone="textMuted" />
-                    <Text variant="caption" tone="textMuted" numberOfLines={3} grow>
-                        {`${deviceName} · ${momentOf(side.editedAt)}`}
-                    </Text>
-                </Row>
+                <Status icon={deviceIcon(device.kind)} words={device.name} />
+                <Status icon={Clock} words={momentOf(side.editedAt)} />
             </Column>
             <Divider />
             <Column style={styles.part}>
@@ -35,4 +31,9 @@ export function SideCard({title, side, deviceKind, deviceName, pictureRef}) {
     );
 }
 
-const styles = StyleSheet.create({card: {flex: 1, padding: 0, gap: 0}, picture: {aspectRatio: 1}, part: {padding: 12}, origin: {alignItems: 'flex-start'}});
+const useStyles = makeStyles(({colors}) => ({
+    card: {flexGrow: 1, padding: 0, gap: 0},
+    picture: {aspectRatio: 1.2, backgroundColor: colors.surfaceAlt},
+    broad: {aspectRatio: 1.8},
+    part: {padding: 12},
+}));

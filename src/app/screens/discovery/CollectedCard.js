@@ -4,10 +4,10 @@ import Info from 'lucide-react-native/icons/info';
 import Pin from 'lucide-react-native/icons/pin';
 import Play from 'lucide-react-native/icons/play';
 import {messageOf} from 'core/errors';
-import {useDialogs} from 'app/components';
+import {Status, useDialogs} from 'app/components';
 import {SceneCard} from 'app/components/SceneCard';
 import {useServices} from 'app/providers/ServicesProvider';
-import {DownloadState, downloadStateOf} from './DownloadState';
+import {downloadStateOf} from './downloadState';
 import {useAction} from './useAction';
 import {useCoverUri} from './useCoverUri';
 
@@ -44,7 +44,7 @@ function ShelfCard({item, onPlay, onOpen}) {
             warning={live ? error && messageOf(error) : GONE}
             badge={keepOffline && KEPT}
             progress={progress === undefined ? null : {value: progress, label: 'Downloading'}}
-            footer={live && <DownloadState item={item} />}
+            footer={live && <Status {...downloadStateOf(item)} />}
             hint={live ? downloadStateOf(item).words : GONE}
             onPress={live ? () => onPlay(id) : showMenu}
             onMore={showMenu}

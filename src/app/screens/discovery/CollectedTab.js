@@ -8,19 +8,21 @@ import {searchListings} from 'core/discovery/search';
 import {messageOf} from 'core/errors';
 import {Button, Column, EmptyState, Notice, SearchField, useScreenFocused} from 'app/components';
 import {CardGrid} from 'app/components/CardGrid';
+import {LOCAL_SEARCH_MS, useSettled} from 'app/components/useSettled';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useOnline} from 'app/store/useOnline';
 import {CollectedCard} from './CollectedCard';
 import {useCollected} from './useCollected';
 
-const toListing = (item) => ({title: '', tags: [], ...item.publication, item});
+const toListing = (item) => ({id: item.publication.id, title: item.publication.title ?? '', tags: item.publication.tags ?? [], item});
 
 export function CollectedTab({onPlay, onOpen, onBrowse}) {
     const {collection} = useServices();
     const items = useCollected();
     const online = useOnline();
     const focused = useScreenFocused();
-    const [search, setSearch] = useState('');
+    const [typed, setTyped] = useState('');
+    const search = useSettled(typed.trim(), LOCAL_SEARCH_MS);
     const shown = useMemo(() => searchListings(items.map(toListing), search), [items, search]);
     const {mutate: refresh, isPending, error, variables: pulled} = useMutation({mutationFn: collection.refresh});
 
@@ -32,7 +34,7 @@ export function CollectedTab({onPlay, onOpen, onBrowse}) {
 
     const header = (
         <Column>
-            {items.length > 0 && <SearchField placeholder="Search collected scenes" value={search} onChangeText={setSearch} />}
+            {items.length > 0 && <SearchField placeholder="Search collected scenes" value={typed} onChangeText={setTyped} />}
             {!online && <Notice icon={WifiOff} tone="warning" message="You’re offline" detail="Downloaded scenes still play." />}
             {online && error && (
                 <Notice

@@ -1,57 +1,10 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {messageOf} from 'core/errors';
-import {Button, Card, Column, EmptyState, FieldError, LoadingState, Row, Screen, Text, Touchable, useDialogs, useToast} from 'app/components';
-import {ScenePicture} from 'app/components/ScenePicture';
-import {usePorts} from 'app/providers/PortsProvider';
-import {makeStyles} from 'app/theme';
+import {LIMITS} from 'core/limits';
+import {Button, EmptyState, FieldError, LoadingState, Screen, Text} from 'app/components';
 import {LoadFailure} from './LoadFailure';
-import {useDiscoveryCache, usePublications} from './queries';
-import {reportReasons} from './reportReasons';
-import {useAction} from './useAction';
-import {useCoverUri} from './useCoverUri';
-
-const REMOVAL = {message: 'Its listing and link stop working, and its author can’t publish this scene again.', confirmLabel: 'Remove', destructive: true};
-
-const describeReports = (counts) => reportReasons.flatMap(({value, label}) => (counts[value] ? `${label} ${counts[value]}` : [])).join(' · ');
-
-function ReportedScene({publication, onOpen}) {
-    const {id, title, author, status, reports} = publication;
-    const styles = useStyles();
-    const {api} = usePorts();
-    const dialogs = useDialogs();
-    const toast = useToast();
-    const cache = useDiscoveryCache();
-    const hidden = status === 'hidden';
-    const decide = useAction(async (decision) => {
-        if (decision === 'restore' || (await dialogs.confirm({title: `Remove “${title}”?`, ...REMOVAL}))) {
-            await api.post(`/moderation/${id}`, {decision}).finally(cache.reload);
-            toast.show(decision === 'restore' ? `“${title}” is live` : `“${title}” was removed`);
-        }
-    });
-
-    return (
-        <Card role="listitem">
-            <Touchable label={title} onPress={() => onOpen(id)} style={styles.summary}>
-                <ScenePicture uri={useCoverUri(publication)} style={styles.cover} />
-                <Column gap={2} grow>
-                    <Text weight={600} numberOfLines={2}>
-                        {title}
-                    </Text>
-                    <Text variant="label" weight={400} tone="textMuted" numberOfLines={1}>
-                        {hidden ? 'Hidden' : 'Still visible'} · {author.displayName}
-                    </Text>
-                    <Text variant="label" tone="warning">
-                        {describeReports(reports)}
-                    </Text>
-                </Column>
-            </Touchable>
-            <Row>
-                <Button small grow variant="soft" label={hidden ? 'Restore' : 'Keep'} disabled={decide.busy} onPress={() => decide.run('restore')} />
-                <Button small grow variant="danger" label="Remove" disabled={decide.busy} onPress={() => decide.run('remove')} />
-            </Row>
-        </Card>
-    );
-}
+import {usePublications} from './queries';
+import {ReportedScene} from './ReportedScene';
 
 function Queue({onOpen}) {
     const {items, loading, error, hasMore, showMore, retry} = usePublications('/moderation');
@@ -67,6 +20,7 @@ function Queue({onOpen}) {
     }
     return (
         <>
+            <Text tone="textMuted">{`After ${LIMITS.reportsToHide} reports a scene is hidden until you decide. Tap one to look at it.`}</Text>
             {items.map((publication) => (
                 <ReportedScene key={publication.id} {...{publication, onOpen}} />
             ))}
@@ -81,8 +35,3 @@ export const ModerationScreen = ({onOpen, ...header}) => (
         <Queue onOpen={onOpen} />
     </Screen>
 );
-
-const useStyles = makeStyles(({radius}) => ({
-    summary: {flexDirection: 'row', alignItems: 'center', gap: 12},
-    cover: {width: 104, borderRadius: radius.field},
-}));

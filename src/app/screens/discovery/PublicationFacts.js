@@ -2,8 +2,10 @@ import {View} from 'react-native';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import {shortDate} from 'core/discovery/wording';
 import {formatBytes, formatCount} from 'core/numbers';
-import {Avatar, Card, Chip, Column, Icon, Row, Text, Touchable} from 'app/components';
+import {Avatar, Card, Chip, Column, Icon, Row, Text, Touchable, useTextRoom} from 'app/components';
 import {makeStyles} from 'app/theme';
+
+const ROOM_FOR_BYLINE = 320;
 
 function Credit({source: {title, authorName, publicationId}, onOpen}) {
     const styles = useStyles();
@@ -44,20 +46,28 @@ function Figures({publication: {collectCount, objectCount, downloadBytes}}) {
 /** The children stand between the author and the description. */
 export function PublicationFacts({publication, onOpen, onOpenAuthor, onOpenTag, children}) {
     const styles = useStyles();
+    const cramped = useTextRoom() < ROOM_FOR_BYLINE;
     const {title, author, description, tags, remixedFrom, visibility, publishedAt} = publication;
     return (
         <Column gap={4}>
             <Text role="heading" variant="title">
                 {title}
             </Text>
-            <Touchable role="link" label={author.displayName} onPress={() => onOpenAuthor(author.id)} style={[styles.line, styles.author]}>
-                <Avatar name={author.displayName} size={24} />
-                <Text weight={600} numberOfLines={1}>
-                    {author.displayName}
-                </Text>
-                <Text variant="label" tone="textMuted" style={styles.date}>
-                    · {visibility === 'link' ? 'Shared by link' : 'Published'} {shortDate(publishedAt)}
-                </Text>
+            <Touchable
+                role="link"
+                label={author.displayName}
+                onPress={() => onOpenAuthor(author.id)}
+                style={[styles.line, cramped ? styles.tallAuthor : styles.author]}>
+                <Avatar name={author.displayName} size={cramped ? 40 : 24} />
+                <Column grow gap={cramped ? 0 : 8} style={!cramped && styles.oneLine}>
+                    <Text weight={600} numberOfLines={1}>
+                        {author.displayName}
+                    </Text>
+                    <Text variant="label" tone="textMuted" style={styles.date}>
+                        {cramped || '· '}
+                        {visibility === 'link' ? 'Shared by link' : 'Published'} {shortDate(publishedAt)}
+                    </Text>
+                </Column>
             </Touchable>
             {children}
             {Boolean(description) && <Text selectable>{description}</Text>}
@@ -75,7 +85,9 @@ export function PublicationFacts({publication, onOpen, onOpenAuthor, onOpenTag, 
 const useStyles = makeStyles(({colors, target}) => ({
     line: {minHeight: target, flexDirection: 'row', alignItems: 'center', gap: 8},
     author: {marginTop: -10, marginBottom: -2},
-    date: {flexShrink: 0, maxWidth: '55%'},
+    tallAuthor: {marginBottom: 8},
+    oneLine: {flexDirection: 'row', alignItems: 'center'},
+    date: {flexShrink: 0},
     tags: {rowGap: 0},
     figures: {flexDirection: 'row', gap: 0, paddingHorizontal: 0, paddingVertical: 11},
     parted: {borderLeftWidth: 1, borderColor: colors.border},

@@ -1,12 +1,15 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import {isGone} from 'core/discovery/availability';
-import {Column, Screen, Skeleton, useLayout} from 'app/components';
+import {Column, Screen, Sheet, Skeleton, Status, useLayout} from 'app/components';
 import {ScenePicture} from 'app/components/ScenePicture';
 import {makeStyles, useTheme} from 'app/theme';
-import {DownloadState} from './DownloadState';
+import {downloadStateOf} from './downloadState';
+import {LinkSharing} from './LinkSharing';
 import {LoadFailure} from './LoadFailure';
 import {PublicationButtons} from './PublicationButtons';
 import {PublicationFacts} from './PublicationFacts';
+import {PublicationLinks} from './PublicationLinks';
 import {usePublication} from './queries';
 import {StandingNotice} from './StandingNotice';
 import {useCollected} from './useCollected';
@@ -22,7 +25,7 @@ function Cover({publication}) {
         <ScenePicture uri={useCoverUri(publication)} style={styles.cover}>
             {item && (
                 <View style={styles.download}>
-                    <DownloadState item={item} />
+                    <Status {...downloadStateOf(item)} />
                 </View>
             )}
         </ScenePicture>
@@ -48,6 +51,7 @@ export function PublicationScreen({publicationId, backLabel, onBack, onOpen, onO
     const styles = useStyles();
     const {data: publication, error, refetch} = usePublication(publicationId);
     const height = useLayout().height / useTheme().textScale;
+    const [sharing, setSharing] = useState(false);
     const header = {title: 'Scene', backLabel, onBack};
 
     if (error && (!publication || isGone(error))) {
@@ -69,13 +73,23 @@ export function PublicationScreen({publicationId, backLabel, onBack, onOpen, onO
             </Layout>
         );
     }
-    const buttons = <PublicationButtons {...{publication, onPlay, onOpenScene, onBack}} />;
+    const buttons = <PublicationButtons onShare={() => setSharing(true)} {...{publication, onPlay, onOpenScene}} />;
     const buttonsFirst = height < FITS.leastHeight || publication.description?.length > FITS.descriptionLength;
     return (
         <Layout cover={<Cover publication={publication} />} {...header}>
             {publication.status === 'hidden' && <StandingNotice standing="underReview" />}
-            <PublicationFacts {...{publication, onOpen, onOpenAuthor, onOpenTag}}>{buttonsFirst && buttons}</PublicationFacts>
-            {!buttonsFirst && buttons}
+            <PublicationFacts {...{publication, onOpen, onOpenAuthor, onOpenTag}}>
+                {buttonsFirst && <View style={styles.aboveDescription}>{buttons}</View>}
+            </PublicationFacts>
+            <Column>
+                {!buttonsFirst && buttons}
+                <PublicationLinks {...{publication, onOpenScene, onBack}} />
+            </Column>
+            {sharing && (
+                <Sheet title="Share" subtitle={publication.title} onClose={() => setSharing(false)}>
+                    <LinkSharing publication={publication} />
+                </Sheet>
+            )}
         </Layout>
     );
 }
@@ -92,5 +106,6 @@ const useStyles = makeStyles(({colors, radius}) => ({
         backgroundColor: colors.surface,
     },
     landscape: {maxWidth: 1100, flexDirection: 'row', alignItems: 'flex-start', gap: 24, paddingTop: 24, paddingHorizontal: 24},
+    aboveDescription: {marginBottom: 12},
     coverSide: {flex: 1.3},
 }));

@@ -15,8 +15,8 @@ import {ListingFields} from './ListingFields';
 import {LoadFailure} from './LoadFailure';
 import {PublishProgress} from './PublishProgress';
 import {StandingNotice} from './StandingNotice';
-import {useUnpublish} from './usePublicationActions';
 import {usePublishing} from './usePublishing';
+import {useUnpublish} from './useUnpublish';
 
 const toFormValues = (listing) => ({...listing, tags: listing.tags.join(', ')});
 

@@ -1,9 +1,26 @@
-import {useMutation} from '@tanstack/react-query';
+import {useRef, useState} from 'react';
 import {useToast} from 'app/components';
 
-/** Work that a tap starts, as `{run, busy}`. A failure shows as a toast. */
+/** Work that a tap starts, as `{run, busy, input}`. Taps that come while it runs do nothing, and a failure shows as a toast. */
 export function useAction(work) {
     const toast = useToast();
-    const {mutate, isPending} = useMutation({mutationFn: work, onError: (error) => toast.error(error)});
-    return {run: (value) => mutate(value), busy: isPending};
+    const running = useRef(false);
+    const [state, setState] = useState({busy: false});
+
+    async function run(input) {
+        if (running.current) {
+            return;
+        }
+        running.current = true;
+        setState({busy: true, input});
+        try {
+            await work(input);
+        } catch (error) {
+            toast.error(error);
+        }
+        running.current = false;
+        setState({busy: false});
+    }
+
+    return {run, ...state};
 }

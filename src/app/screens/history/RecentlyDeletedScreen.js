@@ -1,66 +1,56 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
+import {differenceInDays} from 'date-fns/differenceInDays';
 import Trash from 'lucide-react-native/icons/trash';
-import {agoOf} from 'core/sync/times';
+import {countOf} from 'core/numbers';
 import {HISTORY_DAYS} from 'core/sync/wire';
-import {Button, Card, EmptyState, ErrorState, ListRow, Screen, Text, useToast} from 'app/components';
+import {Button, EmptyState, ListRow, Screen, Text, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useOnline} from 'app/store/useOnline';
-import {RowSkeletons} from './RowSkeletons';
+import {LoadFailure} from 'app/screens/discovery/LoadFailure';
+import {useAction} from 'app/screens/discovery/useAction';
+import {useRetryOnReconnect} from 'app/store/usePagedList';
+import {DayList} from './DayList';
 
-export function RecentlyDeletedScreen({onBack, onHistory}) {
+function DeletedRow({scene, restore, onHistory}) {
+    const daysLeft = Math.max(1, HISTORY_DAYS - differenceInDays(Date.now(), scene.updatedAt));
+    const button = (
+        <Button small variant="plain" label="Restore" aria-label={`Restore ${scene.title}`} busy={restore.input === scene} onPress={() => restore.run(scene)} />
+    );
+    return <ListRow label={scene.title} hint={`${countOf(daysLeft, 'day')} left`} trailing={button} onPress={() => onHistory(scene.id)} />;
+}
+
+export function RecentlyDeletedScreen({backLabel, onBack, onHistory, onRestored}) {
     const {history} = useServices();
     const toast = useToast();
-    const {data: scenes, error, refetch} = useQuery({queryKey: ['deletedScenes', useOnline()], queryFn: history.deletedScenes, gcTime: 0});
-    const restore = useMutation({
-        mutationFn: (scene) => history.undelete(scene.id),
-        onSuccess(_result, {title}) {
-            toast.show(`Restored “${title}”`);
-            onBack();
-        },
-        onError: toast.error,
+    const deleted = useQuery({queryKey: ['deletedScenes'], queryFn: history.deletedScenes, gcTime: 0});
+    useRetryOnReconnect(deleted);
+    const {data: scenes, error} = deleted;
+    const restore = useAction(async ({id, title}) => {
+        await history.undelete(id);
+        toast.show(`Restored “${title}”`);
+        onRestored();
     });
+    const header = {title: 'Recently deleted', backLabel, onBack};
 
-    function content() {
-        if (error) {
-            return <ErrorState title={error.code === 'offline' ? 'Recently deleted needs a connection' : undefined} error={error} onRetry={refetch} />;
-        }
-        if (!scenes) {
-            return <RowSkeletons />;
-        }
-        if (scenes.length === 0) {
-            return <EmptyState icon={Trash} title="Nothing deleted lately" message={`Scenes that you delete wait here for ${HISTORY_DAYS} days.`} />;
-        }
+    if (error || scenes?.length === 0) {
         return (
-            <>
-                <Text tone="textMuted">{`Deleted scenes are kept for ${HISTORY_DAYS} days. Tap one to see its versions.`}</Text>
-                <Card rows>
-                    {scenes.map((scene) => (
-                        <ListRow
-                            key={scene.id}
-                            label={scene.title}
-                            hint={[`Deleted ${agoOf(scene.updatedAt)}`, scene.updatedBy?.name].filter(Boolean).join(' · ')}
-                            onPress={() => onHistory(scene.id)}
-                            trailing={
-                                <Button
-                                    small
-                                    variant="plain"
-                                    label="Restore"
-                                    aria-label={`Restore ${scene.title}`}
-                                    busy={restore.isPending && restore.variables === scene}
-                                    disabled={restore.isPending}
-                                    onPress={() => restore.mutate(scene)}
-                                />
-                            }
-                        />
-                    ))}
-                </Card>
-            </>
+            <Screen scroll {...header}>
+                {error ? (
+                    <LoadFailure what="This list" error={error} onRetry={deleted.refetch} />
+                ) : (
+                    <EmptyState icon={Trash} title="Nothing deleted lately" message={`Scenes that you delete wait here for ${HISTORY_DAYS} days.`} />
+                )}
+            </Screen>
         );
     }
-
     return (
-        <Screen scroll title="Recently deleted" backLabel="Library" onBack={onBack}>
-            {content()}
+        <Screen {...header}>
+            <DayList
+                items={scenes ?? []}
+                timeField="updatedAt"
+                renderRow={(scene) => <DeletedRow {...{scene, restore, onHistory}} />}
+                header={<Text tone="textMuted">{`Deleted scenes are kept for ${HISTORY_DAYS} days. Tap one to see its versions.`}</Text>}
+                loading={!scenes}
+            />
         </Screen>
     );
 }

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Split from 'lucide-react-native/icons/split';
@@ -7,24 +8,21 @@ import {deviceIcon} from 'app/components/deviceIcon';
 import {makeStyles} from 'app/theme';
 import {changesOf, isCurrent, originOf, tagsOf} from './versionWords';
 
-/** One version. The `first` and `last` of a day round off its card. */
-export function VersionRow({item, scene, first, last, onPress}) {
+function Version({item, scene, onView}) {
     const styles = useStyles();
+    const current = isCurrent(item, scene);
     const setAside = item.cause === 'notChosen';
     const [time, tags, changes, origin] = [clockOf(item.createdAt), tagsOf(item, scene).join(' · '), changesOf(item), originOf(item)];
     const tone = setAside ? 'warning' : 'accent';
     return (
-        <Touchable
-            label={[time, tags, changes, origin].filter(Boolean).join('. ')}
-            onPress={onPress}
-            style={[styles.row, first && styles.first, last && styles.last]}>
-            <View style={[styles.mark, isCurrent(item, scene) && styles.current]}>
+        <Touchable label={[time, tags, changes, origin].filter(Boolean).join('. ')} onPress={() => onView({...item, current})} style={styles.row}>
+            <View style={[styles.mark, current && styles.current]}>
                 <Icon as={setAside ? Split : deviceIcon(item.device?.kind)} size={18} tone={tags ? tone : 'textMuted'} />
             </View>
             <Column gap={3} grow>
-                <Row>
+                <Row wrap style={styles.heading}>
                     <Text weight={600}>{time}</Text>
-                    <Text variant="caption" tone={tone} grow>
+                    <Text variant="caption" tone={tone}>
                         {tags}
                     </Text>
                 </Row>
@@ -42,19 +40,11 @@ export function VersionRow({item, scene, first, last, onPress}) {
     );
 }
 
+export const VersionRow = memo(Version);
+
 const useStyles = makeStyles(({colors, radius}) => ({
-    row: {
-        padding: 12,
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: 12,
-        borderWidth: 1,
-        borderTopWidth: 0,
-        borderColor: colors.border,
-        backgroundColor: colors.surface,
-    },
-    first: {borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card},
-    last: {borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card},
+    row: {padding: 12, flexDirection: 'row', alignItems: 'center', gap: 12},
+    heading: {rowGap: 0},
     mark: {padding: 10, borderRadius: radius.pill, backgroundColor: colors.surfaceAlt},
     current: {backgroundColor: colors.accentSoft},
 }));

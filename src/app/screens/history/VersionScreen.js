@@ -1,39 +1,41 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {createScene} from 'core/scene';
 import {clockOf, dayOf} from 'core/sync/times';
 import {copyTitle} from 'core/sync/titles';
 import {captureStage} from 'stage/capture';
-import {Button, Column, ErrorState, Header, LoadingState, Row, Screen, Text, useLayout, useToast} from 'app/components';
+import {Button, Column, Header, LoadingState, Row, Screen, Text, useLayout, useTextRoom, useToast} from 'app/components';
 import {usePorts} from 'app/providers/PortsProvider';
 import {useServices} from 'app/providers/ServicesProvider';
+import {LoadFailure} from 'app/screens/discovery/LoadFailure';
+import {useAction} from 'app/screens/discovery/useAction';
 import {makeStyles} from 'app/theme';
 import {ClearArea, Viewport, useStage} from 'app/viewport';
 import {originOf} from './versionWords';
+
+const ROOM_FOR_ICONS = 300;
 
 function VersionView({sceneId, item, entries, header, onDone}) {
     const styles = useStyles();
     const {assets, history, library} = useServices();
     const {snapshots} = usePorts();
     const {insets} = useLayout();
+    const roomy = useTextRoom() >= ROOM_FOR_ICONS;
     const toast = useToast();
     const [scene] = useState(() => createScene(entries));
     const stage = useStage(scene, assets.loaderFor({type: 'own'}));
     const {title} = scene.settings();
 
-    const withPicture = (action, outcome) => ({
-        mutationFn: async () => action({entries, thumbnail: await captureStage(stage, snapshots).catch(() => null)}),
-        onSuccess() {
-            toast.show(outcome);
-            onDone();
-        },
-        onError: toast.error,
+    const taking = useAction(async (way) => {
+        const version = {entries, thumbnail: await captureStage(stage, snapshots).catch(() => null)};
+        await (way === 'restore' ? history.restore(sceneId, version) : library.create({...version, title: copyTitle(title)}));
+        toast.show(way === 'restore' ? `Restored “${title}”` : `Made a copy of “${title}”`);
+        onDone();
     });
-    const restore = useMutation(withPicture((version) => history.restore(sceneId, version), `Restored “${title}”`));
-    const copy = useMutation(withPicture((version) => library.create({...version, title: copyTitle(title)}), `Made a copy of “${title}”`));
+    const buttonFor = (way, icon) => ({grow: true, icon: roomy && icon, busy: taking.input === way, disabled: taking.busy, onPress: () => taking.run(way)});
 
     return (
         <Viewport stage={stage}>
@@ -44,23 +46,16 @@ function VersionView({sceneId, item, entries, header, onDone}) {
                     <Text variant="heading" numberOfLines={1}>
                         {title}
                     </Text>
+                    <Text variant="label" weight={400} tone="textMuted" numberOfLines={1}>
+                        {originOf(item)}
+                    </Text>
                     <Text variant="label" weight={400} tone="textMuted">
-                        {`${originOf(item)}. ${item.current ? 'This is the latest synced version.' : 'Restoring it keeps every other version in History.'}`}
+                        {item.current ? 'This is the latest synced version.' : 'Restoring it keeps every other version in History.'}
                     </Text>
                 </Column>
                 <Row gap={12}>
-                    <Button
-                        grow
-                        icon={Copy}
-                        variant="secondary"
-                        label="Make a copy"
-                        busy={copy.isPending}
-                        disabled={restore.isPending}
-                        onPress={() => copy.mutate()}
-                    />
-                    {!item.current && (
-                        <Button grow icon={RotateCcw} label="Restore" busy={restore.isPending} disabled={copy.isPending} onPress={() => restore.mutate()} />
-                    )}
+                    <Button variant="secondary" label="Make a copy" {...buttonFor('copy', Copy)} />
+                    {!item.current && <Button label="Restore" {...buttonFor('restore', RotateCcw)} />}
                 </Row>
             </View>
         </Viewport>
@@ -68,19 +63,19 @@ function VersionView({sceneId, item, entries, header, onDone}) {
 }
 
 /** An earlier version, to look around, restore or copy. */
-export function VersionScreen({sceneId, item, onBack, onDone}) {
+export function VersionScreen({sceneId, item, backLabel, onBack, onDone}) {
     const {history} = useServices();
     const {
         data: entries,
         error,
         refetch,
     } = useQuery({queryKey: ['version', sceneId, item.id], queryFn: () => history.read(sceneId, item.id), staleTime: Infinity, gcTime: 0});
-    const header = <Header title={`${dayOf(item.createdAt)}, ${clockOf(item.createdAt)}`} backLabel="History" onBack={onBack} />;
+    const header = <Header title={`${dayOf(item.createdAt)}, ${clockOf(item.createdAt)}`} {...{backLabel, onBack}} />;
     return entries ? (
         <VersionView {...{sceneId, item, entries, header, onDone}} />
     ) : (
         <Screen scroll header={header}>
-            {error ? <ErrorState title="This version couldn’t be loaded" error={error} onRetry={refetch} /> : <LoadingState />}
+            {error ? <LoadFailure what="History" error={error} onRetry={refetch} /> : <LoadingState />}
         </Screen>
     );
 }
@@ -94,6 +89,9 @@ const useStyles = makeStyles(({colors, radius}) => ({
         gap: 16,
         borderTopLeftRadius: radius.sheet,
         borderTopRightRadius: radius.sheet,
+        borderWidth: 1,
+        borderBottomWidth: 0,
+        borderColor: colors.border,
         backgroundColor: colors.surface,
     },
 }));

@@ -7,6 +7,6 @@ export const isCurrent = (item, scene) => !scene.deleted && item.id === String(s
 /** What marks a version out, if anything. */
 export const tagsOf = (item, scene) => [isCurrent(item, scene) && 'Current', CAUSE_WORDS[item.cause]].filter(Boolean);
 
-export const originOf = ({device, objectCount}) => [device?.name, countOf(objectCount, 'object')].filter(Boolean).join(' · ');
+export const originOf = ({device, objectCount}) => [countOf(objectCount, 'object'), device?.name].filter(Boolean).join(' · ');
 
 export const changesOf = ({changes: {lines, more}}) => [...lines, more > 0 && `${more} more`].filter(Boolean).join(' · ');

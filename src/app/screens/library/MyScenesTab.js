@@ -5,13 +5,14 @@ import Compass from 'lucide-react-native/icons/compass';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Shapes from 'lucide-react-native/icons/shapes';
 import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {Button, Column, EmptyState, ErrorState, IconButton, Notice, Row, Screen, SearchField, useDialogs, useLayout} from 'app/components';
 import {CardGrid} from 'app/components/CardGrid';
+import {LOCAL_SEARCH_MS, useSettled} from 'app/components/useSettled';
 import {useSettings} from 'app/store/settings';
 import {useOnline} from 'app/store/useOnline';
+import {CoverFan} from './CoverFan';
 import {ExportSheet} from './ExportSheet';
 import {LibraryCard} from './LibraryCard';
 import {NewSceneSheet} from './NewSceneSheet';
@@ -29,7 +30,8 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
     const {short} = useLayout();
     const online = useOnline();
     const {librarySort: sort = 'edited', update} = useSettings();
-    const [search, setSearch] = useState('');
+    const [typed, setTyped] = useState('');
+    const search = useSettled(typed.trim(), LOCAL_SEARCH_MS);
     const [creating, setCreating] = useState(false);
     const [exported, setExported] = useState(null);
     const {scenes, loading, isBare, failure, now, refreshing, refresh, showMore} = useSceneList({search, sort});
@@ -49,7 +51,7 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
         <Column>
             {!isBare && (
                 <Row>
-                    <SearchField placeholder="Search my scenes" value={search} onChangeText={setSearch} style={styles.search} />
+                    <SearchField placeholder="Search my scenes" value={typed} onChangeText={setTyped} style={styles.search} />
                     <IconButton icon={ArrowUpDown} variant="floating" label="Sort" onPress={chooseSort} />
                     {short && newScene}
                 </Row>
@@ -74,7 +76,7 @@ export function MyScenesTab({onOpen, onResolve, onHistory, onDeleted, onBrowse})
         return search ? (
             <EmptyState icon={SearchX} title="No matches" message="None of your scenes has that in its title. Try fewer words." />
         ) : (
-            <EmptyState icon={Shapes} title="No scenes yet" message="Build your first scene, or see what others have made.">
+            <EmptyState picture={<CoverFan />} title="No scenes yet" message="Start from a blank stage or a template, or see what others have made.">
                 {newScene}
                 <Button icon={Compass} variant="secondary" label="Browse Discovery" onPress={() => onBrowse()} />
             </EmptyState>

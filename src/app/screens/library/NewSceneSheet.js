@@ -1,27 +1,32 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {zodResolver} from '@hookform/resolvers/zod';
 import FileArchive from 'lucide-react-native/icons/file-archive';
-import {useForm} from 'react-hook-form';
-import {messageOf} from 'core/errors';
 import {importArchive} from 'core/export/archive/importArchive';
 import {titleForm} from 'core/sync/titles';
-import {Button, Column, Divider, FormField, Sheet, useLayout, useToast} from 'app/components';
+import {Button, Column, Divider, FormField, IconButton, Sheet, useLayout, useTextRoom} from 'app/components';
+import {useSubmittedForm} from 'app/components/useSubmittedForm';
 import {FileTaskStatus} from 'app/export/FileTaskStatus';
 import {useFileTask} from 'app/export/useFileTask';
 import {useServices} from 'app/providers/ServicesProvider';
+import {useAction} from 'app/screens/discovery/useAction';
 import {templateContent} from 'app/templates/templateContent';
 import {TemplateChoices} from './TemplateChoices';
+
+const ROOM_FOR_IMPORT_LABEL = 320;
 
 /** It stays mounted while closed, so a title that was typed is still there when it opens again. */
 export function NewSceneSheet({open, onClose, onCreated}) {
     const {library, assets, ports} = useServices();
-    const toast = useToast();
     const {short} = useLayout();
+    const cramped = useTextRoom() < ROOM_FOR_IMPORT_LABEL;
     const importing = useFileTask();
     const [template, setTemplate] = useState(null);
-    const {control, formState, getValues, handleSubmit, reset, setError} = useForm({resolver: zodResolver(titleForm), defaultValues: {title: ''}});
-    const busy = formState.isSubmitting || Boolean(importing.task);
+    const form = useSubmittedForm({
+        schema: titleForm,
+        defaultValues: {title: ''},
+        onSubmit: async ({title}) => finish(await library.create({title, ...(template && (await templateContent(template, {assets, ports})))})),
+    });
+    const busy = form.busy || Boolean(importing.task);
 
     function close() {
         importing.cancel();
@@ -30,7 +35,7 @@ export function NewSceneSheet({open, onClose, onCreated}) {
     }
 
     function finish(sceneId) {
-        reset({title: ''});
+        form.reset({title: ''});
         setTemplate(null);
         close();
         onCreated(sceneId);
@@ -38,29 +43,22 @@ export function NewSceneSheet({open, onClose, onCreated}) {
 
     function choose(next) {
         // A title that the user typed stays.
-        if (['', template?.title].includes(getValues('title').trim())) {
-            reset({title: next?.title ?? ''});
+        if (['', template?.title].includes(form.getValues('title').trim())) {
+            form.reset({title: next?.title ?? ''});
         }
         setTemplate(next);
     }
 
-    const create = handleSubmit(async ({title}) => {
-        try {
-            finish(await library.create({title, ...(template && (await templateContent(template, {assets, ports})))}));
-        } catch (error) {
-            setError('title', {message: messageOf(error)});
-        }
-    });
-    const submit = () => !busy && create();
+    const submit = () => !busy && form.submit();
 
-    async function pickArchive() {
+    const picking = useAction(async () => {
         const [picked] = await ports.pickers.pickFiles({multiple: false});
         if (picked) {
             await importing.run('Importing the archive', async ({scratchPath, ...options}) =>
                 finish(await importArchive(picked, {files: ports.files, assets, library, scratchPath}, options)),
             );
         }
-    }
+    });
 
     // The title stands beside Create, so both stay in sight above the keyboard.
     const footer = (
@@ -71,7 +69,8 @@ export function NewSceneSheet({open, onClose, onCreated}) {
                 <View style={short && styles.title}>
                     <FormField
                         hideLabel={short}
-                        control={control}
+                        control={form.control}
+                        error={form.error}
                         name="title"
                         label="Title"
                         placeholder="Name your scene"
@@ -79,11 +78,12 @@ export function NewSceneSheet({open, onClose, onCreated}) {
                         onSubmitEditing={submit}
                     />
                 </View>
-                <Button label="Create" busy={formState.isSubmitting} disabled={busy} onPress={submit} />
+                <Button label="Create" busy={form.busy} disabled={busy} onPress={submit} />
             </Column>
         </>
     );
-    const actions = <Button small variant="plain" icon={FileArchive} label="Import archive" disabled={busy} onPress={() => pickArchive().catch(toast.error)} />;
+    const importer = {icon: FileArchive, label: 'Import archive', tone: 'accent', disabled: busy, onPress: picking.run};
+    const actions = cramped ? <IconButton {...importer} /> : <Button small variant="plain" {...importer} />;
 
     return (
         open && (

@@ -24,7 +24,7 @@ function deletionWarning({version, syncState}) {
 
 /** What a card does when tapped, and its menu. */
 export function useSceneActions(callbacks) {
-    const {library, sync} = useServices();
+    const {history, library, ports, sync} = useServices();
     const dialogs = useDialogs();
     const toast = useToast();
     const latest = useLatest(callbacks);
@@ -47,6 +47,9 @@ export function useSceneActions(callbacks) {
         async function remove(scene) {
             if (await dialogs.confirm({title: `Delete “${scene.title}”?`, message: deletionWarning(scene), confirmLabel: 'Delete', destructive: true})) {
                 await library.remove(scene.id);
+                const undo = {label: 'Undo', onPress: () => history.undelete(scene.id).catch(toast.error)};
+                const restorable = scene.syncState === 'synced' && ports.network.isOnline();
+                toast.show(`Deleted “${scene.title}”`, {action: restorable ? undo : undefined});
             }
         }
 
@@ -75,5 +78,5 @@ export function useSceneActions(callbacks) {
         }
 
         return {open, showMenu};
-    }, [library, sync, dialogs, toast, latest]);
+    }, [history, library, ports, sync, dialogs, toast, latest]);
 }

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {keepPreviousData} from '@tanstack/react-query';
+import {keepPreviousData, replaceEqualDeep} from '@tanstack/react-query';
 import {useScreenFocused, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useLibraryQuery} from 'app/store/useLibraryQuery';
@@ -7,18 +7,34 @@ import {useLibraryQuery} from 'app/store/useLibraryQuery';
 const PAGE = 30;
 const REFRESH_MS = 60000;
 
+/** An unchanged scene stays the same object wherever it moves in the list, so its card isn't rendered again. */
+function shareById(before, now) {
+    if (replaceEqualDeep(before, now) === before) {
+        return before;
+    }
+    const known = new Map(before?.scenes.map((scene) => [scene.id, scene]));
+    return {...now, scenes: now.scenes.map((scene) => replaceEqualDeep(known.get(scene.id), scene))};
+}
+
 /** The Library's cards, a page at a time. It rests while another screen covers it, so autosave never redraws it. */
 export function useSceneList({search, sort}) {
     const {sync} = useServices();
     const toast = useToast();
     const focused = useScreenFocused();
-    const [limit, setLimit] = useState(PAGE);
+    const [{limit, ...listed}, setReach] = useState({search, sort, limit: PAGE});
+    if (listed.search !== search || listed.sort !== sort) {
+        setReach({search, sort, limit: PAGE});
+    }
     const [now, setNow] = useState(Date.now);
     const [pullFailure, setPullFailure] = useState(null);
     const [refreshing, setRefreshing] = useState(false);
 
     const read = async ({library}) => ({scenes: await library.list({search, sort, limit}), everPulled: await library.everPulled(), search});
-    const {data, error, refetch} = useLibraryQuery(['list', search, sort, limit], read, {enabled: focused, placeholderData: keepPreviousData});
+    const {data, error, refetch} = useLibraryQuery(['list', search, sort, limit], read, {
+        enabled: focused,
+        placeholderData: keepPreviousData,
+        structuralSharing: shareById,
+    });
 
     useEffect(() => {
         if (!focused) {
@@ -52,6 +68,6 @@ export function useSceneList({search, sort}) {
         now,
         refreshing,
         refresh,
-        showMore: () => data?.scenes.length === limit && setLimit(2 * limit),
+        showMore: () => data?.scenes.length === limit && setReach({search, sort, limit: 2 * limit}),
     };
 }

@@ -4,7 +4,7 @@ import {useSubmittedForm} from 'app/components/useSubmittedForm';
 import {useSession} from 'app/store/session';
 import {NewPasswordField, PasswordField} from '../signIn/fields';
 
-export function ChangePasswordScreen({onBack}) {
+export function ChangePasswordScreen({backLabel, onBack}) {
     const {changePassword} = useSession();
     const toast = useToast();
     const form = useSubmittedForm({
@@ -17,7 +17,7 @@ export function ChangePasswordScreen({onBack}) {
         },
     });
     return (
-        <Screen scroll title="Password" backLabel="Settings" onBack={onBack}>
+        <Screen scroll title="Password" {...{backLabel, onBack}}>
             <Text tone="textMuted">A new password signs out your other devices, your headset too. This one stays signed in.</Text>
             <PasswordField form={form} name="currentPassword" label="Current password" next="newPassword" autoFocus />
             <NewPasswordField form={form} name="newPassword" label="New password" />

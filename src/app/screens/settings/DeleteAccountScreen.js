@@ -9,7 +9,7 @@ import {useServices} from 'app/providers/ServicesProvider';
 import {useSession} from 'app/store/session';
 import {PasswordField} from '../signIn/fields';
 
-export function DeleteAccountScreen({onBack}) {
+export function DeleteAccountScreen({backLabel, onBack}) {
     const {ports, repositories} = useServices();
     const {user, forgetDeleted} = useSession();
     const dialogs = useDialogs();
@@ -26,7 +26,7 @@ export function DeleteAccountScreen({onBack}) {
         },
     });
     return (
-        <Screen scroll title="Delete account" backLabel="Settings" onBack={onBack}>
+        <Screen scroll title="Delete account" {...{backLabel, onBack}}>
             <Text role="heading" variant="title">
                 This can’t be undone
             </Text>

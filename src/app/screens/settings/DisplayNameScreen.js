@@ -1,3 +1,4 @@
+import {useEffect} from 'react';
 import {profileSchema} from 'core/account/schema';
 import {textLength} from 'core/fields';
 import {LIMITS} from 'core/limits';
@@ -6,12 +7,22 @@ import {useSubmittedForm} from 'app/components/useSubmittedForm';
 import {useSession} from 'app/store/session';
 import {DisplayNameField} from '../signIn/fields';
 
-export function DisplayNameScreen({onBack}) {
+export function DisplayNameScreen({backLabel, onBack, onUnsavedChange}) {
     const {user, rename} = useSession();
-    const form = useSubmittedForm({schema: profileSchema, defaultValues: {displayName: user.displayName}, onSubmit: (fields) => rename(fields).then(onBack)});
+    const form = useSubmittedForm({
+        schema: profileSchema,
+        defaultValues: {displayName: user.displayName},
+        async onSubmit(fields) {
+            await rename(fields);
+            onUnsavedChange(false);
+            onBack();
+        },
+    });
+    const typed = form.watch('displayName').trim();
+    useEffect(() => onUnsavedChange(typed !== user.displayName), [typed, user.displayName, onUnsavedChange]);
     return (
-        <Screen scroll title="Display name" backLabel="Settings" onBack={onBack}>
-            <DisplayNameField form={form} autoFocus note={`${textLength(form.watch('displayName').trim())}/${LIMITS.displayNameLength}`} />
+        <Screen scroll title="Display name" {...{backLabel, onBack}}>
+            <DisplayNameField form={form} autoFocus note={`${textLength(typed)} of ${LIMITS.displayNameLength}`} />
             <FieldError message={form.error} />
             <Button label="Save" busy={form.busy} onPress={form.submit} />
         </Screen>

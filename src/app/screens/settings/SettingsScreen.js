@@ -20,10 +20,10 @@ function Profile({user}) {
                 <Text variant="title" numberOfLines={2}>
                     {user.displayName}
                 </Text>
-                <Text tone="textMuted" numberOfLines={1}>
+                <Text variant="label" weight={400} tone="textMuted">
                     {user.email}
                 </Text>
-                <Text variant="caption" tone="textMuted">
+                <Text variant="label" weight={400} tone="textMuted">
                     Joined {format(user.createdAt, 'MMMM yyyy')}
                 </Text>
             </Column>
@@ -32,7 +32,7 @@ function Profile({user}) {
 }
 
 /** `onOpen` takes the name of the screen to show. */
-export function SettingsScreen({onOpen, onBack}) {
+export function SettingsScreen({backLabel, onOpen, onBack}) {
     const {user, refreshUser} = useSession();
     const signOut = useSignOut();
     const opener = (name) => () => onOpen(name);
@@ -41,7 +41,7 @@ export function SettingsScreen({onOpen, onBack}) {
     }, [refreshUser]);
 
     return (
-        <Screen scroll title="Settings" backLabel="Library" onBack={onBack}>
+        <Screen scroll title="Settings" {...{backLabel, onBack}}>
             <Column gap={24}>
                 <Profile user={user} />
                 <Section title="Account">
@@ -51,7 +51,7 @@ export function SettingsScreen({onOpen, onBack}) {
                     </Card>
                 </Section>
                 <DevicesSection />
-                <StorageSettings onOpen={opener('Storage')} />
+                <StorageSettings onOpen={opener('Storage')} onOpenDeleted={opener('RecentlyDeleted')} />
                 <AppearanceSection />
                 <DiscoverySettings onOpenPublished={opener('Published')} onOpenBlocked={opener('Blocked')} onOpenModeration={opener('Moderation')} />
                 <Card rows>

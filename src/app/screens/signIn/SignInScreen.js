@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import RectangleGoggles from 'lucide-react-native/icons/rectangle-goggles';
-import {Column, Icon, Logo, Notice, Row, Screen, Text, useBackButton, useLayout} from 'app/components';
+import {Column, Icon, Logo, Notice, Row, Screen, Text, useLayout} from 'app/components';
 import hero from './hero.png';
 import {SignInForm} from './SignInForm';
 import {SignUpForm} from './SignUpForm';
@@ -13,14 +13,13 @@ const FAREWELLS = {
 
 /** Signs in or creates an account. The picture takes whatever room the form leaves. */
 export function SignInScreen({farewell, onSignIn, onSignUp, onForgotPassword}) {
-    const {wide} = useLayout();
-    const [{creating, email}, setForm] = useState({creating: false, email: farewell?.email ?? ''});
-    const switchForm = (typed) => setForm({creating: !creating, email: typed});
-    useBackButton(() => switchForm(email), creating);
+    const {wide, height} = useLayout();
+    const [{creating, typed}, setForm] = useState({creating: false, typed: {displayName: '', email: farewell?.email ?? '', password: ''}});
+    const switchForm = (values) => setForm({creating: !creating, typed: {...typed, ...values}});
 
     return (
         <Screen scroll contentStyle={[styles.content, wide && styles.sideBySide]}>
-            <View style={styles.picture}>
+            <View style={[styles.picture, {maxHeight: height}]}>
                 <Image aria-hidden source={hero} resizeMode="contain" style={styles.image} />
             </View>
             <Column gap={20} style={wide && styles.side}>
@@ -37,9 +36,9 @@ export function SignInScreen({farewell, onSignIn, onSignUp, onForgotPassword}) {
                 </Column>
                 {farewell && !creating && <Notice {...FAREWELLS[farewell.cause]} />}
                 {creating ? (
-                    <SignUpForm email={email} onSubmit={onSignUp} onBack={switchForm} />
+                    <SignUpForm typed={typed} onSubmit={onSignUp} onBack={switchForm} />
                 ) : (
-                    <SignInForm email={email} onSubmit={onSignIn} onForgot={onForgotPassword} onCreate={switchForm} />
+                    <SignInForm typed={typed} onSubmit={onSignIn} onForgot={onForgotPassword} onCreate={switchForm} />
                 )}
                 <Row center style={styles.footnote}>
                     <Icon as={RectangleGoggles} size={18} tone="textMuted" />

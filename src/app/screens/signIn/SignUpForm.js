@@ -1,10 +1,12 @@
 import {signUpSchema} from 'core/account/schema';
-import {Button, Column, FieldError} from 'app/components';
+import {Button, Column, FieldError, useBackButton} from 'app/components';
 import {useSubmittedForm} from 'app/components/useSubmittedForm';
 import {DisplayNameField, EmailField, NewPasswordField} from './fields';
 
-export function SignUpForm({email, onSubmit, onBack}) {
-    const form = useSubmittedForm({schema: signUpSchema, defaultValues: {displayName: '', email, password: ''}, onSubmit});
+export function SignUpForm({typed, onSubmit, onBack}) {
+    const form = useSubmittedForm({schema: signUpSchema, defaultValues: typed, onSubmit});
+    const leave = () => onBack(form.getValues());
+    useBackButton(leave);
     return (
         <Column gap={16}>
             <DisplayNameField form={form} next="email" />
@@ -13,7 +15,7 @@ export function SignUpForm({email, onSubmit, onBack}) {
             <FieldError message={form.error} />
             <Column>
                 <Button label="Create account" busy={form.busy} onPress={form.submit} />
-                <Button label="I have an account" variant="secondary" onPress={() => onBack(form.getValues('email'))} />
+                <Button label="I have an account" variant="secondary" onPress={leave} />
             </Column>
         </Column>
     );

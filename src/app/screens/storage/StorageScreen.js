@@ -1,9 +1,9 @@
-import {useMutation} from '@tanstack/react-query';
 import {MB} from 'core/limits';
 import {countOf, formatBytes} from 'core/numbers';
 import {agoOf} from 'core/sync/times';
-import {Button, Card, ChipGroup, ErrorState, ListRow, Screen, Section, Skeleton, useDialogs, useToast} from 'app/components';
+import {Button, Card, ChipGroup, ErrorState, ListRow, Screen, Section, Skeleton, useDialogs} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
+import {useAction} from 'app/screens/discovery/useAction';
 import {useSettings} from 'app/store/settings';
 import {AccountUsage} from './AccountUsage';
 import {CacheSwitch} from './CacheSwitch';
@@ -21,32 +21,37 @@ function hintOf({unsent, kept, collected, usedAt}) {
 export function StorageScreen({backLabel, onBack}) {
     const {cache} = useServices();
     const dialogs = useDialogs();
-    const toast = useToast();
     const {update} = useSettings();
     const {usage, limit, error, refetch} = useCacheUsage();
-    const clearing = useMutation({mutationFn: cache.clear, onError: toast.error, onSettled: () => refetch()});
+    const clearing = useAction(() => cache.clear().finally(refetch));
     const freeable = usage ? usage.used - usage.kept : 0;
 
     async function clear() {
         const message = 'The scenes stay in your Library, and download again when you open them with a connection.';
         if (await dialogs.confirm({title: `Free up ${formatBytes(freeable)}?`, message, confirmLabel: 'Free up'})) {
-            clearing.mutate();
+            clearing.run();
         }
     }
 
     return (
         <Screen scroll title="Storage" {...{backLabel, onBack}}>
             {error && <ErrorState title="Storage couldn’t be measured" error={error} onRetry={refetch} />}
-            {usage ? <UsageCard {...usage} limit={limit} /> : !error && <Skeleton height={106} radius="card" />}
+            {usage ? (
+                <UsageCard {...usage} limit={limit}>
+                    {freeable > 0 && <Button small variant="soft" label={`Free up ${formatBytes(freeable)}`} busy={clearing.busy} onPress={clear} />}
+                </UsageCard>
+            ) : (
+                !error && <Skeleton height={106} radius="card" />
+            )}
             <Card>
                 <CacheSwitch hint="Past the limit, the scenes you opened longest ago leave this device first." />
-                {limit < Infinity && <ChipGroup label="Cache size" options={SIZES} value={limit} onChange={(cacheLimit) => update({cacheLimit})} />}
+                {limit < Infinity && <ChipGroup columns={3} label="Cache size" options={SIZES} value={limit} onChange={(cacheLimit) => update({cacheLimit})} />}
             </Card>
-            {freeable > 0 && <Button variant="secondary" label={`Free up ${formatBytes(freeable)}`} busy={clearing.isPending} onPress={clear} />}
+            <AccountUsage />
             {usage?.items.length > 0 && (
                 <Section
-                    title="On this device"
-                    note={usage.items.length > LARGEST_SHOWN ? `Largest ${LARGEST_SHOWN} of ${usage.items.length}` : countOf(usage.items.length, 'scene')}>
+                    title="Scenes on this device"
+                    note={usage.items.length > LARGEST_SHOWN ? `Largest ${LARGEST_SHOWN}` : countOf(usage.items.length, 'scene')}>
                     <Card rows>
                         {usage.items.slice(0, LARGEST_SHOWN).map((item) => (
                             <ListRow key={item.id} label={item.title} hint={hintOf(item)} detail={formatBytes(item.bytes)} />
@@ -54,7 +59,6 @@ export function StorageScreen({backLabel, onBack}) {
                     </Card>
                 </Section>
             )}
-            <AccountUsage />
         </Screen>
     );
 }

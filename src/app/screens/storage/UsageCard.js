@@ -1,12 +1,19 @@
 import {formatBytes} from 'core/numbers';
 import {Card, ProgressBar, Row, Text} from 'app/components';
 
-export function UsageCard({used, kept, limit}) {
+function noteOn({used, kept, over}) {
+    if (over) {
+        return 'Scenes that are unsent or kept offline take more than the limit. They are never removed.';
+    }
+    if (kept > 0) {
+        return `${formatBytes(kept)} of it is unsent or kept offline, and is never removed.`;
+    }
+    return used > 0 ? 'Everything on this device is also on the server.' : 'Scenes that you open or collect are stored on this device, so they work offline.';
+}
+
+export function UsageCard({used, kept, limit, children}) {
     const limited = limit < Infinity;
     const over = kept > limit;
-    const note = over
-        ? 'Scenes that are unsent or kept offline take more than the limit. They are never removed.'
-        : `${formatBytes(kept)} of it is unsent or kept offline, and is never removed.`;
     return (
         <Card>
             <Row spread wrap>
@@ -15,8 +22,9 @@ export function UsageCard({used, kept, limit}) {
             </Row>
             {limited && <ProgressBar label="Cache in use" value={used / limit} tone={over ? 'warning' : 'accent'} />}
             <Text variant="label" weight={400} tone={over ? 'warning' : 'textMuted'}>
-                {kept > 0 ? note : 'All of it is also on the server.'}
+                {noteOn({used, kept, over})}
             </Text>
+            {children}
         </Card>
     );
 }

@@ -1,0 +1,59 @@
+import {StyleSheet} from 'react-native';
+import {HISTORY_DAYS} from 'core/sync/wire';
+import {Button, Column, Text, useLayout, useTextRoom} from 'app/components';
+import {usePorts} from 'app/providers/PortsProvider';
+import {MergeOffer} from './MergeOffer';
+import {SideCard} from './SideCard';
+
+const ROOM_FOR_BOTH = 290;
+
+function storyOf({title, mine, other}, here, there) {
+    if (other.deleted) {
+        return ['Deleted there, edited here', `“${title}” was deleted on ${there}, but changed on ${here}.`];
+    }
+    if (mine.deleted) {
+        return ['Deleted here, edited there', `“${title}” was deleted on ${here}, but changed on ${there}.`];
+    }
+    return ['Edited in two places', `“${title}” changed on ${here} and on ${there}.`];
+}
+
+export function ConflictChoice({conflict, chosen, pictures, onChoose}) {
+    const {kind} = usePorts().deviceInfo;
+    const {wide} = useLayout();
+    const beside = useTextRoom() >= ROOM_FOR_BOTH;
+    const {mine, other, merge} = conflict;
+    const [headline, story] = storyOf(conflict, `this ${kind}`, other.device?.name ?? 'another device');
+    const stateOf = (choice) => ({busy: chosen === choice, disabled: Boolean(chosen)});
+    const sides = [
+        {choice: 'keepMine', label: 'Keep mine', title: 'Mine', side: mine, device: {kind, name: `This ${kind}`}},
+        {choice: 'keepOther', label: 'Keep other', title: 'Other', side: other, device: other.device ?? {name: 'Another device'}},
+    ];
+    return (
+        <Column>
+            <Column gap={4}>
+                <Text role="heading" variant="title">
+                    {headline}
+                </Text>
+                <Text tone="textMuted">{`${story} Choose what to keep.`}</Text>
+            </Column>
+            <Column style={beside && styles.beside}>
+                {sides.map(({choice, label, ...card}) => (
+                    <Column key={choice} grow={beside}>
+                        <SideCard pictures={pictures} broad={wide || !beside} {...card} />
+                        <Button variant="secondary" label={label} onPress={() => onChoose(choice)} style={styles.keep} {...stateOf(choice)} />
+                    </Column>
+                ))}
+            </Column>
+            {merge && (
+                <MergeOffer merge={merge} changeCount={mine.changes.length + other.changes.length} onMerge={() => onChoose('merge')} {...stateOf('merge')} />
+            )}
+            <Text variant="label" weight={400} tone="textMuted" center>
+                {merge
+                    ? `What you don’t keep stays in History for ${HISTORY_DAYS} days.`
+                    : `If the scene goes, its edits stay in Recently deleted for ${HISTORY_DAYS} days.`}
+            </Text>
+        </Column>
+    );
+}
+
+const styles = StyleSheet.create({beside: {flexDirection: 'row'}, keep: {paddingHorizontal: 8}});
