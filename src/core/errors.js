@@ -13,3 +13,5 @@ export class AppError extends Error {
 
 /** What to tell the user about any error. Only an AppError's own words are meant for them. */
 export const messageOf = (error) => (error instanceof AppError ? error.message : 'Something went wrong. Try again.');
+
+export const diskFull = (cause) => new AppError('diskFull', 'This device is out of space. Free some to keep saving.', {cause});

@@ -8,8 +8,11 @@ import {assetIdOf} from '../../src/core/media/assetId.js';
 import {inspectBytes} from '../../src/core/media/inspect/index.js';
 import {ASSET_TYPES} from '../../src/core/media/limits.js';
 import {displayQuery, uploadFields} from '../../src/core/media/wire.js';
+import {assetIdsOf} from '../../src/core/scene/index.js';
 
 export const assetKey = (ownerId, id) => `${ownerId}/${id}`;
+
+export const missingAssetsOf = ({assets}, ownerId, entries) => assetIdsOf(entries).filter((id) => !assets.has(assetKey(ownerId, id)));
 
 export function sendAsset({assets}, ownerId, id, {query, req, res}) {
     const {type, bytes, file, info, poster} = assets.get(assetKey(ownerId, id)) ?? {};

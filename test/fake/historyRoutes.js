@@ -3,6 +3,7 @@ import {createScene, entriesToWire} from '../../src/core/scene/index.js';
 import {byId, changesBetween} from '../../src/core/sync/changes.js';
 import {outlineChanges} from '../../src/core/sync/describe.js';
 import {SAVE_BODY_BYTES, editsFromWire, setAsideBody} from '../../src/core/sync/wire.js';
+import {missingAssetsOf} from './assetRoutes.js';
 import {findScene, latestOf, summaryOf} from './fakeScenes.js';
 
 function keptOf({versions, sides}) {
@@ -55,7 +56,7 @@ export function addRoutes({route, state}) {
             side.apply(editsFromWire(call.body), {mend: true});
             const about = {id, version: versions.length, cause: 'notChosen', device: call.device, createdAt: new Date()};
             sides.set(id, sides.get(id) ?? {...about, entries: side.entries(), base: versions[baseVersion - 1]?.entries});
-            return {id, missingAssets: []};
+            return {id, missingAssets: missingAssetsOf(state, call.user.id, side.entries())};
         },
     });
 

@@ -8,7 +8,7 @@ import {SCENE, assetIdsOf, createScene, entriesToWire} from '../../src/core/scen
 import {byId} from '../../src/core/sync/changes.js';
 import {SAVE_BODY_BYTES, deleteQuery, editsFromWire, listQuery, readQuery, saveBody, saveQuery} from '../../src/core/sync/wire.js';
 import {inspectBytes} from '../../src/core/media/inspect/index.js';
-import {assetKey} from './assetRoutes.js';
+import {assetKey, missingAssetsOf} from './assetRoutes.js';
 import {addVersion, findScene, latestOf, markChanged, newFakeScene, summaryOf} from './fakeScenes.js';
 
 function checkBase(scene, baseVersion) {
@@ -76,7 +76,7 @@ export function addRoutes({route, state}) {
             checkBase(scene, body.baseVersion);
             const next = createScene(latestOf(scene)?.entries ?? []);
             next.apply(editsFromWire(body, next.stored(SCENE)));
-            const missingAssets = assetIdsOf(next.entries()).filter((id) => !assetOf(user, id));
+            const missingAssets = missingAssetsOf(state, user.id, next.entries());
             if (missingAssets.length > 0) {
                 throw httpError(422, 'missing_assets', 'Upload the scene’s assets first', {body: {missingAssets}});
             }

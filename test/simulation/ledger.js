@@ -24,7 +24,7 @@ export function createLedger() {
             for (const [sceneId, marks] of owed) {
                 const missing = new Set(marks);
                 const path = `/scenes/${sceneId}/history`;
-                for (const {id} of missing.size > 0 ? (await client.must.get(path)).items : []) {
+                for (const {id} of missing.size > 0 ? ((await client.get(path)).body.items ?? []) : []) {
                     if (missing.size > 0) {
                         marksIn(await client.must.get(`${path}/${id}`)).forEach((mark) => missing.delete(mark));
                     }

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {diskFull} from '../../src/core/errors.js';
 import {entriesFromWire} from '../../src/core/scene/index.js';
 import {byId, changesBetween} from '../../src/core/sync/changes.js';
 import {createRandom} from '../support/random.js';
@@ -11,17 +12,36 @@ const STEPS = 28;
 const YEAR = 365 * 24 * 3600 * 1000;
 
 const weighted = (weights) => Object.entries(weights).flatMap(([name, weight]) => Array(weight).fill(name));
-const WRITING = weighted({edit: 20, resolve: 6, refresh: 2, closeEditor: 2, rename: 2, remove: 1, restore: 2, create: 1, duplicate: 1, undelete: 1});
+const WRITING = weighted({
+    edit: 16,
+    importPicture: 4,
+    undo: 2,
+    clearCache: 2,
+    resolve: 6,
+    refresh: 2,
+    closeEditor: 2,
+    rename: 2,
+    remove: 1,
+    restore: 2,
+    create: 1,
+    duplicate: 1,
+    undelete: 1,
+});
 const WATCHING = ['look', 'refresh', 'closeEditor'];
 
-/** Lets a device's SQLite run a few more statements before `strike`. */
-function afterSomeSql(device, random, strike) {
+/** Lets a device write to its database and files a few more times before `strike`. */
+function afterSomeWrites(device, random, strike) {
     let left = random.int(0, 25);
-    device.beforeSql = (sql) => {
-        if (!/^(SELECT|ROLLBACK)/.test(sql) && left-- === 0) {
-            strike();
+    device.beforeWrite = () => left-- === 0 && strike();
+}
+
+async function assertDrawsOffline({library, store, assets, files}) {
+    const held = (await assets.list()).map(({id}) => id);
+    for (const {id, title} of (await library.list()).filter(({onDevice}) => onDevice)) {
+        for (const assetId of await store.assetIds(id)) {
+            assert.ok(held.includes(assetId) && (await files.exists((await assets.loaderFor().file(assetId)).path)), `${title} lacks a file`);
         }
-    };
+    }
 }
 
 async function assertAlike(devices, client) {
@@ -30,6 +50,7 @@ async function assertAlike(devices, client) {
     for (const device of devices) {
         assert.equal(brief(await device.library.list()).join('\n'), brief(live).join('\n'));
         assert.equal((await device.library.unsent()).length, 0);
+        await assertDrawsOffline(device);
     }
     for (const {id} of live) {
         const onServer = byId(entriesFromWire(await client.must.get(`/scenes/${id}`)));
@@ -45,10 +66,12 @@ async function assertAlike(devices, client) {
  * One seeded run: three devices of an empty account work through a bad network, then the network heals.
  * Throws unless they end alike with nothing lost. `count(name)` hears what happened.
  */
-export async function simulate(seed, clients, count) {
+export async function simulate(seed, {clients, operator, pictures, count}) {
     const random = createRandom(seed);
     const ledger = createLedger();
-    const network = createNetwork(random, count);
+    let isRestored = false;
+    // A restored server may reuse a version's number, so a save can land on records that it doesn't fit.
+    const network = createNetwork(random, {count, isFault: (status) => status >= 500 || (status === 400 && !isRestored)});
     const failures = [];
     let ticks = 0;
 
@@ -58,7 +81,7 @@ export async function simulate(seed, clients, count) {
         const device = await startSyncDevice(client, {newId: random.uuid, now: () => 50 * YEAR + wrongBy + ticks++});
         devices.push(Object.assign(device, {carry: network.carry, cacheLimit: random.chance(0.2) ? 0 : Infinity}));
     }
-    const users = devices.map((device) => createUser(device, {random, ledger, count, fail: (error) => failures.push(error)}));
+    const users = devices.map((device) => createUser(device, {random, ledger, pictures, count, fail: (error) => failures.push(error)}));
 
     async function everyone(action, those = users) {
         those.forEach((user) => user.start(action));
@@ -67,12 +90,25 @@ export async function simulate(seed, clients, count) {
 
     // With one writer, whatever the network does, there must never be a conflict.
     const oneWriter = seed % 5 === 0;
+    const [backupStep, restoreStep] = seed % 5 === 1 ? [random.int(0, 10), random.int(11, STEPS - 1)] : [];
+    let backup;
     try {
         await everyone('create', users.slice(0, 1));
         await everyone('edit', users.slice(0, 1));
         await everyone('refresh', users.slice(1));
 
         for (let step = 0; step < STEPS; step++) {
+            if (step === backupStep) {
+                backup = await operator.backUp();
+            } else if (step === restoreStep) {
+                count('serverRestores');
+                await network.cut();
+                (await operator.restore(backup)).forEach(({id, before, after}) => ledger.overwritten(id, before, after));
+                isRestored = true;
+            } else if (random.chance(0.06)) {
+                count('sweeps');
+                await operator.sweepAssets();
+            }
             const index = random.int(0, 2);
             const [device, user] = [devices[index], users[index]];
             if (!device.isAlive() || random.chance(0.03)) {
@@ -83,11 +119,11 @@ export async function simulate(seed, clients, count) {
                 device.setOnline(!device.online);
             }
             if (random.chance(0.05)) {
-                afterSomeSql(device, random, device.kill);
+                afterSomeWrites(device, random, device.kill);
             } else if (random.chance(0.04)) {
-                afterSomeSql(device, random, () => {
+                afterSomeWrites(device, random, () => {
                     count('fullDisks');
-                    throw new Error('database or disk is full');
+                    throw diskFull();
                 });
             }
             if (random.chance(0.08)) {
@@ -115,6 +151,7 @@ export async function simulate(seed, clients, count) {
         assert.ifError(failures[0]);
         await assertAlike(devices, clients[0]);
         assert.equal((await ledger.findLost(clients[0])).join(), '', 'Stored edits were lost');
+        assert.equal((await operator.findLostAssets()).join(), '', 'Imported files were lost');
     } catch (error) {
         error.message = `Seed ${seed}: ${error.message}`;
         throw error;

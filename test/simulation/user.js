@@ -1,11 +1,11 @@
-import {SCENE, addRecord, deleteObjects, removeRecord, setField} from '../../src/core/scene/index.js';
-import {sketch, stroke} from '../support/sceneParts.js';
+import {SCENE, addRecord, createUndoHistory, deleteObjects, removeRecord, setField} from '../../src/core/scene/index.js';
+import {cube, sketch, stroke} from '../support/sceneParts.js';
 
 // What a real user may be told. Any other failure fails the run.
-const EXPECTED = ['offline', 'missing', 'conflict', 'changedAgain', 'diskFull', 'not_found'];
+const EXPECTED = ['offline', 'missing', 'conflict', 'changedAgain', 'diskFull', 'not_found', 'storage_full'];
 
 /** A person at one device, who does one thing at a time. */
-export function createUser(device, {random, ledger, count, fail}) {
+export function createUser(device, {random, ledger, pictures, count, fail}) {
     let editor = null;
     let busy = null;
 
@@ -38,7 +38,26 @@ export function createUser(device, {random, ledger, count, fail}) {
 
     async function openEditor({id}) {
         await closeEditor();
-        editor = {id, ...(await device.library.open(id))};
+        const opened = await device.library.open(id);
+        editor = {id, ...opened, history: createUndoHistory(opened.scene)};
+    }
+
+    /** `change(editor, mark, what prepare gave)` applies the edits. */
+    async function changeScene(summary, change, prepare) {
+        if (!editor || random.chance(0.2)) {
+            await openEditor(summary);
+        }
+        const prepared = await prepare?.();
+        const {id, scene, save} = editor;
+        const mark = ledger.newMark();
+        const before = scene.entries();
+        const {edits = []} = change(editor, mark, prepared) ?? {};
+        ledger.overwritten(id, before, scene.entries());
+        await save();
+        count('edits');
+        if (JSON.stringify(edits).includes(mark)) {
+            ledger.stored(id, mark);
+        }
     }
 
     // What the user sees of a scene, which may be ahead of a full disk.
@@ -54,21 +73,18 @@ export function createUser(device, {random, ledger, count, fail}) {
             ledger.stored(await device.library.create({title}), title);
         },
 
-        async edit(summary) {
-            if (!editor || random.chance(0.2)) {
-                await openEditor(summary);
-            }
-            const {id, scene, save} = editor;
-            const mark = ledger.newMark();
-            const before = scene.entries();
-            const {edits} = scene.apply(editsFor(scene, mark));
-            ledger.overwritten(id, before, scene.entries());
-            await save();
-            count('edits');
-            if (JSON.stringify(edits).includes(mark)) {
-                ledger.stored(id, mark);
-            }
-        },
+        edit: (summary) => changeScene(summary, ({scene}, mark) => scene.apply(editsFor(scene, mark))),
+
+        undo: (summary) => changeScene(summary, ({history}) => history.undo()),
+
+        importPicture: (summary) =>
+            changeScene(
+                summary,
+                ({scene}, name, {id: assetId}) => scene.apply([addRecord('objects', cube(0, {id: random.uuid(), kind: 'image', name, assetId}))]),
+                () => device.assets.importBytes(random.pick(pictures)).finally(() => count('imports')),
+            ),
+
+        clearCache: () => device.cache.clear(),
 
         async rename({id, title}) {
             const mark = ledger.newMark();
@@ -99,6 +115,10 @@ export function createUser(device, {random, ledger, count, fail}) {
         },
 
         async resolve() {
+            // Of a scene that a restored server lost, a device that never opened it has only the name.
+            for (const summary of (await device.library.list()).filter(({downloaded, problem}) => !downloaded && /found/.test(problem))) {
+                await actions.remove(summary);
+            }
             for (const {id} of (await device.library.list()).filter(({syncState}) => syncState === 'conflict')) {
                 const {version, merge, mine, other} = await device.conflicts.read(id);
                 const choice = random.pick(merge ? ['keepMine', 'keepOther', 'merge'] : ['keepMine', 'keepOther']);
@@ -124,7 +144,7 @@ export function createUser(device, {random, ledger, count, fail}) {
         },
 
         async restart() {
-            [editor, busy, device.beforeSql] = [null, null, null];
+            [editor, busy, device.beforeWrite] = [null, null, null];
             await device.restart();
             device.sync.wake();
         },

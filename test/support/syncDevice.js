@@ -54,7 +54,7 @@ function createManualTimers() {
 
 /**
  * The app's storage, assets and sync, without screens, on real SQLite, for the account of an API `client`.
- * A test may set its `carry`, `cacheLimit` and `beforeSql(sql)`. `restart` is a kill: whatever was running never goes on.
+ * A test may set its `carry`, `cacheLimit` and `beforeWrite()`. `restart` is a kill: whatever was running never goes on.
  */
 export async function startSyncDevice(client, {newId = randomUUID, now} = {}) {
     const connection = open({name: 'device', location: ':memory:'});
@@ -89,17 +89,25 @@ export async function startSyncDevice(client, {newId = randomUUID, now} = {}) {
 
     async function boot() {
         const own = (life = {alive: true, network: createSignal()});
-        async function execute(sql, params) {
-            if (own.alive) {
-                device.beforeSql?.(sql);
-            }
-            return own.alive ? connection.execute(sql, params) : never();
-        }
+        const whileAlive =
+            (work, isWrite = () => true) =>
+            async (...args) => {
+                if (own.alive && isWrite(...args)) {
+                    device.beforeWrite?.();
+                }
+                return own.alive ? work(...args) : never();
+            };
+        const execute = whileAlive(
+            (sql, params) => connection.execute(sql, params),
+            (sql) => !/^(SELECT|ROLLBACK)/.test(sql),
+        );
+        const ownFiles = {...files, writeBytes: whileAlive(files.writeBytes), move: whileAlive(files.move), remove: whileAlive(files.remove)};
         const carry = (request) => (own.alive ? (device.online ? device.carry(request) : Promise.reject(noConnection())) : never());
         const ports = {
             newId,
-            files,
-            api: apiOn(client, files, carry),
+            files: ownFiles,
+            pictures: {makeStill: async (from, to) => ownFiles.writeBytes(to, await files.readBytes(from))},
+            api: apiOn(client, ownFiles, carry),
             network: {isOnline: () => device.online, subscribe: own.network.on},
             openDatabase: () => createDatabase({execute}),
         };

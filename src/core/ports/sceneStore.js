@@ -25,6 +25,8 @@
  * @property {?string} thumbnailKey the server's key for that picture
  * @property {?string} serverThumbnailKey the newest key heard of
  * @property {boolean} waiting read only: something of it hasn't reached the server
+ * @property {boolean} lackingFiles read only: it should be whole on the device, and isn't
+ * @property {boolean} staleThumbnail read only: the server has a newer picture, or the scene is gone and its picture isn't
  *
  * @typedef {{id: string, collection: string, before?: object, after?: object}} Change without `after`, a removal
  *
@@ -33,7 +35,7 @@
  * @property {<T>(work: (tx: SceneStore) => Promise<T>) => Promise<T>} transaction
  * @property {(listener: (ids: string[]) => void) => () => void} subscribe hears which rows changed, after the commit
  * @property {(id: string) => Promise<SceneRow | undefined>} get
- * @property {(filter: 'waiting' | 'outOfStep' | 'lackingFiles' | 'staleThumbnail' | 'downloaded' | 'everSynced') => Promise<SceneRow[]>} where
+ * @property {(filter: 'waiting' | 'outOfStep' | 'lackingFiles' | 'thumbnailDue' | 'downloaded' | 'everSynced') => Promise<SceneRow[]>} where
  * @property {(rows: object[]) => Promise<void>} put adds or updates rows that all name the same fields
  * @property {(id: string, patch: object) => Promise<void>} update
  * @property {(sceneId: string) => Promise<object[]>} entries the present records; `syncedEntries` gives the base

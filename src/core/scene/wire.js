@@ -3,8 +3,8 @@ import {idField} from '../fields.js';
 import {isPlainObject} from './records.js';
 import {COLLECTIONS, SCENE, fieldsOf} from './schema.js';
 
-// What a request or answer says about a scene, as opposed to what is in it.
-const ENVELOPE = 'id ownerId version baseVersion saveId createdAt updatedAt updatedBy thumbnailKey syncState deleted removed full assets'.split(' ');
+// What a request or answer says about a scene, as opposed to what is in it. `meta` is room for later versions.
+const ENVELOPE = 'id ownerId version baseVersion saveId createdAt updatedAt updatedBy thumbnailKey syncState deleted removed full assets meta'.split(' ');
 
 const isFreeName = (name) => typeof name === 'string' && name !== SCENE && !ENVELOPE.includes(name) && !(name in Object.prototype);
 

@@ -10,12 +10,13 @@ export const asAdded = (entries) => entries.map(({collection, record}) => ({id: 
 /** The changes that turn one Map of entries into another. */
 export function changesBetween(from, to) {
     const changes = [];
-    for (const id of new Set([...from.keys(), ...to.keys()])) {
-        const [before, after] = [from.get(id), to.get(id)];
-        if (!equal(before?.record, after?.record)) {
-            changes.push({id, collection: (after ?? before).collection, before: before?.record, after: after?.record});
+    from.forEach((before, id) => {
+        const after = to.get(id);
+        if (!equal(before.record, after?.record)) {
+            changes.push({id, collection: (after ?? before).collection, before: before.record, after: after?.record});
         }
-    }
+    });
+    to.forEach(({collection, record}, id) => from.has(id) || changes.push({id, collection, before: undefined, after: record}));
     return changes;
 }
 

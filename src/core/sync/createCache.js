@@ -40,13 +40,13 @@ export function createCache({store, openScenes, activity, assets, now}, {limit, 
                 ...(await measure(id)),
             });
         }
-        // An unsent file that no scene names may still be wanted by an undo, a side set aside or an import under way.
-        const isBusy = items.some((item) => item.unsent || openScenes.isOpen(item.id));
         const named = new Set(items.flatMap((item) => item.assetIds));
-        const files = (await assets.list()).map((asset) => ({
-            ...asset,
-            kept: Boolean(asset.pending) && (isBusy || named.has(asset.id) || now() - asset.usedAt < DAY_MS),
-        }));
+        // The server drops a file that no save names within a day, so even an uploaded one may be only here.
+        const wanted = new Set([...(await store.setAsideAssetIds()), ...openScenes.touchedAssetIds()]);
+        // An unsent file that nothing names may belong to an import under way.
+        const isEditing = items.some(({id}) => openScenes.isOpen(id));
+        const isKept = ({id, pending, usedAt}) => wanted.has(id) || (pending && (isEditing || named.has(id) || now() - usedAt < DAY_MS));
+        const files = (await assets.list()).map((asset) => ({...asset, kept: isKept(asset)}));
         return {items, files, named};
     }
 

@@ -3,7 +3,7 @@ import {LIMITS} from '../limits.js';
 import {assetIdsOf} from '../scene/objects.js';
 import {SCENE} from '../scene/schema.js';
 import {entriesToWire} from '../scene/wire.js';
-import {byId, changesBetween} from './changes.js';
+import {byId, changesBetween, withChanges} from './changes.js';
 import {describeChanges} from './describe.js';
 import {describeMerge} from './describeMerge.js';
 import {mergeScenes} from './merge.js';
@@ -26,8 +26,9 @@ export function createConflicts({store, openScenes, thumbnails, assets, newId, n
             if (!answer) {
                 return null;
             }
+            // The sides share the records that they haven't changed, which makes comparing them quick.
             const base = byId(await tx.syncedEntries(id));
-            return {row: await tx.get(id), answer, base, mine: byId(await tx.entries(id)), other: withAnswer(base, answer)};
+            return {row: await tx.get(id), answer, base, mine: withChanges(base, await tx.unsentChanges(id)), other: withAnswer(base, answer)};
         });
 
     async function tryMerge({answer, base, mine, other}) {

@@ -128,7 +128,11 @@ export function createLibrary(parts, sync) {
         },
 
         /** @param {{search?: string, sort?: 'edited' | 'created' | 'title', limit?: number}} options */
-        list: async (options = {}) => (await store.list(options)).map(summaryOf),
+        async list(options = {}) {
+            const rows = await store.list(options);
+            sync.fetchThumbnails(rows);
+            return rows.map(summaryOf);
+        },
 
         everPulled: async () => (await store.cursor()) !== undefined,
 

@@ -6,12 +6,14 @@ import {pauseScene} from './pauseScene.js';
 import {pullList} from './pullList.js';
 import {missingScene} from './rows.js';
 import {downloadFiles, syncScene} from './syncScene.js';
+import {createThumbnailLane} from './thumbnailLane.js';
 
 const AFTER_EDIT_MS = 2000;
+const AFTER_REFUSAL_MS = 30 * 60 * 1000;
 
 /** Decides when scenes are sent and pulled. Lists, scenes, assets and pictures have a lane each, so none waits for another. */
 export function createSync(parts) {
-    const {store, openScenes, activity, thumbnails, network, timers} = parts;
+    const {store, openScenes, activity, network, now, timers} = parts;
     const downloaded = createSignal();
 
     const lane = (width, run) => createLane({width, run, timers, shouldRetry: (error) => network.isOnline() && !isRefusal(error)});
@@ -26,38 +28,53 @@ export function createSync(parts) {
         }
     };
 
-    const nudgeAll = (target, filter) =>
-        store.where(filter).then(
-            (rows) => Promise.all(rows.map(({id}) => target.nudge(id))),
-            () => {},
-        );
+    const rowsWhere = (filter) => store.where(filter).catch(() => []);
 
-    const pictures = createLane({width: 3, run: thumbnails.refresh, timers, shouldRetry: () => false});
+    const pictures = createThumbnailLane(parts);
     const files = lane(
         2,
-        reporting('fileError', (id) => downloadFiles(parts, id).then(downloaded.emit)),
+        reporting('fileError', async (id) => (await downloadFiles(parts, id)) && downloaded.emit()),
     );
-    const fetchWanted = () => network.isOnline() && Promise.all([nudgeAll(files, 'lackingFiles'), nudgeAll(pictures, 'staleThumbnail')]);
-    const scenes = lane(
-        4,
-        reporting('syncError', async (id) => {
-            await syncScene(parts, id);
-            fetchWanted();
-        }),
-    );
+    const fetchLacking = (rows) => network.isOnline() && rows.forEach(({id, lackingFiles}) => lackingFiles && files.nudge(id));
+
+    // What was refused may be a 200 MB video, so it isn't sent again at every edit and every look at the list.
+    const refusals = new Map();
+    const recentRefusal = (id) => Math.abs(now() - refusals.get(id)?.at) < AFTER_REFUSAL_MS && refusals.get(id);
+
+    async function passOver(id) {
+        refusals.delete(id);
+        const row = await syncScene(parts, id).catch((error) => {
+            if (isRefusal(error)) {
+                refusals.set(id, {at: now(), assetId: error.assetId});
+            }
+            throw error;
+        });
+        if (row) {
+            fetchLacking([row]);
+            pictures.fetch([row]);
+        }
+    }
+    const scenes = lane(4, reporting('syncError', passOver));
+
     const list = lane(1, async () => {
         try {
-            await pullList(parts);
+            await pictures.fetchAfter(pullList(parts));
         } finally {
-            nudgeAll(scenes, 'outOfStep');
+            const isDue = (row) => !recentRefusal(row.id) || row.serverVersion > row.baseVersion;
+            (await rowsWhere('outOfStep')).filter(isDue).forEach(({id}) => scenes.nudge(id));
         }
-        fetchWanted();
+        fetchLacking(await rowsWhere('lackingFiles'));
     });
 
-    const stops = [
-        openScenes.onStored((id) => network.isOnline() && scenes.later(id, AFTER_EDIT_MS)),
-        network.subscribe(() => network.isOnline() && list.nudge()),
-    ];
+    async function sendSoon(id) {
+        const {assetId} = recentRefusal(id);
+        const isStillRefused = assetId && (await store.assetIds(id).catch(() => [])).includes(assetId);
+        if (!isStillRefused && network.isOnline()) {
+            scenes.later(id, AFTER_EDIT_MS);
+        }
+    }
+
+    const stops = [openScenes.onStored(sendSoon), network.subscribe(() => network.isOnline() && list.nudge())];
 
     /** Resolves once what was stored before the call is on the server, assets included. */
     async function flush(id, {onProgress} = {}) {
@@ -87,6 +104,8 @@ export function createSync(parts) {
         /** Syncs one scene now. It never rejects: a failure shows in the scene's summary. */
         push: scenes.nudge,
         fetchFiles: files.nudge,
+        /** Fetches the pictures of the rows that the Library shows. */
+        fetchThumbnails: pictures.show,
         onDownloaded: downloaded.on,
 
         /** Syncs a scene, then hands it to a live session. */

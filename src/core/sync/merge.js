@@ -67,7 +67,9 @@ export function mergeScenes(base, mine, other) {
 
     for (const id of [...new Set([...other.keys(), ...mine.keys()])].sort()) {
         const only = mine.get(id) ?? other.get(id);
-        if (mine.has(id) && other.has(id)) {
+        if (mine.get(id) === other.get(id)) {
+            merged.set(id, only);
+        } else if (mine.has(id) && other.has(id)) {
             const {entry, fields} = mergeEntry(base.get(id), mine.get(id), other.get(id));
             merged.set(id, entry);
             fields.forEach((field) => clashes.push({id, field}));

@@ -63,10 +63,11 @@ export function createOpenScenes({store, activity, now, timers}) {
         if (entries.length === 0) {
             throw missingScene();
         }
-        const open = {scene: createScene(entries), unstored: new Map(), errors: createSignal(), users: 0};
+        const open = {scene: createScene(entries), unstored: new Map(), assetIds: new Set(), errors: createSignal(), users: 0};
         // A script's lastError is no edit of the user's, so it waits to be stored with one.
         const riders = new Map();
         open.scene.subscribe(({source, changes}) => {
+            changes.forEach(({before, after}) => open.assetIds.add(before?.assetId).add(after?.assetId));
             if (source === 'script') {
                 changes.forEach((change) => riders.set(change.id, change));
             } else if (OWN_SOURCES.includes(source)) {
@@ -90,6 +91,8 @@ export function createOpenScenes({store, activity, now, timers}) {
     return {
         exclusive,
         isOpen: (id) => opened.has(id),
+        /** The assets that the open scenes' changes have named, which an undo may bring back. */
+        touchedAssetIds: () => [...opened.values()].flatMap(({assetIds}) => [...assetIds].filter(Boolean)),
         /** Hears the id of each scene whose edits were stored. */
         onStored: stored.on,
         onClosed: closed.on,

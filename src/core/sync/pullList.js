@@ -11,7 +11,9 @@ async function storeSummaries(tx, summaries) {
             continue;
         }
         if (row && (row.downloaded || hasOwnChanges(row))) {
-            await tx.update(row.id, heard);
+            // A clock that runs ahead would keep the scene at the top of the Library.
+            const editedAt = hasOwnChanges(row) ? row.editedAt : Math.min(row.editedAt, Date.parse(summary.updatedAt));
+            await tx.update(row.id, {...heard, editedAt});
         } else {
             followed.push({id: summary.id, createdAt: Date.parse(summary.createdAt), gone: summary.deleted, ...inStepWith(summary), ...heard});
         }
@@ -23,8 +25,12 @@ async function storeSummaries(tx, summaries) {
 export async function pullList({api, store}) {
     let page;
     do {
-        page = await api.get('/scenes', {query: {since: await store.cursor()}});
+        const since = await store.cursor();
+        page = await api.get('/scenes', {query: {since}});
         const {scenes, cursor, restored} = page;
+        if (cursor === since && !restored) {
+            return;
+        }
         await store.transaction(async (tx) => {
             if (restored) {
                 await startOver(tx);

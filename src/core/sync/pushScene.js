@@ -1,5 +1,5 @@
 import {AppError} from '../errors.js';
-import {isRefusal, nameRefusedObject} from './failures.js';
+import {explainRefusal, isRefusal} from './failures.js';
 import {pullOtherSide} from './pullScene.js';
 import {markGone} from './rows.js';
 import {changesToWire} from './wire.js';
@@ -18,7 +18,7 @@ async function sendAfterAssets({assets, activity}, sceneId, objects = [], reques
             return request();
         });
     } catch (error) {
-        throw nameRefusedObject(error, objects);
+        throw explainRefusal(error, objects);
     } finally {
         activity.set(sceneId, {uploaded: undefined});
     }
@@ -52,7 +52,11 @@ export async function sendFrozen(parts, row) {
         throw error.status === 404 ? new AppError('missing', 'The server no longer has this scene. Duplicate it to sync it again.', {status: 404}) : error;
     }
     await store.transaction(async (tx) => {
-        const {serverVersion} = await tx.get(row.id);
+        const {saveId, serverVersion} = await tx.get(row.id);
+        // The scene has started over meanwhile, and will be compared whole.
+        if (saveId !== row.saveId) {
+            return;
+        }
         await tx.confirmFrozen(row.id);
         await tx.update(row.id, {saveId: null, saveCause: null, baseVersion: answer.version, serverVersion: Math.max(serverVersion, answer.version)});
     });
@@ -83,7 +87,7 @@ export async function sendEdits(parts, {id}) {
 
 export async function sendDeletion(parts, row) {
     const {api, store, thumbnails} = parts;
-    if (row.baseVersion === 0) {
+    if (row.baseVersion === 0 && row.serverVersion === 0) {
         await thumbnails.discard(row.thumbnail);
         return store.remove(row.id);
     }

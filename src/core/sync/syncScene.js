@@ -17,7 +17,7 @@ const STEPS = [
     [(row) => row.setAside > 0, sendSetAside],
 ];
 
-/** One pass of sending and pulling for a scene. Passes of one scene must not overlap. */
+/** One pass of sending and pulling for a scene. Passes of one scene must not overlap. Gives its row. */
 export async function syncScene(parts, id) {
     let row = await parts.store.get(id);
     for (const [isDue, step] of STEPS) {
@@ -26,14 +26,15 @@ export async function syncScene(parts, id) {
             row = await parts.store.get(id);
         }
     }
+    return row;
 }
 
-/** Puts all of a scene on the device: its records, then the assets that they name. */
+/** Puts all of a scene on the device: its records, then the assets that they name. False if there was nothing to do. */
 export async function downloadFiles(parts, id) {
     const {store, assets, activity} = parts;
     const row = await store.get(id);
     if (!row || row.gone || row.filesReady) {
-        return;
+        return false;
     }
     const onProgress = (fraction) => activity.set(id, {fetched: Math.floor(fraction * 100) / 100});
     try {
@@ -47,6 +48,7 @@ export async function downloadFiles(parts, id) {
             const isComplete = (await tx.get(id))?.downloaded && (await tx.assetIds(id)).every((assetId) => ids.includes(assetId));
             await tx.update(id, {filesReady: Boolean(isComplete)});
         });
+        return true;
     } finally {
         activity.set(id, {fetched: undefined});
     }

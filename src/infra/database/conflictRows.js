@@ -17,5 +17,12 @@ export const conflictRows = (tx) => ({
         return row && {id: row.id, body: JSON.parse(row.body)};
     },
 
+    async setAsideAssetIds() {
+        const rows = await tx.query(
+            "SELECT DISTINCT value ->> 'assetId' AS assetId FROM sidesSetAside, json_each(body, '$.objects') WHERE assetId IS NOT NULL",
+        );
+        return rows.map((row) => row.assetId);
+    },
+
     removeSetAside: (id) => tx.query('DELETE FROM sidesSetAside WHERE id = ?', [id]),
 });

@@ -1,15 +1,13 @@
 import {cancelled} from 'core/cancel';
-import {AppError} from 'core/errors';
+import {diskFull} from 'core/errors';
 import {createQueue} from 'core/sync/queue';
 
-const SETTINGS = ['PRAGMA journal_mode = WAL', 'PRAGMA synchronous = NORMAL', 'PRAGMA foreign_keys = ON'];
+// Set before the first table exists, auto_vacuum makes the file shrink when scenes are evicted.
+const SETTINGS = ['PRAGMA auto_vacuum = FULL', 'PRAGMA journal_mode = WAL', 'PRAGMA synchronous = NORMAL', 'PRAGMA foreign_keys = ON'];
 
 const bindable = (value) => (typeof value === 'boolean' ? Number(value) : (value ?? null));
 
-const explain = (error) =>
-    /disk is full|SQLITE_FULL|no space left/i.test(error.message)
-        ? new AppError('diskFull', 'This device is out of space. Free some to keep saving.', {cause: error})
-        : error;
+const explain = (error) => (/disk is full|SQLITE_FULL|no space left/i.test(error.message) ? diskFull(error) : error);
 
 /**
  * Wraps an op-sqlite connection from its phone, web or Node build. Its own transactions aren't used, because a plain
@@ -43,8 +41,6 @@ export async function createDatabase(connection) {
         }
     }
 
-    // Set before the first table exists, this makes the file shrink when scenes are evicted.
-    await query('PRAGMA auto_vacuum = FULL');
     for (const setting of SETTINGS) {
         await query(setting);
     }

@@ -16,6 +16,13 @@ export function recordRows(tx) {
         return rows.map(({collection, value}) => ({collection, record: JSON.parse(value)}));
     }
 
+    async function readChanges(sceneId, column, condition) {
+        const rows = await tx.query(`SELECT id, collection, synced, ${column} AS value FROM ${UNSENT_RECORDS} WHERE ${UNSENT} AND ${condition} ORDER BY id`, [
+            sceneId,
+        ]);
+        return rows.map(({id, collection, synced, value}) => ({id, collection, before: toRecord(synced), after: toRecord(value)}));
+    }
+
     async function dropEditsWhere(sceneId, condition) {
         await tx.query(`DELETE FROM ${UNSENT_RECORDS} WHERE ${UNSENT} AND ${condition} AND synced IS NULL`, [sceneId]);
         await tx.query(`UPDATE ${UNSENT_RECORDS} SET revision = 0, present = NULL, frozenRevision = 0, frozen = NULL WHERE ${UNSENT} AND ${condition}`, [
@@ -67,12 +74,9 @@ export function recordRows(tx) {
 
         freeze: (sceneId) => tx.query(`UPDATE ${UNSENT_RECORDS} SET frozenRevision = revision, frozen = present WHERE ${UNSENT}`, [sceneId]),
 
-        async frozenChanges(sceneId) {
-            const rows = await tx.query(`SELECT id, collection, synced, frozen FROM ${UNSENT_RECORDS} WHERE ${UNSENT} AND frozenRevision > 0 ORDER BY id`, [
-                sceneId,
-            ]);
-            return rows.map(({id, collection, synced, frozen}) => ({id, collection, before: toRecord(synced), after: toRecord(frozen)}));
-        },
+        unsentChanges: (sceneId) => readChanges(sceneId, 'present', 'TRUE'),
+
+        frozenChanges: (sceneId) => readChanges(sceneId, 'frozen', 'frozenRevision > 0'),
 
         async confirmFrozen(sceneId) {
             await tx.query(`UPDATE ${UNSENT_RECORDS} SET synced = frozen WHERE ${UNSENT} AND frozenRevision > 0`, [sceneId]);
@@ -91,8 +95,11 @@ export function recordRows(tx) {
             return rows.map((row) => row.assetId);
         },
 
+        // Of a bare column, SQLite gives the length without reading the value.
         async recordBytes(sceneId) {
-            const [{bytes}] = await tx.query(`SELECT total(octet_length(${VALUE})) AS bytes FROM records WHERE sceneId = ?`, [sceneId]);
+            const [{bytes}] = await tx.query('SELECT total(octet_length(synced)) + total(octet_length(present)) AS bytes FROM records WHERE sceneId = ?', [
+                sceneId,
+            ]);
             return bytes;
         },
     };

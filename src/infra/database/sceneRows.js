@@ -1,17 +1,21 @@
 import {foldText, termsOf} from 'core/discovery/search';
-import {marks, writeInBatches} from './sql';
+import {writeInBatches} from './sql';
 
 const LISTED = 'NOT gone AND (NOT deleting OR conflictVersion > 0)';
 const WAITING = '(unsent OR saveId IS NOT NULL OR deleting OR setAside > 0 OR thumbnailUnsent OR conflictVersion > 0)';
-const SELECT = `SELECT *, ${WAITING} AS waiting FROM scenes`;
+const LACKING_FILES = `(${LISTED} AND NOT filesReady AND (keepOffline OR (downloaded AND usedAt > 0)))`;
+const STALE_THUMBNAIL = `iif(gone, thumbnail IS NOT NULL, NOT ${WAITING} AND serverThumbnailKey IS NOT NULL AND thumbnailKey IS NOT serverThumbnailKey)`;
+const SELECT = `SELECT *, ${WAITING} AS waiting, ${LACKING_FILES} AS lackingFiles, ${STALE_THUMBNAIL} AS staleThumbnail FROM scenes`;
 
 const ORDERS = {edited: 'editedAt DESC, id DESC', created: 'createdAt DESC, id DESC', title: 'sortTitle, id'};
+
+const NEWEST = `SELECT id FROM scenes WHERE ${LISTED} ORDER BY ${ORDERS.edited} LIMIT 60`;
 
 const FILTERS = {
     waiting: WAITING,
     outOfStep: `${WAITING} OR serverVersion > baseVersion`,
-    lackingFiles: `${LISTED} AND NOT filesReady AND (keepOffline OR (downloaded AND usedAt > 0))`,
-    staleThumbnail: `iif(gone, thumbnail IS NOT NULL, NOT ${WAITING} AND serverThumbnailKey IS NOT NULL AND thumbnailKey IS NOT serverThumbnailKey)`,
+    lackingFiles: LACKING_FILES,
+    thumbnailDue: `${STALE_THUMBNAIL} AND (gone OR downloaded OR id IN (${NEWEST}))`,
     downloaded: 'downloaded',
     everSynced: 'serverVersion > 0',
 };
@@ -22,7 +26,7 @@ const withSortTitle = (row) => (row.title === undefined ? row : {...row, sortTit
 export const sceneRows = (tx, touch) => ({
     get: async (id) => (await tx.query(`${SELECT} WHERE id = ?`, [id]))[0],
 
-    getMany: (ids) => tx.query(`${SELECT} WHERE id IN (${marks(ids)})`, ids),
+    getMany: (ids) => tx.query(`${SELECT} WHERE id IN (SELECT value FROM json_each(?))`, [JSON.stringify(ids)]),
 
     where: (filter) => tx.query(`${SELECT} WHERE ${FILTERS[filter]} ORDER BY ${ORDERS.edited}`),
 

@@ -23,7 +23,7 @@ async function finish(task, signal) {
         return await task.answer;
     } catch (cause) {
         stopIfCancelled(signal);
-        throw noConnection(cause);
+        throw cause instanceof AppError ? cause : noConnection(cause);
     } finally {
         signal?.removeEventListener('abort', task.cancel);
     }

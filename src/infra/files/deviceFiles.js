@@ -1,6 +1,7 @@
 import {FileMode} from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 import {barePathOf, fileAt, folderAt, infoAt, moveIn} from './devicePaths';
+import {explainIfFull} from './explainIfFull';
 
 function withHandle(file, mode, offset, work) {
     const handle = file.open(mode);
@@ -24,10 +25,14 @@ export const createDeviceFiles = () => ({
     },
     async writeBytes(path, bytes, {offset} = {}) {
         const file = fileAt(path);
-        if (offset === undefined || !file.exists) {
-            file.create({intermediates: true, overwrite: true});
+        try {
+            if (offset === undefined || !file.exists) {
+                file.create({intermediates: true, overwrite: true});
+            }
+            withHandle(file, FileMode.ReadWrite, offset ?? 0, (handle) => handle.writeBytes(bytes));
+        } catch (error) {
+            throw explainIfFull(error);
         }
-        withHandle(file, FileMode.ReadWrite, offset ?? 0, (handle) => handle.writeBytes(bytes));
     },
     size: async (path) => fileAt(path).size ?? 0,
     exists: async (path) => fileAt(path).exists,

@@ -1,6 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 import {createTransfers} from './createTransfers';
 import {barePathOf, fileAt} from './devicePaths';
+import {explainIfFull} from './explainIfFull';
 
 const PROGRESS = {interval: 100};
 // On Android a download has no timeout of its own, so a stalled one would never end.
@@ -34,15 +35,16 @@ function receive({url, headers, to, onBytes}) {
         onBytes(total < 0 ? fileAt(to).size : done, total);
     });
     function answerOf(response) {
-        const answer = {headers: {}, ...response.info()};
-        const isEncoded = Object.keys(answer.headers).some((name) => /^content-encoding$/i.test(name));
+        const info = {headers: {}, ...response.info()};
+        const isEncoded = Object.keys(info.headers).some((name) => /^content-encoding$/i.test(name));
         // iOS takes no notice of a write that fails.
         if (!isEncoded && fileAt(to).size < announcedBytes) {
             throw new Error('The download was not stored whole');
         }
-        return answer;
+        return info;
     }
-    return {answer: task.then(answerOf).finally(() => clearTimeout(timer)), cancel};
+    const answer = task.then(answerOf).catch((error) => Promise.reject(explainIfFull(error)));
+    return {answer: answer.finally(() => clearTimeout(timer)), cancel};
 }
 
 export const createDeviceTransfers = (files) => createTransfers(files, {send, receive});

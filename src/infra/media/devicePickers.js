@@ -2,6 +2,7 @@ import {errorCodes, keepLocalCopy, pick} from '@react-native-documents/picker';
 import {UIImagePickerPreferredAssetRepresentationMode, VideoExportPreset, launchImageLibraryAsync} from 'expo-image-picker';
 import {AppError} from 'core/errors';
 import {moveIn} from '../files/devicePaths';
+import {explainIfFull} from '../files/explainIfFull';
 import {savePicture} from './savePicture';
 
 const pickedDocument = ({uri, name, size}) => ({
@@ -11,7 +12,7 @@ const pickedDocument = ({uri, name, size}) => ({
         // The picked name is someone else's text, so it stays out of our paths.
         const [copy] = await keepLocalCopy({files: [{uri, fileName: 'picked'}], destination: 'cachesDirectory'});
         if (copy.status === 'error') {
-            throw new AppError('unreadable', "The file couldn't be read", {reason: 'If it is in cloud storage, download it first.'});
+            throw explainIfFull(new AppError('unreadable', "The file couldn't be read", {reason: 'If it is in cloud storage, download it first.'}));
         }
         await moveIn(copy.localUri, path);
     },

@@ -1,5 +1,6 @@
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {fitInside} from 'core/media/limits';
+import {explainIfFull} from '../files/explainIfFull';
 
 /**
  * Saves an address's or a native image's picture into the cache, upright and no larger than `side`.
@@ -20,6 +21,8 @@ export async function savePicture(source, {type, side = Infinity}) {
             picture = await render();
         }
         return await picture.saveAsync({format: type === 'png' ? SaveFormat.PNG : SaveFormat.JPEG, compress: 0.9});
+    } catch (error) {
+        throw explainIfFull(error);
     } finally {
         held.forEach((shared) => shared.release());
     }

@@ -31,7 +31,9 @@ export function createImports({store, files, pictures, network, newId, uploads, 
         }
         const type = facts.type === 'jpg' ? 'jpg' : 'png';
         const file = `still.${type}`;
-        const size = await pictures.makeStill(original, store.pathOf(id, file), {type, side: DISPLAY.side}).catch(() => Promise.reject(damaged('picture')));
+        const size = await pictures
+            .makeStill(original, store.pathOf(id, file), {type, side: DISPLAY.side})
+            .catch((error) => Promise.reject(error.code === 'diskFull' ? error : damaged('picture')));
         return {file, info: {...facts, ...size}};
     }
 
@@ -47,8 +49,11 @@ export function createImports({store, files, pictures, network, newId, uploads, 
         }
     }
 
-    // What was downloaded as the original of a remix's or a guest's asset is a reduced file.
-    const hashOfHeld = async (row) => row?.hasOriginal && (row.sha256 ?? files.sha256(store.pathOf(row.id, originalName(row))));
+    // A power cut can empty a file, and what was downloaded as the original of a remix's or a guest's asset is a reduced one.
+    async function isHeld(asset, sha256) {
+        const path = store.pathOf(asset.id, originalName(asset));
+        return (await files.size(path)) === asset.bytes && (await files.sha256(path)) === sha256;
+    }
 
     async function keep(asset, incoming, {sha256, sourceUrl, onProgress, signal}) {
         const {id, type, bytes, info} = asset;
@@ -89,7 +94,7 @@ export function createImports({store, files, pictures, network, newId, uploads, 
             onProgress?.(0.5);
             const known = await store.get(asset.id);
             newAssetId = known ? undefined : asset.id;
-            if ((await hashOfHeld(known)) !== sha256) {
+            if (!known?.hasOriginal || !(await isHeld(asset, sha256))) {
                 const address = uploadFields.shape.sourceUrl.safeParse(sourceUrl).data;
                 await keep(asset, incoming, {sha256, sourceUrl: address, onProgress: between(0.5, 1), signal});
             }

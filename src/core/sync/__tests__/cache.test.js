@@ -1,7 +1,8 @@
 import {makeGlb} from '../../../../test/support/fixtures.js';
 import {cube} from '../../../../test/support/sceneParts.js';
+import {addRecord, removeRecord} from '../../scene/index.js';
 import {planEviction} from '../eviction.js';
-import {withTwoDevices} from './twoDevices.js';
+import {edit, open, withTwoDevices} from './twoDevices.js';
 
 test('the least recently used go first, and an asset goes with its last user', () => {
     const item = (id, usedAt, assetIds) => ({id, usedAt, assetIds, bytes: 1});
@@ -43,5 +44,30 @@ test(
         await phone.sync.fetchFiles(made.Evicted.sceneId);
         expect((await phone.library.summary(made.Evicted.sceneId)).onDevice).toBe(true);
         expect(await phone.assets.list()).toHaveLength(4);
+    }),
+);
+
+test(
+    'a file that the server took but no save named stays for an undo, and for a side set aside',
+    withTwoDevices(async ({server, user, phone, tablet, sceneId}) => {
+        const {scene, close} = await open(tablet, sceneId);
+        await edit(phone, sceneId, [addRecord('objects', cube(3))]);
+        await phone.sync.flush(sceneId);
+        const model = cube(4, {kind: 'model', assetId: (await tablet.assets.importBytes(await makeGlb())).id});
+        scene.apply([addRecord('objects', model)]);
+        await expect(tablet.sync.flush(sceneId)).rejects.toMatchObject({code: 'conflict'});
+        server.state.assets.clear();
+        tablet.setOnline(false);
+
+        const {inverse} = scene.apply([removeRecord(model.id)]);
+        await tablet.cache.clear();
+        scene.apply(inverse, {source: 'undo'});
+        await close();
+        await tablet.conflicts.resolve(sceneId, {choice: 'keepOther', version: 2});
+        await tablet.cache.clear();
+
+        tablet.setOnline(true);
+        await tablet.sync.flush(sceneId);
+        expect((await user.get(`/assets/${model.assetId}`)).status).toBe(200);
     }),
 );

@@ -90,7 +90,7 @@ test(
 );
 
 test(
-    'a scene whose asset is refused says which, holds up no other, and goes once the object is taken',
+    'a scene whose asset is refused says which, holds up no other, doesn’t keep sending it, and goes once the file is taken',
     withTwoDevices(async ({server, phone, tablet, sceneId}) => {
         const asset = await phone.assets.importBytes(await makeGlb());
         server.switches.refuse = {status: 413, match: /^POST \/assets/};
@@ -98,6 +98,15 @@ test(
         await phone.sync.push(sceneId);
         expect(await phone.library.summary(sceneId)).toMatchObject({syncState: 'pending', problem: '“Truck” can’t be uploaded. Unsupported or too large'});
         expect(await phone.sync.flush(await phone.library.create({title: 'Other'}))).toEqual({version: 1});
+
+        const uploads = () => server.requests.filter((line) => line === 'POST /assets').length;
+        const before = uploads();
+        const {scene} = await phone.library.open(sceneId);
+        scene.apply(move(1, 1));
+        await phone.sync.pull();
+        await phone.timers.fire();
+        await phone.sync.pull();
+        expect(uploads()).toBe(before);
 
         server.switches.refuse = null;
         await phone.sync.flush(sceneId);
@@ -186,5 +195,53 @@ test(
         scene.apply(move(1, 1));
         await phone.sync.flush(sceneId);
         expect((await onServer()).objects[1].lastError).toBe('Too slow');
+    }),
+);
+
+test(
+    'a save that the account has no room for stays on the device, and says why',
+    withTwoDevices(async ({phone, sceneId, onServer}) => {
+        const full = {ok: false, status: 413, body: {error: {code: 'storage_full', message: 'Your account is full.'}}};
+        Object.assign(phone, {cacheLimit: 0, carry: ({method, send}) => (method === 'PUT' ? full : send())});
+        await edit(phone, sceneId, move(1, 3));
+        await phone.sync.push(sceneId);
+        await phone.cache.clear();
+        expect(await phone.library.summary(sceneId)).toMatchObject({syncState: 'pending', problem: 'Saved on this device only. Your account is full.'});
+
+        phone.carry = ({send}) => send();
+        await phone.restart();
+        await phone.sync.pull();
+        await waitFor(async () => (await onServer()).objects[0].position[0] === 3);
+    }),
+);
+
+test(
+    'a clock that runs ahead doesn’t keep a synced scene at the top',
+    withTwoDevices(async ({phone, sceneId}) => {
+        await phone.store.update(sceneId, {editedAt: Date.now() * 2});
+        await phone.sync.pull();
+        expect((await phone.library.summary(sceneId)).editedAt).toBeLessThanOrEqual(Date.now());
+    }),
+);
+
+test(
+    'of many scenes, only the newest and those that the Library shows get their pictures',
+    withTwoDevices(async ({phone}) => {
+        const [thumbnail, at] = [await makeJpeg(), (number) => new Date(number * 1000).toISOString()];
+        const scenes = Array.from({length: 200}, (_, n) => ({
+            id: id(n),
+            title: `Scene ${n}`,
+            version: 1,
+            deleted: false,
+            thumbnailKey: 'key',
+            createdAt: at(n),
+            updatedAt: at(n),
+        }));
+        phone.carry = ({path}) => ({ok: true, body: path === '/scenes' ? {scenes, cursor: '999'} : thumbnail});
+        const pictured = async (number) => Boolean((await phone.library.summary(id(number))).thumbnail);
+        await phone.sync.pull();
+        await phone.library.list({search: 'Scene 50', sort: 'title'});
+        await waitFor(() => pictured(50));
+        expect([await pictured(199), await pictured(51)]).toEqual([true, false]);
     }),
 );

@@ -18,7 +18,7 @@ let home;
 
 beforeEach(() => {
     home = mkdtempSync(`${tmpdir()}/app folder `);
-    Paths.document = pathToFileURL(home).href;
+    Object.assign(Paths, {document: pathToFileURL(home).href, availableDiskSpace: 2 ** 30});
     jest.clearAllMocks();
 });
 afterEach(() => rmSync(home, {recursive: true}));
@@ -116,6 +116,14 @@ test('only a whole 200 answer becomes the file', async () => {
     await expect(download({refusePages: true})).rejects.toMatchObject({code: 'offline'});
 
     expect([await files.list('downloading'), await textAt('a/film')]).toEqual([[], 'kept']);
+});
+
+test('a download that fills the disk says so', async () => {
+    serve('half', {status: 200}, () => {
+        Paths.availableDiskSpace = 0;
+        throw new Error('Download interrupted.');
+    });
+    await expect(transfers.download({url: ADDRESS, to: 'a/film'})).rejects.toMatchObject({code: 'diskFull'});
 });
 
 test('an upload that a Wi-Fi network’s sign-in page answers hasn’t arrived', async () => {

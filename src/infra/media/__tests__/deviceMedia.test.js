@@ -16,6 +16,7 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({ImageManipulator: {manipulate: jest.fn()}, SaveFormat: {JPEG: 'jpeg', PNG: 'png'}}));
 jest.mock('expo-video', () => ({createVideoPlayer: jest.fn()}));
+jest.mock('expo-file-system', () => ({Paths: {}}));
 jest.mock('../../files/devicePaths', () => ({moveIn: jest.fn()}));
 
 const pickers = createDevicePickers();
