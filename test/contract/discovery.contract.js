@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+import {detailSchema} from '../../server/discovery/listings.js';
 import {makePng} from '../support/fixtures.js';
 import {publishScene, reportAsEach, signUpMany} from '../support/publication.js';
 import {cube} from '../support/sceneParts.js';
@@ -5,6 +7,8 @@ import {cube} from '../support/sceneParts.js';
 export const describeContract = (server) =>
     describe('discovery', () => {
         const titlesFound = async (reader, query) => (await reader.must.get('/discovery', {query})).items.map(({title}) => title);
+        const makeModerator = ({id, email}) =>
+            server.state ? (server.state.users.get(email).user.role = 'moderator') : server.sql("UPDATE users SET role = 'moderator' WHERE id = $1", [id]);
 
         test('a published scene is found and collected, and counts once for each user', async () => {
             const [ann, bob] = await signUpMany(server, 2);
@@ -56,7 +60,7 @@ export const describeContract = (server) =>
             expect((await bob.must.get('/collection')).items).toMatchObject([{id: publication.id, status: 'removed'}]);
         });
 
-        test('five different reporters hide a publication, whatever its author then does', async () => {
+        test('five different reporters hide a publication, whatever its author then does, until a moderator decides', async () => {
             const [ann, last, ...others] = await signUpMany(server, 6);
             const publication = await publishScene(ann);
             await reportAsEach([...others, ...others], publication);
@@ -68,5 +72,49 @@ export const describeContract = (server) =>
             expect((await publication.again()).body.status).toBe('hidden');
             expect((await last.get(publication.path)).status).toBe(404);
             expect(await titlesFound(ann, {authorId: ann.id})).toEqual([]);
+            expect((await ann.must.get('/publications')).items).toMatchObject([{status: 'hidden'}]);
+
+            expect((await last.get('/moderation')).status).toBe(404);
+            await makeModerator(last);
+            expect((await last.must.get('/moderation')).items).toMatchObject([{id: publication.id, reports: {spam: 5}}]);
+            await last.must.post(`/moderation/${publication.id}`, {decision: 'restore'});
+            await reportAsEach(others, publication);
+            expect([(await last.must.get('/moderation')).items, await titlesFound(ann, {authorId: ann.id})]).toEqual([[], ['Desk']]);
+
+            await last.must.post(`/moderation/${publication.id}`, {decision: 'remove'});
+            expect(await ann.must.get(`${publication.scene.path}/publication`)).toMatchObject({status: 'removed', review: 'removed'});
+            expect((await publication.again()).status).toBe(403);
+        });
+
+        test('a remix is the caller’s own copy, with its assets and a credit, unless the author forbids it', async () => {
+            const [ann, bob] = await signUpMany(server, 2);
+            const picture = cube(1, {assetId: (await ann.must.upload(await makePng())).id});
+            const source = await publishScene(ann, {title: 'Source'}, {objects: [picture]});
+            const sceneId = randomUUID();
+            await bob.must.post(`${source.path}/remix`, {sceneId});
+            await bob.must.post(`${source.path}/remix`, {sceneId});
+            expect(await bob.must.get(`/scenes/${sceneId}`)).toMatchObject({title: 'Source', version: 1, objects: [picture]});
+            expect((await bob.get(`/assets/${picture.assetId}`)).status).toBe(200);
+            const published = detailSchema.parse(await bob.must.post('/publications', {sceneId, title: 'Mine', visibility: 'link'}));
+            expect(published.remixedFrom).toEqual({title: 'Source', authorName: ann.displayName, publicationId: source.id});
+
+            await source.again({allowRemix: false});
+            expect((await bob.post(`${source.path}/remix`, {sceneId: randomUUID()})).status).toBe(403);
+        });
+
+        test('blocking an author takes their scenes and tags out of the caller’s Discovery', async () => {
+            const [ann, bob] = await signUpMany(server, 2);
+            await publishScene(ann, {tags: ['a-tag']});
+            const seen = async () => [
+                (await bob.must.get(`/authors/${ann.id}`)).blocked,
+                (await bob.must.get('/blocks')).authors,
+                (await bob.must.get('/discovery/tags')).tags.includes('a-tag'),
+                await titlesFound(bob, {tag: 'a-tag'}),
+            ];
+            await bob.must.put(`/blocks/${ann.id}`);
+            expect(await seen()).toEqual([true, [{id: ann.id, displayName: ann.displayName}], false, []]);
+            await bob.must.delete(`/blocks/${ann.id}`);
+            expect(await seen()).toEqual([false, [], true, ['Desk']]);
+            expect([(await ann.put(`/blocks/${ann.id}`)).status, (await ann.get(`/authors/${bob.id}`)).status]).toEqual([400, 404]);
         });
     });

@@ -140,6 +140,17 @@ export const describeContract = (server) =>
             expect((await ann.get(`${scene.path}/history/3`)).status).toBe(404);
         });
 
+        test('clearing History erases a deleted scene, and refuses a save that was built on it', async () => {
+            const owner = await server.signUp();
+            const scene = await createRemoteScene(owner, {objects: [cube(1)]});
+            const {version} = await scene.remove();
+            const before = await owner.must.get('/account/storage');
+            expect((await owner.must.delete('/account/history')).sceneBytes).toBeLessThan(before.sceneBytes);
+            expect((await owner.must.get('/deleted-scenes')).scenes).toEqual([]);
+            expect((await scene.put({baseVersion: version, objects: [cube(2)]})).status).toBe(409);
+            expect(await scene.read({includeDeleted: true, sinceVersion: 1})).toMatchObject({deleted: true, full: true, objects: []});
+        });
+
         test('no one else can see or change a scene', async () => {
             const [{path, read}, bob] = await Promise.all([createRemoteScene(ann), server.signUp()]);
             const save = (baseVersion) => ({baseVersion, saveId: randomUUID(), title: 'Taken'});

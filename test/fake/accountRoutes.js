@@ -1,76 +1,56 @@
-import {randomUUID} from 'node:crypto';
-import {httpError, unauthorized} from '../../server/http/errors.js';
-import {accountDeletionSchema, refreshSchema, signInSchema, signUpSchema} from '../../src/core/account/schema.js';
+import {notFound} from '../../server/http/errors.js';
+import {accountDeletionSchema, passwordChangeSchema, profileSchema} from '../../src/core/account/schema.js';
+import {MB} from '../../src/core/limits.js';
+import {checkPassword, removeWhere, signOutAll} from './fakeAccounts.js';
+import {clearHistory} from './fakeScenes.js';
 
-/** `state.users` holds `{user, password}` by e-mail, and `state.callers` holds `{user, device, refreshToken}` by access token. */
-export function addRoutes({route, state: {users, callers, scenes, assets}}) {
-    const removeWhere = (map, isUnwanted) => map.forEach((value, key) => isUnwanted(value) && map.delete(key));
+// It is only reported. The 413 switch stands for a full account.
+const QUOTA_BYTES = 1024 * MB;
 
-    function issueTokens({user, device}) {
-        const tokens = {accessToken: randomUUID(), refreshToken: randomUUID()};
-        callers.set(tokens.accessToken, {user, device, refreshToken: tokens.refreshToken});
-        return tokens;
+export function addRoutes({route, state}) {
+    const {users, callers, scenes, assets} = state;
+    const ownedBy = (user, map) => [...map.values()].filter(({ownerId}) => ownerId === user.id);
+    const devicesOf = (user) => [...new Set([...callers.values()].flatMap((caller) => (caller.user === user ? caller.device : [])))];
+
+    const storageOf = ({user}) => ({
+        usedBytes: ownedBy(user, assets).reduce((sum, {bytes}) => sum + bytes, 0),
+        sceneBytes: ownedBy(user, scenes).reduce((sum, {versions, oldestVersion}) => sum + JSON.stringify(versions.slice(oldestVersion - 1)).length, 0),
+        quotaBytes: QUOTA_BYTES,
+        sceneQuotaBytes: QUOTA_BYTES,
+    });
+
+    function clearAllHistory({user}) {
+        ownedBy(user, scenes).forEach(clearHistory);
+        return storageOf({user});
     }
 
-    const signIn = (user, device = {kind: 'other', name: 'Unnamed device'}) => ({user, ...issueTokens({user, device: {id: randomUUID(), ...device}})});
+    function changePassword({user, device, body}) {
+        checkPassword(state, {...user, password: body.currentPassword}, {field: 'currentPassword'}).password = body.newPassword;
+        signOutAll(state, user, device);
+    }
 
-    route({
-        method: 'post',
-        path: '/auth/signup',
-        auth: 'none',
-        body: signUpSchema,
-        status: 201,
-        handler({body: {email, password, displayName, device}}) {
-            if (users.has(email)) {
-                throw httpError(409, 'email_taken', 'That e-mail already has an account', {field: 'email'});
-            }
-            const user = {id: randomUUID(), email, displayName, role: 'member', createdAt: new Date()};
-            users.set(email, {user, password});
-            return signIn(user, device);
-        },
-    });
+    const listDevices = ({user, device}) => ({devices: devicesOf(user).map((each) => ({...each, ...state.deviceTimes.get(each), current: each === device}))});
 
-    route({
-        method: 'post',
-        path: '/auth/login',
-        auth: 'none',
-        body: signInSchema,
-        handler({body: {email, password, device}}) {
-            if (users.get(email)?.password !== password) {
-                throw httpError(401, 'wrong_password', 'Wrong password', {field: 'password'});
-            }
-            return signIn(users.get(email).user, device);
-        },
-    });
+    function signOutDevice({user, params}) {
+        if (!devicesOf(user).some(({id}) => id === params.id)) {
+            throw notFound('That device');
+        }
+        removeWhere(callers, ({device}) => device.id === params.id);
+    }
 
-    route({
-        method: 'post',
-        path: '/auth/refresh',
-        auth: 'none',
-        body: refreshSchema,
-        handler({body}) {
-            const caller = [...callers.values()].find(({refreshToken}) => refreshToken === body.refreshToken);
-            if (!caller) {
-                throw unauthorized();
-            }
-            removeWhere(callers, (other) => other !== caller && other.device === caller.device);
-            return issueTokens(caller);
-        },
-    });
+    function deleteAccount({user, body}) {
+        checkPassword(state, {...user, ...body});
+        users.delete(user.email);
+        signOutAll(state, user);
+        [scenes, assets].forEach((map) => removeWhere(map, ({ownerId}) => ownerId === user.id));
+    }
 
-    route({method: 'post', path: '/auth/logout', handler: ({device}) => removeWhere(callers, (caller) => caller.device === device)});
-
-    route({
-        method: 'delete',
-        path: '/account',
-        body: accountDeletionSchema,
-        handler({user, body}) {
-            if (users.get(user.email).password !== body.password) {
-                throw httpError(403, 'wrong_password', 'Wrong password', {field: 'password'});
-            }
-            users.delete(user.email);
-            removeWhere(callers, (caller) => caller.user === user);
-            [scenes, assets].forEach((map) => removeWhere(map, ({ownerId}) => ownerId === user.id));
-        },
-    });
+    route({method: 'get', path: '/account', handler: ({user}) => user});
+    route({method: 'patch', path: '/account', body: profileSchema, handler: ({user, body}) => Object.assign(user, body)});
+    route({method: 'delete', path: '/account', body: accountDeletionSchema, handler: deleteAccount});
+    route({method: 'put', path: '/account/password', body: passwordChangeSchema, handler: changePassword});
+    route({method: 'get', path: '/account/devices', handler: listDevices});
+    route({method: 'delete', path: '/account/devices/:id', handler: signOutDevice});
+    route({method: 'get', path: '/account/storage', handler: storageOf});
+    route({method: 'delete', path: '/account/history', handler: clearAllHistory});
 }

@@ -4,11 +4,11 @@ import {byId, changesBetween} from '../../src/core/sync/changes.js';
 import {outlineChanges} from '../../src/core/sync/describe.js';
 import {SAVE_BODY_BYTES, editsFromWire, setAsideBody} from '../../src/core/sync/wire.js';
 import {missingAssetsOf} from './assetRoutes.js';
-import {findScene, latestOf, summaryOf} from './fakeScenes.js';
+import {findScene, isRestorable, summaryOf} from './fakeScenes.js';
 
-function keptOf({versions, sides}) {
+function keptOf({versions, oldestVersion, sides}) {
     const numbered = versions.map((kept, index) => ({...kept, id: String(index + 1), version: index + 1, base: versions[index - 1]?.entries}));
-    return [...sides.values(), ...numbered].sort((a, b) => b.version - a.version);
+    return [...sides.values(), ...numbered.slice(oldestVersion - 1)].sort((a, b) => b.version - a.version);
 }
 
 function itemOf({id, version, cause, device, createdAt, entries, base = []}) {
@@ -63,6 +63,6 @@ export function addRoutes({route, state}) {
     route({
         method: 'get',
         path: '/deleted-scenes',
-        handler: ({user}) => ({scenes: [...state.scenes.values()].filter((scene) => scene.ownerId === user.id && latestOf(scene).deleted).map(summaryOf)}),
+        handler: ({user}) => ({scenes: [...state.scenes.values()].filter((scene) => scene.ownerId === user.id && isRestorable(scene)).map(summaryOf)}),
     });
 }

@@ -33,7 +33,8 @@ export function addRoutes({route, state}) {
         method: 'get',
         path: '/scenes',
         query: listQuery,
-        handler({user, query}) {
+        handler({user, device, query}) {
+            state.deviceTimes.get(device).lastSyncAt = new Date();
             const since = Number(query.since ?? 0);
             const changed = [...state.scenes.values()].filter(({ownerId, tick}) => ownerId === user.id && tick > since).sort((a, b) => a.tick - b.tick);
             return {scenes: changed.map(summaryOf), cursor: String(changed.at(-1)?.tick ?? since), hasMore: false};
@@ -47,7 +48,7 @@ export function addRoutes({route, state}) {
         handler(call) {
             const scene = find(call, call.query);
             const {entries} = latestOf(scene);
-            const earlier = scene.versions[call.query.sinceVersion - 1];
+            const earlier = call.query.sinceVersion >= scene.oldestVersion && scene.versions[call.query.sinceVersion - 1];
             const assets = assetIdsOf(entries).map((id) => ({id, type: assetOf(call.user, id).type, bytes: assetOf(call.user, id).bytes}));
             return {
                 ...summaryOf(scene),

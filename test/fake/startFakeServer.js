@@ -25,7 +25,7 @@ const REFUSALS = {
 export async function startFakeServer() {
     const switches = {offline: false, slow: 0, refuse: null};
     const requests = [];
-    const state = {users: new Map(), callers: new Map(), scenes: new Map(), assets: new Map()};
+    const state = {users: new Map(), callers: new Map(), deviceTimes: new Map(), mail: [], scenes: new Map(), assets: new Map(), publications: new Map()};
     const app = express();
     const server = createServer(app);
     const upgraded = new Set();
@@ -51,11 +51,16 @@ export async function startFakeServer() {
         next();
     });
 
-    const route = (definition) =>
-        app[definition.method](
-            definition.path,
+    const paths = {};
+    function route(definition) {
+        const {method, path} = definition;
+        (paths[path.replace(/:(\w+)/g, '{$1}')] ??= {})[method] = {};
+        app[method](
+            path,
             middlewareOf(withDefaults(definition), (token) => state.callers.get(token)),
         );
+    }
+    route({method: 'get', path: '/openapi.json', auth: 'none', handler: () => ({paths})});
     route({method: 'get', path: '/health', auth: 'none', handler: () => ({status: 'ok'})});
     for (const file of readdirSync(import.meta.dirname).filter((name) => name.endsWith('Routes.js'))) {
         const path = `./${file}`;
@@ -71,6 +76,7 @@ export async function startFakeServer() {
         state,
         switches,
         requests,
+        mail: {next: async (address) => state.mail.findLast(({to}) => to === address)},
         anonymous: createApiClient(url),
         signUp: (details) => signUp(url, details),
         signIn: (user, device) => signIn(url, user, device),

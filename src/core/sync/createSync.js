@@ -99,7 +99,12 @@ export function createSync(parts) {
         flush,
         /** Syncs everything. Resolves once the list is fresh; the scenes carry on behind it. */
         pull: () => list.now(),
-        /** The same, for triggers that have no one to tell of a failure. */
+        /** The same, and sends again what was refused, for when the user may have made room. */
+        retryAll() {
+            refusals.clear();
+            return list.now();
+        },
+        /** Like `pull`, for triggers that have no one to tell of a failure. */
         wake: () => list.nudge(),
         /** Syncs one scene now. It never rejects: a failure shows in the scene's summary. */
         push: scenes.nudge,

@@ -51,7 +51,7 @@ export function useSceneList({search, sort}) {
 
     async function refresh() {
         setRefreshing(true);
-        await sync.pull().catch(toast.error);
+        await sync.retryAll().catch(toast.error);
         await refetch();
         setRefreshing(false);
     }

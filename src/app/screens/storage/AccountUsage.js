@@ -2,21 +2,22 @@ import {StyleSheet} from 'react-native';
 import {useQuery} from '@tanstack/react-query';
 import {HISTORY_DAYS} from 'core/sync/wire';
 import {Card, Column, ListRow, Section, useDialogs, useToast} from 'app/components';
-import {usePorts} from 'app/providers/PortsProvider';
+import {useServices} from 'app/providers/ServicesProvider';
 import {useAction} from 'app/screens/discovery/useAction';
 import {Meter} from './Meter';
 
 /** The account's share of the server. Without a connection it is left out. */
 export function AccountUsage() {
-    const {api} = usePorts();
+    const {ports, sync} = useServices();
     const dialogs = useDialogs();
     const toast = useToast();
-    const {data, refetch} = useQuery({queryKey: ['accountStorage'], queryFn: () => api.get('/account/storage')});
+    const {data, refetch} = useQuery({queryKey: ['accountStorage'], queryFn: () => ports.api.get('/account/storage')});
     const clearing = useAction(async () => {
         const message = 'All earlier versions, and the scenes in Recently deleted, are erased for good. The scenes in your Library stay as they are.';
         if (await dialogs.confirm({title: 'Clear History?', message, confirmLabel: 'Clear', destructive: true})) {
-            await api.delete('/account/history').finally(refetch);
+            await ports.api.delete('/account/history').finally(refetch);
             toast.show('History cleared');
+            await sync.retryAll();
         }
     });
 
