@@ -1,4 +1,4 @@
-import {PlaneGeometry, Vector3} from 'three';
+import {CylinderGeometry, PlaneGeometry, Vector3} from 'three';
 import {createRandom} from '../support/random.js';
 import {createLab, leanOf, turnAbout} from './lab.js';
 
@@ -28,6 +28,27 @@ export function slidingAngle() {
         degrees += 0.25;
     }
     return degrees;
+}
+
+/** The speed of a round shape after rolling down a 20° slope, as a share of what it would have reached by sliding freely. */
+export function rollingShare(type) {
+    const lab = createLab({floor: false});
+    const rotation = turnAbout([0, 0, 1], 20);
+    const at = new Vector3(0, 0.3, 0).applyQuaternion(rotation).toArray();
+    lab.box([20, 0.2, 2], [0, 0, 0], {body: 'static', rotation});
+    const body = type === 'ball' ? lab.ball(0.4, at) : lab.cylinder([0.4, 0.8, 0.4], at, {rotation: turnAbout([1, 0, 0], 90)});
+    lab.run(1);
+    return body.velocity.length() / (9.81 * Math.sin(Math.PI / 9));
+}
+
+/** The seconds in which a ball swings to and fro in a model of a half-pipe, with its centre 1 m from the pipe's. */
+export function swingPeriod() {
+    const lab = createLab();
+    const turns = [];
+    lab.mesh(new CylinderGeometry(1.1, 1.1, 1, 200, 1, true).rotateX(Math.PI / 2), [0, 2, 0]);
+    const ball = lab.ball(0.2, [0.28, 1.041, 0]);
+    lab.run(5, () => ball.velocity.x > 0 !== (turns.length % 2 === 1) && turns.push(lab.world.time));
+    return turns[2] - turns[0];
 }
 
 export function reboundShare(kind, drop) {

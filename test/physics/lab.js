@@ -1,7 +1,8 @@
 import {Quaternion, Vector3} from 'three';
 import {RigidBody} from '../../src/core/physics/RigidBody.js';
 import {MeshShape} from '../../src/core/physics/shapes/MeshShape.js';
-import {SOLIDS} from '../../src/core/physics/shapes/solids.js';
+import {FITTED_SHAPES, ROUND_HULLS} from '../../src/core/physics/shapes/fittedShapes.js';
+import {createHullMaker} from '../../src/core/physics/shapes/hullShape.js';
 import {coarsen, joinMeshes} from '../../src/core/physics/shapes/surfaces.js';
 import {STEP_SECONDS, createWorld} from '../../src/core/physics/world.js';
 
@@ -27,9 +28,11 @@ export function createLab(settings) {
     return {
         world,
         add,
-        box: (size, at, physics) => add(SOLIDS.box(new Vector3(...size)), at, physics),
-        cylinder: (size, at, physics) => add(SOLIDS.cylinder(new Vector3(...size)), at, physics),
-        ball: (width, at, physics) => add(SOLIDS.sphere(new Vector3(width, width, width)), at, physics),
+        box: (size, at, physics) => add(FITTED_SHAPES.box(new Vector3(...size)), at, physics),
+        cylinder: (size, at, physics) => add(FITTED_SHAPES.cylinder(new Vector3(...size)), at, physics),
+        ball: (width, at, physics) => add(FITTED_SHAPES.sphere(new Vector3(width, width, width)), at, physics),
+        round: (type, size, at, physics) => add(ROUND_HULLS[type](new Vector3(...size), {hole: 0.6}), at, physics),
+        hull: (points, at, physics) => add(createHullMaker(points)(new Vector3(1, 1, 1)).shape, at, physics),
         mesh(geometry, at, physics) {
             geometry.computeBoundingBox();
             return add(new MeshShape(geometry.boundingBox, () => coarsen(joinMeshes([{geometry}], new Vector3(1, 1, 1)))), at, {body: 'static', ...physics});

@@ -1,23 +1,30 @@
-import {Body, Material, Quaternion, Vec3} from 'cannon-es';
-import {CONTACT_MARGIN, createCollider} from './collision/colliders.js';
-import {createFrame, setAxes} from './collision/frames.js';
-import {innerRadiusOf, massPropertiesOf} from './massProperties.js';
-import {createMotion, fly, setInertia} from './solver/motion.js';
+import {Body, Material, Vec3} from 'cannon-es';
+import {createCollider} from './collision/colliders.js';
+import {createFrame, setAxes, turnBy} from './collision/frames.js';
+import {massPropertiesOf} from './massProperties.js';
+import {innerRadiusOf} from './shapes/solidOf.js';
+import {LEAST_LEEWAY, createMotion, fly, noteVelocity, setInertia} from './solver/motion.js';
+import {tumble} from './solver/tumble.js';
 
 const {sqrt} = Math;
 const TYPES = {static: Body.STATIC, dynamic: Body.DYNAMIC, kinematic: Body.KINEMATIC};
-const WEIGHTLESS = {centre: {x: 0, y: 0, z: 0}, inverseInertia: new Array(9).fill(0)};
+const {DYNAMIC, SLEEPING} = Body;
 
 // In metres and radians a second. Contacts can't follow a corner that swings much faster.
 const TOP_SPEED = 200;
 const TOP_SPIN = {ball: 2000, other: 60};
+// In radians a step.
+const LEAST_TUMBLE = 0.005;
+const MOST_LED = 0.2;
+// As a share of the step. Half would neither add to rocking nor damp it.
+const LEAD = 0.75;
 
 const axes = createFrame();
-const turn = new Quaternion();
 const offset = new Vec3();
 
 function limit(vector, most) {
-    const length = vector.length();
+    const {x, y, z} = vector;
+    const length = sqrt(x * x + y * y + z * z);
     if (length > most) {
         vector.scale(most / length, vector);
     }
@@ -40,30 +47,54 @@ export class RigidBody extends Body {
             linearDamping: 0,
             angularDamping: 0,
         });
-        const {centre, inverseInertia} = isDynamic ? massPropertiesOf(parts) : WEIGHTLESS;
-        this.centre = new Vec3().copy(centre);
-        this.unitInverseInertia = inverseInertia;
+        this.build = isDynamic ? massPropertiesOf(parts) : null;
+        this.centre = isDynamic ? new Vec3().copy(this.build.centre) : new Vec3();
         this.hasGravity = gravity;
-        this.canMove = body !== 'static';
         this.wasPlaced = true;
         this.bedfellows = [this];
+        // For each body that it touches with several shapes, how many pairs of them touch.
         this.touches = new Map();
-        this.motion = createMotion(this);
-        this.motion.leeway = Math.max(2 * CONTACT_MARGIN, Math.min(...parts.map(({shape}) => innerRadiusOf(shape))));
+        const motion = (this.motion = createMotion(this));
         this.colliders = parts.map(({shape, position, rotation}, index) => {
             this.addShape(shape, new Vec3().copy(position).vsub(this.centre), rotation);
             return createCollider(this, shape, this.shapeOffsets[index], this.shapeOrientations[index]);
         });
-        this.isBall = parts.length === 1 && this.colliders[0].radius > 0;
+        const [{shape, isCentred}] = this.colliders;
+        const rounds = this.colliders.filter(({solid}) => solid && !solid.vertices);
+        this.isBall = parts.length === 1 && shape.radius > 0 && isCentred;
+        this.isRound = isDynamic && rounds.length > 0 && !this.isBall;
+        motion.isFixed = body === 'static';
+        motion.reach = this.boundingRadius;
+        motion.leeway = Math.max(LEAST_LEEWAY, Math.min(...this.shapes.map(innerRadiusOf)));
+        motion.ballRadius = this.isBall ? shape.radius : 0;
+        motion.rollingRadius = Math.max(0, ...rounds.map(({half, radius}) => (half ? Math.min(half.x, half.z) : radius)));
     }
+
+    /** cannon-es would work out an inertia from the bounding box for each shape that is added. `build` has the true one. */
+    updateMassProperties() {}
 
     /** Puts the object's origin at a pose, without passing through the space between. */
     place({position, rotation}) {
-        this.world?.broadphase.wakeAround(this);
+        if (this.world) {
+            this.world.broadphase.hasLeavers = true;
+        }
         this.quaternion.copy(rotation);
         this.quaternion.vmult(this.centre, offset).vadd(position, this.position);
         this.wasPlaced = true;
         this.wakeUp();
+    }
+
+    /** A static body that starts to move has no pairs with other still ones yet, and balls have taken it to be fixed. */
+    unfix() {
+        if (this.motion.isFixed) {
+            this.motion.isFixed = false;
+            this.wasPlaced = true;
+            this.colliders.forEach((collider) => (collider.hasNewBounds = true));
+        }
+    }
+
+    isTooFast() {
+        return this.velocity.lengthSquared() > TOP_SPEED * TOP_SPEED || this.angularVelocity.lengthSquared() > TOP_SPIN.other * TOP_SPIN.other;
     }
 
     /** Writes the pose of the object's origin into three's types. */
@@ -80,11 +111,13 @@ export class RigidBody extends Body {
     }
 
     wakeUp() {
-        const sleepers = this.sleepState === Body.SLEEPING ? this.bedfellows : [this];
-        sleepers.forEach((body) => {
-            Body.prototype.wakeUp.call(body);
-            body.motion.stillFor = 0;
-        });
+        this.motion.stillFor = 0;
+        if (this.sleepState === SLEEPING) {
+            this.bedfellows.forEach((body) => {
+                Body.prototype.wakeUp.call(body);
+                body.motion.stillFor = 0;
+            });
+        }
     }
 
     /** Notes whether a pair of colliders touches. Returns true if their bodies didn't touch anywhere before. */
@@ -93,8 +126,16 @@ export class RigidBody extends Body {
             return false;
         }
         const other = pair.b.body;
-        const count = (this.touches.get(other) ?? 0) + (isTouching ? 1 : -1);
+        const change = isTouching ? 1 : -1;
         pair.isTouching = isTouching;
+        if (!this.isTrigger && !other.isTrigger) {
+            this.motion.touching += change;
+            other.motion.touching += change;
+        }
+        if (this.colliders.length + other.colliders.length === 2) {
+            return isTouching;
+        }
+        const count = (this.touches.get(other) ?? 0) + change;
         if (count > 0) {
             this.touches.set(other, count);
             other.touches.set(this, count);
@@ -107,64 +148,68 @@ export class RigidBody extends Body {
 
     /** Fills `motion` for a step. Returns whether the body moves, or has been moved. */
     beginStep(dt, gravity) {
-        const {motion, position, velocity, angularVelocity: spin, wasPlaced} = this;
-        const isDynamic = this.type === Body.DYNAMIC;
-        const hasMoved = wasPlaced || (!isDynamic && motion.travel + motion.turn > 0);
-        motion.isMoving = hasMoved || (isDynamic ? this.sleepState !== Body.SLEEPING : this.canMove && !(velocity.isZero() && spin.isZero()));
-        if (!motion.isMoving) {
+        const {motion, velocity, angularVelocity: spin, wasPlaced} = this;
+        const isDynamic = this.type === DYNAMIC;
+        const isMoving =
+            wasPlaced || (isDynamic ? this.sleepState !== SLEEPING : !motion.isFixed && !(motion.pace === 0 && velocity.isZero() && spin.isZero()));
+        motion.isMoving = isMoving;
+        if (!isMoving) {
             return false;
         }
-        this.wasPlaced = false;
-        motion.overlaps = 0;
-        limit(velocity, TOP_SPEED);
-        motion.turn = limit(spin, this.isBall ? TOP_SPIN.ball : TOP_SPIN.other) * dt;
-        motion.lastTravel = wasPlaced ? Infinity : motion.lastTravel;
-        motion.gravity = isDynamic && this.hasGravity ? gravity.y : 0;
-        motion.x = position.x;
-        motion.y = position.y;
-        motion.z = position.z;
-        motion.vx = motion.vx0 = velocity.x;
-        motion.vy = motion.vy0 = velocity.y;
-        motion.vz = motion.vz0 = velocity.z;
-        motion.wx = motion.wx0 = spin.x;
-        motion.wy = motion.wy0 = spin.y;
-        motion.wz = motion.wz0 = spin.z;
-        const x = (motion.travelX = velocity.x * dt);
-        const y = (motion.travelY = (velocity.y + (this.touches.size > 0 ? 0 : (motion.gravity * dt) / 2)) * dt);
-        const z = (motion.travelZ = velocity.z * dt);
+        if (wasPlaced) {
+            this.wasPlaced = false;
+            motion.lastTravel = Infinity;
+        }
+        const {position, build} = this;
+        const turn = (motion.turn = limit(spin, this.isBall ? TOP_SPIN.ball : TOP_SPIN.other) * dt);
+        const pull = (motion.gravity = isDynamic && this.hasGravity ? gravity.y : 0);
+        motion.pace = limit(velocity, TOP_SPEED) + (turn * motion.reach) / dt;
+        motion.px = position.x;
+        motion.py = position.y;
+        motion.pz = position.z;
+        motion.wx = spin.x;
+        motion.wy = spin.y;
+        motion.wz = spin.z;
+        const x = (motion.travelX = (motion.vx = velocity.x) * dt);
+        const y = (motion.travelY = ((motion.vy = velocity.y) + (motion.touching > 0 ? 0 : (pull * dt) / 2)) * dt);
+        const z = (motion.travelZ = (motion.vz = velocity.z) * dt);
         motion.travel = sqrt(x * x + y * y + z * z);
         motion.dx = motion.dy = motion.dz = motion.rx = motion.ry = motion.rz = 0;
-        const invMass = isDynamic ? this.invMass : 0;
-        if (!this.isBall || motion.invMass !== invMass) {
+        if (!isDynamic) {
+            motion.invMass = motion.ixx = motion.ixy = motion.ixz = motion.iyy = motion.iyz = motion.izz = 0;
+            noteVelocity(motion);
+        } else if (!build.isEven || motion.invMass !== this.invMass) {
             setAxes(axes, this.quaternion);
-            setInertia(motion, invMass, this.unitInverseInertia, axes);
+            setInertia(motion, this.invMass, build.inverseInertia, axes);
+            if (turn > LEAST_TUMBLE && !build.isEven) {
+                tumble(motion, build.inertia, build.inverseInertia, axes, dt);
+            }
+        }
+        if (this.isRound) {
+            motion.lead = LEAD * dt * (turn < MOST_LED ? 1 : MOST_LED / turn);
         }
         return true;
     }
 
     integrate(dt) {
-        const {motion, position, quaternion} = this;
+        const {motion} = this;
         if (!motion.isMoving) {
-            motion.lastTravel = motion.lastTurn = motion.travel = motion.turn = motion.travelX = motion.travelY = motion.travelZ = 0;
+            if (motion.pace + motion.lastTravel + motion.lastTurn > 0) {
+                motion.lastTravel = motion.lastTurn = motion.pace = motion.travel = motion.turn = motion.travelX = motion.travelY = motion.travelZ = 0;
+            }
             return;
         }
-        if (this.type !== Body.DYNAMIC) {
+        const {position, quaternion, velocity, angularVelocity: spin} = this;
+        if (this.type !== DYNAMIC) {
             fly(motion, dt);
+        } else if (this.sleepState !== SLEEPING) {
+            velocity.set(motion.vx, motion.vy, motion.vz);
+            spin.set(motion.wx, motion.wy, motion.wz);
         }
         const {dx, dy, dz, rx, ry, rz} = motion;
-        const angle = sqrt(rx * rx + ry * ry + rz * rz);
-        if (this.sleepState !== Body.SLEEPING) {
-            this.velocity.set(motion.vx, motion.vy, motion.vz);
-            this.angularVelocity.set(motion.wx, motion.wy, motion.wz);
-        }
-        position.set(position.x + dx, position.y + dy, position.z + dz);
-        // A series for tan(angle / 2) / angle: sines differ from one JavaScript engine to the next.
-        const scale = 0.5 + (angle * angle) / 24 + (angle * angle * angle * angle) / 240;
-        turn.set(rx * scale, ry * scale, rz * scale, 1)
-            .mult(quaternion, quaternion)
-            .normalize();
+        position.set(motion.px + dx, motion.py + dy, motion.pz + dz);
         motion.lastTravel = sqrt(dx * dx + dy * dy + dz * dz);
-        motion.lastTurn = angle;
+        motion.lastTurn = turnBy(quaternion, rx, ry, rz);
         this.aabbNeedsUpdate = true;
     }
 }

@@ -1,18 +1,30 @@
-import {Body} from 'cannon-es';
-import {Quaternion, Vector3} from 'three';
+import {Body, Quaternion as Turn, Vec3} from 'cannon-es';
+import {Quaternion} from 'three';
 
-/** Makes a body kinematic, with the velocity that takes its object to a pose in one step, so that it pushes what is in its way. */
-export function driveTo(body, {position, rotation}, seconds) {
-    const {x, y, z, w} = body.quaternion;
-    const turn = rotation.clone().multiply(new Quaternion(-x, -y, -z, w));
-    const axis = new Vector3(turn.x, turn.y, turn.z).multiplyScalar(turn.w < 0 ? -1 : 1);
+const target = new Turn();
+const turn = new Turn();
+const centre = new Vec3();
+
+/**
+ * Makes a body kinematic, with the velocity that takes its object to a pose in one step, so that it pushes what is in its way.
+ * If nothing can move that fast, it jumps.
+ */
+export function driveTo(body, pose, seconds) {
+    const {velocity, angularVelocity} = body;
+    const {x, y, z, w} = target.copy(pose.rotation).mult(body.quaternion.conjugate(turn), turn);
+    const sine = Math.sqrt(x * x + y * y + z * z);
+    const rate = sine > 0 ? ((w < 0 ? -2 : 2) * Math.atan2(sine, w < 0 ? -w : w)) / (sine * seconds) : 0;
+    angularVelocity.set(x * rate, y * rate, z * rate);
+    target.vmult(body.centre, centre).vadd(pose.position, centre);
+    centre.vsub(body.position, velocity);
+    velocity.scale(1 / seconds, velocity);
     body.type = Body.KINEMATIC;
-    body.velocity.copy(new Vector3().copy(body.centre).applyQuaternion(rotation).add(position).sub(body.position).divideScalar(seconds));
-    body.angularVelocity.copy(axis.setLength((2 * Math.atan2(axis.length(), Math.abs(turn.w))) / seconds));
-    // A body that was static has no pairs with other still ones yet.
-    body.colliders.forEach((collider) => (collider.hasNewBounds ||= !body.canMove));
-    body.canMove = true;
+    body.unfix();
     body.wakeUp();
+    if (body.isTooFast()) {
+        body.place(pose);
+        halt(body);
+    }
 }
 
 /** A dynamic body carries on at the speed that it had. Any other stops. */

@@ -15,8 +15,10 @@ const BRINK = {below: 30, around: 300};
 const UP = new Vec3(0, 1, 0);
 const leaning = new Vec3();
 
-/** Turns what bodies do into Play's events: `hit`, `enter`, `fall` and `lost`. */
-export function createHappenings(play) {
+const uprightness = (body, {up}) => (body.isBall ? 1 : body.quaternion.vmult(up, leaning).y);
+
+/** Turns what bodies do into Play's events: `enter`, `fall`, `lost` and, if anything `hearsHits`, `hit`. */
+export function createHappenings(play, hearsHits) {
     const notes = new WeakMap();
     let bottom = -BRINK.below;
     let edge = BRINK.around;
@@ -27,23 +29,35 @@ export function createHappenings(play) {
     const carries = (body, other) => ancestorsOf(play.scene, idOf(other)).includes(idOf(body));
 
     function onCollide({target, body: other}) {
+        // Both bodies are told, and one speaks for the two.
+        if (!target.isTrigger && (other.isTrigger || target.index < other.index)) {
+            return;
+        }
         const isSettling = (isNew(target) || isNew(other)) && !hasMoved(target) && !hasMoved(other);
         if (isSettling || carries(target, other) || carries(other, target)) {
             return;
         }
-        if (other.isTrigger) {
-            play.emit({type: 'enter', objectId: idOf(target), otherId: idOf(other)});
-        } else if (!target.isTrigger && target.index > other.index) {
-            play.emit({type: 'hit', objectId: idOf(target), otherId: idOf(other)});
-        }
+        play.emit(
+            target.isTrigger ? {type: 'enter', objectId: idOf(other), otherId: idOf(target)} : {type: 'hit', objectId: idOf(target), otherId: idOf(other)},
+        );
+    }
+
+    function notePlaced(body) {
+        const note = notes.get(body);
+        note.placedAt = play.time;
+        note.isDown = uprightness(body, note) < FALLEN;
     }
 
     return {
-        /** Starts watching a body from where it has just been put. `rotation` is how its author stood it. */
+        notePlaced,
+        /** Starts watching a new body. `rotation` is how its author stood it. */
         watch(id, body, {x, y, z, w}) {
             const up = body.quaternion.clone().set(-x, -y, -z, w).vmult(UP);
-            notes.set(body, {id, up, start: body.position.clone(), placedAt: play.time, isDown: body.quaternion.vmult(up).y < FALLEN});
-            body.addEventListener(Body.COLLIDE_EVENT_NAME, onCollide);
+            notes.set(body, {id, up, start: body.position.clone(), placedAt: 0, isDown: false});
+            notePlaced(body);
+            if (hearsHits || body.isTrigger) {
+                body.addEventListener(Body.COLLIDE_EVENT_NAME, onCollide);
+            }
             bottom = Math.min(bottom, body.position.y - body.boundingRadius - BRINK.below);
             edge = Math.max(edge, body.position.length() + body.boundingRadius + BRINK.around);
         },
@@ -51,7 +65,7 @@ export function createHappenings(play) {
         /** Looks at a dynamic body after it has moved. */
         check(body) {
             const note = notes.get(body);
-            const upright = body.isBall ? 1 : body.quaternion.vmult(note.up, leaning).y;
+            const upright = uprightness(body, note);
             if (!note.isDown && upright < FALLEN) {
                 note.isDown = true;
                 play.emit({type: 'fall', objectId: note.id});

@@ -16,100 +16,121 @@ const needsWorld = ({physics}) => physics && (physics.body !== 'static' || physi
 /** Gives the objects of a play their bodies, and keeps bodies and poses in step. Velocities are Vector3s in the world's terms. */
 export function createPhysicsSystem(play) {
     const {scene, poses} = play;
-    const isUsed = scene.all('objects').some(needsWorld) || scene.count('scripts') > 0 || scene.all('rules').some(({when}) => when?.type === 'hit');
-    const world = createWorld(scene.settings());
+    const hearsHits = scene.count('scripts') > 0 || scene.all('rules').some(({when}) => when?.type === 'hit');
+    const isUsed = hearsHits || scene.all('objects').some(needsWorld);
+    const world = createWorld(scene.settings(), hearsHits);
     const bodyFor = createBodyMaker(play);
-    const happenings = createHappenings(play);
+    const happenings = createHappenings(play, hearsHits);
     const bodies = new Map();
     const glides = new Map();
+    const plans = new Map();
+    // Bodies are built at the next step, so that a script which changes an object many times pays for one.
+    const unbuilt = new Set();
+    // Dynamic bodies whose parents have moved on without them. Their objects must be told that they stayed.
+    const leftBehind = new Set();
     const pose = createPose();
     let toDrive = new Set();
     let driven = new Set();
     let writing = null;
 
-    const familyOf = (id) => (scene.heldIds(id).length > 0 ? withAttached(scene, [id]) : [id]);
-    const moverOf = (id) => (effectivePhysics(scene, id).body === 'dynamic' ? bodyOwnerOf(scene, id).id : id);
-
-    function put(id, body) {
-        body.place(poses.world(id));
-        happenings.watch(id, body, worldPose(scene, id).rotation);
+    /** An object's body `type`, the `mover` whose body carries it, and the `family` that goes where it goes. */
+    function planOf(id) {
+        if (!plans.has(id)) {
+            const type = effectivePhysics(scene, id).body;
+            plans.set(id, {type, mover: type === 'dynamic' ? bodyOwnerOf(scene, id).id : id, family: withAttached(scene, [id])});
+        }
+        return plans.get(id);
     }
 
-    function rebuild(id) {
+    function build(id) {
         const old = bodies.get(id);
-        const body = isUsed && scene.get(id) && bodyFor(id);
+        const body = scene.get(id) && bodyFor(id);
+        unbuilt.delete(id);
         if (old) {
             world.removeBody(old);
             bodies.delete(id);
         }
         if (body) {
-            put(id, body);
+            body.place(poses.world(id));
+            happenings.watch(id, body, worldPose(scene, id).rotation);
             world.addBody(body);
             bodies.set(id, body);
         }
-        if (body && old) {
+        if (body && old?.mass > 0) {
             body.velocity.copy(old.velocity);
             body.angularVelocity.copy(old.angularVelocity);
         }
+    }
+
+    function movingBodyOf(id) {
+        const {mover} = planOf(id);
+        if (unbuilt.has(mover)) {
+            build(mover);
+        }
+        return bodies.get(mover);
     }
 
     function onSceneChange({changes}) {
         const reshaped = changes.filter(
             ({collection, before, after}) => collection === 'objects' && SHAPING_FIELDS.some((key) => before?.[key] !== after?.[key]),
         );
-        const affected = reshaped.flatMap(({id, before}) => {
+        if (reshaped.some(({before, after}) => !before || !after || before.physics !== after.physics)) {
+            plans.clear();
+        }
+        (isUsed ? reshaped : []).forEach(({id, before}) => {
             const survivor = scene.get(id) ?? scene.get(before.parentId);
-            return [id, ...(survivor ? familyOf(moverOf(survivor.id)) : [])];
+            [id, ...(survivor ? planOf(planOf(survivor.id).mover).family : [])].forEach((member) => unbuilt.add(member));
         });
-        new Set(affected).forEach(rebuild);
     }
 
     function onMove({id, jump}) {
-        familyOf(id).forEach((member) => {
+        const {family} = planOf(id);
+        for (let i = id === writing ? 1 : 0; i < family.length; i++) {
+            const member = family[i];
             const body = bodies.get(member);
             if (body && jump) {
-                put(member, body);
+                body.unfix();
+                body.place(poses.world(member));
                 halt(body);
-            } else if (body && member !== writing && (member === id || body.mass === 0)) {
-                toDrive.add(member);
+                happenings.notePlaced(body);
+            } else if (body) {
+                (i === 0 || body.mass === 0 ? toDrive : leftBehind).add(member);
             }
-        });
-        if (jump) {
-            glides.delete(id);
         }
     }
 
     function drive(seconds) {
         glides.forEach((speeds, id) => (scene.get(id) ? poses.setWorld(id, glide(poses.world(id), speeds, seconds)) : glides.delete(id)));
         driven.forEach((id) => !toDrive.has(id) && bodies.has(id) && stopDriving(bodies.get(id)));
-        toDrive.forEach((id) => bodies.has(id) && driveTo(bodies.get(id), poses.world(id), seconds));
+        toDrive.forEach((id) => bodies.has(id) && driveTo(bodies.get(id), poses.readWorld(id), seconds));
         driven = toDrive;
         toDrive = new Set();
     }
 
+    function write(id, body) {
+        writing = id;
+        body.readPose(pose);
+        poses.setWorld(id, pose);
+        writing = null;
+    }
+
     function report(body, id) {
-        // A body whose parent moves on without it must be told, again and again, that it stayed.
-        if (body.type === Body.DYNAMIC && (body.motion.isMoving || scene.get(id).parentId)) {
-            writing = id;
-            body.readPose(pose);
-            poses.setWorld(id, pose);
-            writing = null;
-        }
-        if (body.type === Body.DYNAMIC && body.motion.isMoving) {
+        if (body.motion.isMoving && body.type === Body.DYNAMIC) {
+            write(id, body);
             happenings.check(body);
         }
     }
 
     function velocityOf(id) {
-        const body = bodies.get(moverOf(id));
+        const body = movingBodyOf(id);
         const {velocity, spin} = glides.get(id) ?? {velocity: body?.velocity, spin: body?.angularVelocity};
         return {velocity: new Vector3().copy(velocity ?? new Vector3()), spin: new Vector3().copy(spin ?? new Vector3())};
     }
 
     function setVelocity(id, changes) {
         const {velocity, spin} = {...velocityOf(id), ...changes};
-        const body = bodies.get(moverOf(id));
-        if (effectivePhysics(scene, id).body === 'dynamic') {
+        const body = movingBodyOf(id);
+        if (planOf(id).type === 'dynamic') {
             body?.wakeUp();
             body?.velocity.copy(velocity);
             body?.angularVelocity.copy(spin);
@@ -121,30 +142,38 @@ export function createPhysicsSystem(play) {
     }
 
     const isAwake = (body) => body.wasPlaced || (body.type === Body.DYNAMIC && body.sleepState !== Body.SLEEPING);
-    const isBusy = () => glides.size + toDrive.size + driven.size > 0 || world.bodies.some(isAwake);
+    const isBusy = () => glides.size + toDrive.size + driven.size + unbuilt.size + leftBehind.size > 0 || world.bodies.some(isAwake);
 
     return {
         start() {
-            scene.all('objects').forEach(({id}) => rebuild(id));
             scene.subscribe(onSceneChange);
-            poses.onChange(onMove);
+            if (isUsed) {
+                scene.all('objects').forEach(({id}) => build(id));
+                poses.onChange(onMove);
+            }
         },
         step(seconds) {
             if (isBusy()) {
+                unbuilt.forEach(build);
                 drive(seconds);
                 world.step(seconds);
                 bodies.forEach(report);
+                leftBehind.forEach((id) => bodies.has(id) && write(id, bodies.get(id)));
+                leftBehind.clear();
             }
         },
         isBusy,
+        /** 'static', 'dynamic' or 'kinematic'. */
+        bodyTypeOf: (id) => planOf(id).type,
         /** `{velocity, spin}`, in metres and radians a second. */
         velocityOf,
         /** Sets either or both. What isn't dynamic glides on at that velocity until it is given another. */
         setVelocity,
+        endGlide: (id) => glides.delete(id),
         /** Sends a body off. A ball on the ground starts out rolling, so it doesn't lose speed by skidding. */
         launch(id, velocity) {
-            const body = bodies.get(moverOf(id));
-            const rolls = body?.isBall && body.touches.size > 0;
+            const body = movingBodyOf(id);
+            const rolls = body?.isBall && body.motion.touching > 0;
             setVelocity(id, rolls ? {velocity, spin: new Vector3(velocity.z, 0, -velocity.x).divideScalar(body.boundingRadius)} : {velocity});
         },
     };

@@ -2,16 +2,16 @@ import {Quaternion, Vector3} from 'three';
 import {ancestorsOf, withAttached} from '../scene/objects.js';
 import {bodyOwnerOf, effectivePhysics} from './bodyPlans.js';
 import {RigidBody} from './RigidBody.js';
+import {FITTED_SHAPES} from './shapes/fittedShapes.js';
 import {LEAST_BODY, createShapeMaker} from './shapes/objectShapes.js';
-import {SOLIDS} from './shapes/solids.js';
 
 /**
  * Returns `bodyFor(id)`: a new body for an object as it now stands in a play, or null when it has none of its own.
  * A dynamic body takes in everything attached to it. Any other object is a body by itself, so it keeps its own material and motion.
  */
 export function createBodyMaker({scene, poses, meshesOf, originals}) {
-    // The stage hears of a spawned copy after the physics does.
-    const shapeOf = createShapeMaker(scene, (id) => meshesOf(originals.get(id) ?? id));
+    // A copy's model may not be on the stage yet.
+    const shapeOf = createShapeMaker(scene, (id) => meshesOf(scene.get(originals.get(id))?.id ?? id));
     const isShown = (id) => ![id, ...ancestorsOf(scene, id)].some((member) => scene.get(member).hidden);
 
     function partOf(id, origin) {
@@ -38,7 +38,7 @@ export function createBodyMaker({scene, poses, meshesOf, originals}) {
         const origin = poses.world(id);
         const parts = (isDynamic ? withAttached(scene, [id]).filter(isOwned) : [id]).flatMap((member) => partOf(member, origin));
         if (parts.length === 0 && isDynamic) {
-            parts.push({shape: SOLIDS.sphere(LEAST_BODY), position: new Vector3(), rotation: new Quaternion()});
+            parts.push({shape: FITTED_SHAPES.sphere(LEAST_BODY), position: new Vector3(), rotation: new Quaternion()});
         }
         // Scenery is prepared only if something comes near it. What the author gave physics will be touched, so it is ready at the start.
         if (scene.get(id).physics) {

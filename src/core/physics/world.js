@@ -10,8 +10,8 @@ export const STEP_SECONDS = 1 / 60;
 export const GRAVITIES = {earth: 9.81, moon: 1.62, none: 0};
 
 /** A cannon-es world with our broadphase, narrowphase and solver plugged in. It takes RigidBody bodies. */
-export function createWorld({gravity = 'earth', floor = true} = {}) {
-    const world = new World({gravity: new Vec3(0, -GRAVITIES[gravity], 0), broadphase: new PairBroadphase(), solver: new SubstepSolver()});
+export function createWorld({gravity = 'earth', floor = true} = {}, reportsAll = true) {
+    const world = new World({gravity: new Vec3(0, -GRAVITIES[gravity], 0), broadphase: new PairBroadphase(reportsAll), solver: new SubstepSolver()});
     world.narrowphase = new SweptNarrowphase(world);
     // The default matrix clears a cell for every two bodies in every step.
     world.collisionMatrix = new ObjectCollisionMatrix();

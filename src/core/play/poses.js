@@ -18,33 +18,42 @@ export function createPoses(scene) {
     const unshown = new Set();
     const changed = createSignal();
     const blended = createPose();
+    let steps = 0;
 
-    function entryOf(id) {
-        if (!entries.has(id)) {
-            const object = scene.get(id);
-            entries.set(id, {id, now: poseOf(object), before: poseOf(object), isMoving: false});
-        }
-        return entries.get(id);
+    function addEntry(id) {
+        const object = scene.get(id);
+        const entry = {id, parentId: object.parentId, now: poseOf(object), before: poseOf(object), firstMove: -Infinity, lastMove: -Infinity};
+        entries.set(id, entry);
+        return entry;
+    }
+
+    const entryOf = (id) => entries.get(id) ?? addEntry(id);
+
+    function readWorld(id) {
+        const {parentId, now} = entryOf(id);
+        return parentId ? world(id) : now;
     }
 
     function world(id) {
-        const {parentId} = scene.get(id);
-        const pose = copyPose(createPose(), entryOf(id).now);
+        const {parentId, now} = entryOf(id);
+        const pose = copyPose(createPose(), now);
         if (parentId) {
-            const parent = world(parentId);
+            const parent = readWorld(parentId);
             pose.position.applyQuaternion(parent.rotation).add(parent.position);
             pose.rotation.premultiply(parent.rotation);
         }
         return pose;
     }
 
-    function set(id, pose, {jump = false} = {}) {
+    function set(id, pose, options) {
         const entry = entryOf(id);
-        if (jump || !entry.isMoving) {
+        const jump = options?.jump ?? false;
+        if (jump || entry.lastMove !== steps) {
             copyPose(entry.before, jump ? pose : entry.now);
         }
         copyPose(entry.now, pose);
-        entry.isMoving = true;
+        entry.firstMove = entry.lastMove < steps - 1 ? steps : entry.firstMove;
+        entry.lastMove = steps;
         unshown.add(entry);
         changed.emit({id, jump});
     }
@@ -56,7 +65,7 @@ export function createPoses(scene) {
                 entries.delete(id);
             } else if (entries.has(id)) {
                 // The stage draws a changed record at its starting pose.
-                unshown.add(entries.get(id));
+                unshown.add(Object.assign(entries.get(id), {parentId: scene.get(id).parentId}));
             }
         }),
     );
@@ -66,10 +75,14 @@ export function createPoses(scene) {
         local: (id) => entryOf(id).now,
         /** A copy of its pose in the world. */
         world,
+        /** The same, but only to be read, and at once. */
+        readWorld,
+        /** Whether it was also moved in the step before this one. */
+        isUnderWay: (id) => entryOf(id).lastMove >= steps - 1 && entryOf(id).firstMove < steps,
         /** Moves an object, relative to its parent. With `jump` it doesn't pass through the space between. */
         set,
         setWorld(id, pose, options) {
-            const {parentId} = scene.get(id);
+            const {parentId} = entryOf(id);
             if (!parentId) {
                 return set(id, pose, options);
             }
@@ -79,11 +92,12 @@ export function createPoses(scene) {
         },
         /** Hears `{id, jump}` for each move. */
         onChange: changed.on,
-        beginStep: () => unshown.forEach((entry) => (entry.isMoving = false)),
+        beginStep: () => steps++,
         /** Calls `show(id, localPose)` for all that moved since the last call, at `share` of the way through the last step. */
         showChanges(share, show) {
             unshown.forEach((entry) => {
-                const {id, before, now, isMoving} = entry;
+                const {id, before, now} = entry;
+                const isMoving = entry.lastMove === steps;
                 if (isMoving) {
                     blended.position.lerpVectors(before.position, now.position, share);
                     blended.rotation.slerpQuaternions(before.rotation, now.rotation, share);

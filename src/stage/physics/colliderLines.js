@@ -1,18 +1,10 @@
-import {BufferGeometry, Group, LineBasicMaterial, LineSegments, SphereGeometry, Vector3, EdgesGeometry, WireframeGeometry} from 'three';
+import {BufferGeometry, Group, LineBasicMaterial, LineSegments} from 'three';
 import {effectivePhysics} from 'core/physics/bodyPlans';
-import {polytopeOf} from 'core/physics/collision/colliders';
 import {createShapeMaker} from 'core/physics/shapes/objectShapes';
+import {outlineOf} from 'core/physics/shapes/outlines';
 import {worldPose} from 'core/scene';
 import {disposeTree} from '../dispose';
 import {meshesOf} from './meshesOf';
-
-function linesOf(shape) {
-    const polytope = polytopeOf(shape);
-    if (polytope) {
-        return new BufferGeometry().setFromPoints(polytope.edges.flatMap(({from, to}) => [new Vector3().copy(from), new Vector3().copy(to)]));
-    }
-    return shape.radius ? new EdgesGeometry(new SphereGeometry(shape.radius, 16, 10)) : new WireframeGeometry(shape.buildTree().geometry);
-}
 
 /** Draws some objects' colliders over the scene, until the returned function is called. */
 export function showColliders(stage, ids) {
@@ -24,7 +16,7 @@ export function showColliders(stage, ids) {
         const found = shapeOf(scene.get(id), effectivePhysics(scene, id).collider);
         if (found) {
             const {position, rotation} = worldPose(scene, id);
-            const lines = new LineSegments(linesOf(found.shape), material);
+            const lines = new LineSegments(new BufferGeometry().setFromPoints(outlineOf(found.shape)), material);
             lines.position.copy(found.position).applyQuaternion(rotation).add(position);
             lines.quaternion.copy(rotation);
             group.add(lines);

@@ -14,6 +14,15 @@ describe('a box with friction 0.3', () => {
     });
 });
 
+test('a ball rolls down a slope at 5/7 of the acceleration of sliding, and a cylinder at 2/3', () => {
+    expect(experiments.rollingShare('ball') / (5 / 7)).toBeCloseTo(0.98, 2);
+    expect(experiments.rollingShare('cylinder') / (2 / 3)).toBeCloseTo(0.98, 2);
+});
+
+test('a ball swings in a half-pipe as a pendulum 7/5 as long does', () => {
+    expect(experiments.swingPeriod()).toBeCloseTo(2 * Math.PI * Math.sqrt(1.4 / 9.81), 1);
+});
+
 test.each(['ball', 'box'])('a %s with bounciness 0.8 rebounds to 0.64 of any drop', (kind) => {
     [0.1, 0.5, 1, 2, 5].forEach((drop) => expect(experiments.reboundShare(kind, drop)).toBeCloseTo(0.64, 1));
 });

@@ -1,14 +1,16 @@
-import {EDGE_BIAS, FACE_BIAS, FACE_OF_A, FACE_OF_B, TWO_EDGES, axis, setAxis} from './axis.js';
+import {EDGE_BIAS, FACE_BIAS, FACE_OF_A, FACE_OF_B, NO_FACE, axis, setAxis} from './axis.js';
 
 const {sqrt} = Math;
 
 /** Keeps a direction, of any length, if the centres are `apart` along it by more than the boxes `reach`, and by the most so far. */
 function offer(x, y, z, apart, reach, feature) {
-    const squared = x * x + y * y + z * z;
+    const clear = (apart < 0 ? -apart : apart) - reach;
+    // No direction is longer than 1, so dividing by its length only deepens an overlap.
+    const squared = clear < 0 && clear < axis.gap ? 0 : x * x + y * y + z * z;
     if (squared > 1e-6) {
-        const length = feature === TWO_EDGES ? sqrt(squared) : 1;
-        const gap = ((apart < 0 ? -apart : apart) - reach) / length;
-        const bias = feature === axis.feature ? 0 : feature === TWO_EDGES ? EDGE_BIAS : FACE_BIAS;
+        const length = feature === NO_FACE ? sqrt(squared) : 1;
+        const gap = clear / length;
+        const bias = feature === axis.feature ? 0 : feature === NO_FACE ? EDGE_BIAS : FACE_BIAS;
         if (gap > axis.gap + bias) {
             const scale = (apart < 0 ? -1 : 1) / length;
             setAxis(x * scale, y * scale, z * scale, gap, feature);
@@ -17,9 +19,9 @@ function offer(x, y, z, apart, reach, feature) {
 }
 
 /** Two boxes have only 15 axes that can part them, and their reach along each has a closed form. */
-export function boxToBox(a, b, {x, y, z, xx, xy, xz, yx, yy, yz, zx, zy, zz}, margin) {
-    const {x: ax, y: ay, z: az} = a.shape.halfExtents;
-    const {x: bx, y: by, z: bz} = b.shape.halfExtents;
+export function boxToBox(a, b, {px: x, py: y, pz: z, xx, xy, xz, yx, yy, yz, zx, zy, zz}, margin) {
+    const {x: ax, y: ay, z: az} = a.farthest(1, 1, 1);
+    const {x: bx, y: by, z: bz} = b.farthest(1, 1, 1);
     const XX = xx < 0 ? -xx : xx;
     const XY = xy < 0 ? -xy : xy;
     const XZ = xz < 0 ? -xz : xz;
@@ -43,13 +45,13 @@ export function boxToBox(a, b, {x, y, z, xx, xy, xz, yx, yy, yz, zx, zy, zz}, ma
     if (axis.gap > margin) {
         return;
     }
-    offer(0, -xz, xy, z * xy - y * xz, ay * XZ + az * XY + by * ZX + bz * YX, TWO_EDGES);
-    offer(0, -yz, yy, z * yy - y * yz, ay * YZ + az * YY + bx * ZX + bz * XX, TWO_EDGES);
-    offer(0, -zz, zy, z * zy - y * zz, ay * ZZ + az * ZY + bx * YX + by * XX, TWO_EDGES);
-    offer(xz, 0, -xx, x * xz - z * xx, ax * XZ + az * XX + by * ZY + bz * YY, TWO_EDGES);
-    offer(yz, 0, -yx, x * yz - z * yx, ax * YZ + az * YX + bx * ZY + bz * XY, TWO_EDGES);
-    offer(zz, 0, -zx, x * zz - z * zx, ax * ZZ + az * ZX + bx * YY + by * XY, TWO_EDGES);
-    offer(-xy, xx, 0, y * xx - x * xy, ax * XY + ay * XX + by * ZZ + bz * YZ, TWO_EDGES);
-    offer(-yy, yx, 0, y * yx - x * yy, ax * YY + ay * YX + bx * ZZ + bz * XZ, TWO_EDGES);
-    offer(-zy, zx, 0, y * zx - x * zy, ax * ZY + ay * ZX + bx * YZ + by * XZ, TWO_EDGES);
+    offer(0, -xz, xy, z * xy - y * xz, ay * XZ + az * XY + by * ZX + bz * YX, NO_FACE);
+    offer(0, -yz, yy, z * yy - y * yz, ay * YZ + az * YY + bx * ZX + bz * XX, NO_FACE);
+    offer(0, -zz, zy, z * zy - y * zz, ay * ZZ + az * ZY + bx * YX + by * XX, NO_FACE);
+    offer(xz, 0, -xx, x * xz - z * xx, ax * XZ + az * XX + by * ZY + bz * YY, NO_FACE);
+    offer(yz, 0, -yx, x * yz - z * yx, ax * YZ + az * YX + bx * ZY + bz * XY, NO_FACE);
+    offer(zz, 0, -zx, x * zz - z * zx, ax * ZZ + az * ZX + bx * YY + by * XY, NO_FACE);
+    offer(-xy, xx, 0, y * xx - x * xy, ax * XY + ay * XX + by * ZZ + bz * YZ, NO_FACE);
+    offer(-yy, yx, 0, y * yx - x * yy, ax * YY + ay * YX + bx * ZZ + bz * XZ, NO_FACE);
+    offer(-zy, zx, 0, y * zx - x * zy, ax * ZY + ay * ZX + bx * YZ + by * XZ, NO_FACE);
 }

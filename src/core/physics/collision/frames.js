@@ -1,5 +1,23 @@
-/** A position and three axes: `xx, xy, xz` is the x axis. Plain fields are the fastest numbers on Hermes. */
-export const createFrame = () => ({x: 0, y: 0, z: 0, xx: 1, xy: 0, xz: 0, yx: 0, yy: 1, yz: 0, zx: 0, zy: 0, zz: 1});
+const {sqrt} = Math;
+
+/** A position and three axes: `xx, xy, xz` is the x axis. */
+export const createFrame = () => ({px: 0, py: 0, pz: 0, xx: 1, xy: 0, xz: 0, yx: 0, yy: 1, yz: 0, zx: 0, zy: 0, zz: 1});
+
+/** A series for tan(angle / 2) / angle, from the angle's square: sines differ from one JavaScript engine to the next. */
+export const halfTangentShare = (squared) => 0.5 + squared / 24 + (squared * squared) / 240;
+
+/** Turns a quaternion about a vector by that vector's length, which it returns. */
+export function turnBy(quaternion, rx, ry, rz) {
+    const {x, y, z, w} = quaternion;
+    const squared = rx * rx + ry * ry + rz * rz;
+    const scale = halfTangentShare(squared);
+    const length = sqrt((1 + squared * scale * scale) * (x * x + y * y + z * z + w * w));
+    quaternion.x = (x + scale * (rx * w + ry * z - rz * y)) / length;
+    quaternion.y = (y + scale * (ry * w + rz * x - rx * z)) / length;
+    quaternion.z = (z + scale * (rz * w + rx * y - ry * x)) / length;
+    quaternion.w = (w - scale * (rx * x + ry * y + rz * z)) / length;
+    return sqrt(squared);
+}
 
 export function setAxes(frame, {x, y, z, w}) {
     frame.xx = 1 - 2 * (y * y + z * z);
@@ -30,9 +48,9 @@ export function turnIn(frame, x, y, z, out) {
 }
 
 export function placeOut(frame, {x, y, z}, out) {
-    out.x = frame.x + frame.xx * x + frame.yx * y + frame.zx * z;
-    out.y = frame.y + frame.xy * x + frame.yy * y + frame.zy * z;
-    out.z = frame.z + frame.xz * x + frame.yz * y + frame.zz * z;
+    out.x = frame.px + frame.xx * x + frame.yx * y + frame.zx * z;
+    out.y = frame.py + frame.xy * x + frame.yy * y + frame.zy * z;
+    out.z = frame.pz + frame.xz * x + frame.yz * y + frame.zz * z;
     return out;
 }
 
@@ -49,9 +67,18 @@ export function relateAxes({xx, xy, xz, yx, yy, yz, zx, zy, zz}, b, out) {
     out.zz = zx * b.zx + zy * b.zy + zz * b.zz;
 }
 
-const ORIGIN = createFrame();
-
-export function invertFrame(frame, out) {
-    relateAxes(frame, ORIGIN, out);
-    return turnIn(frame, -frame.x, -frame.y, -frame.z, out);
+export function invertFrame({px, py, pz, xx, xy, xz, yx, yy, yz, zx, zy, zz}, out) {
+    out.px = -(xx * px + xy * py + xz * pz);
+    out.py = -(yx * px + yy * py + yz * pz);
+    out.pz = -(zx * px + zy * py + zz * pz);
+    out.xx = xx;
+    out.xy = yx;
+    out.xz = zx;
+    out.yx = xy;
+    out.yy = yy;
+    out.yz = zy;
+    out.zx = xz;
+    out.zy = yz;
+    out.zz = zz;
+    return out;
 }

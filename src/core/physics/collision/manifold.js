@@ -1,3 +1,4 @@
+import {bouncinessBetween, frictionBetween} from '../solver/motion.js';
 import {createRow} from '../solver/rows.js';
 import {placeOut, turnOut} from './frames.js';
 
@@ -7,44 +8,57 @@ const world = {x: 0, y: 0, z: 0};
 const createPoint = () => ({ax: 0, ay: 0, az: 0, bx: 0, by: 0, bz: 0, row: createRow()});
 
 /** The contact points of two colliders that share one normal, with the impulses that they carried in the last step. */
-export function createManifold({a, b}) {
-    // The floor has no material, so an object's own numbers hold on it.
-    const first = a.body.material ?? b.body.material;
-    const second = b.body.material ?? first;
+export function createManifold({first, second}) {
     return {
-        a: a.motion,
-        b: b.motion,
-        x: 0,
-        y: 0,
-        z: 0,
+        isOfBall: false,
+        next: null,
+        nx: 0,
+        ny: 0,
+        nz: 0,
+        // The least of its points' gaps, when they were found.
+        gap: 0,
         count: 0,
-        points: [createPoint()],
-        friction: Math.sqrt(first.friction * second.friction),
-        bounciness: Math.max(first.restitution, second.restitution),
         firstRow: null,
         grip: null,
         spread: 0,
         hasGrip: false,
+        // The inverse masses for which its rows were aimed.
+        onA: -1,
+        onB: -1,
         substep: 1,
-        isImpact: false,
         isSettled: false,
         pushed: false,
+        a: first,
+        b: second,
+        points: [createPoint()],
+        friction: frictionBetween(first, second),
+        bounciness: bouncinessBetween(first, second),
     };
 }
 
+/** Forgets a manifold's impulses. */
+export function clearManifold(manifold) {
+    manifold.count = manifold.points[0].row.impulse = 0;
+}
+
+/** How far a body's `lead` has turned the end of an arm along a manifold's normal. */
+function ledAlong({nx, ny, nz}, {lead, wx, wy, wz}, x, y, z) {
+    return lead * (nx * (wy * z - wz * y) + ny * (wz * x - wx * z) + nz * (wx * y - wy * x));
+}
+
 /** Sets a point from a spot in a's frame, measured when `share` of the step had passed. */
-function placePoint(point, manifold, {a, b}, spot, share, lead) {
+function placePoint(point, manifold, {a, first, second}, spot, share, lead) {
     const {x, y, z} = placeOut(a.frame, spot, world);
-    const first = a.motion;
-    const second = b.motion;
-    const {gap} = spot;
-    point.ax = x - manifold.x * gap - first.x;
-    point.ay = y - manifold.y * gap - first.y;
-    point.az = z - manifold.z * gap - first.z;
-    point.bx = x - second.x - (second.travelX - first.travelX) * share;
-    point.by = y - second.y - (second.travelY - first.travelY) * share;
-    point.bz = z - second.z - (second.travelZ - first.travelZ) * share;
-    point.row.gap = gap + lead;
+    let {gap} = spot;
+    const ax = (point.ax = x - manifold.nx * gap - first.px);
+    const ay = (point.ay = y - manifold.ny * gap - first.py);
+    const az = (point.az = z - manifold.nz * gap - first.pz);
+    const bx = (point.bx = x - second.px - (second.travelX - first.travelX) * share);
+    const by = (point.by = y - second.py - (second.travelY - first.travelY) * share);
+    const bz = (point.bz = z - second.pz - (second.travelZ - first.travelZ) * share);
+    gap += lead + (first.lead > 0 ? ledAlong(manifold, first, ax, ay, az) : 0) - (second.lead > 0 ? ledAlong(manifold, second, bx, by, bz) : 0);
+    point.row.gap = gap;
+    manifold.gap = gap < manifold.gap ? gap : manifold.gap;
 }
 
 function nearestPoint({points, count}, {ax, ay, az, bx, by, bz}) {
@@ -70,11 +84,13 @@ let sparePoints = [createPoint()];
 export function fillManifold(manifold, pair, normal, patch, {share, lead}) {
     const {points: oldPoints, count: oldCount} = manifold;
     const count = patch.length;
-    turnOut(pair.a.frame, normal.x, normal.y, normal.z, world);
-    manifold.x = world.x;
-    manifold.y = world.y;
-    manifold.z = world.z;
+    turnOut(pair.a.frame, normal.nx, normal.ny, normal.nz, world);
+    manifold.nx = world.x;
+    manifold.ny = world.y;
+    manifold.nz = world.z;
     manifold.count = count;
+    manifold.gap = Infinity;
+    manifold.onA = -1;
     if (count === 1 && oldCount <= 1) {
         placePoint(oldPoints[0], manifold, pair, patch[0], share, lead);
         return;

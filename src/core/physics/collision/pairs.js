@@ -1,34 +1,53 @@
 import {SHAPE_TYPES} from 'cannon-es';
+import {createGuess} from './axis.js';
 import {boxToBox} from './boxTest.js';
-import {hullToHull, planeToHull} from './hullTests.js';
-import {hullPatch, planePatch, spherePatch} from './patches.js';
-import {hullToSphere, planeToSphere, sphereToSphere} from './sphereTests.js';
+import {convexTest} from './convexTest.js';
+import {ballPatch, boxPatch, convexPatch, floorPatch} from './patches.js';
+import {ballToBall, boxToBall, floorToBall, floorToSolid} from './plainTests.js';
 
-const {PLANE, TRIMESH, CONVEXPOLYHEDRON, BOX, SPHERE} = SHAPE_TYPES;
-const ORDER = [PLANE, TRIMESH, CONVEXPOLYHEDRON, BOX, SPHERE];
+const {PLANE, TRIMESH, BOX, CONVEXPOLYHEDRON, CYLINDER, SPHERE} = SHAPE_TYPES;
+// The flatter of two shapes comes first, since tests try its faces first.
+const RANKS = {[PLANE]: 0, [TRIMESH]: 1, [BOX]: 2, [CONVEXPOLYHEDRON]: 3, [CYLINDER]: 4, [SPHERE]: 5};
+const BALL_TESTS = {[PLANE]: floorToBall, [BOX]: boxToBall, [SPHERE]: ballToBall};
 
-export const NO_MANIFOLDS = [];
+const MOST_OVERLAPS = 4;
 
-function methodFor(first, second) {
-    if (second === SPHERE) {
-        return {test: {[PLANE]: planeToSphere, [SPHERE]: sphereToSphere}[first] ?? hullToSphere, findPatch: spherePatch};
-    }
-    if (first === PLANE) {
-        return {test: planeToHull, findPatch: planePatch};
-    }
-    return {test: first === BOX ? boxToBox : hullToHull, findPatch: hullPatch};
+export const NO_CONTACTS = [];
+
+/** Floors and meshes are only surfaces, and two of them never meet. Two bodies that can't push each other meet only to be reported. */
+export function canMeet(a, b, reportsAll) {
+    const {body: first, motion: one} = a;
+    const {body: second, motion: other} = b;
+    const matters = first.mass + second.mass > 0 || one.isZone || other.isZone || reportsAll;
+    return matters && first !== second && !(one.isFixed && other.isFixed) && (a.solid !== null || b.solid !== null);
 }
 
-const isSolid = (collider) => collider.radius > 0 || collider.polytope !== null;
-
-/** Floors and meshes are only surfaces, and two of them never meet. */
-export const canMeet = (a, b) => a.body !== b.body && (a.body.canMove || b.body.canMove) && (isSolid(a) || isSolid(b));
+/** 300 copies in one spot would make 45,000 pairs. Each body gets clear of a few at a time, so that a step stays short. */
+export const isCrowded = (first, second) => first.overlaps + second.overlaps >= MOST_OVERLAPS && first.invMass > 0 && second.invMass > 0;
 
 /** Two colliders that are near each other. They are looked at again only when their `drift` since the last look could use up their `slack`. */
-export function createPair(key, first, second) {
-    const isInOrder = ORDER.indexOf(first.shape.type) <= ORDER.indexOf(second.shape.type);
-    const a = isInOrder ? first : second;
-    const b = isInOrder ? second : first;
-    const {test, findPatch} = methodFor(a.shape.type, b.shape.type);
-    return {a, b, slack: 0, drift: 0, manifolds: NO_MANIFOLDS, isTouching: false, key, test, findPatch, isMesh: a.shape.type === TRIMESH};
+export function createPair(key, one, other) {
+    const a = RANKS[one.shape.type] <= RANKS[other.shape.type] ? one : other;
+    const b = a === one ? other : one;
+    const isWithBall = b.shape.type === SPHERE;
+    const isOfBoxes = a.shape.type === BOX && b.shape.type === BOX;
+    return {
+        slack: 0,
+        drift: 0,
+        isTouching: false,
+        isPutOff: false,
+        // What a mesh has near the other collider, or else the pair's one contact, kept while it is out of use.
+        nearby: null,
+        spare: null,
+        a,
+        b,
+        first: a.motion,
+        second: b.motion,
+        contacts: NO_CONTACTS,
+        key,
+        test: isWithBall ? (BALL_TESTS[a.shape.type] ?? convexTest) : a.isFloor ? floorToSolid : isOfBoxes ? boxToBox : convexTest,
+        findPatch: isWithBall ? ballPatch : a.isFloor ? floorPatch : isOfBoxes ? boxPatch : convexPatch,
+        guess: a.turns ? createGuess() : null,
+        isMesh: a.shape.type === TRIMESH,
+    };
 }

@@ -1,158 +1,154 @@
-import {FACE_OF_A, FACE_OF_B, axis} from './axis.js';
+import {FACE_OF_A, GRAZE, NO_FACE, axis} from './axis.js';
 import {createFrame, invertFrame, placeOut, turnIn} from './frames.js';
-import {farthest} from './polytope.js';
+import {meeting} from './nearest.js';
 
 // A patch is where two solids meet across `axis`: a list of spots on b's surface, in a's frame, each with its gap.
+// Each way to find one takes `(a, b, frame, reach)`, and leaves out the spots that are farther than `reach` from touching.
+
+// The squared cosine of the 3° within which two edges lie along each other.
+const PARALLEL = 0.997;
 
 const inverse = createFrame();
 const turned = {x: 0, y: 0, z: 0};
 const spotAt = (frame, vertex) => placeOut(frame, vertex, {x: 0, y: 0, z: 0, gap: 0});
+const spotBetween = (from, to, share) => ({
+    x: from.x + (to.x - from.x) * share,
+    y: from.y + (to.y - from.y) * share,
+    z: from.z + (to.z - from.z) * share,
+    gap: 0,
+});
 
-function mostAlong(candidates, x, y, z) {
-    let best = candidates[0];
-    let most = -Infinity;
-    for (let i = 0; i < candidates.length; i++) {
-        const candidate = candidates[i];
-        const along = candidate.x * x + candidate.y * y + candidate.z * z;
-        if (along > most) {
-            most = along;
-            best = candidate;
-        }
+/** What is behind a plane, of a polygon, a line or a point. */
+function cutBy(outline, x, y, z, offset) {
+    const count = outline.length;
+    let isWhole = true;
+    for (let i = 0; i < count; i++) {
+        const spot = outline[i];
+        isWhole = (spot.gap = spot.x * x + spot.y * y + spot.z * z - offset) <= 0 && isWhole;
     }
-    return best;
-}
-
-function cutBy(polygon, {x, y, z, offset}) {
+    if (isWhole) {
+        return outline;
+    }
     const kept = [];
-    let count = 0;
-    let from = polygon[polygon.length - 1];
-    let fromOut = from.x * x + from.y * y + from.z * z - offset;
-    for (let i = 0; i < polygon.length; i++) {
-        const to = polygon[i];
-        const toOut = to.x * x + to.y * y + to.z * z - offset;
-        if (fromOut * toOut < 0) {
-            const share = fromOut / (fromOut - toOut);
-            kept[count++] = {x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share, z: from.z + (to.z - from.z) * share, gap: 0};
+    for (let i = 0, size = 0, from = outline[count > 2 ? count - 1 : 0]; i < count; i++) {
+        const to = outline[i];
+        if (from.gap * to.gap < 0) {
+            kept[size++] = spotBetween(from, to, from.gap / (from.gap - to.gap));
         }
-        if (toOut <= 0) {
-            kept[count++] = to;
+        if (to.gap <= 0) {
+            kept[size++] = to;
         }
         from = to;
-        fromOut = toOut;
     }
     return kept;
 }
 
-/** The part of the other polytope's nearest face that lies over `face` and within `reach` of it. */
-function overFace(face, other, frame, reach) {
-    const {x, y, z} = turnIn(frame, -face.x, -face.y, -face.z, turned);
-    const {corners} = mostAlong(farthest(other.start, x, y, z).faces, x, y, z);
-    let polygon = [];
+/** The part of the other solid's nearest side that lies over a face. */
+function overFace({x, y, z, offset, sides}, other, frame, reach) {
+    turnIn(frame, -x, -y, -z, turned);
+    const corners = other.cornersToward(turned.x, turned.y, turned.z);
+    let outline = [];
     for (let i = 0; i < corners.length; i++) {
-        polygon[i] = spotAt(frame, corners[i]);
+        outline[i] = spotAt(frame, corners[i]);
     }
-    for (let i = 0; i < face.sides.length && polygon.length > 0; i++) {
-        polygon = cutBy(polygon, face.sides[i]);
+    for (let i = 0; i < sides.length && outline.length > 0; i++) {
+        const side = sides[i];
+        outline = cutBy(outline, side.x, side.y, side.z, side.offset);
     }
     const patch = [];
-    for (let i = 0; i < polygon.length; i++) {
-        const spot = polygon[i];
-        spot.gap = spot.x * face.x + spot.y * face.y + spot.z * face.z - face.offset;
-        if (spot.gap < reach) {
-            patch.push(spot);
+    for (let i = 0, size = 0; i < outline.length; i++) {
+        const spot = outline[i];
+        if ((spot.gap = spot.x * x + spot.y * y + spot.z * z - offset) < reach) {
+            patch[size++] = spot;
         }
     }
     return patch;
 }
 
-function whereEdgesCross(a, b, frame) {
-    const fromA = farthest(a.start, axis.x, axis.y, axis.z);
-    const toA = mostAlong(fromA.neighbours, axis.x, axis.y, axis.z);
-    const {x, y, z} = turnIn(frame, -axis.x, -axis.y, -axis.z, turned);
-    const tip = farthest(b.start, x, y, z);
-    const from = spotAt(frame, tip);
-    const to = spotAt(frame, mostAlong(tip.neighbours, x, y, z));
-    // b's edge is cut by the plane that holds a's edge and the axis.
-    const px = (toA.y - fromA.y) * axis.z - (toA.z - fromA.z) * axis.y;
-    const py = (toA.z - fromA.z) * axis.x - (toA.x - fromA.x) * axis.z;
-    const pz = (toA.x - fromA.x) * axis.y - (toA.y - fromA.y) * axis.x;
-    const span = (to.x - from.x) * px + (to.y - from.y) * py + (to.z - from.z) * pz;
-    const share = Math.min(1, Math.max(0, ((fromA.x - from.x) * px + (fromA.y - from.y) * py + (fromA.z - from.z) * pz) / span || 0));
-    return {x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share, z: from.z + (to.z - from.z) * share, gap: axis.gap};
-}
-
-export function hullPatch({polytope: a}, {polytope: b}, frame, reach) {
+function facePatch(a, b, frame, reach) {
+    const {nx, ny, nz} = axis;
     if (axis.feature === FACE_OF_A) {
-        return overFace(mostAlong(a.faces, axis.x, axis.y, axis.z), b, frame, reach);
+        return overFace(a.faceToward(nx, ny, nz), b, frame, reach);
     }
-    if (axis.feature !== FACE_OF_B) {
-        return [whereEdgesCross(a, b, frame)];
-    }
-    const {x, y, z} = turnIn(frame, -axis.x, -axis.y, -axis.z, turned);
-    const patch = overFace(mostAlong(b.faces, x, y, z), a, invertFrame(frame, inverse), reach);
+    const {x, y, z} = turnIn(frame, -nx, -ny, -nz, turned);
+    const patch = overFace(b.faceToward(x, y, z), a, invertFrame(frame, inverse), reach);
     for (let i = 0; i < patch.length; i++) {
         const spot = placeOut(frame, patch[i], patch[i]);
-        spot.x += axis.x * spot.gap;
-        spot.y += axis.y * spot.gap;
-        spot.z += axis.z * spot.gap;
+        spot.x += nx * spot.gap;
+        spot.y += ny * spot.gap;
+        spot.z += nz * spot.gap;
     }
     return patch;
 }
 
-export function planePatch(a, {polytope: {vertices}}, frame, reach) {
-    const {z, xz, yz, zz} = frame;
-    const patch = [];
-    for (let i = 0; i < vertices.length; i++) {
-        const vertex = vertices[i];
-        if (z + xz * vertex.x + yz * vertex.y + zz * vertex.z < reach) {
-            const spot = spotAt(frame, vertex);
-            spot.gap = spot.z;
-            patch.push(spot);
-        }
-    }
-    return patch;
+/** The edges that lead across the axis: a's from `start` along `x, y, z`, and b's from `from` to `to`. */
+function leadingEdges(a, b, frame) {
+    const {nx, ny, nz} = axis;
+    const ofA = a.lineToward(nx, ny, nz);
+    turnIn(frame, -nx, -ny, -nz, turned);
+    const ofB = b.lineToward(turned.x, turned.y, turned.z);
+    const start = ofA[0];
+    return {start, x: ofA[1].x - start.x, y: ofA[1].y - start.y, z: ofA[1].z - start.z, from: spotAt(frame, ofB[0]), to: spotAt(frame, ofB[1])};
 }
 
-const onlySpot = [{x: 0, y: 0, z: 0, gap: 0}];
-
-/** Good until the next call: balls are many, and this spares the garbage collector. */
-export function spherePatch(a, {radius}, {x, y, z}) {
-    const spot = onlySpot[0];
-    spot.x = x - axis.x * radius;
-    spot.y = y - axis.y * radius;
-    spot.z = z - axis.z * radius;
+function whereEdgesCross({start, x, y, z, from, to}) {
+    // b's edge is cut by the plane that holds a's edge and the axis.
+    const px = y * axis.nz - z * axis.ny;
+    const py = z * axis.nx - x * axis.nz;
+    const pz = x * axis.ny - y * axis.nx;
+    const span = (to.x - from.x) * px + (to.y - from.y) * py + (to.z - from.z) * pz;
+    const share = ((start.x - from.x) * px + (start.y - from.y) * py + (start.z - from.z) * pz) / span;
+    const spot = spotBetween(from, to, share > 1 ? 1 : share > 0 ? share : 0);
     spot.gap = axis.gap;
-    return onlySpot;
+    return [spot];
 }
 
-// How much width a spot must add to be chosen over one that is a metre closer to touching.
-const GAP_COST = 10;
+/** The ends of the stretch in which two edges run side by side, as stacked logs do. */
+function whereEdgesRunTogether({start, x, y, z, from, to}, reach) {
+    const squared = x * x + y * y + z * z;
+    const otherX = to.x - from.x;
+    const otherY = to.y - from.y;
+    const otherZ = to.z - from.z;
+    const along = otherX * x + otherY * y + otherZ * z;
+    if (along * along <= PARALLEL * squared * (otherX * otherX + otherY * otherY + otherZ * otherZ)) {
+        return [];
+    }
+    const first = start.x * x + start.y * y + start.z * z;
+    return cutBy(cutBy([from, to], x, y, z, first + squared), -x, -y, -z, -first).filter((spot) => {
+        const share = (spot.x * x + spot.y * y + spot.z * z - first) / squared;
+        spot.gap = (spot.x - start.x - x * share) * axis.nx + (spot.y - start.y - y * share) * axis.ny + (spot.z - start.z - z * share) * axis.nz;
+        return spot.gap < reach;
+    });
+}
 
-/** At most `count` spots that stand for a patch: its deepest, then each time the one farthest from those chosen. */
-export function thinPatch(patch, count) {
-    if (patch.length <= count) {
-        return patch;
+export const boxPatch = (a, b, frame, reach) => (axis.feature === NO_FACE ? whereEdgesCross(leadingEdges(a, b, frame)) : facePatch(a, b, frame, reach));
+
+const onlySpot = (x, y, z, padding) => [{x: x - axis.nx * padding, y: y - axis.ny * padding, z: z - axis.nz * padding, gap: axis.gap}];
+
+/** Follows convexTest. */
+export function convexPatch(a, b, frame, reach) {
+    const isOfFace = axis.feature !== NO_FACE;
+    const patch = isOfFace ? facePatch(a, b, frame, reach) : whereEdgesRunTogether(leadingEdges(a, b, frame), reach);
+    let deepest = Infinity;
+    for (let i = 0; i < patch.length; i++) {
+        deepest = patch[i].gap < deepest ? patch[i].gap : deepest;
     }
-    const chosen = [patch.reduce((deepest, spot) => (spot.gap < deepest.gap - 1e-5 ? spot : deepest))];
-    const distances = patch.map(() => Infinity);
-    while (chosen.length < count) {
-        const {x, y, z} = chosen[chosen.length - 1];
-        let best = null;
-        let most = -Infinity;
-        for (let i = 0; i < patch.length; i++) {
-            const spot = patch[i];
-            const distance = Math.sqrt((spot.x - x) * (spot.x - x) + (spot.y - y) * (spot.y - y) + (spot.z - z) * (spot.z - z));
-            const nearest = distance < distances[i] ? distance : distances[i];
-            distances[i] = nearest;
-            if (nearest > 1e-5 && nearest - GAP_COST * spot.gap > most) {
-                most = nearest - GAP_COST * spot.gap;
-                best = spot;
-            }
+    // An outline only comes close to a curve, and can miss the very spot that touches.
+    return deepest > axis.gap + GRAZE ? patch.concat(onlySpot(meeting.bx, meeting.by, meeting.bz, b.padding)) : patch;
+}
+
+export const ballPatch = (a, b, {px, py, pz}) => onlySpot(px, py, pz, b.padding);
+
+export function floorPatch(a, b, frame, reach) {
+    const {py, xy, yy, zy} = frame;
+    const corners = b.vertices ?? b.cornersToward(-xy, -yy, -zy);
+    const patch = [];
+    for (let i = 0, size = 0; i < corners.length; i++) {
+        const corner = corners[i];
+        const gap = py + xy * corner.x + yy * corner.y + zy * corner.z;
+        if (gap < reach) {
+            (patch[size++] = spotAt(frame, corner)).gap = gap;
         }
-        if (!best) {
-            break;
-        }
-        chosen.push(best);
     }
-    return chosen;
+    return patch;
 }

@@ -1,7 +1,5 @@
-import {axis} from './axis.js';
+import {GRAZE, axis} from './axis.js';
 
-// An overlap shallower than this is a graze: a seam in a floor, not a wall.
-const GRAZE = 0.0005;
 const MOST_ADVANCES = 10;
 
 /**
@@ -11,19 +9,24 @@ const MOST_ADVANCES = 10;
 export const approach = {share: 0, closes: 0, lead: 0};
 
 /**
- * Slides `frame` along `travel`, b's movement in this step as a sees it, to where the two meet, and leaves `axis` as it is
+ * Slides `frame` along b's travel in this step, as a sees it, to where the two meet, and leaves `axis` as it is
  * there. So a fast body can't skip a thin wall, and isn't stopped by a corner that it would have missed.
  * @returns {boolean} whether they come within `margin`
  */
-export function sweep(test, a, b, frame, travel, margin) {
+export function sweep(test, a, b, frame, {x, y, z}, margin, guess) {
     let share = 0;
-    for (let advances = 0; ; advances++) {
-        test(a, b, frame, margin);
+    for (let advances = 0, limit = margin; ; advances++) {
+        test(a, b, frame, limit, guess);
         const {gap} = axis;
-        const closes = -(travel.x * axis.x + travel.y * axis.y + travel.z * axis.z);
+        const closes = -(x * axis.nx + y * axis.ny + z * axis.nz);
         const finalGap = gap - closes * (1 - share);
         const misses = finalGap > -GRAZE;
-        if (misses || gap < -0.9 * GRAZE || advances === MOST_ADVANCES) {
+        if (misses && finalGap <= 0 && gap > limit) {
+            // The test stopped early, and its axis is too rough to push along.
+            limit = Infinity;
+            continue;
+        }
+        if (misses || gap < -0.9 * GRAZE || advances >= MOST_ADVANCES) {
             let lead = closes * share;
             if (misses && closes > GRAZE && finalGap < GRAZE) {
                 lead += GRAZE;
@@ -37,9 +40,9 @@ export function sweep(test, a, b, frame, travel, margin) {
         }
         const advance = (gap + GRAZE) / closes;
         share += advance;
-        frame.x += travel.x * advance;
-        frame.y += travel.y * advance;
-        frame.z += travel.z * advance;
+        frame.px += x * advance;
+        frame.py += y * advance;
+        frame.pz += z * advance;
     }
 }
 

@@ -1,26 +1,19 @@
-import {SHAPE_TYPES, Shape} from 'cannon-es';
-import {BufferAttribute, BufferGeometry} from 'three';
+import {SHAPE_TYPES} from 'cannon-es';
+import {Box3, BufferAttribute, BufferGeometry} from 'three';
 import {MeshBVH} from 'three-mesh-bvh';
-import {createPolytope} from '../collision/polytope.js';
+import {Triangle} from '../solids/Triangle.js';
+import {BoundedShape} from './BoundedShape.js';
 
-const BOTH_SIDES = [
-    [0, 1, 2],
-    [2, 1, 0],
-];
+export const trianglePiece = (corners) => ({solid: new Triangle(corners), bounds: new Box3().setFromPoints(corners)});
 
 /** A surface of triangles, solid from both sides. cannon-es's Trimesh stops at 32,767 vertices, and its tree returns far more triangles than are near. */
-export class MeshShape extends Shape {
-    /**
-     * @param {Box3} bounds
-     * @param {() => {positions: Float32Array, indices: Uint32Array}} readSurface called when something first comes near
-     */
+export class MeshShape extends BoundedShape {
+    /** @param {() => {positions: Float32Array, indices: Uint32Array}} readSurface called when something first comes near */
     constructor(bounds, readSurface) {
-        super({type: SHAPE_TYPES.TRIMESH});
-        this.bounds = bounds;
+        super(SHAPE_TYPES.TRIMESH, bounds);
         this.readSurface = readSurface;
         this.tree = null;
-        this.triangles = new Map();
-        this.updateBoundingSphereRadius();
+        this.pieces = new Map();
     }
 
     buildTree() {
@@ -31,34 +24,24 @@ export class MeshShape extends Shape {
         return this.tree;
     }
 
-    /** Calls `visit({polytope})` for each triangle that touches a Box3. */
-    eachTriangleIn(region, visit) {
-        if (!region.intersectsBox(this.bounds)) {
-            return;
+    /** `{solid, bounds}` for each triangle whose bounds touch a Box3. */
+    piecesIn(region) {
+        const found = [];
+        if (region.intersectsBox(this.bounds)) {
+            this.buildTree().shapecast({
+                intersectsBounds: (bounds) => bounds.intersectsBox(region),
+                intersectsTriangle: (triangle, index) => {
+                    let piece = this.pieces.get(index);
+                    if (piece === undefined) {
+                        piece = triangle.getArea() > 1e-12 ? trianglePiece([triangle.a, triangle.b, triangle.c]) : null;
+                        this.pieces.set(index, piece);
+                    }
+                    if (piece?.bounds.intersectsBox(region)) {
+                        found.push(piece);
+                    }
+                },
+            });
         }
-        this.buildTree().shapecast({
-            intersectsBounds: (bounds) => bounds.intersectsBox(region),
-            intersectsTriangle: (triangle, index) => {
-                let known = this.triangles.get(index);
-                if (!known) {
-                    const corners = [triangle.a, triangle.b, triangle.c];
-                    known = {bounds: region.clone().setFromPoints(triangle.getArea() > 1e-12 ? corners : []), polytope: createPolytope(corners, BOTH_SIDES)};
-                    this.triangles.set(index, known);
-                }
-                if (region.intersectsBox(known.bounds)) {
-                    visit(known);
-                }
-            },
-        });
-    }
-
-    updateBoundingSphereRadius() {
-        this.boundingSphereRadius = this.bounds.min.clone().negate().max(this.bounds.max).length();
-    }
-
-    calculateWorldAABB({x, y, z}, _rotation, min, max) {
-        const radius = this.boundingSphereRadius;
-        min.set(x - radius, y - radius, z - radius);
-        max.set(x + radius, y + radius, z + radius);
+        return found;
     }
 }

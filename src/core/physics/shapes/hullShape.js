@@ -1,7 +1,9 @@
-import {ConvexPolyhedron, Vec3} from 'cannon-es';
+import {SHAPE_TYPES} from 'cannon-es';
 import {Box3, Vector3} from 'three';
 import {ConvexHull} from 'three/examples/jsm/math/ConvexHull.js';
-import {normalOf} from '../collision/polytope.js';
+import {Polytope} from '../solids/Polytope.js';
+import {BoundedShape} from './BoundedShape.js';
+import {innerRadiusOf} from './solidOf.js';
 
 /** A flat object is given this thickness, in metres. */
 export const LEAST_THICKNESS = 0.004;
@@ -27,19 +29,27 @@ const DIRECTIONS = RINGS.flatMap(([height, count]) =>
     ),
 );
 
-function outermost(points, size) {
+/** A point may have a `radius`. */
+function outermost(points) {
+    const size = new Box3()
+        .setFromPoints(points)
+        .getSize(new Vector3())
+        .addScalar(LEAST_THICKNESS + 2 * (points[0].radius ?? 0));
+    const isThick = 'radius' in points[0];
     const tips = DIRECTIONS.map((direction) => {
-        const stretched = direction.clone().divide(size);
+        const stretched = direction.clone().divide(size).normalize();
+        const {x, y, z} = stretched;
         let tip;
         let most = -Infinity;
-        for (let i = 0; i < points.length; i++) {
-            const along = stretched.dot(points[i]);
+        for (let i = 0, count = points.length; i < count; i++) {
+            const point = points[i];
+            const along = point.x * x + point.y * y + point.z * z + (isThick ? point.radius : 0);
             if (along > most) {
                 most = along;
-                tip = points[i];
+                tip = point;
             }
         }
-        return tip;
+        return tip.radius ? stretched.multiplyScalar(tip.radius).add(tip) : tip;
     });
     return Array.from(new Set(tips));
 }
@@ -105,19 +115,33 @@ const isClosed = (outlines) =>
     outlines.every((outline) => new Set(outline).size === outline.length && outline.length > 2) &&
     new Set(outlines.flat()).size - outlines.flat().length / 2 + outlines.length === 2;
 
-/**
- * The convex shape around some points (Vector3), with a bounded number of corners.
- * @returns {{shape: ConvexPolyhedron, position: Vector3}} the shape is centred, and belongs at `position`
- */
-export function hullAround(points) {
-    const size = new Box3().setFromPoints(points).getSize(new Vector3()).addScalar(LEAST_THICKNESS);
-    const hull = new ConvexHull().setFromPoints(thicken(points.length > MOST_CORNERS ? outermost(points, size) : points));
+/** The `corners` of the hull of a few points, and its faces as `loops` of their indexes. */
+function wrap(points) {
+    const hull = new ConvexHull().setFromPoints(points);
     const sides = withoutEdgePoints(outlinesOf(hull));
     // Slivers can merge into sides that don't fit together. The triangles always do.
     const outlines = isClosed(sides) ? sides : hull.faces.map((face) => edgesOf(face).map((edge) => edge.head().point));
     const corners = Array.from(new Set(outlines.flat()));
+    return {corners, loops: outlines.map((outline) => outline.map((point) => corners.indexOf(point)))};
+}
+
+function placedShape({corners, loops}) {
     const position = corners.reduce((sum, corner) => sum.add(corner), new Vector3()).divideScalar(corners.length);
-    const vertices = corners.map((corner) => new Vec3().copy(corner).vsub(position));
-    const faces = outlines.map((outline) => outline.map((point) => corners.indexOf(point)));
-    return {shape: new ConvexPolyhedron({vertices, faces, normals: outlines.map((outline) => new Vec3().copy(normalOf(outline)))}), position};
+    const vertices = corners.map((corner) => corner.clone().sub(position));
+    return {shape: new BoundedShape(SHAPE_TYPES.CONVEXPOLYHEDRON, new Box3().setFromPoints(vertices), new Polytope(vertices, loops)), position};
+}
+
+/**
+ * Returns `hullAt(scale)`: the convex shape around some points (Vector3) at any size, with a bounded number of corners.
+ * It gives a centred `shape`, and the `position` at which that belongs.
+ */
+export function createHullMaker(points) {
+    const tips = points.length > MOST_CORNERS || 'radius' in points[0] ? outermost(points) : points;
+    // Stretching keeps a hull's faces, so only one that needs thickening is wrapped anew at each size.
+    const unscaled = thicken(tips) === tips && wrap(tips);
+    return (scale) => {
+        const stretch = (corners) => corners.map((corner) => corner.clone().multiply(scale));
+        const stretched = unscaled && placedShape({...unscaled, corners: stretch(unscaled.corners)});
+        return stretched && innerRadiusOf(stretched.shape) > LEAST_THICKNESS / 4 ? stretched : placedShape(wrap(thicken(stretch(tips))));
+    };
 }

@@ -1,108 +1,77 @@
 import {Solver} from 'cannon-es';
-import {bounceContact, prepareContact, settleImpact, warmContact} from './contacts.js';
-import {findIslands, sleepIfStill} from './islands.js';
-import {isBetweenLivelyBalls, passKnocks} from './knocks.js';
-import {fly, weighDown} from './motion.js';
-import {FIRMNESS, RELAXED, solveContact} from './solveContact.js';
-import {advance, beginSubstep, resistRolling, wouldStray} from './substeps.js';
-import {calmIfWedged, isJolted, startCold} from './wedges.js';
+import {bounceBalls, prepareBalls, solveBalls, warmBalls} from './ballContacts.js';
+import {findIslands} from './islands.js';
+import {hasLivelyBalls, passKnocks} from './knocks.js';
+import {bounceManifolds, prepareManifolds, settleImpacts, solveManifolds, warmManifolds} from './manifolds.js';
+import {fly} from './motion.js';
+import {FIRMNESS, RELAXED} from './pressing.js';
+import {sleepIfStill} from './sleep.js';
+import {affordableSubsteps, planSubsteps} from './stiffness.js';
+import {advance, beginSubsteps, retreat} from './substeps.js';
+import {calmWedged, isJolted, startCold} from './wedges.js';
 
-// More substeps make contacts stiffer. A scene with few contacts can afford more; a tower, or heavy on light, needs more.
-const SUBSTEPS = {least: 4, spare: 12, most: 24};
-const SPARE_PASSES = 360;
-// No body acts lighter than this share of the heaviest one that presses on it.
-const LIGHTEST_SHARE = 1 / 150;
-
-/** Evens out masses too far apart to solve, and returns the widest ratio that is left. */
-function evenMasses({motions, manifolds}) {
-    let least = Infinity;
-    let most = 0;
-    motions.forEach(({invMass}) => {
-        least = invMass < least ? invMass : least;
-        most = invMass > most ? invMass : most;
-    });
-    const limit = least / LIGHTEST_SHARE;
-    if (most > limit && manifolds.length > 1) {
-        motions.forEach((motion) => motion.invMass > limit && weighDown(motion, limit));
-    }
-    return Math.min(most, limit) / least;
-}
-
-function each(items, work, argument) {
-    for (let i = 0, count = items.length; i < count; i++) {
-        work(items[i], argument);
-    }
-}
-
-const isImpact = (manifold) => manifold.isImpact;
-
-function countSubsteps({motions, manifolds}, massRatio, affordable) {
-    if (motions.length === 1) {
-        return SUBSTEPS.least;
-    }
-    const forTower = Math.min(motions.length, SUBSTEPS.spare, SPARE_PASSES / manifolds.length);
-    const forMasses = 2 * Math.sqrt(massRatio);
-    return Math.floor(Math.min(SUBSTEPS.most, Math.max(affordable, forTower, forMasses)));
-}
+const flyAll = (drivers, seconds) => drivers?.forEach((driver) => fly(driver, seconds));
 
 function solveIsland(island, dt, affordable) {
-    const {motions, manifolds, drivers} = island;
-    const massRatio = motions.length > 1 ? evenMasses(island) : 1;
-    // A driver may have pushed another island already, so it goes back to the start of the step.
-    each(drivers, fly, 0);
-    each(manifolds, prepareContact);
-    const impacts = manifolds.filter(isImpact);
-    const lively = impacts.some(isBetweenLivelyBalls) && manifolds.filter(isBetweenLivelyBalls);
+    const {firstMotion: motions, firstManifold: manifolds, firstBall: balls, bodies, drivers} = island;
     // One point under one body, as for a rolling ball, has an exact answer.
-    const isPlain = motions.length === 1 && manifolds.length === 1 && manifolds[0].count === 1 && impacts.length === 0;
-    const substeps = isPlain ? 1 : countSubsteps(island, massRatio, affordable);
+    const isSimple = bodies === 1 && island.contacts === 1 && (balls !== null || (manifolds.count === 1 && motions.ballRadius > 0));
+    const wanted = planSubsteps(island, affordable);
+    const isBallStruck = prepareBalls(balls);
+    const isManifoldStruck = prepareManifolds(manifolds);
+    const isPlain = isSimple && !isBallStruck && !isManifoldStruck;
+    const isLively = isBallStruck && hasLivelyBalls(balls);
+    const substeps = isPlain ? 1 : wanted;
     const firmness = isPlain ? FIRMNESS.rigid : FIRMNESS.springy;
     const substep = dt / substeps;
-    for (let i = 0; i < motions.length; i++) {
-        const motion = motions[i];
-        resistRolling(motion, dt);
-        beginSubstep(motion, 0);
-        motion.vy += motion.gravity * substep;
-    }
-    each(manifolds, warmContact, substep);
-    if (motions.some(isJolted)) {
+    // A driver may have pushed another island already, so it goes back to the start of the step.
+    flyAll(drivers, 0);
+    beginSubsteps(motions, substep, dt);
+    warmManifolds(manifolds, substep);
+    warmBalls(balls, substep);
+    if (isJolted(island)) {
         startCold(island, substep);
     }
-    for (let done = 0; done < substeps; done++) {
-        if (done > 0) {
-            each(motions, beginSubstep, 1);
+    for (let done = 1; done <= substeps; done++) {
+        if (isLively) {
+            passKnocks(balls, substep);
         }
-        if (lively) {
-            passKnocks(lively);
+        solveManifolds(manifolds, firmness, substep);
+        solveBalls(balls, firmness, substep);
+        if (isManifoldStruck) {
+            settleImpacts(manifolds, firmness, substep);
         }
-        each(manifolds, solveContact, firmness);
-        each(impacts, settleImpact, firmness);
-        // Waiting out the step loses a few milliseconds; going on could pass through a wall.
-        if (drivers.length === 0 && wouldStray(motions, substep)) {
+        if (advance(motions, substep, done < substeps) && drivers === null) {
+            // Waiting out the step loses a few milliseconds; going on could pass through a wall.
+            retreat(motions, substep, done < substeps);
             break;
         }
-        advance(motions, substep);
-        advance(drivers, substep);
+        flyAll(drivers, done * substep);
     }
-    each(manifolds, solveContact, RELAXED);
-    each(impacts, bounceContact);
-    each(motions, calmIfWedged, dt);
+    solveManifolds(manifolds, RELAXED, substep);
+    solveBalls(balls, RELAXED, substep);
+    if (isManifoldStruck) {
+        bounceManifolds(manifolds);
+    }
+    if (isBallStruck) {
+        bounceBalls(balls);
+    }
+    calmWedged(island, dt);
 }
 
 /** Solves each island's contacts in small steps, and leaves in each body's `motion` how it moved. */
 export class SubstepSolver extends Solver {
     solve(dt, world) {
-        const islands = findIslands(world);
-        const contacts = islands.reduce((sum, island) => sum + island.manifolds.length, 0);
-        const affordable = Math.min(SUBSTEPS.spare, Math.max(SUBSTEPS.least, Math.floor(SPARE_PASSES / contacts)));
-        islands.forEach((island) => {
-            if (island.manifolds.length > 0) {
+        const {first, contacts} = findIslands(world);
+        const affordable = affordableSubsteps(contacts);
+        for (let island = first; island !== null; island = island.next) {
+            if (island.contacts > 0) {
                 solveIsland(island, dt, affordable);
             } else {
-                fly(island.motions[0], dt);
+                fly(island.firstMotion, dt);
             }
             sleepIfStill(island, dt);
-        });
+        }
         return affordable;
     }
 }

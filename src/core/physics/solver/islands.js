@@ -1,102 +1,106 @@
 import {pushEachOther} from './motion.js';
 
-/** A body slower than this (m/s, at its surface) for this long (s) may sleep. */
-export const SLEEP = {speed: 0.03, seconds: 0.5};
-
-// However small a body is, it isn't still while it tips faster than this, in radians a second.
-const TIPPING_SPEED = 0.25;
-
-const NO_DRIVERS = [];
+/**
+ * Awake dynamic bodies that touch, solved and put to sleep as one. Its lists are linked by `next`, since they are made
+ * in every step and filling an array is slow on Hermes. `drivers` are the kinematic bodies that push it.
+ */
+const createIsland = () => ({next: null, firstMotion: null, firstManifold: null, firstBall: null, bodies: 0, contacts: 0, drivers: null});
 
 function leaderOf(motion) {
     let found = motion;
     while (found.leader !== found) {
-        found.leader = found.leader.leader;
-        found = found.leader;
+        found = found.leader = found.leader.leader;
     }
     return found;
 }
 
-/** The pairs whose bodies push each other. Whatever sleeps in the way of a moving body is woken. */
-function findPushing({broadphase: {pairs}, dt, gravity}) {
-    const pushing = [];
-    for (let i = 0; i < pairs.length; i++) {
-        const {manifolds} = pairs[i];
-        for (let j = 0; j < manifolds.length; j++) {
-            const manifold = manifolds[j];
-            const {a, b} = manifold;
-            if (pushEachOther(a, b)) {
-                pushing.push(manifold);
-                const other = a.isMoving ? b : a;
-                if (a.isMoving !== b.isMoving && other.invMass > 0) {
-                    const {bedfellows} = other.body;
-                    other.body.wakeUp();
-                    bedfellows.forEach((body) => body.beginStep(dt, gravity));
-                }
+function wake({body}, {dt, gravity}) {
+    const {bedfellows} = body;
+    body.wakeUp();
+    bedfellows.forEach((fellow) => fellow.beginStep(dt, gravity));
+}
+
+/** Links the contacts whose bodies push each other, from last to first. Whatever sleeps in the way of a moving body is woken. */
+function linkPushing(world) {
+    const {pairs} = world.broadphase;
+    let last = null;
+    let hasWoken = false;
+    for (let i = 0, count = pairs.length; i < count; i++) {
+        const {first, second, contacts} = pairs[i];
+        const {isMoving} = first;
+        if (contacts.length > 0 && (isMoving || second.isMoving) && pushEachOther(first, second)) {
+            const other = isMoving ? second : first;
+            if (!other.isMoving && other.invMass > 0) {
+                wake(other, world);
+                hasWoken = true;
+            }
+            for (let j = 0; j < contacts.length; j++) {
+                const contact = contacts[j];
+                contact.next = last;
+                last = contact;
             }
         }
     }
-    return pushing;
+    return hasWoken ? linkPushing(world) : last;
 }
 
-/**
- * Splits the awake dynamic bodies into groups that touch, each solved and put to sleep as one.
- * @returns {{motions: object[], manifolds: object[], drivers: object[]}[]} `drivers` are the kinematic bodies that push the group
- */
+function addContact(contact) {
+    const {a, b} = contact;
+    const {island} = a.leader ?? b.leader;
+    const other = a.leader === null ? a : b;
+    island.contacts += 1;
+    if (contact.isOfBall) {
+        contact.next = island.firstBall;
+        island.firstBall = contact;
+    } else {
+        contact.next = island.firstManifold;
+        island.firstManifold = contact;
+    }
+    if (other.leader === null && other.isMoving) {
+        (island.drivers ??= new Set()).add(other);
+    }
+}
+
+/** Splits the awake dynamic bodies into islands. Gives the `first`, and how many `contacts` they have in all. */
 export function findIslands(world) {
-    const manifolds = findPushing(world);
-    const motions = [];
-    const islands = [];
-    world.bodies.forEach(({motion}) => {
-        motion.island = null;
-        motion.leader = motion.isMoving && motion.invMass > 0 ? motion : null;
-        if (motion.leader) {
-            motions.push(motion);
-        }
-    });
-    for (let i = 0; i < manifolds.length; i++) {
-        const {a, b} = manifolds[i];
-        if (a.leader && b.leader && a.leader !== b.leader) {
-            leaderOf(b).leader = leaderOf(a);
+    const last = linkPushing(world);
+    const {bodies} = world;
+    let awake = null;
+    for (let i = 0, count = bodies.length; i < count; i++) {
+        const {motion} = bodies[i];
+        if (motion.isMoving && motion.invMass > 0) {
+            motion.next = awake;
+            motion.leader = awake = motion;
+        } else {
+            motion.leader = null;
         }
     }
-    motions.forEach((motion) => {
-        const leader = leaderOf(motion);
-        if (!leader.island) {
-            leader.island = {motions: [], manifolds: [], drivers: NO_DRIVERS};
-            islands.push(leader.island);
-        }
-        motion.island = leader.island;
-        motion.island.motions.push(motion);
-    });
-    for (let i = 0; i < manifolds.length; i++) {
-        const manifold = manifolds[i];
-        const {a, b} = manifold;
-        const island = a.island ?? b.island;
-        const other = a.island ? b : a;
-        island?.manifolds.push(manifold);
-        if (island && !other.island && other.isMoving && !island.drivers.includes(other)) {
-            island.drivers = [...island.drivers, other];
+    for (let contact = last; contact !== null; contact = contact.next) {
+        const one = contact.a.leader;
+        const other = contact.b.leader;
+        if (one !== null && other !== null && one !== other) {
+            leaderOf(other).leader = leaderOf(one);
         }
     }
-    return islands;
-}
-
-/** Puts an island to sleep once all of it has been still for a while. */
-export function sleepIfStill({motions, manifolds, drivers}, dt) {
-    let stillFor = drivers.length > 0 ? 0 : Infinity;
-    // A body that drifts in space never slows, so it sleeps only at a standstill.
-    const limit = manifolds.length > 0 ? SLEEP.speed * dt : 1e-9;
-    for (let i = 0; i < motions.length; i++) {
-        const motion = motions[i];
-        const {dx, dy, dz, rx, ry, rz} = motion;
-        const radius = Math.max(motion.body.boundingRadius, SLEEP.speed / TIPPING_SPEED);
-        const isStill = dx * dx + dy * dy + dz * dz + (rx * rx + ry * ry + rz * rz) * radius * radius < limit * limit;
-        motion.stillFor = isStill ? motion.stillFor + dt : 0;
-        stillFor = motion.stillFor < stillFor ? motion.stillFor : stillFor;
+    let first = null;
+    for (let motion = awake; motion !== null; motion = motion.next) {
+        if (motion.leader === motion) {
+            const island = (motion.island = createIsland());
+            island.next = first;
+            first = island;
+        }
     }
-    if (stillFor > SLEEP.seconds) {
-        const bodies = motions.map((motion) => motion.body);
-        bodies.forEach((body) => body.sleep(bodies));
+    for (let motion = awake, next; motion !== null; motion = next) {
+        const {island} = (motion.leader = leaderOf(motion));
+        next = motion.next;
+        motion.next = island.firstMotion;
+        island.firstMotion = motion;
+        island.bodies += 1;
     }
+    let contacts = 0;
+    for (let contact = last, next; contact !== null; contact = next, contacts++) {
+        next = contact.next;
+        addContact(contact);
+    }
+    return {first, contacts};
 }

@@ -1,3 +1,5 @@
+export const LEAST_LEEWAY = 0.01;
+
 /** A body's numbers for one step, flat, because the solver reads them many times and Hermes has no JIT. */
 export const createMotion = (body) => ({
     // Velocity and spin.
@@ -30,9 +32,9 @@ export const createMotion = (body) => ({
     iyz: 0,
     izz: 0,
     // The centre of mass, and the upward acceleration that gravity gives it.
-    x: 0,
-    y: 0,
-    z: 0,
+    px: 0,
+    py: 0,
+    pz: 0,
     gravity: 0,
     // How far it would move and turn in this step if nothing touched it, and how far it did in the last.
     travelX: 0,
@@ -44,26 +46,46 @@ export const createMotion = (body) => ({
     lastTurn: 0,
     // How far it can stray from that path without passing through anything unseen.
     leeway: 0,
+    // How far it reaches from its centre, and the speed of its fastest part.
+    reach: 0,
+    pace: 0,
+    // Zero unless it is one ball, and unless it has round parts.
+    ballRadius: 0,
+    rollingRadius: 0,
+    // A round body's contacts travel over it as it rocks, so they are found as it will be turned after this many seconds.
+    // Found at the start of the step they would lag, and keep it rocking for ever.
+    lead: 0,
+    // Until a static body is first moved.
+    isFixed: false,
     isMoving: false,
     isWedged: false,
+    touching: 0,
     overlaps: 0,
-    isZone: body.isTrigger,
     stillFor: 0,
     leader: null,
     island: null,
+    next: null,
+    isZone: body.isTrigger,
+    // The floor has no material, so an object's own numbers hold on it.
+    friction: body.material?.friction ?? null,
+    bounciness: body.material?.restitution ?? 0,
     body,
 });
+
+export const frictionBetween = (a, b) => (a.friction === null ? b.friction : Math.sqrt(a.friction * b.friction));
+
+export const bouncinessBetween = (a, b) => (a.bounciness > b.bounciness ? a.bounciness : b.bounciness);
 
 export const pushEachOther = (a, b) => !a.isZone && !b.isZone && a.invMass + b.invMass > 0;
 
 /** Sets the inverse mass and inertia. `local` is the inverse inertia of one kilogram in the body’s own axes. */
 export function setInertia(motion, invMass, local, {xx, xy, xz, yx, yy, yz, zx, zy, zz}) {
-    const a = local[0] * invMass;
-    const b = local[1] * invMass;
-    const c = local[2] * invMass;
-    const d = local[4] * invMass;
-    const e = local[5] * invMass;
-    const f = local[8] * invMass;
+    const a = local.ixx * invMass;
+    const b = local.ixy * invMass;
+    const c = local.ixz * invMass;
+    const d = local.iyy * invMass;
+    const e = local.iyz * invMass;
+    const f = local.izz * invMass;
     const px = a * xx + b * yx + c * zx;
     const py = b * xx + d * yx + e * zx;
     const pz = c * xx + e * yx + f * zx;
@@ -83,6 +105,24 @@ export function setInertia(motion, invMass, local, {xx, xy, xz, yx, yy, yz, zx, 
 export function weighDown(motion, invMass) {
     const scale = invMass / motion.invMass;
     ['invMass', 'ixx', 'ixy', 'ixz', 'iyy', 'iyz', 'izz'].forEach((key) => (motion[key] *= scale));
+}
+
+export function noteVelocity(motion) {
+    motion.vx0 = motion.vx;
+    motion.vy0 = motion.vy;
+    motion.vz0 = motion.vz;
+    motion.wx0 = motion.wx;
+    motion.wy0 = motion.wy;
+    motion.wz0 = motion.wz;
+}
+
+export function restoreVelocity(motion) {
+    motion.vx = motion.vx0;
+    motion.vy = motion.vy0;
+    motion.vz = motion.vz0;
+    motion.wx = motion.wx0;
+    motion.wy = motion.wy0;
+    motion.wz = motion.wz0;
 }
 
 /** Moves a body that nothing touches. */

@@ -1,14 +1,8 @@
-export const PRESSING = 0;
-export const SLIDING = 1;
-export const SWERVING = 2;
-export const TWISTING = 3;
-
 /**
  * One direction in which a contact can push two bodies. `ax…` and `bx…` are the levers about each centre of mass,
  * `sax…` and `sbx…` the spin that a unit of impulse gives each body, and `mass` what the impulse has to move.
  */
-export const createRow = (kind = PRESSING) => ({
-    kind,
+export const createRow = (isTwist = false) => ({
     next: null,
     impulse: 0,
     gap: 0,
@@ -30,16 +24,19 @@ export const createRow = (kind = PRESSING) => ({
     sbz: 0,
     rebound: 0,
     wasHit: false,
+    isTwist,
 });
 
 /** Sets a row that pushes along `x, y, z` with these levers. With no direction it only twists. */
 export function setRow(row, a, b, x, y, z, ax, ay, az, bx, by, bz) {
-    const sax = a.ixx * ax + a.ixy * ay + a.ixz * az;
-    const say = a.ixy * ax + a.iyy * ay + a.iyz * az;
-    const saz = a.ixz * ax + a.iyz * ay + a.izz * az;
-    const sbx = b.ixx * bx + b.ixy * by + b.ixz * bz;
-    const sby = b.ixy * bx + b.iyy * by + b.iyz * bz;
-    const sbz = b.ixz * bx + b.iyz * by + b.izz * bz;
+    let {ixx, ixy, ixz, iyy, iyz, izz} = a;
+    const sax = ixx * ax + ixy * ay + ixz * az;
+    const say = ixy * ax + iyy * ay + iyz * az;
+    const saz = ixz * ax + iyz * ay + izz * az;
+    ({ixx, ixy, ixz, iyy, iyz, izz} = b);
+    const sbx = ixx * bx + ixy * by + ixz * bz;
+    const sby = ixy * bx + iyy * by + iyz * bz;
+    const sbz = ixz * bx + iyz * by + izz * bz;
     row.x = x;
     row.y = y;
     row.z = z;

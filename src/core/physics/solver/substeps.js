@@ -1,61 +1,83 @@
-// Rolling resistance as a share of friction, so that a ball comes to rest.
+import {noteVelocity, restoreVelocity} from './motion.js';
+
+// Each function takes the first of a list of motions.
+
+// Rolling resistance as a share of friction, so that what rolls comes to rest.
 const ROLLING = 0.015;
+// How much farther than expected a blow may turn a body in one step, in radians.
+const MOST_TWIRL = 0.3;
 
-export function resistRolling(motion, dt) {
-    const {body, turn} = motion;
-    if (body.isBall && turn > 0) {
-        const braking = (-2.5 * ROLLING * body.material.friction * motion.gravity * dt * dt) / body.boundingRadius;
-        const kept = turn > braking ? 1 - braking / turn : 0;
-        motion.wx *= kept;
-        motion.wy *= kept;
-        motion.wz *= kept;
+function resistRolling(motion, dt) {
+    const {wx, wy, wz, ixx, ixy, ixz, iyy, iyz, izz} = motion;
+    const spin = motion.turn / dt;
+    const ease = (ixx * wx * wx + iyy * wy * wy + izz * wz * wz + 2 * (ixy * wx * wy + ixz * wx * wz + iyz * wy * wz)) / (spin * spin * motion.invMass);
+    const braking = -ROLLING * motion.friction * motion.gravity * motion.rollingRadius * ease * dt;
+    const kept = spin > braking ? 1 - braking / spin : 0;
+    motion.wx = wx * kept;
+    motion.wy = wy * kept;
+    motion.wz = wz * kept;
+}
+
+/** Notes the velocities with which the first substep begins, and adds its gravity. */
+export function beginSubsteps(first, substep, dt) {
+    for (let motion = first; motion !== null; motion = motion.next) {
+        if (motion.rollingRadius * motion.turn > 0) {
+            resistRolling(motion, dt);
+        }
+        noteVelocity(motion);
+        motion.vy += motion.gravity * substep;
     }
 }
 
-/** Notes the velocity, and adds `repeat` times what the last substep added: its gravity and all its impulses in one go. */
-export function beginSubstep(motion, repeat) {
-    const {vx, vy, vz, wx, wy, wz} = motion;
-    motion.vx += (vx - motion.vx0) * repeat;
-    motion.vy += (vy - motion.vy0) * repeat;
-    motion.vz += (vz - motion.vz0) * repeat;
-    motion.wx += (wx - motion.wx0) * repeat;
-    motion.wy += (wy - motion.wy0) * repeat;
-    motion.wz += (wz - motion.wz0) * repeat;
-    motion.vx0 = vx;
-    motion.vy0 = vy;
-    motion.vz0 = vz;
-    motion.wx0 = wx;
-    motion.wy0 = wy;
-    motion.wz0 = wz;
+/** Whether a blow has sent a body off the path on which its contacts were looked for. */
+function hasStrayed({dx, dy, dz, rx, ry, rz, travelX, travelY, travelZ, travel, turn, leeway, ballRadius}) {
+    const along = (dx * travelX + dy * travelY + dz * travelZ) / (travel * travel);
+    const share = along > 1 ? 1 : along > 0 ? along : 0;
+    const x = dx - travelX * share;
+    const y = dy - travelY * share;
+    const z = dz - travelZ * share;
+    return x * x + y * y + z * z > leeway * leeway || (ballRadius === 0 && rx * rx + ry * ry + rz * rz > (turn + MOST_TWIRL) * (turn + MOST_TWIRL));
 }
 
-export function advance(motions, substep) {
-    for (let i = 0; i < motions.length; i++) {
-        const motion = motions[i];
-        motion.dx += motion.vx * substep;
-        motion.dy += motion.vy * substep;
-        motion.dz += motion.vz * substep;
-        motion.rx += motion.wx * substep;
-        motion.ry += motion.wy * substep;
-        motion.rz += motion.wz * substep;
-    }
-}
-
-/** Whether a blow is about to send a body off the path on which its contacts were looked for. */
-export function wouldStray(motions, substep) {
-    for (let i = 0; i < motions.length; i++) {
-        const motion = motions[i];
-        const x = motion.dx + motion.vx * substep;
-        const y = motion.dy + motion.vy * substep;
-        const z = motion.dz + motion.vz * substep;
-        const {leeway} = motion;
-        if (x * x + y * y + z * z > leeway * leeway) {
-            const {travelX, travelY, travelZ, travel} = motion;
-            const share = Math.min(1, Math.max(0, (x * travelX + y * travelY + z * travelZ) / (travel * travel) || 0));
-            if (Math.hypot(x - travelX * share, y - travelY * share, z - travelZ * share) > leeway) {
-                return true;
-            }
+/**
+ * Moves bodies through a substep. If another `follows`, it begins with what this one added: its gravity and all its
+ * impulses in one go. Returns whether a body strayed.
+ */
+export function advance(first, substep, follows) {
+    let strayed = false;
+    for (let motion = first; motion !== null; motion = motion.next) {
+        const {vx, vy, vz, wx, wy, wz, leeway} = motion;
+        const x = (motion.dx += vx * substep);
+        const y = (motion.dy += vy * substep);
+        const z = (motion.dz += vz * substep);
+        const rx = (motion.rx += wx * substep);
+        const ry = (motion.ry += wy * substep);
+        const rz = (motion.rz += wz * substep);
+        if (x * x + y * y + z * z > leeway * leeway || rx * rx + ry * ry + rz * rz > MOST_TWIRL * MOST_TWIRL) {
+            strayed ||= hasStrayed(motion);
+        }
+        if (follows) {
+            motion.vx = 2 * vx - motion.vx0;
+            motion.vy = 2 * vy - motion.vy0;
+            motion.vz = 2 * vz - motion.vz0;
+            motion.wx = 2 * wx - motion.wx0;
+            motion.wy = 2 * wy - motion.wy0;
+            motion.wz = 2 * wz - motion.wz0;
+            motion.vx0 = vx;
+            motion.vy0 = vy;
+            motion.vz0 = vz;
+            motion.wx0 = wx;
+            motion.wy0 = wy;
+            motion.wz0 = wz;
         }
     }
-    return false;
+    return strayed;
+}
+
+/** Takes back an `advance`. */
+export function retreat(first, substep, followed) {
+    for (let motion = followed ? first : null; motion !== null; motion = motion.next) {
+        restoreVelocity(motion);
+    }
+    advance(first, -substep, false);
 }

@@ -1,7 +1,6 @@
 import {Vector3} from 'three';
-import {effectivePhysics} from '../../physics/bodyPlans.js';
 import {withAttached} from '../../scene/objects.js';
-import {poseOf} from '../poses.js';
+import {createPose, poseOf} from '../poses.js';
 import {TARGETS, presentObjects} from '../rules/targets.js';
 import {RULE_RANGES} from '../schema.js';
 
@@ -15,12 +14,17 @@ export const DIRECTIONS = new Map([
     ['closer', {label: 'Closer', vector: [0, 0, 1]}],
 ]);
 
+// In metres. An object that is set farther than this from where it is has been put there, and pushes nothing on the way.
+const LONGEST_SLIDE = 0.5;
+
+const target = createPose();
+
 /** An action that does `work(play, id, action)` for each of its objects. */
 const forEachObject = (work) => (play, action) => presentObjects(play, action).forEach((id) => work(play, id, action));
 
 function push(play, id, {direction, speed}) {
     const {physics} = play.systems;
-    const {body} = effectivePhysics(play.scene, id);
+    const body = physics.bodyTypeOf(id);
     const velocity = new Vector3(...(DIRECTIONS.get(direction)?.vector ?? [])).multiplyScalar(speed);
     if (body === 'dynamic') {
         physics.launch(id, velocity.add(physics.velocityOf(id).velocity));
@@ -33,15 +37,27 @@ function putBack(play, id) {
     withAttached(play.scene, [id]).forEach((member) => {
         const object = play.scene.get(member);
         play.poses.set(member, poseOf(object), {jump: true});
+        play.systems.physics.endGlide(member);
         play.systems.motion[object.motion?.autoplay ? 'begin' : 'end'](member);
     });
 }
 
 function setPose(play, id, {position, rotation}) {
-    const now = play.poses.world(id);
-    const pose = poseOf({position: position ?? now.position.toArray(), rotation: rotation ?? now.rotation.toArray()});
-    play.systems.motion.end(id);
-    play.poses.setWorld(id, pose, {jump: effectivePhysics(play.scene, id).body !== 'kinematic'});
+    const {poses} = play;
+    const {physics, motion} = play.systems;
+    const now = poses.readWorld(id);
+    const type = physics.bodyTypeOf(id);
+    const pose = {
+        position: position ? target.position.fromArray(position) : now.position,
+        rotation: rotation ? target.rotation.fromArray(rotation).normalize() : now.rotation,
+    };
+    const slides = (type === 'kinematic' || (type === 'static' && poses.isUnderWay(id))) && pose.position.distanceTo(now.position) <= LONGEST_SLIDE;
+    const kept = type === 'dynamic' && !position && physics.velocityOf(id).velocity;
+    motion.end(id);
+    poses.setWorld(id, pose, {jump: !slides});
+    if (kept) {
+        physics.setVelocity(id, {velocity: kept});
+    }
 }
 
 function setVelocity(play, id, {velocity, spin}) {
@@ -72,7 +88,7 @@ export const movementActions = {
         phrase: ({objectIds}) => `stop ${objectIds}`,
         run: forEachObject((play, id) => play.systems.motion.end(id)),
     },
-    /** `{objectIds, position?, rotation?}`, arrays in the world's terms. A kinematic body pushes its way there; anything else jumps. */
+    /** `{objectIds, position?, rotation?}`, arrays in the world's terms. A kinematic body, or a static one that is moved in every step, pushes its way there. */
     setPose: {run: forEachObject(setPose)},
     /** `{objectIds, velocity?, spin?}` */
     setVelocity: {run: forEachObject(setVelocity)},
