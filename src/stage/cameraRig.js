@@ -47,6 +47,7 @@ export function aimCamera(camera, {target, radius, theta, phi}) {
 export function createCameraRig() {
     const camera = new PerspectiveCamera(45);
     const moved = createSignal();
+    const uncovered = createSignal();
     const size = {width: 390, height: 844};
     const place = {target: new Vector3(0, 0.4, 0), radius: 6, ...STANDARD_VIEWS.angled};
     let clear = {x: 0, y: 0, width: 1, height: 1};
@@ -106,10 +107,14 @@ export function createCameraRig() {
         },
         /** Centres the view on the part of the screen that no panel covers, given in shares of the whole. */
         setClearArea(area) {
+            const before = clear;
             clear = area;
             settle();
+            uncovered.emit({area, before});
         },
         clearArea: () => clear,
+        /** Hears `{area, before}` each time that the clear area is set. */
+        onClearArea: uncovered.on,
         /** Lets `drive(camera, place)` have the last word on the camera, as the device's pose does. Call it again to refresh, or with null. */
         setDriver(drive) {
             driver = drive;

@@ -6,8 +6,6 @@ export const MARKER = 1;
 export const DECOR = 2;
 /** Drawn only while editing and never touched, such as a light's rays. */
 export const GUIDE = 3;
-/** Never drawn or touched. The selection's outline goes around it, where the object's own is too fine to trace. */
-export const SILHOUETTE = 4;
 
 export function putOnLayer(object3d, layer) {
     object3d.traverse((part) => part.layers.set(layer));

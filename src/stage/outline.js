@@ -1,7 +1,23 @@
-import {Box2, Color, DoubleSide, Mesh, MeshBasicMaterial, PlaneGeometry, Scene, ShaderMaterial, Vector2, Vector4, WebGLRenderTarget} from 'three';
+import {
+    Box2,
+    Color,
+    DoubleSide,
+    Group,
+    Matrix4,
+    Mesh,
+    MeshBasicMaterial,
+    PlaneGeometry,
+    Scene,
+    ShaderMaterial,
+    Vector2,
+    Vector4,
+    WebGLRenderTarget,
+} from 'three';
+import {MOST_BRACKETED, createBrackets} from './brackets';
 import {cornersOf} from './cameraRig';
 import {disposeTree} from './dispose';
-import {DECOR, GUIDE, SILHOUETTE} from './layers';
+import {DECOR, GUIDE} from './layers';
+import {localBoundsOf} from './sceneGraph';
 
 const WIDTH_POINTS = 2.4;
 const MASK_PIXELS_PER_POINT = 2;
@@ -39,23 +55,35 @@ function screenAreaOf(points, camera, margin) {
     return [...area.min, ...area.max];
 }
 
-/** A line around the selected objects. It traces their silhouette, so flat, thin and buried ones get it too. */
+// A single mesh has a box that turns with it, as a label does towards the viewer.
+function placedBoxOf(item) {
+    const {object3d} = item.view;
+    object3d.updateWorldMatrix(false, false);
+    return {box: object3d.geometry?.boundingBox ?? localBoundsOf(item), matrix: object3d.matrixWorld};
+}
+
+/** A line around the selected objects. It traces their silhouette, so flat, thin and buried ones get it too. Intricate ones get brackets. */
 export function createOutline() {
     const target = new WebGLRenderTarget(1, 1, {depthBuffer: false});
     const silhouettes = Object.assign(new Scene(), {overrideMaterial: new MeshBasicMaterial({side: DoubleSide}), matrixWorldAutoUpdate: false});
     const uniforms = {mask: {value: target.texture}, area: {value: new Vector4()}, reach: {value: new Vector2()}, color: {value: new Color()}};
-    const object3d = new Mesh(
+    const line = new Mesh(
         new PlaneGeometry(),
         new ShaderMaterial({uniforms, vertexShader, fragmentShader, transparent: true, depthTest: false, depthWrite: false}),
     );
-    Object.assign(object3d, {renderOrder: 900, frustumCulled: false, visible: false});
+    const brackets = createBrackets(WIDTH_POINTS);
+    const object3d = Object.assign(new Group(), {visible: false}).add(Object.assign(line, {renderOrder: 900, frustumCulled: false}), brackets.object3d);
 
     return {
         object3d,
         /** Draws the mask of some scene graph `items`, which lie within `box`, for the frame that follows. */
         prepare({items, box, color, view, renderTo}) {
+            const traced = items.filter((item) => !item.view.intricate);
+            const marked = items.filter((item) => item.view.intricate);
             object3d.visible = !box.isEmpty();
-            if (!object3d.visible) {
+            line.visible = object3d.visible && traced.length > 0;
+            brackets.show(marked.length > MOST_BRACKETED ? [{box, matrix: new Matrix4()}] : marked.map(placedBoxOf), color, view);
+            if (!line.visible) {
                 return;
             }
             const {camera, size} = view;
@@ -63,12 +91,11 @@ export function createOutline() {
             uniforms.reach.value.set(WIDTH_POINTS / size.width, WIDTH_POINTS / size.height);
             uniforms.area.value.fromArray(screenAreaOf(cornersOf(box), camera, uniforms.reach.value.clone().multiplyScalar(16)));
             target.setSize(Math.round(size.width * MASK_PIXELS_PER_POINT), Math.round(size.height * MASK_PIXELS_PER_POINT));
-            items.forEach((item) => item.view.object3d.updateWorldMatrix(false, true));
+            traced.forEach((item) => item.view.object3d.updateWorldMatrix(false, true));
             // They are listed here for one pass and keep their own parents.
-            silhouettes.children = items.map((item) => item.content);
+            silhouettes.children = traced.map((item) => item.content);
             const {mask} = camera.layers;
             [DECOR, GUIDE].forEach((layer) => camera.layers.disable(layer));
-            camera.layers.enable(SILHOUETTE);
             renderTo(target, silhouettes, camera);
             camera.layers.mask = mask;
             silhouettes.children = [];

@@ -31,6 +31,16 @@ export function freeFloorSpot(stage, [width, height, depth]) {
     return target.setY(Math.max(...inTheWay(target).map((box) => box.max.y)));
 }
 
+/** The point just over whatever the viewer is looking at, for a title. Null when nothing is there, or its top is far out of sight. */
+export function spotOverhead(stage) {
+    const target = stage.view.target();
+    const reach = stage.view.distance() / 8;
+    const column = new Box3().setFromCenterAndSize(target, new Vector3(2 * reach, Infinity, 2 * reach));
+    const boxes = stage.scene.all('objects').flatMap(({id, kind}) => (kind !== 'light' && stage.isShown(id) ? stage.boundsOf([id]) : []));
+    const top = Math.max(...boxes.filter((box) => box.intersectsBox(column)).map((box) => box.max.y));
+    return Math.abs(top - target.y) < 4 * reach ? target.setY(top) : null;
+}
+
 // A turned ball's box reaches lower than the ball, so a shape is measured by its vertices.
 function lowestPoint(stage, id) {
     if (stage.scene.get(id).kind !== 'shape') {

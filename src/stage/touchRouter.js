@@ -35,8 +35,10 @@ export function createTouchRouter(view) {
     }
 
     function tap(handler, point) {
-        const second = handler.doubleTap && lastTap && point.t - lastTap.t < DOUBLE_TAP_MS && gap(point, lastTap) < DOUBLE_TAP_REACH;
+        const second = handler.doubleTap && lastTap && gap(point, lastTap) < DOUBLE_TAP_REACH;
         lastTap = second ? null : point;
+        // A timer queues behind the touches that came before it, so a slow frame after the first tap can't make the second late.
+        setTimeout(() => lastTap === point && (lastTap = null), DOUBLE_TAP_MS);
         (second ? handler.doubleTap : handler.tap)?.(point);
     }
 

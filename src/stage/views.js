@@ -11,6 +11,7 @@ import {createUnknownView} from './unknownView';
  * What draws one object. The stage gives it the object's pose and scale.
  * @typedef {object} View
  * @property {import('three').Object3D} object3d
+ * @property {boolean} [intricate] an outline would blot it out, so when selected it has its corners marked
  * @property {(object: object, scene: object) => void} update at the start, and whenever the object changes
  * @property {(id: string, collection: string) => void} [ownedChanged] a record that it owns came, changed or went
  * @property {(seconds: number) => boolean} [tick] before each drawn frame, by the stage's clock; true asks for another

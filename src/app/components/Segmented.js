@@ -25,9 +25,10 @@ export function Segmented({label, options, value, onChange, tabs, style}) {
     );
 }
 
-const useStyles = makeStyles(({colors, radius, target}) => ({
+const useStyles = makeStyles(({colors, radius, target, textScale}) => ({
     track: {flexDirection: 'row', paddingHorizontal: 4, borderRadius: radius.pill, backgroundColor: colors.surfaceAlt},
-    target: {flex: 1, minHeight: target, paddingVertical: 4},
+    // In large text, a long word takes room from the short ones.
+    target: {flexGrow: 1, flexShrink: 1, flexBasis: textScale > 1.1 ? 'auto' : 0, minWidth: target, minHeight: target, paddingVertical: 4},
     segment: {flexGrow: 1, paddingHorizontal: 4, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center'},
     chosen: {backgroundColor: colors.accent},
 }));

@@ -30,16 +30,18 @@ export function SliderRow({range, label = range.label, sweep, shownAs, value, lo
     return (
         <View>
             <Row gap={4}>
-                <Text tone={disabled ? 'textMuted' : 'text'} style={styles.label}>
-                    {label}
-                </Text>
-                <Slider
-                    range={{...range, ...sweep, label}}
-                    digits={digits + Math.max(0, Math.round(Math.log10(factor)))}
-                    onChange={follow}
-                    onCommit={commit}
-                    {...{value, log, disabled}}
-                />
+                <View style={styles.main}>
+                    <Text tone={disabled ? 'textMuted' : 'text'} style={styles.label}>
+                        {label}
+                    </Text>
+                    <Slider
+                        range={{...range, ...sweep, label}}
+                        digits={digits + Math.max(0, Math.round(Math.log10(factor)))}
+                        onChange={follow}
+                        onCommit={commit}
+                        {...{value, log, disabled}}
+                    />
+                </View>
                 <NumberField
                     range={{label, unit, min: range.min * factor, max: range.max * factor}}
                     value={(dragged ?? value) * factor}
@@ -53,4 +55,8 @@ export function SliderRow({range, label = range.label, sweep, shownAs, value, lo
     );
 }
 
-const useStyles = makeStyles(({textScale}) => ({label: {width: 86 * textScale}}));
+// Beside a large label the slider would be too short to use, so it goes underneath.
+const useStyles = makeStyles(({textScale}) => ({
+    main: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 4},
+    label: textScale > 1.2 ? {width: '100%', marginBottom: -8} : {width: 86 * textScale},
+}));

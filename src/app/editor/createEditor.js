@@ -47,6 +47,9 @@ export function createEditor({scene, stage, ports, onRefusal, ...host}) {
         redo: () => attempt(history.redo),
 
         select: (selection) => store.setState({selection}),
+        /** Adds an object to the selection, or takes it out. */
+        toggleSelected: (id) =>
+            store.setState(({selection}) => ({selection: selection.includes(id) ? selection.filter((other) => other !== id) : [...selection, id]})),
         openPanel: (key, params) => store.setState({panel: {key, params}}),
         closePanel: () => store.setState({panel: null}),
         enterMode: (key, params) => store.setState({mode: {key, params}, panel: null}),

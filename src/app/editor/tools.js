@@ -2,6 +2,7 @@ import {addTool} from './add';
 import {browserTool} from './browser';
 import {cameraTool} from './camera';
 import {chartTool} from './chart';
+import {historyTool, moreTool} from './chrome';
 import {exportTool} from './export';
 import {lightingTool} from './lighting';
 import {liveTool} from './live';
@@ -21,7 +22,7 @@ import {textTool} from './text';
 /**
  * What one folder adds to the editor. Every part is optional.
  * @typedef {object} Tool
- * @property {{label: string, icon: Function, place: 'bar' | 'tabletBar' | 'tabletHeader' | 'more', panel?: string, run?: Function, ownerOnly?: boolean}} [button]
+ * @property {{label: string, hint?: string, icon: Function, place: 'bar' | 'tabletBar' | 'tabletHeader' | 'more', panel?: string, run?: Function, ownerOnly?: boolean}} [button]
  *   It opens `panel`, or calls `run(editor)`. On a phone, only 'bar' buttons are outside More.
  * @property {{title: string, hint: string, icon: Function, run: Function}[]} [addTiles] for the Add sheet
  * @property {Object<string, Function>} [panels] components that render a Panel; `editor.openPanel(key, props)` shows one
@@ -55,6 +56,8 @@ const tools = [
     shareTool,
     liveTool,
     exportTool,
+    historyTool,
+    moreTool,
     playTool,
 ];
 

@@ -42,7 +42,7 @@ const useStyles = makeStyles(({colors, radius}) => ({
     card: {
         width: '100%',
         maxWidth: 420,
-        maxHeight: 340,
+        flexShrink: 1,
         alignSelf: 'center',
         borderRadius: radius.sheet,
         borderWidth: 1,

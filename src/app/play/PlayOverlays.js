@@ -1,15 +1,12 @@
-import Pause from 'lucide-react-native/icons/pause';
-import Pointer from 'lucide-react-native/icons/pointer';
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {Column, Notice, Rise, Text, useLayout} from 'app/components';
+import {StyleSheet, View} from 'react-native';
+import {useLayout} from 'app/components';
 import {ClearArea, useTouchHandler} from 'app/viewport';
 import {hintOf} from 'core/play/hint';
 import {createSignal} from 'core/signal';
 import {beginHandDrag} from 'stage/physics/handDrags';
 import {ChartReadout} from './chart';
-import {EndCard} from './EndCard';
-import {Pill} from './Pill';
+import {PlayNotes} from './PlayNotes';
 import {StoryCard} from './story';
 import {usePlayState} from './usePlayState';
 import {WebPanels} from './web';
@@ -17,17 +14,18 @@ import {WebPanels} from './web';
 // A tap this many points beside a small object still counts.
 const TAP_REACH = 14;
 
+// A phone in landscape has no height to spare, so the story stands beside the scene, at most this wide.
+const STORY_BESIDE = 330;
+
 const isTappable = ({physics}) => !physics?.invisible;
 
 /** Takes the player's touches in one run of Play, and shows what it has to say. */
 export function PlayOverlays({play, stage, onRestart}) {
-    const {insets} = useLayout();
+    const {insets, short, width} = useLayout();
+    const storyWidth = short ? Math.min(STORY_BESIDE, 0.45 * width) : width - insets.left - insets.right - 24;
     const [taps] = useState(createSignal);
     const [hint, setHint] = useState(() => hintOf(play.scene));
-    const [dismissed, setDismissed] = useState(null);
     const status = usePlayState(play, (state) => state.status);
-    const message = usePlayState(play, (state) => state.message);
-    const problem = usePlayState(play, (state) => state.problem);
     const isPlaying = status === 'playing';
 
     useTouchHandler(stage, {
@@ -52,36 +50,28 @@ export function PlayOverlays({play, stage, onRestart}) {
         <>
             <ChartReadout {...{play, stage, taps}} />
             <WebPanels {...{stage, taps}} />
-            <ClearArea>
-                <Column gap={8} style={styles.notes}>
-                    {problem && problem !== dismissed && (
-                        <Notice tone="warning" message={problem} onDismiss={() => setDismissed(problem)} style={styles.notice} />
-                    )}
-                    {Boolean(message) && (
-                        <Rise key={message} style={styles.message}>
-                            <Pill role="status" aria-live="polite">
-                                <Text variant="heading" center style={styles.words}>
-                                    {message}
-                                </Text>
-                            </Pill>
-                        </Rise>
-                    )}
-                    {status === 'paused' && <Pill icon={Pause} text="Paused" />}
-                    {isPlaying && Boolean(hint) && <Pill icon={Pointer} text={hint} />}
-                    {status === 'ended' && <EndCard {...{play, onRestart}} />}
-                </Column>
-            </ClearArea>
-            <Column style={[styles.bottom, {paddingBottom: Math.max(insets.bottom, 12), paddingLeft: insets.left + 12, paddingRight: insets.right + 12}]}>
-                {status !== 'ended' && <StoryCard {...{play, stage, taps}} />}
-            </Column>
+            <View
+                style={[
+                    styles.room,
+                    short && styles.sideBySide,
+                    {paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: Math.max(insets.bottom, 12)},
+                ]}>
+                <ClearArea>
+                    <PlayNotes {...{play, hint, onRestart}} />
+                </ClearArea>
+                {status !== 'ended' && play.scene.count('steps') > 0 && (
+                    <View style={[styles.story, {width: storyWidth}, short && styles.beside]}>
+                        <StoryCard {...{play, stage}} width={storyWidth} />
+                    </View>
+                )}
+            </View>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    notes: {position: 'absolute', left: 16, right: 16, bottom: 12, alignItems: 'center', pointerEvents: 'box-none'},
-    notice: {width: '100%', maxWidth: 420},
-    message: {maxWidth: '100%', pointerEvents: 'none'},
-    words: {flexShrink: 1, maxWidth: 420, paddingVertical: 12, paddingHorizontal: 6},
-    bottom: {flexShrink: 1, pointerEvents: 'box-none'},
+    room: {flex: 1, pointerEvents: 'box-none'},
+    sideBySide: {flexDirection: 'row-reverse'},
+    story: {marginLeft: 12, justifyContent: 'flex-end', pointerEvents: 'box-none'},
+    beside: {marginLeft: 16, paddingTop: 12},
 });

@@ -1,3 +1,4 @@
+export {duplicateObjects, stepBetween} from './copies.js';
 export {createScene} from './createScene.js';
 export * from './edits.js';
 export * from './objects.js';

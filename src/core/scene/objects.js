@@ -1,8 +1,6 @@
 import {generateKeyBetween} from 'fractional-indexing';
-import {POSE_RANGES} from '../fields.js';
-import {addRecord, removeRecord, setFields} from './edits.js';
-import {clampedTo, localPose, worldPose} from './poses.js';
-import {isPlainObject} from './records.js';
+import {removeRecord, setFields} from './edits.js';
+import {localPose, worldPose} from './poses.js';
 import {SCENE, SCENE_FORMAT} from './schema.js';
 
 const KIND_NAMES = new Map(
@@ -28,9 +26,9 @@ export const newObject = (fields) => ({position: [0, 0, 0], rotation: [0, 0, 0, 
 
 export const nameOf = (object) => object.name || KIND_NAMES.get(object.kind) || 'Object';
 
-const namesIn = (scene) => new Set(scene.all('objects').map(nameOf));
+export const namesIn = (scene) => new Set(scene.all('objects').map(nameOf));
 
-function nameBeside(taken, wanted) {
+export function nameBeside(taken, wanted) {
     const short = Array.from(wanted.trim()).slice(0, 55).join('').trim();
     const stem = short.replace(/ \d+$/, '');
     let name = short;
@@ -67,8 +65,6 @@ export function topmost(scene, ids) {
     return ids.filter((id) => !ancestorsOf(scene, id).some((ancestor) => among.has(ancestor)));
 }
 
-const familyOf = (scene, id) => [id, ...scene.heldIds(id).flatMap((held) => familyOf(scene, held))];
-
 /** The objects and everything attached to them, parents first. */
 export const withAttached = (scene, ids) =>
     topmost(scene, ids).flatMap((id) => [
@@ -84,38 +80,6 @@ export const deleteObjects = (scene, ids) => withAttached(scene, ids).map(remove
 
 /** Edits that attach an object to another, or detach it when there is no `parentId`, without moving it. */
 export const attachObject = (scene, id, parentId) => setFields(id, {parentId: parentId ?? undefined, ...localPose(scene, parentId, worldPose(scene, id))});
-
-function relink(value, newIds) {
-    if (Array.isArray(value)) {
-        return value.map((item) => relink(item, newIds));
-    }
-    if (isPlainObject(value)) {
-        return Object.fromEntries(Object.entries(value).map(([key, item]) => [key, relink(item, newIds)]));
-    }
-    return newIds.get(value) ?? value;
-}
-
-/** Edits that copy objects, with all that is attached to or owned by them, moved by `offset` (a Vector3), and the copies' ids. */
-export function duplicateObjects(scene, ids, {newId, offset}) {
-    const roots = topmost(scene, ids);
-    const newIds = new Map(roots.flatMap((id) => familyOf(scene, id)).map((id) => [id, newId()]));
-    const isRoot = new Set(roots);
-    const names = namesIn(scene);
-    let order = scene.all('objects').pop()?.order;
-    const edits = [...newIds.keys()].map((id) => {
-        const copy = relink(scene.stored(id), newIds);
-        if (isRoot.has(id)) {
-            const pose = worldPose(scene, id);
-            pose.position.add(offset);
-            const position = clampedTo(POSE_RANGES.position, localPose(scene, copy.parentId, pose).position);
-            order = orderAfter(order);
-            Object.assign(copy, {order, position, name: nameBeside(names, nameOf(copy))});
-            names.add(copy.name);
-        }
-        return addRecord(scene.collectionOf(id), copy);
-    });
-    return {edits, ids: roots.map((id) => newIds.get(id))};
-}
 
 /** The ids of the assets that some entries use. */
 export const assetIdsOf = (entries) => [...new Set(entries.map(({collection, record}) => collection === 'objects' && record?.assetId).filter(Boolean))];

@@ -4,7 +4,9 @@ import {createActivity} from 'core/sync/activity';
 import {createOpenScenes} from 'core/sync/openScenes';
 import {createStage} from '../createStage';
 import {createHandles} from '../handles/createHandles';
-import {dropOntoSurface} from '../placement';
+import {beginDrag} from '../handles/drags';
+import {dropOntoSurface, spotOverhead} from '../placement';
+import {holdStepView} from '../story/stepCamera';
 import {numberedId as id} from '../../../test/support/ids.js';
 
 const object = (number, fields) => addRecord('objects', newObject({id: id(number), kind: 'shape', ...fields}));
@@ -42,6 +44,35 @@ test.each([2, 200])('from %s m the handles are 85 pt long and 44 pt to the touch
     const {x, y} = stage.project(new Vector3());
     const axisAt = (dx, dy) => handles.at({x: x + dx, y: y + dy})?.axis;
     expect([axisAt(85, 21), axisAt(-21, -85), axisAt(85, 23), axisAt(108, 0)]).toEqual([0, 1, undefined, undefined]);
+});
+
+test.each([
+    ['slides an object that is seen from above', 3, false],
+    ['lifts one that is seen from the front', 0, true],
+])('the middle handle %s', (_, height, lifts) => {
+    const {stage, scene} = stageWith([object(1)]);
+    stage.view.goTo({position: [0, height, 6], target: [0, 0, 0]}, {seconds: 0});
+    const start = stage.project(new Vector3());
+    scene.apply(beginDrag({stage, ids: [id(1)], handle: {kind: 'move', pivot: new Vector3()}, start})({x: start.x, y: start.y - 80}));
+    const [, y, z] = scene.get(id(1)).position;
+    expect([y > 0, z < 0]).toEqual([lifts, !lifts]);
+});
+
+test('a title goes over what is looked at, and nowhere over bare floor', () => {
+    const {stage} = stageWith([object(1, {position: [0, 0.5, 0], scale: [2, 1, 1], rotation: [0, 0, Math.SQRT1_2, Math.SQRT1_2]})]);
+    expect(spotOverhead(stage).y).toBeCloseTo(1.5);
+    stage.view.goTo({position: [9, 2, 5], target: [9, 0, 0]}, {seconds: 0});
+    expect(spotOverhead(stage)).toBeNull();
+});
+
+test('a step’s view backs off when its words leave less room, and otherwise stays as the player turned it', () => {
+    const {view} = stageWith([]).stage;
+    holdStepView(view, {viewpoint: {position: [0, 0, 4], target: [0, 0, 0]}, spread: 0.166}, 0);
+    view.zoom(2);
+    view.setClearArea({x: 0, y: 0, width: 1, height: 0.6});
+    expect(view.distance()).toBeCloseTo(2);
+    view.setClearArea({x: 0, y: 0, width: 1, height: 0.2});
+    expect(view.distance()).toBeCloseTo(8, 1);
 });
 
 test('only eight lights shine, and a ninth takes the place of one that goes', () => {

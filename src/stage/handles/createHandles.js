@@ -1,6 +1,6 @@
 import {Group, Line3, Quaternion, Vector3} from 'three';
 import {disposeTree} from '../dispose';
-import {ARM, AXES, RING, axisHandle, axisLetter, middleKnob} from './handleParts';
+import {ARM, AXES, RING, axisHandle, axisLetter, middleKnob, tintAxis} from './handleParts';
 
 const KINDS = ['move', 'rotate', 'scale'];
 // Half of a 44 pt target.
@@ -41,6 +41,10 @@ export function createHandles(stage) {
         });
     }
 
+    function tint(palette) {
+        [letters, ...Object.values(parts)].forEach((three) => three.forEach((part, axis) => tintAxis(part, axis, palette)));
+    }
+
     function onScreen(offset) {
         const {x, y} = stage.project(offset.multiply(group.scale).add(group.position));
         return new Vector3(x, y, 0);
@@ -59,7 +63,8 @@ export function createHandles(stage) {
     }
 
     stage.overlay.add(group);
-    const stopPlacing = stage.beforeRender(place);
+    const stops = [stage.beforeRender(place), stage.onPalette(tint)];
+    tint(stage.palette);
 
     return {
         show(objectIds, handleKind) {
@@ -93,7 +98,7 @@ export function createHandles(stage) {
             return best;
         },
         dispose() {
-            stopPlacing();
+            stops.forEach((stop) => stop());
             disposeTree(group);
             stage.invalidate();
         },

@@ -57,6 +57,10 @@ export function beginDrag({stage, ids, handle, start, snap}) {
             const shiftAt = followPlane(pivot.clone().sub(stage.camera.position).projectOnPlane(direction).normalize());
             return (point) => moveBy(shiftAt(point).projectOnVector(direction), [axis]);
         }
+        // The middle handle covers most of a small object, so it mustn't lift what the user means to slide.
+        if (!stage.view.isDriven() && Math.abs(new Vector3(0, 0, 1).applyQuaternion(facing).y) > GRAZING) {
+            return slide();
+        }
         // Held in the camera's own terms, so turning the device carries the objects along.
         const held = pivot.clone().applyMatrix4(stage.camera.matrixWorldInverse);
         const heldAt = ({x, y}) => new Vector3(x * perPoint, -y * perPoint, 0).add(held).applyMatrix4(stage.camera.matrixWorld);

@@ -5,12 +5,13 @@ export const ARM = 85;
 export const RING = 70;
 export const AXES = [new Vector3(1, 0, 0), new Vector3(0, 1, 0), new Vector3(0, 0, 1)];
 
-const AXIS_COLORS = ['#FF6B5E', '#7EDB6E', '#5AAEFF'];
+// The bright ones would fade into a light backdrop.
+const AXIS_COLORS = {dark: ['#FF6B5E', '#7EDB6E', '#5AAEFF'], light: ['#E5402F', '#2F9A21', '#1E7FE6']};
 
 // X, Y and Z as pen strokes of "x1 y1 x2 y2".
 const LETTERS = ['-4 -5 4 5,-4 5 4 -5', '-4 5 0 0,4 5 0 0,0 0 0 -5', '-4 5 4 5,4 5 -4 -5,-4 -5 4 -5'];
 
-function paint(geometry, color, renderOrder = 1000) {
+function paint(geometry, color = '#FFFFFF', renderOrder = 1000) {
     const material = new MeshBasicMaterial({color, transparent: true, depthTest: false, depthWrite: false, toneMapped: false});
     return Object.assign(new Mesh(geometry, material), {renderOrder, frustumCulled: false});
 }
@@ -25,7 +26,7 @@ const GEOMETRIES = {
 
 /** The arrow, ring or stub of one axis. */
 export function axisHandle(kind, axis) {
-    const group = new Group().add(...GEOMETRIES[kind]().map((geometry) => paint(geometry, AXIS_COLORS[axis])));
+    const group = new Group().add(...GEOMETRIES[kind]().map((geometry) => paint(geometry)));
     group.quaternion.setFromUnitVectors(AXES[1], AXES[axis]);
     return group;
 }
@@ -35,7 +36,9 @@ export function axisLetter(axis) {
         const [x1, y1, x2, y2] = stroke.split(' ').map(Number);
         return new PlaneGeometry(Math.hypot(x2 - x1, y2 - y1) + 1, 1.8).rotateZ(Math.atan2(y2 - y1, x2 - x1)).translate((x1 + x2) / 2, (y1 + y2) / 2, 0);
     });
-    return new Group().add(...strokes.map((geometry) => paint(geometry, AXIS_COLORS[axis])));
+    return new Group().add(...strokes.map((geometry) => paint(geometry)));
 }
+
+export const tintAxis = (object3d, axis, {dark}) => object3d.traverse(({material}) => material?.color.set(AXIS_COLORS[dark ? 'dark' : 'light'][axis]));
 
 export const middleKnob = () => new Group().add(paint(new CircleGeometry(10, 28), '#1B2226', 1001), paint(new CircleGeometry(8, 28), '#FFFFFF', 1002));

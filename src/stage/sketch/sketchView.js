@@ -82,6 +82,8 @@ export function createSketchView({id, stage}) {
 
     return {
         object3d,
+        intricate: true,
+
         update(object, scene) {
             if (!props) {
                 scene.heldIds(id).forEach((heldId) => scene.collectionOf(heldId) === 'strokes' && waiting.add(heldId));

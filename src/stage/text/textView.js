@@ -1,24 +1,18 @@
 import equal from 'fast-deep-equal';
-import {Box3, BoxGeometry, DoubleSide, FrontSide, Mesh, MeshStandardMaterial} from 'three';
+import {Box3, DoubleSide, FrontSide, Mesh, MeshStandardMaterial} from 'three';
 import {textGeometry} from 'core/text/geometry';
 import {disposeTree} from '../dispose';
-import {SILHOUETTE, putOnLayer} from '../layers';
 import {waitForFonts} from './loadFonts';
-
-// Between the letters and the selection's outline, in ems.
-const MARGIN = {x: 0.25, y: 0.2, z: 0.001};
 
 // The mesh is built one em large and scaled, so dragging its size, depth or colour builds nothing.
 const letteringOf = ({content, font, align, depth}) => ({content, font, align, size: 1, depth: depth > 0 ? 1 : 0});
 
 export function createTextView({id, stage}) {
     const object3d = Object.assign(new Mesh(undefined, new MeshStandardMaterial({roughness: 0.7})), {visible: false});
-    const plate = putOnLayer(new Mesh(new BoxGeometry()), SILHOUETTE);
     const box = new Box3();
     let props;
     let lettering;
     let built;
-    object3d.add(plate);
 
     function measure() {
         object3d.updateMatrix();
@@ -31,9 +25,6 @@ export function createTextView({id, stage}) {
             object3d.geometry.dispose();
             object3d.geometry = textGeometry(fonts, wanted);
             object3d.visible = true;
-            const around = object3d.geometry.boundingBox.clone().expandByVector(MARGIN);
-            around.getCenter(plate.position);
-            around.getSize(plate.scale);
             measure();
             stage.reshaped(id);
         }
@@ -50,6 +41,7 @@ export function createTextView({id, stage}) {
 
     return {
         object3d,
+        intricate: true,
         update({textProps}) {
             if (textProps === props) {
                 return;

@@ -14,18 +14,21 @@ import {ObjectSidebar} from '../select/ObjectsPanel';
 import {SelectionBar, SelectionChip} from './SelectionBar';
 import {useArrangeTouches} from './useArrangeTouches';
 
+// With less width than this, the selection's bar has no room for words beside the toolbar or a panel.
+const ROOM_FOR_WORDS = 690;
+
+const MENUS = ['add', 'shapes', 'more'];
+
 /** A panel that opens mustn't cover what it works on. */
 function useSelectionInSight() {
     const editor = useEditor();
     useEffect(() => {
         const roomOf = ({width, height}) => width * height;
-        let room = roomOf(editor.stage.view.clearArea());
-        return editor.stage.view.onMove(() => {
-            const before = room;
-            room = roomOf(editor.stage.view.clearArea());
+        return editor.stage.view.onClearArea(({area, before}) => {
+            const {panel, selection} = editor.store.getState();
             // Less room than this means that the keyboard is up, which soon passes.
-            if (room < before && room > 0.2) {
-                editor.reveal(editor.store.getState().selection);
+            if (roomOf(area) < roomOf(before) && roomOf(area) > 0.2 && !MENUS.includes(panel?.key)) {
+                editor.reveal(selection);
             }
         });
     }, [editor]);
@@ -34,7 +37,7 @@ function useSelectionInSight() {
 /** The editor's usual state: select things, move them, and open the tools. */
 export function ArrangeMode({status, notice, onBack}) {
     const {toolbox} = useEditor();
-    const {wide, short} = useLayout();
+    const {wide, short, width, insets} = useLayout();
     const roomy = useRoomy();
     const panel = useEditorState((state) => state.panel);
     const [listed, setListed] = useState(true);
@@ -70,7 +73,9 @@ export function ArrangeMode({status, notice, onBack}) {
             </View>
             <Spacer />
             <View style={[styles.bars, short && styles.oneLine]}>
-                {(wide || !OpenPanel) && <SelectionBar style={short && styles.leftBar} />}
+                {(wide || !OpenPanel) && (
+                    <SelectionBar iconsOnly={wide && width - insets.left - insets.right < ROOM_FOR_WORDS} style={short && styles.leftBar} />
+                )}
                 {((wide && !short) || !OpenPanel) && <Toolbar style={short && styles.rightBar} />}
             </View>
         </EditorLayout>
@@ -82,8 +87,8 @@ const styles = StyleSheet.create({
     topLeft: {flex: 1, maxWidth: 400, gap: 8, pointerEvents: 'box-none'},
     besideMiddle: {maxWidth: 290},
     bars: {gap: 8, pointerEvents: 'box-none'},
-    oneLine: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end'},
-    leftBar: {width: 330, marginRight: 'auto', alignSelf: 'flex-end'},
-    rightBar: {width: 336},
+    oneLine: {flexDirection: 'row', justifyContent: 'flex-end'},
+    leftBar: {width: 330, flexShrink: 1, marginRight: 'auto', alignSelf: 'flex-end'},
+    rightBar: {width: 336, flexShrink: 1},
     chips: {flexDirection: 'row', gap: 8, pointerEvents: 'box-none'},
 });

@@ -9,7 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {Icon, IconButton, Row, Text, Touchable} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {useEditor, useEditorState, useSelectedObjects} from '../hooks';
-import {selectionLabel} from '../Panel';
+import {selectionLabel} from '../select/selectionLabel';
 import {iconOf} from '../select/objectIcons';
 import {useObjectActions} from '../select/useObjectActions';
 
@@ -35,7 +35,7 @@ export function SelectionChip() {
     ) : null;
 }
 
-export function SelectionBar({style}) {
+export function SelectionBar({iconsOnly, style}) {
     const styles = useStyles();
     const {store} = useEditor();
     const handle = useEditorState((state) => state.handle);
@@ -57,16 +57,18 @@ export function SelectionBar({style}) {
                     onPress={() => store.setState({handle: kind})}
                     style={styles.target}>
                     <Row center gap={5} style={[styles.handle, kind === handle && styles.chosen]}>
-                        {kind === handle && <Icon as={icon} size={16} tone="accent" />}
-                        <Text
-                            variant="label"
-                            weight={600}
-                            tone={kind === handle ? 'accent' : 'text'}
-                            numberOfLines={1}
-                            allowFontScaling={false}
-                            style={styles.label}>
-                            {label}
-                        </Text>
+                        {(kind === handle || iconsOnly) && <Icon as={icon} size={iconsOnly ? 20 : 16} tone={kind === handle ? 'accent' : 'text'} />}
+                        {!iconsOnly && (
+                            <Text
+                                variant="label"
+                                weight={600}
+                                tone={kind === handle ? 'accent' : 'text'}
+                                numberOfLines={1}
+                                allowFontScaling={false}
+                                style={styles.label}>
+                                {label}
+                            </Text>
+                        )}
                     </Row>
                 </Touchable>
             ))}
@@ -90,7 +92,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
     },
     chip: {flexShrink: 1, paddingHorizontal: 12, gap: 8},
     bar: {width: '100%', maxWidth: 380, alignSelf: 'center', paddingLeft: 4},
-    target: {flexGrow: 1, flexShrink: 1, height: target, paddingVertical: 4},
+    target: {minWidth: target, flexGrow: 1, flexShrink: 1, height: target, paddingVertical: 4},
     handle: {flexGrow: 1, paddingHorizontal: 6, borderRadius: radius.pill},
     chosen: {backgroundColor: colors.accentSoft},
     label: {fontSize: 13, lineHeight: 16},

@@ -5,10 +5,10 @@ import {useHandles} from './useHandles';
 
 const TAP_REACH = 16;
 
-/** Tap selects, double-tap frames, and a drag on the selection or its handles changes it. */
+/** Tap selects (or ticks, while Select is open), double-tap frames, and a drag on the selection or its handles changes it. */
 export function useArrangeTouches() {
     const editor = useEditor();
-    const {stage, scene} = editor;
+    const {stage, scene, store} = editor;
     const grab = useHandles();
 
     useTouchHandler(stage, {
@@ -18,14 +18,18 @@ export function useArrangeTouches() {
                 editsAt && {
                     move: (point) => point.moved && scene.preview(editsAt(point)),
                     // Someone else may have deleted the object meanwhile.
-                    end: (point) => point.moved && editor.change(editsAt(point), {mend: true}),
+                    end: (point) => point.moved && editor.change(editsAt(point), {mend: true}) && store.setState({hasDragged: true}),
                     cancel: () => scene.preview([]),
                 }
             );
         },
         tap(point) {
             const hit = stage.pick(point, {reach: TAP_REACH, accept: ({id, locked}) => !locked && scene.stored(id)});
-            editor.select(hit ? [hit.id] : []);
+            if (store.getState().panel?.key !== 'objects') {
+                editor.select(hit ? [hit.id] : []);
+            } else if (hit) {
+                editor.toggleSelected(hit.id);
+            }
         },
         doubleTap(point) {
             const hit = stage.pick(point, {reach: TAP_REACH});

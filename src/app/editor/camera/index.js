@@ -27,7 +27,7 @@ const PlayButtons = ({stage}) => (
 );
 
 export const cameraTool = {
-    button: {label: 'Record', icon: Video, place: 'tabletHeader', panel: 'record'},
+    button: {label: 'Record', hint: 'Make a video', icon: Video, place: 'tabletHeader', panel: 'record'},
     panels: {record: RecordPanel},
     modes: {video: VideoMode},
     ViewButton: onEditorStage(cameraParts.Buttons),

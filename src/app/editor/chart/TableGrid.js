@@ -4,7 +4,8 @@ import {formatCell} from 'core/chart/format';
 import {Row, Text, Touchable} from 'app/components';
 import {makeStyles} from 'app/theme';
 
-const ROW_HEIGHT = 44;
+// A 44 pt target, and its line.
+const ROW_HEIGHT = 45;
 
 function Cell({text, label, onPress, style, ...look}) {
     const styles = useStyles();

@@ -12,22 +12,16 @@ export function useChartInFrame(id, shape) {
     useEffect(() => editor.select([]), [editor, id]);
     useEffect(() => {
         const {scene, stage} = editor;
-        let room = stage.view.clearArea();
         let wanted = true;
         function frame() {
             const {x, z} = new Vector3(0, 0, 1).applyQuaternion(worldPose(scene, id).rotation);
-            if (wanted && scene.get(id) && room.height > LEAST_ROOM) {
+            if (wanted && scene.get(id) && stage.view.clearArea().height > LEAST_ROOM) {
                 // From a little to the left, bars show their depth and keep clear of the axis's figures.
                 stage.view.frame(stage.corners([id]), {angles: {theta: Math.atan2(x, z) - 0.3, phi: 1.2}, fill: 0.96});
             }
         }
         stage.whenReady().then(frame);
-        const stopWatching = stage.view.onMove(() => {
-            if (room !== stage.view.clearArea()) {
-                room = stage.view.clearArea();
-                frame();
-            }
-        });
+        const stopWatching = stage.view.onClearArea(frame);
         return () => {
             wanted = false;
             stopWatching();

@@ -2,12 +2,16 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Play from 'lucide-react-native/icons/play';
+import Save from 'lucide-react-native/icons/save';
 import {SCENE, setField, titleField} from 'core/scene';
 import {Button, HeaderBar, IconButton, Text, Touchable, useDialogs, useLayout, useToast} from 'app/components';
 import {useTheme} from 'app/theme';
 import {useEditor, useScene} from '../hooks';
 import {UndoButtons} from './UndoButtons';
 import {useToolButtons} from './useToolButtons';
+
+// With less width than these, at the usual text size, a button gives its word up to the title.
+const ROOM_FOR = {play: 375, save: 300};
 
 export function EditorHeader({status, onBack}) {
     const editor = useEditor();
@@ -17,7 +21,7 @@ export function EditorHeader({status, onBack}) {
     const dialogs = useDialogs();
     const toast = useToast();
     const [saving, setSaving] = useState(false);
-    const cramped = width / useTheme().textScale < 375;
+    const room = width / useTheme().textScale;
     const play = () => editor.enterMode('play');
 
     async function rename() {
@@ -31,21 +35,27 @@ export function EditorHeader({status, onBack}) {
         setSaving(false);
     }
 
+    const saveButton = {label: 'Save', disabled: saving, onPress: save};
     return (
         <HeaderBar style={styles.bar}>
-            <IconButton icon={ChevronLeft} label="Back" onPress={onBack} style={styles.back} />
+            <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
             <Touchable accessibilityHint="Renames the scene" onPress={rename} style={[styles.title, wide && styles.wideTitle]}>
                 <Text variant={wide ? 'heading' : 'button'} numberOfLines={1}>
                     {title}
                 </Text>
                 {status}
             </Touchable>
-            {header.map(({active, ...button}) => (
-                <Button key={button.label} small variant="plain" tone={active ? 'accent' : 'text'} style={styles.tool} {...button} />
+            {header.map(({active, hint, ...button}) => (
+                <Button key={button.label} small accessibilityHint={hint} variant="plain" tone={active ? 'accent' : 'text'} style={styles.tool} {...button} />
             ))}
             <UndoButtons />
-            {editor.sceneId && <Button small variant="plain" label="Save" disabled={saving} onPress={save} style={wide && styles.tool} />}
-            {cramped ? (
+            {editor.sceneId &&
+                (room < ROOM_FOR.save ? (
+                    <IconButton icon={Save} tone="accent" {...saveButton} />
+                ) : (
+                    <Button small variant="plain" style={wide && styles.tool} {...saveButton} />
+                ))}
+            {room < ROOM_FOR.play ? (
                 <IconButton icon={Play} filled variant="primary" label="Play" onPress={play} />
             ) : (
                 <Button small icon={Play} filledIcon label="Play" onPress={play} style={!wide && styles.play} />
@@ -56,8 +66,7 @@ export function EditorHeader({status, onBack}) {
 
 const styles = StyleSheet.create({
     bar: {paddingLeft: 0, paddingRight: 8},
-    back: {marginRight: -6, zIndex: 1},
-    title: {flex: 1, marginRight: -6, minHeight: 44, justifyContent: 'center'},
+    title: {flex: 1, minHeight: 44, justifyContent: 'center'},
     wideTitle: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 12, marginRight: 12},
     tool: {marginRight: 8},
     play: {paddingHorizontal: 11, gap: 4},

@@ -1,14 +1,11 @@
 import {View} from 'react-native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import {Icon, Text, Touchable, useDialogs} from 'app/components';
+import {Icon, Text, Touchable} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {useToolButtons} from './useToolButtons';
 
 export function Toolbar({style}) {
     const styles = useStyles();
-    const dialogs = useDialogs();
-    const {bar, more} = useToolButtons();
-    const buttons = [...bar, {label: 'More', icon: Ellipsis, onPress: () => dialogs.choose({title: 'More tools', options: more})}];
+    const buttons = useToolButtons().bar;
     return (
         <View role="toolbar" aria-label="Tools" style={[styles.bar, {maxWidth: buttons.length * 72}, style]}>
             {buttons.map(({label, icon, active, onPress}) => (

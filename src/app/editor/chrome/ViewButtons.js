@@ -1,12 +1,15 @@
 import {StyleSheet, View} from 'react-native';
 import Box from 'lucide-react-native/icons/box';
+import House from 'lucide-react-native/icons/house';
+import HousePlus from 'lucide-react-native/icons/house-plus';
 import Magnet from 'lucide-react-native/icons/magnet';
 import PanelRight from 'lucide-react-native/icons/panel-right';
 import PanelTop from 'lucide-react-native/icons/panel-top';
 import Scan from 'lucide-react-native/icons/scan';
 import Square from 'lucide-react-native/icons/square';
+import {SCENE, setField} from 'core/scene';
 import {STANDARD_VIEWS} from 'stage/cameraRig';
-import {IconButton, useDialogs} from 'app/components';
+import {IconButton, useDialogs, useToast} from 'app/components';
 import {useEditor, useEditorState} from '../hooks';
 
 export const VIEWS = [
@@ -18,13 +21,25 @@ export const VIEWS = [
 ];
 
 export function ViewButtons() {
-    const {stage, store, toolbox} = useEditor();
+    const {scene, stage, store, toolbox, change} = useEditor();
     const snap = useEditorState((state) => state.snap);
     const dialogs = useDialogs();
-    const options = VIEWS.map(({angles, ...option}) => ({...option, onPress: () => stage.view.frame(stage.corners(), {angles})}));
+    const toast = useToast();
+
+    function chooseView() {
+        const {viewpoint} = scene.settings();
+        const keep = () => change([setField(SCENE, 'viewpoint', stage.view.viewpoint())]) && toast.show('The scene now opens with this view');
+        const options = [
+            ...VIEWS.map(({angles, ...option}) => ({...option, onPress: () => stage.view.frame(stage.corners(), {angles})})),
+            viewpoint && {label: 'Opening view', icon: House, onPress: () => stage.view.goTo(viewpoint)},
+            {label: 'Open with this view', icon: HousePlus, onPress: keep},
+        ];
+        dialogs.choose({title: 'View', options});
+    }
+
     return (
         <View style={styles.column}>
-            <IconButton variant="floating" icon={Scan} label="View" onPress={() => dialogs.choose({title: 'View', options})} />
+            <IconButton variant="floating" icon={Scan} label="View" onPress={chooseView} />
             <IconButton variant="floating" icon={Magnet} label="Snap" active={snap} onPress={() => store.setState({snap: !snap})} />
             {toolbox.viewButtons.map((ViewButton, index) => (
                 <ViewButton key={index} />

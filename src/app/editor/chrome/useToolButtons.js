@@ -10,10 +10,10 @@ export function useToolButtons() {
     const open = useEditorState((state) => state.panel?.key);
     const places = useRoomy() ? {bar: 'bar', tabletBar: 'bar', tabletHeader: 'header'} : {bar: 'bar'};
     const sorted = {bar: [], header: [], more: []};
-    for (const {label, icon, place, panel, run} of editor.toolbox.buttons.filter(({ownerOnly}) => editor.sceneId || !ownerOnly)) {
+    for (const {label, hint, icon, place, panel, run} of editor.toolbox.buttons.filter(({ownerOnly}) => editor.sceneId || !ownerOnly)) {
         const active = Boolean(panel) && panel === open;
         const toggle = () => (active ? editor.closePanel() : editor.openPanel(panel));
-        sorted[places[place] ?? 'more'].push({label, icon, active, onPress: () => (run ? run(editor) : toggle())});
+        sorted[places[place] ?? 'more'].push({label, hint, icon, active, onPress: () => (run ? run(editor) : toggle())});
     }
     return sorted;
 }

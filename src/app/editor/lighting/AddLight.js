@@ -6,7 +6,7 @@ import {aimedRotation} from 'core/lighting/lights';
 import {localPose} from 'core/scene';
 import {useEditor} from '../hooks';
 import {Panel} from '../Panel';
-import {Tile, TileGrid} from '../Tile';
+import {TileGrid} from '../TileGrid';
 
 export const LIGHT_TYPES = [
     {value: 'point', label: 'Point', icon: Lightbulb},
@@ -26,13 +26,7 @@ export function AddLightTiles() {
         editor.addObject({kind: 'light', name: `${label} light`, lightProps: {type}, ...pose});
         editor.openPanel('lighting');
     }
-    return (
-        <TileGrid>
-            {LIGHT_TYPES.map((type) => (
-                <Tile key={type.value} icon={type.icon} title={type.label} onPress={() => add(type)} />
-            ))}
-        </TileGrid>
-    );
+    return <TileGrid tiles={LIGHT_TYPES.map((type) => ({icon: type.icon, title: type.label, onPress: () => add(type)}))} />;
 }
 
 export const AddLightPanel = () => (

@@ -6,7 +6,8 @@ import {SCENE, deleteObjects, nameOf} from 'core/scene';
 import {Button, IconButton, ListRow, Notice, Section, Segmented, SliderRow, ToggleRow} from 'app/components';
 import {useEditor, useFieldBinder, useSelectedObjects} from '../hooks';
 import {optionsOf} from '../options';
-import {Panel, selectionLabel} from '../Panel';
+import {Panel} from '../Panel';
+import {selectionLabel} from '../select/selectionLabel';
 import {AddLightTiles, LIGHT_TYPES} from './AddLight';
 import {LightFields} from './LightFields';
 
@@ -39,12 +40,8 @@ export function LightingPanel() {
     const hintOf = (light) => (dark.includes(light) && `Dark. ${TOO_MANY}.`) || (light.hidden ? 'Hidden' : `Intensity ${light.lightProps.intensity}`);
     return (
         <Panel title="Lighting" subtitle={countOf(lights.length, 'light')}>
-            <Segmented label="Backdrop" options={optionsOf(BACKDROPS)} value={bind('backdrop').value} onChange={bind('backdrop').onCommit} />
             <SliderRow range={LIGHT_RANGES.ambient} {...bind('ambient')} />
-            <ToggleRow label="Floor" value={bind('floor').value} onChange={bind('floor').onCommit} />
-            <Section title="Add a light">
-                <AddLightTiles />
-            </Section>
+            <Segmented label="Backdrop" options={optionsOf(BACKDROPS)} value={bind('backdrop').value} onChange={bind('backdrop').onCommit} />
             {lights.map((light) => (
                 <ListRow
                     key={light.id}
@@ -64,6 +61,10 @@ export function LightingPanel() {
                     }
                 />
             ))}
+            <Section title="Add a light">
+                <AddLightTiles />
+            </Section>
+            <ToggleRow label="Floor" value={bind('floor').value} onChange={bind('floor').onCommit} />
         </Panel>
     );
 }

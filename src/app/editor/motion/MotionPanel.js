@@ -11,10 +11,12 @@ import {nameOf} from 'core/scene';
 import {Button, ChipGroup, Column, ListRow, Row, SliderRow, Text, ToggleRow, useLayout} from 'app/components';
 import {useFollowsDevice} from 'app/viewport';
 import {useEditor, useFieldBinder, useSelectedObjects} from '../hooks';
-import {NothingSelected, Panel, selectionLabel} from '../Panel';
+import {Panel} from '../Panel';
+import {NothingSelected} from '../select/NothingSelected';
+import {selectionLabel} from '../select/selectionLabel';
 import {PositionFields} from '../select/PoseFields';
 import {useObjectChooser} from '../select/useObjectChooser';
-import {Tile, TileGrid} from '../Tile';
+import {TileGrid} from '../TileGrid';
 import {MotionPreview} from './MotionPreview';
 
 const PRESETS = [
@@ -98,11 +100,7 @@ export function MotionPanel() {
                 </>
             ) : (
                 <>
-                    <TileGrid>
-                        {PRESETS.map(({value, label, icon}) => (
-                            <Tile key={value} icon={icon} title={label} onPress={() => applyPreset(value)} />
-                        ))}
-                    </TileGrid>
+                    <TileGrid tiles={PRESETS.map(({value, label, icon}) => ({icon, title: label, onPress: () => applyPreset(value)}))} />
                     <Text
                         variant="label"
                         weight={400}

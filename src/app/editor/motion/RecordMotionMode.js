@@ -6,12 +6,13 @@ import {LIMITS} from 'core/limits';
 import {createMotionRecorder, recordedMotion} from 'core/motion/recorder';
 import {beginCarry} from 'stage/camera/carry';
 import {createMotionTrail} from 'stage/motionTrail';
-import {Card, HeaderBar, Icon, IconButton, ProgressBar, Row, Segmented, Text, useBackButton} from 'app/components';
+import {Column, HeaderBar, Icon, IconButton, ProgressBar, Row, Segmented, Text, useBackButton, useLayout} from 'app/components';
 import {useFollowsDevice, useTouchHandler} from 'app/viewport';
 import {useHandles} from '../arrange/useHandles';
-import {EditorLayout, Spacer} from '../EditorLayout';
+import {EditorLayout} from '../EditorLayout';
 import {useEditor, useEditorState} from '../hooks';
 import {optionsOf} from '../options';
+import {Tray} from '../Tray';
 
 // In radians. A hand that holds still turns the device by less.
 const TREMBLE = 0.02;
@@ -21,6 +22,7 @@ export function RecordMotionMode({id}) {
     const editor = useEditor();
     const {scene, stage, store} = editor;
     const handle = useEditorState((state) => state.handle);
+    const {insets} = useLayout();
     const grab = useHandles();
     const followsDevice = useFollowsDevice(stage);
     const [seconds, setSeconds] = useState(null);
@@ -101,10 +103,9 @@ export function RecordMotionMode({id}) {
             </Text>
         </HeaderBar>
     );
-    return (
-        <EditorLayout header={header}>
-            <Spacer />
-            <Card style={styles.card}>
+    const controls = (
+        <Tray label="Recording" style={{paddingBottom: Math.max(16, insets.bottom)}}>
+            <Column gap={12} style={styles.controls}>
                 <Row>
                     <Icon as={CircleDot} tone={recording ? 'danger' : 'accent'} />
                     <Text variant="button" grow>
@@ -114,9 +115,10 @@ export function RecordMotionMode({id}) {
                 </Row>
                 <ProgressBar label="Recorded time" tone="danger" value={seconds / LIMITS.motionSeconds} />
                 <Segmented label="Handles" options={optionsOf(['move', 'rotate'])} value={handle} onChange={(next) => store.setState({handle: next})} />
-            </Card>
-        </EditorLayout>
+            </Column>
+        </Tray>
     );
+    return <EditorLayout header={header} panel={controls} />;
 }
 
-const styles = StyleSheet.create({card: {width: '100%', maxWidth: 440, alignSelf: 'center'}});
+const styles = StyleSheet.create({controls: {paddingHorizontal: 16, paddingTop: 16}});

@@ -2,11 +2,12 @@ import Workflow from 'lucide-react-native/icons/workflow';
 import {countOf} from 'core/numbers';
 import {GRAVITIES} from 'core/physics/world';
 import {SCENE} from 'core/scene';
-import {Button, ListRow, Section, Segmented, Text} from 'app/components';
+import {ListRow, Section, Segmented} from 'app/components';
 import {useEditor, useFieldBinder, useSelectedObjects} from '../hooks';
 import {optionsOf} from '../options';
-import {Panel, selectionLabel} from '../Panel';
-import {useObjectChooser} from '../select/useObjectChooser';
+import {Panel} from '../Panel';
+import {selectionLabel} from '../select/selectionLabel';
+import {ChooseFirst} from '../select/NothingSelected';
 import {BodyFields} from './BodyFields';
 import {ColliderFields} from './ColliderFields';
 import {usePhysicsFields} from './usePhysicsFields';
@@ -28,18 +29,6 @@ function ObjectFields({objects}) {
     );
 }
 
-function ChooseFirst() {
-    const editor = useEditor();
-    const chooseObject = useObjectChooser();
-    const choose = async () => editor.select([await chooseObject({title: 'Choose an object'})].filter(Boolean));
-    return (
-        <>
-            <Text tone="textMuted">Tap an object to make it fall, bounce or slide in Play.</Text>
-            {editor.scene.count('objects') > 0 && <Button variant="muted" label="Choose from the list" onPress={choose} />}
-        </>
-    );
-}
-
 export function PhysicsPanel() {
     const {scene, openPanel} = useEditor();
     const objects = useSelectedObjects();
@@ -47,7 +36,7 @@ export function PhysicsPanel() {
     const rules = scene.count('rules');
     return (
         <Panel title="Physics" subtitle={objects.length > 0 ? `${selectionLabel(objects)} · runs in Play` : 'Runs in Play'} gap={16}>
-            {objects.length > 0 ? <ObjectFields objects={objects} /> : <ChooseFirst />}
+            {objects.length > 0 ? <ObjectFields objects={objects} /> : <ChooseFirst message="Tap an object to make it fall, bounce or slide in Play." />}
             <Section title="Scene gravity">
                 <Segmented label="Scene gravity" options={optionsOf(Object.keys(GRAVITIES))} value={gravity.value} onChange={gravity.onCommit} />
                 <ListRow flush chevron icon={Workflow} label="Game rules" detail={rules > 0 && countOf(rules, 'rule')} onPress={() => openPanel('rules')} />

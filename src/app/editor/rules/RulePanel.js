@@ -72,7 +72,7 @@ function RuleFields({rule: {id, when, actions, once}}) {
     const footer = (
         <Row>
             <Button grow variant="soft" icon={Plus} label="Add action" disabled={actions.length >= PLAY_LIMITS.actions} onPress={addAction} />
-            <Button grow label="Done" onPress={backToList} />
+            <Button label="Done" onPress={backToList} />
         </Row>
     );
     const remove = <IconButton icon={Trash} label="Delete rule" tone="textMuted" onPress={() => change([removeRecord(id)]) && backToList()} />;

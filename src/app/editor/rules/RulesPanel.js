@@ -23,9 +23,11 @@ function RuleRow({rule}) {
         <Touchable label={[when, outcome, problem].filter(Boolean).join(', ')} onPress={() => openPanel('rule', {id: rule.id})} style={styles.rule}>
             <Icon as={partIcon(rule.when?.type)} tone="accent" />
             <Column gap={2} grow>
-                <Text weight={600}>{when}</Text>
+                <Text weight={600} numberOfLines={3}>
+                    {when}
+                </Text>
                 {Boolean(outcome) && (
-                    <Text variant="label" weight={400} tone="textMuted">
+                    <Text variant="label" weight={400} tone="textMuted" numberOfLines={3}>
                         {outcome}
                     </Text>
                 )}

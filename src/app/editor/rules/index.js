@@ -3,6 +3,6 @@ import {RulePanel} from './RulePanel';
 import {RulesPanel} from './RulesPanel';
 
 export const rulesTool = {
-    button: {label: 'Rules', icon: Workflow, place: 'tabletBar', panel: 'rules'},
+    button: {label: 'Rules', hint: 'Make a game', icon: Workflow, place: 'tabletBar', panel: 'rules'},
     panels: {rules: RulesPanel, rule: RulePanel},
 };

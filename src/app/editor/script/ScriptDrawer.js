@@ -4,16 +4,17 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Terminal from 'lucide-react-native/icons/terminal';
 import Trash from 'lucide-react-native/icons/trash';
 import {EXAMPLES} from 'core/script/examples';
-import {Chip, IconButton, Row, useDialogs} from 'app/components';
-import {makeStyles} from 'app/theme';
+import {Chip, IconButton, Row, useDialogs, useLayout} from 'app/components';
+import {makeStyles, useTheme} from 'app/theme';
 import {Console, useConsole} from './Console';
 import {ReferenceSheet} from './ReferenceSheet';
 
 const REMOVE = {title: 'Remove this script?', message: 'The object stays in the scene.', confirmLabel: 'Remove', destructive: true};
 
 /** Under the code: the last run's console, examples and the reference. */
-export function ScriptDrawer({onExample, onRemove}) {
+export function ScriptDrawer({onExample, onRemove, style}) {
     const styles = useStyles();
+    const roomy = useLayout().width / useTheme().textScale >= 275;
     const dialogs = useDialogs();
     const {log, isOpen, setOpen} = useConsole();
     const [isReading, setReading] = useState(false);
@@ -27,21 +28,22 @@ export function ScriptDrawer({onExample, onRemove}) {
 
     return (
         <>
-            <Row gap={0} style={styles.bar}>
-                <Row grow>
-                    <Chip icon={Terminal} label="Console" selected={isOpen} aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} />
-                    <Chip icon={Sparkles} label="Examples" onPress={chooseExample} />
+            <Row gap={0} style={[styles.bar, style]}>
+                <Row grow style={styles.chips}>
+                    <Chip icon={roomy && Terminal} label="Console" selected={isOpen} aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} />
+                    <Chip icon={roomy && Sparkles} label="Examples" onPress={chooseExample} />
                 </Row>
                 <IconButton icon={BookOpen} label="Reference" tone="textMuted" onPress={() => setReading(true)} />
                 <IconButton icon={Trash} label="Remove script" tone="textMuted" disabled={!onRemove} onPress={remove} />
             </Row>
-            {isOpen && <Console log={log} style={styles.console} />}
+            {isOpen && <Console log={log} style={[styles.console, style]} />}
             {isReading && <ReferenceSheet onClose={() => setReading(false)} />}
         </>
     );
 }
 
 const useStyles = makeStyles(({colors}) => ({
-    bar: {paddingLeft: 12, paddingRight: 4, paddingVertical: 2, borderTopWidth: 1, borderColor: colors.border},
+    chips: {paddingLeft: 12},
+    bar: {paddingVertical: 2, borderTopWidth: 1, borderColor: colors.border},
     console: {flexGrow: 0, maxHeight: '22%'},
 }));

@@ -42,6 +42,7 @@ function ScriptEditor({object, undoFloor, caret}) {
     const [checked, setChecked] = useState(null);
     const [height, setHeight] = useState(Infinity);
     const showsScene = width >= CODE_WIDTH + LEAST_SCENE_WIDTH;
+    const sides = {paddingLeft: showsScene ? 0 : insets.left, paddingRight: insets.right};
     const mistake = checked?.text === draft.text ? checked.words : undefined;
     const problem = draft.refusal ?? mistake ?? draft.lastError;
     const advice = (draft.refusal && 'Your text is kept here, and is saved once it is shorter.') || (!mistake && 'This stopped the script when it last ran.');
@@ -61,16 +62,19 @@ function ScriptEditor({object, undoFloor, caret}) {
             <ScriptHeader name={nameOf(object)} draft={draft} floor={floor} onRun={run} />
             <View style={styles.body} onLayout={({nativeEvent}) => setHeight(nativeEvent.layout.height)}>
                 {showsScene && <ClearArea />}
-                <View style={[showsScene ? styles.dock : [styles.page, {paddingLeft: insets.left}], {paddingRight: insets.right}]}>
-                    <CodeField text={draft.text} input={input} markedLine={problem ? lineNamedIn(problem) : null} markedAt={checked} />
-                    {Boolean(problem) && <Notice tone="danger" message={problem} detail={advice} style={styles.notice} />}
+                <View style={showsScene ? styles.dock : styles.page}>
+                    <View style={[styles.code, sides]}>
+                        <CodeField text={draft.text} input={input} markedLine={problem ? lineNamedIn(problem) : null} markedAt={checked} />
+                        {Boolean(problem) && <Notice tone="danger" message={problem} detail={advice} style={styles.notice} />}
+                    </View>
                     {height >= ROOM_FOR_DRAWER && (
                         <ScriptDrawer
+                            style={sides}
                             onExample={(example) => input.apply(afterExample(draft.text, example))}
                             onRemove={draft.text ? () => input.apply({text: '', caret: 0}) : undefined}
                         />
                     )}
-                    <SymbolKeys onEdit={input.edit} />
+                    <SymbolKeys onEdit={input.edit} style={sides} />
                 </View>
             </View>
         </>
@@ -92,6 +96,7 @@ export function ScriptMode({objectId, ...visit}) {
 
 const useStyles = makeStyles(({colors}) => ({
     body: {flex: 1, flexDirection: 'row', pointerEvents: 'box-none'},
+    code: {flex: 1},
     page: {flex: 1, backgroundColor: colors.surface},
     dock: {width: CODE_WIDTH, borderLeftWidth: 1, borderColor: colors.border, backgroundColor: colors.surface},
     notice: {margin: 8, borderColor: colors.danger},

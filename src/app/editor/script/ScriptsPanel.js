@@ -6,7 +6,8 @@ import {nameOf} from 'core/scene';
 import {scriptedObjects} from 'core/script/scripts';
 import {Button, Card, Icon, ListRow, Text} from 'app/components';
 import {useEditor, useScene, useSelectedObjects} from '../hooks';
-import {NothingSelected, Panel} from '../Panel';
+import {Panel} from '../Panel';
+import {NothingSelected} from '../select/NothingSelected';
 import {iconOf} from '../select/objectIcons';
 import {useObjectChooser} from '../select/useObjectChooser';
 

@@ -9,7 +9,7 @@ function open({store, enterMode, openPanel}) {
 }
 
 export const scriptTool = {
-    button: {label: 'Script', icon: CodeXml, place: 'tabletBar', panel: 'scripts', run: open},
+    button: {label: 'Script', hint: 'Write code', icon: CodeXml, place: 'tabletBar', panel: 'scripts', run: open},
     panels: {scripts: ScriptsPanel},
     modes: {script: ScriptMode},
     Overlay: PlayConsole,

@@ -3,7 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {nameOf} from 'core/scene';
 import {Button, IconButton} from 'app/components';
 import {useEditor, useSelectedObjects} from '../hooks';
-import {NothingSelected, Panel, selectionLabel} from '../Panel';
+import {Panel} from '../Panel';
+import {NothingSelected} from './NothingSelected';
+import {selectionLabel} from './selectionLabel';
 import {iconOf} from './objectIcons';
 import {PositionFields, RotationFields, SizeFields} from './PoseFields';
 import {useObjectActions} from './useObjectActions';
@@ -27,7 +29,7 @@ export function EditPanel() {
         </>
     );
     return (
-        <Panel title={selectionLabel(objects)} subtitle={parent ? `on ${nameOf(parent)}` : ''} actions={buttons} gap={12}>
+        <Panel title="Edit" subtitle={selectionLabel(objects) + (parent ? ` · on ${nameOf(parent)}` : '')} actions={buttons} gap={12}>
             {opener && <Button small variant="soft" icon={iconOf(first)} label={opener.label} onPress={() => opener.run(editor, first.id)} />}
             {[...editor.toolbox.inspectors].map(([kind, Inspector]) => {
                 const ofKind = objects.filter((object) => object.kind === kind);

@@ -24,10 +24,6 @@ const ObjectRow = memo(({object, depth, selected, several}) => {
         editor.select([id]);
         editor.reveal([id]);
     }
-    function toggle() {
-        const {selection} = editor.store.getState();
-        editor.select(selected ? selection.filter((other) => other !== id) : [...selection, id]);
-    }
     return (
         <Row gap={0} style={[styles.row, selected && styles.selected]}>
             {several && (
@@ -37,7 +33,7 @@ const ObjectRow = memo(({object, depth, selected, several}) => {
                     icon={selected ? SquareCheck : Square}
                     tone={selected ? 'accent' : 'outline'}
                     label={name}
-                    onPress={toggle}
+                    onPress={() => editor.toggleSelected(id)}
                 />
             )}
             <Touchable label={name} onPress={pick} style={[styles.name, {paddingLeft: (several ? 0 : 12) + 20 * Math.min(depth, MAX_INDENTS)}]}>
@@ -96,7 +92,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
     list: {paddingHorizontal: 8, paddingBottom: 8},
     search: {marginHorizontal: 4, marginTop: 2, marginBottom: 8},
     empty: {padding: 8},
-    row: {borderRadius: radius.field},
+    row: {marginBottom: 2, borderRadius: radius.field},
     selected: {backgroundColor: colors.accentSoft},
     name: {flex: 1, minHeight: target, flexDirection: 'row', alignItems: 'center', gap: 8},
 }));

@@ -8,7 +8,8 @@ import {Button, IconButton, Row, Text, useLayout} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {useEditor, useScene, useSelectedObjects} from '../hooks';
 import {SceneMeter} from '../media/SceneMeter';
-import {Panel, selectionLabel} from '../Panel';
+import {Panel} from '../Panel';
+import {selectionLabel} from './selectionLabel';
 import {ObjectList} from './ObjectList';
 import {useObjectActions} from './useObjectActions';
 

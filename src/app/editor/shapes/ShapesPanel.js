@@ -5,7 +5,7 @@ import {useEditor} from '../hooks';
 import {capitalised} from '../options';
 import {Panel} from '../Panel';
 import {SHAPE_ICONS} from '../select/objectIcons';
-import {Tile, TileGrid} from '../Tile';
+import {TileGrid} from '../TileGrid';
 
 const STARTING_PAINTS = {cube: 'Coral', sphere: 'Blue', cylinder: 'Amber', cone: 'Green', capsule: 'Pink', ring: 'Violet', plane: 'Teal', ramp: 'Brown'};
 
@@ -19,11 +19,7 @@ export function ShapesPanel() {
     }
     return (
         <Panel title="Shapes">
-            <TileGrid>
-                {SHAPES.map((type) => (
-                    <Tile key={type} icon={SHAPE_ICONS[type]} title={capitalised(type)} onPress={() => add(type)} />
-                ))}
-            </TileGrid>
+            <TileGrid tiles={SHAPES.map((type) => ({icon: SHAPE_ICONS[type], title: capitalised(type), onPress: () => add(type)}))} />
         </Panel>
     );
 }

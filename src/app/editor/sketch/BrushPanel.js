@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {STROKE_SIZE} from 'core/sketch';
 import {ColorPicker, Divider, FieldError, FormScroll, IconButton, NumberField, Row, Slider, Swatch, Text, useLayout} from 'app/components';
-import {makeStyles} from 'app/theme';
 import {PAINTS} from 'app/theme/paints';
+import {Tray} from '../Tray';
 import {BrushPicker} from './BrushPicker';
 import {BrushOptions} from './OptionsPanel';
 import {useEaselState} from './useSitting';
@@ -49,15 +49,12 @@ function Size({size, onChange, children}) {
 
 /** Brush, colour and size. A wide screen has room for the brush's options too. */
 export function BrushPanel({easel, onOptions}) {
-    const styles = useStyles();
-    const {wide, insets, height} = useLayout();
+    const {wide, short, insets, height} = useLayout();
     const {brush, color, size, recentColors, tool} = useEaselState(easel);
-    const room = wide ? {width: 320 + insets.right, paddingRight: insets.right} : {maxHeight: 0.56 * height};
-
     return (
-        <View role="region" aria-label="Brushes" style={[wide ? styles.side : styles.bottom, room]}>
+        <Tray label="Brushes" sheetStyle={{maxHeight: 0.56 * height}}>
             <FormScroll contentContainerStyle={[styles.content, {paddingBottom: Math.max(8, insets.bottom)}]}>
-                <BrushPicker wrap={wide} value={brush} onChange={(name) => easel.set({brush: name, tool: 'brush'})} />
+                <BrushPicker wrap={wide && !short} value={brush} onChange={(name) => easel.set({brush: name, tool: 'brush'})} />
                 <Colors {...{color, recentColors}} onChange={(next) => easel.set({color: next.toUpperCase(), tool: tool === 'recolor' ? tool : 'brush'})} />
                 <Size size={size} onChange={(next) => easel.set({size: next})}>
                     {!wide && <IconButton icon={SlidersHorizontal} variant="muted" label="Brush options" onPress={onOptions} />}
@@ -65,12 +62,8 @@ export function BrushPanel({easel, onOptions}) {
                 {wide && <Divider />}
                 {wide && <BrushOptions easel={easel} />}
             </FormScroll>
-        </View>
+        </Tray>
     );
 }
 
-const useStyles = makeStyles(({colors, radius}) => ({
-    bottom: {flexShrink: 1, overflow: 'hidden', backgroundColor: colors.surface, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet},
-    side: {backgroundColor: colors.surface, borderLeftWidth: 1, borderColor: colors.border},
-    content: {padding: 16, gap: 6},
-}));
+const styles = StyleSheet.create({content: {padding: 16, gap: 6}});

@@ -16,7 +16,7 @@ const DISCARD = {
     destructive: true,
 };
 
-export function SketchHeader({pad}) {
+export function SketchHeader({pad, children}) {
     const {leaveMode} = useEditor();
     const dialogs = useDialogs();
     const toast = useToast();
@@ -48,6 +48,7 @@ export function SketchHeader({pad}) {
                     {countOf(strokes, 'stroke')}
                 </Text>
             </Column>
+            {children}
             <IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={attempt(pad.undo)} />
             <IconButton icon={Redo} label="Redo" disabled={!canRedo} onPress={attempt(pad.redo)} />
             <Button small icon={Check} label="Done" onPress={leaveMode} style={styles.done} />

@@ -34,26 +34,22 @@ export function SketchHints({easel, pad}) {
         left > 0 ? `Nearly full: ${formatCount(left)} of ${formatCount(LIMITS.scenePoints)} points left` : 'This scene is full. Erase strokes to draw more.';
 
     return (
-        <View aria-live="polite" style={styles.anchor}>
-            <View style={styles.stack}>
-                {left < NEARLY_FULL && (
-                    <Text center variant="caption" tone="warning" style={styles.bubble}>
-                        {warning}
-                    </Text>
-                )}
-                {hint && (
-                    <Text center variant="caption" style={styles.bubble}>
-                        {hint}
-                    </Text>
-                )}
-            </View>
+        <View aria-live="polite" style={styles.stack}>
+            {left < NEARLY_FULL && (
+                <Text center variant="caption" tone="warning" style={styles.bubble}>
+                    {warning}
+                </Text>
+            )}
+            {hint && (
+                <Text center variant="caption" style={styles.bubble}>
+                    {hint}
+                </Text>
+            )}
         </View>
     );
 }
 
 const useStyles = makeStyles(({colors, radius}) => ({
-    // Its height is fixed, so that the buttons above stay put as hints come and go.
-    anchor: {height: 22, pointerEvents: 'none'},
-    stack: {position: 'absolute', left: 0, right: 0, bottom: -2, gap: 4, alignItems: 'center'},
+    stack: {flex: 1, gap: 4, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'none'},
     bubble: {paddingHorizontal: 12, paddingVertical: 6, borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface},
 }));

@@ -29,25 +29,21 @@ export function SketchMode({objectId}) {
     }
     const {pad, easel} = sitting;
     const OpenPanel = PANELS[panel];
-    const viewButton = <ViewButton sketchId={pad.objectId} />;
-    const togglePanel = (name) => setPanel(name === panel ? null : name);
-
+    const pills = <ToolPills easel={easel} onPanel={(name) => setPanel(name === panel ? null : name)} />;
     return (
         <EditorLayout
-            header={<SketchHeader pad={pad} />}
+            header={<SketchHeader pad={pad}>{short && pills}</SketchHeader>}
             panel={OpenPanel ? <OpenPanel easel={easel} onClose={() => setPanel(null)} /> : <BrushPanel easel={easel} onOptions={() => setPanel('options')} />}>
-            <ToolPills easel={easel} onPanel={togglePanel}>
-                {short && viewButton}
-            </ToolPills>
+            {!short && pills}
             <View style={styles.sides} onLayout={({nativeEvent}) => setRoom(nativeEvent.layout.height)}>
-                {room >= ROOM_FOR.tools && <ToolButtons easel={easel}>{!short && room >= ROOM_FOR.viewButton && viewButton}</ToolButtons>}
+                {room >= ROOM_FOR.tools && <ToolButtons easel={easel}>{room >= ROOM_FOR.viewButton && <ViewButton sketchId={pad.objectId} />}</ToolButtons>}
+                <SketchHints easel={easel} pad={pad} />
                 {room >= ROOM_FOR.tools && <GuideSlider easel={easel} />}
             </View>
-            <SketchHints easel={easel} pad={pad} />
         </EditorLayout>
     );
 }
 
 const styles = StyleSheet.create({
-    sides: {flex: 1, flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none'},
+    sides: {flex: 1, flexDirection: 'row', gap: 6, pointerEvents: 'box-none'},
 });

@@ -18,7 +18,9 @@ function useToolSwitch(easel) {
 
 function Pill({icon, label, active, ...rest}) {
     const styles = useStyles();
-    const cramped = useLayout().width / useTheme().textScale < 340;
+    const {width, short} = useLayout();
+    // In landscape the pills share the header.
+    const cramped = width / useTheme().textScale < (short ? 680 : 340);
     const tone = active ? 'accent' : 'text';
     return (
         <Touchable label={label} style={[styles.pill, active && styles.active]} {...rest}>
@@ -74,7 +76,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
         alignItems: 'center',
         gap: 8,
         minHeight: target,
-        paddingHorizontal: 15,
+        paddingHorizontal: 12,
         borderWidth: 1,
         borderRadius: radius.pill,
         borderColor: colors.border,

@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import Check from 'lucide-react-native/icons/check';
 import Focus from 'lucide-react-native/icons/focus';
 import Trash from 'lucide-react-native/icons/trash';
 import {setField, setFields} from 'core/scene';
@@ -34,7 +35,7 @@ export function StepPanel({step, steps, onDone}) {
     const footer = (
         <Row>
             <Button small grow variant="muted" icon={Focus} label="Use this view" onPress={takeView} />
-            <Button small grow label="Done" onPress={onDone} />
+            <Button small icon={Check} label="Done" onPress={onDone} />
         </Row>
     );
     return (

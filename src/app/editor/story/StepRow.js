@@ -45,7 +45,7 @@ export function StepRow({step, index, steps, current, onPreview, onEdit}) {
 const useStyles = makeStyles(({colors, radius}) => ({
     row: {borderRadius: radius.card},
     current: {backgroundColor: colors.surfaceAlt},
-    main: {flex: 1, minHeight: 56, paddingLeft: 10, flexDirection: 'row', alignItems: 'center', gap: 12},
+    main: {flex: 1, minHeight: 56, paddingVertical: 6, paddingLeft: 10, flexDirection: 'row', alignItems: 'center', gap: 12},
     number: {minWidth: 30, minHeight: 30, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceAlt},
     currentNumber: {backgroundColor: colors.highlight},
 }));

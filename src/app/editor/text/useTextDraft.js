@@ -3,6 +3,7 @@ import {Vector3} from 'three';
 import {textLength} from 'core/fields';
 import {addRecord, freeName, localPose, nameOf, newObject, nextOrder, setField, tidy} from 'core/scene';
 import {textSchema} from 'core/text/schema';
+import {spotOverhead} from 'stage/placement';
 import {PAINTS} from 'app/theme/paints';
 import {useEditor, useScene} from '../hooks';
 
@@ -12,16 +13,29 @@ const PREVIEW = 'text';
 // Studio is light or dark by each viewer's theme, and this grey reads on both.
 const STUDIO_LABEL = '#6F8190';
 
+// How large new words start, on screen.
+const TITLE_POINTS = 30;
+const LABEL_POINTS = 18;
+
+const sizeOnScreen = ({view}, at, points) => Math.min(2, Math.max(0.01, Math.round(100 * points * view.metresPerPoint(at)) / 100));
+
 const firstLine = (content) => content.trim().split('\n')[0];
 
 function startingObject({scene, stage, freePose, newId}, labelFor) {
     const fields = {id: newId(), kind: 'text', order: nextOrder(scene, 'objects')};
     if (!labelFor) {
-        return newObject({...fields, ...freePose({size: [1, 0.5, 0.2], lift: 0.3, facing: true}), textProps: SAMPLE});
+        const size = sizeOnScreen(stage, stage.view.target(), TITLE_POINTS);
+        const pose = freePose({size: [5 * size, 2.5 * size, size], lift: 1.5 * size, facing: true});
+        const position =
+            spotOverhead(stage)
+                ?.add({x: 0, y: 1.2 * size, z: 0})
+                .toArray()
+                .map(tidy) ?? pose.position;
+        return newObject({...fields, ...pose, position, textProps: {...SAMPLE, size, depth: tidy(Math.round(150 * size) / 1000)}});
     }
     const box = stage.boundsOf([labelFor]).expandByPoint(stage.node(labelFor).getWorldPosition(new Vector3()));
     const top = box.getCenter(new Vector3()).setY(box.max.y);
-    const size = tidy(Math.min(2, Math.max(0.01, Math.round(1800 * stage.view.metresPerPoint(top)) / 100)));
+    const size = sizeOnScreen(stage, top, LABEL_POINTS);
     const contrasting = stage.palette.dark ? PAINTS.Cream : PAINTS.Ink;
     const color = scene.settings().backdrop === 'studio' ? STUDIO_LABEL : contrasting;
     return newObject({

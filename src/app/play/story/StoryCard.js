@@ -1,79 +1,85 @@
-import {useEffect, useMemo, useRef} from 'react';
-import {ScrollView} from 'react-native';
+import {useMemo, useState} from 'react';
+import {ScrollView, View} from 'react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import {progressOf} from 'core/story/playSystem';
-import {goToStepView} from 'stage/story/stepCamera';
-import {Button, Column, Icon, Row, Text, Touchable, useAnnouncement, useLayout} from 'app/components';
+import {Button, Column, Icon, IconButton, Row, Text, Touchable, useAnnouncement, useLayout} from 'app/components';
 import {makeStyles, useTheme} from 'app/theme';
 import {usePlayState} from '../usePlayState';
 import {StepDots} from './StepDots';
 import {useReadAloud} from './useReadAloud';
+import {useStepView} from './useStepView';
 
 const CARD_WIDTH = 560;
-// The margins and the worded read-aloud switch, in points, and an average letter, in ems.
-const BESIDE_HEADING = 190;
-const LETTER_WIDTH = 0.52;
+// The share of the screen's height that the card may cover.
+const MOST_HEIGHT = 0.45;
+
+// In a narrower card, at the usual text size, these buttons keep only their icons.
+const ROOM_FOR = {readAloud: 330, back: 260};
 
 function ReadAloudSwitch({on, iconOnly, onChange}) {
     const styles = useStyles();
     const tone = on ? 'onAccent' : 'accent';
     return (
-        <Touchable role="switch" label="Read aloud" aria-checked={on} onPress={() => onChange(!on)} style={[styles.voice, on && styles.voiceOn]}>
-            <Icon as={Volume2} size={18} tone={tone} />
-            {!iconOnly && (
-                <Text variant="label" tone={tone}>
-                    Read aloud
-                </Text>
-            )}
+        <Touchable role="switch" label="Read aloud" aria-checked={on} onPress={() => onChange(!on)} style={styles.voiceTarget}>
+            <View style={[styles.voice, on && styles.voiceOn]}>
+                <Icon as={Volume2} size={18} tone={tone} />
+                {!iconOnly && (
+                    <Text variant="label" tone={tone}>
+                        Read aloud
+                    </Text>
+                )}
+            </View>
         </Touchable>
     );
 }
 
-/** The story opens on its first view, and glides to each later one. */
-function useStepView(stage, step) {
-    const opened = useRef(false);
-    useEffect(() => {
-        goToStepView(stage.view, step, opened.current ? undefined : 0);
-        opened.current = true;
-    }, [stage, step]);
-}
-
-function StepCard({play, stage, progress: {step, index, count, onward}}) {
+function StepCard({play, stage, width, progress: {step, index, count, onward}}) {
     const styles = useStyles();
-    const {width, height} = useLayout();
-    const {type} = useTheme();
-    const isCramped = step.title.length * type.title.fontSize * LETTER_WIDTH > Math.min(width, CARD_WIDTH) - BESIDE_HEADING;
+    const {height, short} = useLayout();
+    const room = Math.min(width, CARD_WIDTH) / useTheme().textScale;
     const canStepBack = usePlayState(play, (state) => state.canStepBack);
     const [aloud, setAloud] = useReadAloud(play, step);
+    const [foldedStep, setFoldedStep] = useState(null);
     useStepView(stage, step);
     useAnnouncement(!aloud && `Step ${index + 1} of ${count}. ${step.title}`);
     const send = (input) => () => play.input({type: input});
+    const hasWords = Boolean(step.title || step.caption);
+    const folded = foldedStep === step;
+    const back = {variant: 'muted', label: 'Back', icon: ChevronLeft, disabled: !canStepBack, onPress: send('previousStep')};
     return (
-        <Column role="region" aria-label="Story" gap={8} style={styles.card}>
-            <Row style={styles.top}>
-                <Column gap={4} grow aria-live="polite">
-                    <Text variant="section" tone="warning">
-                        Step {index + 1} of {count}
-                    </Text>
+        <Column role="region" aria-label="Story" gap={0} style={[styles.card, !short && {maxHeight: MOST_HEIGHT * height}]}>
+            <Row gap={0} style={styles.top}>
+                <Text variant="section" tone="warning" aria-live="polite" grow>
+                    Step {index + 1} of {count}
+                </Text>
+                {hasWords && <ReadAloudSwitch iconOnly={room < ROOM_FOR.readAloud} on={aloud} onChange={setAloud} />}
+                {hasWords && (
+                    <IconButton
+                        icon={folded ? ChevronUp : ChevronDown}
+                        tone="textMuted"
+                        label={folded ? 'Show the words' : 'Hide the words'}
+                        onPress={() => setFoldedStep(folded ? null : step)}
+                    />
+                )}
+            </Row>
+            {hasWords && !folded && (
+                <ScrollView key={step.id} persistentScrollbar contentContainerStyle={styles.words}>
                     {Boolean(step.title) && (
-                        <Text role="heading" variant="title">
+                        <Text role="heading" variant={room < ROOM_FOR.readAloud ? 'heading' : 'title'}>
                             {step.title}
                         </Text>
                     )}
-                </Column>
-                {Boolean(step.title || step.caption) && <ReadAloudSwitch iconOnly={isCramped} on={aloud} onChange={setAloud} />}
-            </Row>
-            {Boolean(step.caption) && (
-                <ScrollView key={step.id} persistentScrollbar style={{maxHeight: height * 0.22}}>
-                    <Text>{step.caption}</Text>
+                    {Boolean(step.caption) && <Text>{step.caption}</Text>}
                 </ScrollView>
             )}
             {count > 1 && (
                 <Row style={styles.buttons}>
-                    <Button variant="muted" label="Back" icon={ChevronLeft} disabled={!canStepBack} onPress={send('previousStep')} style={styles.iconFirst} />
+                    {room < ROOM_FOR.back ? <IconButton {...back} /> : <Button {...back} style={styles.iconFirst} />}
                     <StepDots {...{index, count}} />
                     {onward === 'end' ? (
                         <Button variant="soft" label="Replay" icon={RotateCcw} onPress={send('firstStep')} style={styles.iconFirst} />
@@ -86,11 +92,11 @@ function StepCard({play, stage, progress: {step, index, count, onward}}) {
     );
 }
 
-/** The story's words and buttons in Play. Nothing, in a scene without steps. */
-export function StoryCard({play, stage}) {
+/** The story's words and buttons in Play, in a place that is `width` wide. Nothing, in a scene without steps. */
+export function StoryCard({play, stage, width}) {
     const stepId = usePlayState(play, (state) => state.stepId);
     const progress = useMemo(() => progressOf(play.scene.all('steps'), stepId), [play, stepId]);
-    return progress ? <StepCard {...{play, stage, progress}} /> : null;
+    return progress ? <StepCard {...{play, stage, width, progress}} /> : null;
 }
 
 const useStyles = makeStyles(({colors, radius, target}) => ({
@@ -98,15 +104,19 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
         width: '100%',
         maxWidth: CARD_WIDTH,
         alignSelf: 'center',
+        flexShrink: 1,
         padding: 16,
+        paddingTop: 6,
         borderRadius: radius.toolbar,
         borderWidth: 1,
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
-    top: {alignItems: 'flex-start'},
+    top: {minHeight: target, marginRight: -12},
+    words: {gap: 6},
+    voiceTarget: {minHeight: target, justifyContent: 'center'},
     voice: {
-        minHeight: target,
+        minHeight: 32,
         paddingHorizontal: 13,
         flexDirection: 'row',
         alignItems: 'center',
@@ -115,7 +125,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
         backgroundColor: colors.accentSoft,
     },
     voiceOn: {backgroundColor: colors.accent},
-    buttons: {marginTop: 6},
+    buttons: {marginTop: 12},
     iconFirst: {paddingLeft: 12, paddingRight: 18, gap: 6},
     iconLast: {paddingRight: 12, gap: 6},
 }));

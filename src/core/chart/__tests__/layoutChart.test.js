@@ -1,5 +1,6 @@
 import {Color, Ray, Vector3} from 'three';
 import {carryColumns, suggestChart, suggestColumns} from '../choices.js';
+import {numberAxis} from '../layout/axes.js';
 import {layoutChart} from '../layout/layoutChart.js';
 import {SERIES_COLORS} from '../palette.js';
 import {pickMark} from '../pickMark.js';
@@ -116,4 +117,8 @@ test.each(Object.keys(VISIONS))('the colours stay apart with %s vision', (vision
     });
     const close = labs.flatMap((a, at) => labs.slice(0, at).flatMap((b, other) => (a.distanceTo(b) < 20 ? [[other, at, a.distanceTo(b)]] : [])));
     expect(close).toEqual([]);
+});
+
+test('an axis ends soon after its largest value', () => {
+    expect([146, 96, 12].map((value) => numberAxis([value], [0, 1], {fromZero: true}).ticks.pop().value)).toEqual([150, 100, 12]);
 });

@@ -26,9 +26,12 @@ export function numberAxis(numbers, range, {unit, fromZero, tight, count = 5}) {
     }
     // Whole numbers, such as years or head counts, get no tick between two of them.
     const wanted = numbers.every((number) => number === null || Number.isInteger(number)) ? Math.min(count, high - low) : count;
-    const scale = scaleLinear([low, high], range);
-    const place = tight ? scale : scale.nice(wanted);
-    if (place.ticks(wanted).length > MOST_TICKS) {
+    const scaleFor = (ticks) => (tight ? scaleLinear([low, high], range) : scaleLinear([low, high], range).nice(ticks));
+    const spanOf = (scale) => scale.domain()[1] - scale.domain()[0];
+    const place = scaleFor(wanted);
+    // Rounding up can tip the step to a larger one, and 146 would then get an axis up to 200.
+    const fewerFitBetter = count > 4 && wanted === count && spanOf(scaleFor(count - 1)) < spanOf(place);
+    if (fewerFitBetter || place.ticks(wanted).length > MOST_TICKS) {
         return numberAxis(numbers, range, {unit, fromZero, tight, count: count - 1});
     }
     const reach = Math.max(...place.domain().map(Math.abs));

@@ -171,6 +171,12 @@ describe('in the editor', () => {
         expect(problemWithRule(scene, firstRule(scene))).toBe(problem);
     });
 
+    test('a rule about throwing finds the ball, though the pins are selected', () => {
+        const scene = sceneWith(bowling());
+        const idsOf = (touch) => scene.all('objects').flatMap((object) => ((object.physics?.touch === 'flick') === touch ? object.id : []));
+        expect(draftPart(scene, TRIGGERS, 'thrown', {objectIds: idsOf(false)}).part.objectIds).toEqual(idsOf(true));
+    });
+
     test('every trigger and action can be drafted, stored and worded', () => {
         const scene = sceneWith({...bowling(), settings: {}});
         const offered = [...ACTIONS.keys()].filter((type) => ACTIONS.get(type).label);

@@ -1,5 +1,6 @@
 import {Vector3} from 'three';
-import {deleteObjects, duplicateObjects, topmost} from '../../scene/objects.js';
+import {duplicateObjects} from '../../scene/copies.js';
+import {deleteObjects, topmost} from '../../scene/objects.js';
 import {worldPose} from '../../scene/poses.js';
 import {presentObjects} from '../rules/targets.js';
 

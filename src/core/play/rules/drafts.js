@@ -13,6 +13,12 @@ function onlyFit(scene, param) {
     return fitting.length === 1 ? [fitting[0].id] : [];
 }
 
+/** Those of some objects that suit a param. If none does, the scene's only fit; failing that, all of them, so that the rule says what they lack. */
+function suitedAmong(scene, param, ids) {
+    const suited = ids.filter((id) => !scene.get(id) || !lackOf(scene, param, scene.get(id)));
+    return [suited, ids.length > 0 ? onlyFit(scene, param) : []].find(({length}) => length > 0) ?? ids;
+}
+
 /**
  * A new trigger or action of a `table`, filled with the likeliest choices, and the `edits` that it needs: the first counter is made for it.
  * @param {{when?: object, objectIds: string[]}} context the rule's trigger, and the objects at hand
@@ -24,7 +30,7 @@ export function draftPart(scene, table, type, {when, objectIds}) {
     definition.params.forEach((param) => {
         const [first] = CHOICES.get(param.kind)?.options(scene) ?? [];
         if (param.key === 'objectIds') {
-            part.objectIds = standInsFor(param, when).includes(THIS) ? [THIS] : objectIds;
+            part.objectIds = standInsFor(param, when).includes(THIS) ? [THIS] : suitedAmong(scene, param, objectIds);
         } else if (first || param.kind === 'counter') {
             part[param.key] ??= first?.value ?? FIRST_COUNTER.id;
         }

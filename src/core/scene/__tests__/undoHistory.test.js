@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {Euler, Quaternion, Vector3} from 'three';
 import {recordedMotion, replaceMotion} from '../../motion/recorder.js';
+import {lineUp} from '../formations.js';
 import {
     SCENE,
     addRecord,
@@ -15,6 +16,7 @@ import {
     newObject,
     removeRecord,
     setField,
+    stepBetween,
     worldPose,
 } from '../index.js';
 import {numberedId} from '../../../../test/support/ids.js';
@@ -137,4 +139,38 @@ test('undo brings back what a newer app made, though this one can’t read it', 
     scene.apply(deleteObjects(scene, [planet]));
     history.undo();
     expect([scene.stored(planet), scene.stored(moon)]).toEqual([star, stroke]);
+});
+
+const shapesAt = (...places) =>
+    createScene([
+        ...blankEntries('Shapes'),
+        ...places.map((position, index) => ({collection: 'objects', record: newObject({id: numberedId(index + 1), kind: 'shape', position})})),
+    ]);
+
+test('copying by the step between two objects carries their arc on', () => {
+    const scene = shapesAt([2, 1, 0], [1, 1, -1]);
+    scene.apply([setField(numberedId(2), 'rotation', [0, Math.SQRT1_2, 0, Math.SQRT1_2])]);
+    const onward = stepBetween(scene, numberedId(1), numberedId(2));
+    scene.apply(duplicateObjects(scene, [numberedId(2)], {newId: () => numberedId(3), ...onward}).edits);
+    expect(scene.get(numberedId(3))).toMatchObject({position: [0, 1, 0], rotation: [0, 1, 0, 0]});
+});
+
+test.each([
+    ['row', ['0,0,0', '4,2,0', '2,1,0']],
+    ['level', ['0,0,0', '4,0,0', '1,0,1']],
+])('objects line up in a %s', (formation, places) => {
+    const scene = shapesAt([0, 0, 0], [4, 2, 0], [1, 1, 1]);
+    scene.apply(lineUp(scene, [1, 2, 3].map(numberedId), formation));
+    expect(scene.all('objects').map(({position}) => position.join())).toEqual(places);
+});
+
+test('a ring is even, also when made from a straight row', () => {
+    const scene = shapesAt(...[0, 1, 2, 3].map((x) => [x, 0, 0]));
+    scene.apply(lineUp(scene, [1, 2, 3, 4].map(numberedId), 'ring'));
+    expect(
+        scene
+            .all('objects')
+            .map(({position}) => position.join())
+            .sort(),
+    ).toEqual(['0,0,0', '1.5,0,-1.5', '1.5,0,1.5', '3,0,0']);
 });

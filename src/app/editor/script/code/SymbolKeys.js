@@ -22,13 +22,13 @@ const KEYS = [
 ];
 
 /** What code needs and a phone's keyboard hides, and arrows for the caret. `onEdit` gets a function of the text and selection. */
-export function SymbolKeys({onEdit}) {
+export function SymbolKeys({onEdit, style}) {
     const styles = useStyles();
     const {insets} = useLayout();
     const paddingBottom = Math.max(0, insets.bottom - 8);
     const step = (by) => () => onEdit((text, selection) => afterArrow(text, selection, by));
     return (
-        <Row role="toolbar" aria-label="Symbols" gap={0} style={[styles.bar, {paddingBottom}]}>
+        <Row role="toolbar" aria-label="Symbols" gap={0} style={[styles.bar, {paddingBottom}, style]}>
             <ScrollView
                 horizontal
                 keyboardShouldPersistTaps="always"
