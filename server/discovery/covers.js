@@ -2,15 +2,16 @@ import sharp from 'sharp';
 import {COVER_SIZE} from '../../src/core/discovery/schema.js';
 
 const REMOVE_JOB = 'discovery-remove-cover';
-const BLANK_COLOR = '#D9EAEA';
+const PLAIN_COVER = `<svg xmlns="http://www.w3.org/2000/svg" width="${COVER_SIZE.width}" height="${COVER_SIZE.height}" viewBox="0 0 120 90">
+<path d="M0 0h120v90H0z" fill="#D9EAEA"/>
+<path d="M60 25l17 10-17 10-17-10z" fill="#F7F5F0"/><path d="M43 35l17 10v20L43 55z" fill="#9CCBC5"/><path d="M77 35L60 45v20l17-10z" fill="#6FB0A9"/>
+</svg>`;
 
 const folderOf = (ownerId) => `covers/${ownerId}`;
 const fileOf = ({ownerId, snapshotKey}) => `${folderOf(ownerId)}/${snapshotKey}.jpg`;
 
-const blank = () =>
-    sharp({create: {...COVER_SIZE, channels: 3, background: BLANK_COLOR}})
-        .jpeg()
-        .toBuffer();
+let drawn;
+const blank = () => (drawn ??= sharp(Buffer.from(PLAIN_COVER)).jpeg().toBuffer());
 
 /** Each snapshot has a cover of its own, named by `{ownerId, snapshotKey}`. */
 export function createCovers({media, jobs, assets, scenes}) {

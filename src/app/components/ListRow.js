@@ -8,7 +8,7 @@ import {Column, Row} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const ROOM_FOR_DETAIL = 270;
+const ROOM_FOR_DETAIL = 290;
 
 /** A row of a list or menu. `detail` is short text at its end; `trailing` may hold buttons of its own. `flush` drops the side padding. */
 export function ListRow({label, hint, icon, leading, detail, trailing, chevron, selected, tone = 'text', flush, disabled, onPress}) {

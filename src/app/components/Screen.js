@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {View} from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {makeStyles} from 'app/theme';
@@ -7,6 +8,9 @@ import {Icon} from './Icon';
 import {Row} from './Stack';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+// With less height than this, as above a keyboard, a fixed footer would leave a form no room.
+const ROOM_FOR_FOOTER = 360;
 
 /** The bar at the top of a screen, clear of the status bar, for any content. */
 export function HeaderBar({children, style}) {
@@ -51,23 +55,29 @@ export function Header({title, backLabel = 'Back', onBack, actions}) {
 /**
  * A whole screen. `title`, `backLabel`, `onBack` and `actions` make the usual header, or `header` replaces it.
  * With `scroll` the children are a padded, scrolling column of readable width. Without it they fill the screen, and a
- * list pads its own end by `useLayout().insets.bottom`. `footer` stays at the bottom.
+ * list pads its own end by `useLayout().insets.bottom`. `footer` stays at the bottom, or scrolls along where it would crowd the column out.
  */
 export function Screen({header, scroll, footer, children, contentStyle, ...headerProps}) {
     const styles = useStyles();
     const {insets} = useLayout();
     const sides = {paddingLeft: insets.left, paddingRight: insets.right};
+    const [squeezed, setSqueezed] = useState(false);
+    const fixedFooter = !(scroll && squeezed) && footer;
+    const measure = ({nativeEvent: {layout}}) => layout.height > 0 && setSqueezed(layout.height < ROOM_FOR_FOOTER);
     return (
-        <View style={styles.screen}>
+        <View style={styles.screen} onLayout={measure}>
             {header ?? (headerProps.title ? <Header {...headerProps} /> : <View style={{height: insets.top}} />)}
             <View style={[styles.body, sides]}>
                 {scroll ? (
-                    <FormScroll contentContainerStyle={[styles.column, !footer && {paddingBottom: 16 + insets.bottom}, contentStyle]}>{children}</FormScroll>
+                    <FormScroll contentContainerStyle={[styles.column, !fixedFooter && {paddingBottom: 16 + insets.bottom}, contentStyle]}>
+                        {children}
+                        {!fixedFooter && footer}
+                    </FormScroll>
                 ) : (
                     children
                 )}
             </View>
-            {footer && (
+            {fixedFooter && (
                 <View style={[styles.footer, sides, {paddingBottom: Math.max(12, insets.bottom)}]}>
                     <View style={styles.footerContent}>{footer}</View>
                 </View>

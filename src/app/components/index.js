@@ -32,6 +32,7 @@ export {Text} from './Text';
 export {SearchField, TextField} from './TextField';
 export {ToggleRow} from './ToggleRow';
 export {Touchable} from './Touchable';
+export {useAction} from './useAction';
 export {useAnnouncement} from './useAnnouncement';
 export {useAppActive} from './useAppActive';
 export {ScreenFocus, useBackButton, useScreenFocused} from './useBackButton';

@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
+import {useLayout} from '../AppFrame';
 import {Button} from '../Button';
 import {ListRow} from '../ListRow';
 import {Row} from '../Stack';
@@ -27,6 +28,7 @@ const Confirm = ({answer, ...rest}) => <Question {...rest} onConfirm={() => answ
 
 function Prompt({label, value = '', schema, input, answer, ...rest}) {
     const dialogs = useDialogs();
+    const {short} = useLayout();
     const [text, setText] = useState(value);
     const [error, setError] = useState(null);
     function submit() {
@@ -35,18 +37,32 @@ function Prompt({label, value = '', schema, input, answer, ...rest}) {
     }
     // People tap beside a sheet to put the keyboard away.
     const close = async () => (text === value || (await dialogs.confirmDiscard())) && answer(null);
-    return (
+    const field = (
+        <TextField
+            autoFocus
+            selectTextOnFocus
+            enterKeyHint="done"
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={submit}
+            hideLabel={short}
+            style={short && styles.field}
+            {...{label, error}}
+            {...input}
+        />
+    );
+    // In landscape the keyboard leaves room for one line.
+    return short ? (
+        <SheetLayer title={rest.title} onClose={close}>
+            <Row style={styles.oneLine}>
+                {field}
+                <Button label={rest.confirmLabel ?? 'OK'} onPress={submit} />
+            </Row>
+            {Boolean(rest.message) && <Text tone="textMuted">{rest.message}</Text>}
+        </SheetLayer>
+    ) : (
         <Question {...rest} onConfirm={submit} onCancel={() => answer(null)} onClose={close}>
-            <TextField
-                autoFocus
-                selectTextOnFocus
-                enterKeyHint="done"
-                value={text}
-                onChangeText={setText}
-                onSubmitEditing={submit}
-                {...{label, error}}
-                {...input}
-            />
+            {field}
         </Question>
     );
 }
@@ -101,3 +117,5 @@ export function useDialogs() {
         };
     }, [overlays]);
 }
+
+const styles = StyleSheet.create({oneLine: {alignItems: 'flex-start'}, field: {flex: 1}});

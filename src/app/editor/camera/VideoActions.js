@@ -1,9 +1,8 @@
 import {useEffect, useState} from 'react';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
-import {Button, Notice, Row, Text, useToast} from 'app/components';
+import {Button, Notice, Row, Text, useAction, useToast} from 'app/components';
 import {usePorts} from 'app/providers/PortsProvider';
-import {useAction} from 'app/screens/discovery/useAction';
 
 /** Save and Share for a finished video, or Share alone when the gallery is closed to us. */
 export function VideoActions({video: {path, lostFootage}, name, onKept}) {

@@ -9,12 +9,12 @@ const ROOM_FOR_BOTH = 290;
 
 function storyOf({title, mine, other}, here, there) {
     if (other.deleted) {
-        return ['Deleted there, edited here', `“${title}” was deleted on ${there}, but changed on ${here}.`];
+        return ['Deleted there, edited here', `The scene “${title}” was deleted on ${there}, but changed on ${here}.`];
     }
     if (mine.deleted) {
-        return ['Deleted here, edited there', `“${title}” was deleted on ${here}, but changed on ${there}.`];
+        return ['Deleted here, edited there', `The scene “${title}” was deleted on ${here}, but changed on ${there}.`];
     }
-    return ['Edited in two places', `“${title}” changed on ${here} and on ${there}.`];
+    return ['Edited in two places', `The scene “${title}” changed on ${here} and on ${there}.`];
 }
 
 export function ConflictChoice({conflict, chosen, pictures, onChoose}) {

@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {keepPreviousData, useQuery} from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {EmptyState, ErrorState, LoadingState, Screen, useToast} from 'app/components';
+import {EmptyState, ErrorState, LoadingState, Screen, useAction, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useAction} from 'app/screens/discovery/useAction';
 import {useSceneSummary} from 'app/store/useSceneSummary';
 import {ConflictChoice} from './ConflictChoice';
 import {createPictures} from './createPictures';

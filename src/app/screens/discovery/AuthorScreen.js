@@ -14,7 +14,7 @@ function Profile({author}) {
     return (
         <Row gap={16} style={styles.profile}>
             {author ? <Avatar name={author.displayName} size={64} /> : <Skeleton width={64} height={64} radius="pill" />}
-            {author && (
+            {author ? (
                 <Column gap={2} grow>
                     <Text role="heading" variant="title">
                         {author.displayName}
@@ -23,6 +23,8 @@ function Profile({author}) {
                         {countOf(author.sceneCount, 'scene')} · {timesCollected(author.collectCount)}
                     </Text>
                 </Column>
+            ) : (
+                <Skeleton width="50%" height={28} />
             )}
         </Row>
     );

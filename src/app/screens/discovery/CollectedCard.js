@@ -4,11 +4,10 @@ import Info from 'lucide-react-native/icons/info';
 import Pin from 'lucide-react-native/icons/pin';
 import Play from 'lucide-react-native/icons/play';
 import {messageOf} from 'core/errors';
-import {Status, useDialogs} from 'app/components';
+import {Status, useAction, useDialogs} from 'app/components';
 import {SceneCard} from 'app/components/SceneCard';
 import {useServices} from 'app/providers/ServicesProvider';
 import {downloadStateOf} from './downloadState';
-import {useAction} from './useAction';
 import {useCoverUri} from './useCoverUri';
 
 const GONE = 'No longer available';

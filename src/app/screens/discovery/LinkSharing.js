@@ -1,10 +1,9 @@
 import {StyleSheet} from 'react-native';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
-import {Button, Column, Row, Text, useTextRoom, useToast} from 'app/components';
+import {Button, Column, Row, Text, useAction, useTextRoom, useToast} from 'app/components';
 import {QrCode} from 'app/components/QrCode';
 import {usePorts} from 'app/providers/PortsProvider';
-import {useAction} from './useAction';
 
 const ROOM_BESIDE_CODE = 300;
 
@@ -15,7 +14,7 @@ export function LinkSharing({publication: {url, title, author}}) {
     const beside = useTextRoom() >= ROOM_BESIDE_CODE;
     const Stack = beside ? Row : Column;
     const copy = useAction(() => clipboard.copy(url).then(() => toast.show('Link copied')));
-    const send = useAction(() => sharing.shareText({title, message: `“${title}” by ${author.displayName}, on Scenelark`, url}));
+    const send = useAction(() => sharing.shareText({title, message: `Play “${title}” by ${author.displayName}, on Scenelark`, url}));
     return (
         <Column>
             <Stack gap={12}>

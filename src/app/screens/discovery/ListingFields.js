@@ -11,15 +11,25 @@ const VISIBILITIES = [
 
 const WHO_FINDS_IT = {public: 'Listed in Discovery.', link: 'Not listed anywhere.'};
 
-export function ListingFields({control}) {
+/** While it is being published a listing isn't `editable`, since the answer replaces what the fields hold. */
+export function ListingFields({form: {control, setFocus}, editable}) {
     const [description, tags] = useWatch({control, name: ['description', 'tags']});
     const {field: visibility} = useController({control, name: 'visibility'});
     const {field: allowRemix} = useController({control, name: 'allowRemix'});
     return (
         <>
-            <FormField control={control} name="title" label="Title" />
             <FormField
                 control={control}
+                readOnly={!editable}
+                name="title"
+                label="Title"
+                enterKeyHint="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => setFocus('description')}
+            />
+            <FormField
+                control={control}
+                readOnly={!editable}
                 name="description"
                 label="Description"
                 multiline
@@ -28,10 +38,13 @@ export function ListingFields({control}) {
             />
             <FormField
                 control={control}
+                readOnly={!editable}
                 name="tags"
                 label="Tags"
                 autoCapitalize="none"
-                placeholder="Separated by commas, like art, low poly"
+                enterKeyHint="done"
+                placeholder="art, low poly"
+                hint="Put a comma between tags."
                 note={`${tagsInText(tags).length} of ${LIMITS.tags}`}
             />
             <Section title="Visibility">

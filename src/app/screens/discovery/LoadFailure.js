@@ -2,9 +2,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {isGone} from 'core/discovery/availability';
 import {Button, EmptyState, ErrorState} from 'app/components';
+import {useOnline} from 'app/store/useOnline';
 
 /** Why `what` can't be shown: there is no connection, it is gone, or the server failed. */
 export function LoadFailure({what, error, onRetry}) {
+    const cause = useOnline() ? 'The server can’t be reached just now. ' : '';
     if (isGone(error)) {
         return <EmptyState icon={EyeOff} title="No longer available" message="It was taken down, or the link is wrong." />;
     }
@@ -12,7 +14,7 @@ export function LoadFailure({what, error, onRetry}) {
         return <ErrorState error={error} onRetry={onRetry} />;
     }
     return (
-        <EmptyState icon={WifiOff} title={`${what} needs a connection`} message="The scenes on this device still open and play offline.">
+        <EmptyState icon={WifiOff} title={`${what} needs a connection`} message={`${cause}The scenes on this device still open and play offline.`}>
             <Button variant="secondary" label="Try again" onPress={() => onRetry()} />
         </EmptyState>
     );

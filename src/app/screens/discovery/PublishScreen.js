@@ -41,11 +41,12 @@ function PublishForm({publishing, view, header, onUnsavedChange}) {
     const online = useOnline();
     const unpublish = useUnpublish();
     const [sheetTitle, setSheetTitle] = useState(null);
-    const {control, handleSubmit, reset, formState} = useForm({
+    const form = useForm({
         mode: 'onChange',
         resolver: zodResolver(listingFormSchema),
         defaultValues: toFormValues(listingOf(publication, summary.title)),
     });
+    const {handleSubmit, reset, formState} = form;
     useEffect(() => onUnsavedChange(formState.isDirty), [formState.isDirty, onUnsavedChange]);
 
     const submit = handleSubmit((listing) => {
@@ -74,7 +75,7 @@ function PublishForm({publishing, view, header, onUnsavedChange}) {
         <Screen scroll footer={footer} actions={live && <IconButton icon={Share} label="Share" onPress={() => setSheetTitle('Share')} />} {...header}>
             <StandingNotice {...{standing, publication}} />
             <CoverPreview {...{view, summary}} />
-            <ListingFields control={control} />
+            <ListingFields form={form} editable={!progress} />
             {live && sheetTitle && (
                 <Sheet title={sheetTitle} subtitle={publication.title} onClose={() => setSheetTitle(null)}>
                     <LinkSharing publication={publication} />

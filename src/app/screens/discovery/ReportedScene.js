@@ -1,12 +1,11 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import {Button, Card, Column, Row, Status, Text, Touchable, useDialogs, useToast} from 'app/components';
+import {Button, Card, Column, Row, Status, Text, Touchable, useAction, useDialogs, useToast} from 'app/components';
 import {ScenePicture} from 'app/components/ScenePicture';
 import {usePorts} from 'app/providers/PortsProvider';
 import {makeStyles} from 'app/theme';
 import {useDiscoveryCache} from './queries';
 import {reportReasons} from './reportReasons';
-import {useAction} from './useAction';
 import {useCoverUri} from './useCoverUri';
 
 const HIDDEN = {icon: EyeOff, tone: 'warning', words: 'Hidden'};
@@ -24,7 +23,7 @@ export function ReportedScene({publication, onOpen}) {
     const decide = useAction(async (decision) => {
         if (decision === 'restore' || (await dialogs.confirm({title: `Remove “${title}”?`, ...REMOVAL}))) {
             await api.post(`/moderation/${id}`, {decision}).finally(cache.reload);
-            toast.show(decision === 'restore' ? `“${title}” is live` : `“${title}” was removed`);
+            toast.show(decision === 'restore' ? `${hidden ? 'Restored' : 'Kept'} “${title}”` : `Removed “${title}”`);
         }
     });
 

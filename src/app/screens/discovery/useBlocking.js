@@ -1,7 +1,6 @@
-import {useDialogs, useToast} from 'app/components';
+import {useAction, useDialogs, useToast} from 'app/components';
 import {usePorts} from 'app/providers/PortsProvider';
 import {useDiscoveryCache} from './queries';
-import {useAction} from './useAction';
 
 /** Actions that take an author. */
 export function useBlocking() {
@@ -14,8 +13,8 @@ export function useBlocking() {
             const message = 'Their scenes won’t appear in your Discovery. They aren’t told, and you can undo it in Settings.';
             if (await dialogs.confirm({title: `Block ${displayName}?`, message, confirmLabel: 'Block', destructive: true})) {
                 await api.put(`/blocks/${id}`);
+                toast.show(`Blocked ${displayName}`);
                 await cache.reload();
-                toast.show(`${displayName} is blocked`);
             }
         }),
         unblock: useAction(async ({id}) => {

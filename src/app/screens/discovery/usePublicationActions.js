@@ -1,8 +1,7 @@
 import {useRef} from 'react';
-import {useToast} from 'app/components';
+import {useAction, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useDiscoveryCache} from './queries';
-import {useAction} from './useAction';
 
 export function usePublicationActions(publication, {onOpenScene}) {
     const {id} = publication;

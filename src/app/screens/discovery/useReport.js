@@ -1,8 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
-import {useDialogs, useToast} from 'app/components';
+import {useAction, useDialogs, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {reportReasons} from './reportReasons';
-import {useAction} from './useAction';
 import {useBlocking} from './useBlocking';
 
 export function useReport({id, author}) {

@@ -1,7 +1,6 @@
-import {useDialogs, useToast} from 'app/components';
+import {useAction, useDialogs, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useDiscoveryCache} from './queries';
-import {useAction} from './useAction';
 
 /** Asks first. It takes the publication. */
 export function useUnpublish(onDone) {

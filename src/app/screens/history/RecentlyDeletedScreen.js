@@ -3,10 +3,9 @@ import {differenceInDays} from 'date-fns/differenceInDays';
 import Trash from 'lucide-react-native/icons/trash';
 import {countOf} from 'core/numbers';
 import {HISTORY_DAYS} from 'core/sync/wire';
-import {Button, EmptyState, ListRow, Screen, Text, useToast} from 'app/components';
+import {Button, EmptyState, ListRow, Screen, Text, useAction, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {LoadFailure} from 'app/screens/discovery/LoadFailure';
-import {useAction} from 'app/screens/discovery/useAction';
 import {useRetryOnReconnect} from 'app/store/usePagedList';
 import {DayList} from './DayList';
 

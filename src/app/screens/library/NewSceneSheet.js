@@ -3,12 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import {importArchive} from 'core/export/archive/importArchive';
 import {titleForm} from 'core/sync/titles';
-import {Button, Column, Divider, FormField, IconButton, Sheet, useLayout, useTextRoom} from 'app/components';
+import {Button, Column, Divider, FormField, IconButton, Sheet, useAction, useLayout, useTextRoom} from 'app/components';
 import {useSubmittedForm} from 'app/components/useSubmittedForm';
 import {FileTaskStatus} from 'app/export/FileTaskStatus';
 import {useFileTask} from 'app/export/useFileTask';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useAction} from 'app/screens/discovery/useAction';
 import {templateContent} from 'app/templates/templateContent';
 import {TemplateChoices} from './TemplateChoices';
 

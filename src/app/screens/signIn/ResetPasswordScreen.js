@@ -3,9 +3,8 @@ import {StyleSheet} from 'react-native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import {RESET_CODE, resetRequestSchema, resetSchema} from 'core/account/schema';
-import {Button, Column, FieldError, IconTile, Row, Screen, Text, useLayout, useToast} from 'app/components';
+import {Button, Column, FieldError, IconTile, Row, Screen, Text, useAction, useLayout, useToast} from 'app/components';
 import {useSubmittedForm} from 'app/components/useSubmittedForm';
-import {useAction} from 'app/screens/discovery/useAction';
 import {ChainedField, EmailField, NewPasswordField} from './fields';
 
 // On a shorter screen the icon would push the fields under the keyboard.

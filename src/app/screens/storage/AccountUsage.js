@@ -1,9 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {useQuery} from '@tanstack/react-query';
 import {HISTORY_DAYS} from 'core/sync/wire';
-import {Card, Column, ListRow, Section, useDialogs, useToast} from 'app/components';
+import {Card, Column, ListRow, Section, useAction, useDialogs, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useAction} from 'app/screens/discovery/useAction';
 import {Meter} from './Meter';
 
 /** The account's share of the server. Without a connection it is left out. */

@@ -1,9 +1,8 @@
 import {MB} from 'core/limits';
 import {countOf, formatBytes} from 'core/numbers';
 import {agoOf} from 'core/sync/times';
-import {Button, Card, ChipGroup, ErrorState, ListRow, Screen, Section, Skeleton, useDialogs} from 'app/components';
+import {Button, Card, ChipGroup, ErrorState, ListRow, Screen, Section, Skeleton, useAction, useDialogs} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useAction} from 'app/screens/discovery/useAction';
 import {useSettings} from 'app/store/settings';
 import {AccountUsage} from './AccountUsage';
 import {CacheSwitch} from './CacheSwitch';

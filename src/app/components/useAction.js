@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {useToast} from 'app/components';
+import {useToast} from './overlays/useToast';
 
 /** Work that a tap starts, as `{run, busy, input}`. Taps that come while it runs do nothing, and a failure shows as a toast. */
 export function useAction(work) {
