@@ -1,4 +1,4 @@
 import {buildWeb} from './buildWeb.js';
 
-await buildWeb();
+await buildWeb({release: true});
 console.log('Built the link player in web/dist.');

@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {mkdir, readdir, rename, rm, stat, writeFile} from 'node:fs/promises';
 import {basename, join} from 'node:path';
+import {promisify} from 'node:util';
+import {brotliCompress, constants} from 'node:zlib';
 import {build} from 'esbuild';
 import layers from '../layers.js';
 
@@ -42,8 +44,11 @@ async function removeOldFiles(folder) {
 
 const addressOf = (output) => `/web/${basename(output)}`;
 
-/** Builds the link player into web/dist. Names carry a hash, and player.json tells the server which are the latest. */
-export async function buildWeb() {
+/**
+ * Builds the link player into web/dist. Names carry a hash, and player.json tells the server which are the latest.
+ * A `release` build takes some seconds more to make its Brotli copies as small as they can be.
+ */
+export async function buildWeb({release = false} = {}) {
     const {outputFiles, metafile} = await build({
         ...BROWSER_BUILD,
         entryPoints: Object.values(ENTRIES),
@@ -63,7 +68,8 @@ export async function buildWeb() {
     const modules = outputs.map(addressOf).filter((address) => address.endsWith('.js') && address !== named.script);
 
     await mkdir(join(DIST, 'web'), {recursive: true});
-    await Promise.all(outputFiles.map(({path, contents}) => writeWhole(path, contents)));
+    const pack = (contents) => promisify(brotliCompress)(contents, {params: {[constants.BROTLI_PARAM_QUALITY]: release ? 11 : 1}});
+    await Promise.all(outputFiles.map(async ({path, contents}) => Promise.all([writeWhole(`${path}.br`, await pack(contents)), writeWhole(path, contents)])));
     await writeWhole(join(DIST, 'player.json'), JSON.stringify({...named, modules}));
     await removeOldFiles(join(DIST, 'web'));
 }

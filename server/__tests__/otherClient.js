@@ -111,6 +111,12 @@ export function describeOtherClient(server) {
         expect((await scene.put({...save, title: 'Another'})).status).toBe(400);
     });
 
+    test('a refusal names the record at fault', async () => {
+        const wrong = object('light', {lightProps: {range: 51}});
+        const {body} = await (await createRemoteScene(ann)).put({baseVersion: 1, objects: [object('light'), wrong]});
+        expect(body).toMatchObject({objectId: wrong.id, error: {field: 'lightProps.range'}});
+    });
+
     test('removing a record that the server never had doesn’t hold up the rest of the save', async () => {
         const scene = await createRemoteScene(ann);
         await scene.save({title: 'Kept', removed: [randomUUID()]});

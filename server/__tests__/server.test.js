@@ -68,6 +68,7 @@ describe('a bad request is the caller’s fault', () => {
         ['a NUL in a field', 400, () => send({displayName: 'a\0b'})],
         ['a body that is not the gzip it claims', 400, () => send('{}', {'content-encoding': 'gzip'})],
         ['an unknown character set', 415, () => send('{}', {'content-type': 'application/json; charset=latin9'})],
+        ['JSON sent as a form', 415, () => send('{}', {'content-type': 'application/x-www-form-urlencoded'})],
         ['an oversized body', 413, () => send({displayName: 'a'.repeat(70000)})],
         ['a NUL in the address', 400, () => ann.get('/account?q=%00')],
         ['a broken escape in the address', 400, () => ann.delete('/account/devices/%E0%A4%A')],

@@ -1,11 +1,11 @@
 import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import express from 'express';
 import helmet from 'helmet';
 import * as z from 'zod';
 import {isGone} from '../../src/core/discovery/availability.js';
 import {idField} from '../../src/core/fields.js';
 import {httpError} from '../http/errors.js';
+import {serveBuiltFiles} from './builtFiles.js';
 import {gonePage, playerPage} from './playerPage.js';
 
 const BUILD_FOLDER = join(import.meta.dirname, '../../web/dist');
@@ -31,7 +31,7 @@ export function addPlayerRoutes({route, app, settings: {publicUrl}}, {listings, 
 
     const find = (id) => idField.safeParse(id).success && listings.seenBy(null, id).catch((error) => (isGone(error) ? null : Promise.reject(error)));
 
-    app.use('/web', express.static(join(BUILD_FOLDER, 'web'), {immutable: true, maxAge: '1y', index: false}));
+    app.use('/web', serveBuiltFiles(join(BUILD_FOLDER, 'web')));
 
     route({
         method: 'get',

@@ -55,5 +55,10 @@ function checkShape(_req, _res, bytes, encoding) {
 /** Gives the function that reads a JSON body of at most `limit` bytes into `req.body`. */
 export function jsonReader(limit) {
     const parse = promisify(express.json({limit, verify: checkShape}));
-    return (req, res) => parse(req, res).catch((error) => Promise.reject(error.refusal ?? error));
+    return async (req, res) => {
+        if (req.is('json') === false && req.get('Content-Length') !== '0') {
+            throw httpError(415, 'invalid', 'Send the body with Content-Type: application/json');
+        }
+        await parse(req, res).catch((error) => Promise.reject(error.refusal ?? error));
+    };
 }

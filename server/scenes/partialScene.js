@@ -1,4 +1,5 @@
 import {setImmediate as nextTurn} from 'node:timers/promises';
+import {idField} from '../../src/core/fields.js';
 import {beginEdits} from '../../src/core/scene/applyEdits.js';
 import {targetOf} from '../../src/core/scene/edits.js';
 import {createTable} from '../../src/core/scene/table.js';
@@ -16,7 +17,12 @@ export async function applyInSlices(table, edits, options) {
     const change = beginEdits(table, options);
     let pauseAt = performance.now() + SLICE_MS;
     for (const edit of edits) {
-        change.add(edit);
+        try {
+            change.add(edit);
+        } catch (error) {
+            // A save may carry thousands of records, so its refusal names the one at fault.
+            throw Object.assign(error, {body: {objectId: idField.safeParse(targetOf(edit)).data}});
+        }
         if (performance.now() > pauseAt) {
             await nextTurn();
             pauseAt = performance.now() + SLICE_MS;

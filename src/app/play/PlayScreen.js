@@ -1,4 +1,5 @@
-import {useRef} from 'react';
+import {useEffect} from 'react';
+import {useLatest} from 'app/components';
 import {Viewport, useStage} from 'app/viewport';
 import {PlayControls} from './PlayControls';
 
@@ -9,18 +10,21 @@ import {PlayControls} from './PlayControls';
  */
 export function PlayScreen({scene, loader, title, extras, onExit, onReady}) {
     const stage = useStage(scene, loader);
-    const isAnnounced = useRef(false);
+    const latestOnReady = useLatest(onReady);
 
-    function announce() {
-        if (!isAnnounced.current) {
-            isAnnounced.current = true;
-            onReady?.();
-        }
-    }
+    useEffect(() => {
+        const stop = stage.onDrawn(() => {
+            if (stage.playing) {
+                stop();
+                latestOnReady.current?.();
+            }
+        });
+        return stop;
+    }, [stage, latestOnReady]);
 
     return (
         <Viewport stage={stage} underlay={extras && <extras.Underlay stage={stage} />}>
-            <PlayControls {...{stage, scene, title, extras}} onPlay={() => stage.onDrawn(announce)} onStop={onExit} />
+            <PlayControls {...{stage, scene, title, extras}} onStop={onExit} />
             {extras && <extras.Overlay stage={stage} />}
         </Viewport>
     );
