@@ -7,6 +7,7 @@ Object.assign(globalThis, {
     console: {log, info: log, warn: log, error: log},
     performance: {now: () => Date.now()},
     queueMicrotask: (task) => Promise.resolve().then(task),
+    AbortController: class {},
     TextEncoder: class {
         encode(text = '') {
             return Uint8Array.from(unescape(encodeURIComponent(text)), (character) => character.charCodeAt(0));

@@ -33,8 +33,8 @@ export function ExportOptions({scene, readThumbnail}) {
             }
         });
 
-    const exportGlb = exportAs('Making the GLB', 'glb', 'model/gltf-binary', async (copy, path, options) =>
-        files.writeBytes(path, await writeGlb(copy, glbSources(copy, {fonts, scheme, readStill: assets.loaderFor().still}), options)),
+    const exportGlb = exportAs('Making the GLB', 'glb', 'model/gltf-binary', (copy, to, options) =>
+        writeGlb({scene: copy, to}, {files, ...glbSources(copy, {fonts, scheme, readStill: assets.loaderFor().still})}, options),
     );
     // Under any more exact type, some receivers add their own ending to the name.
     const exportArchive = exportAs('Packing the archive', 'scenelark', 'application/octet-stream', async (copy, to, options) =>

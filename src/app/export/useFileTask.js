@@ -20,6 +20,7 @@ export function useFileTask() {
             return;
         }
         running.current = new AbortController();
+        const letSleep = ports.keepAwake();
         let restedAt = 0;
         async function onProgress(progress) {
             if (Date.now() - restedAt > WORK_MS) {
@@ -35,6 +36,7 @@ export function useFileTask() {
         } catch (failure) {
             setState(isCancelled(failure) ? {} : {error: failure});
         } finally {
+            letSleep();
             running.current = null;
         }
     }

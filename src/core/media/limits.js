@@ -34,8 +34,8 @@ export const ASSET_TYPES = {
 };
 
 export const WHAT_IS_ACCEPTED =
-    `Scenelark takes PNG, JPG, GIF and WebP pictures up to ${formatBytes(LIMITS.imageBytes)}, ` +
-    `GLB models up to ${formatBytes(LIMITS.modelBytes)} and MP4 videos up to ${formatBytes(LIMITS.videoBytes)}.`;
+    `The limit is ${formatBytes(LIMITS.imageBytes)} for a picture, ${formatBytes(LIMITS.modelBytes)} for a model ` +
+    `and ${formatBytes(LIMITS.videoBytes)} for a video.`;
 
 export const formatMegapixels = (pixels) => `${formatCount(Math.ceil(pixels / MEGAPIXEL))} megapixels`;
 

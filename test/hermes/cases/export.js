@@ -3,12 +3,15 @@ import {addChart} from '../../../src/core/chart/charts.js';
 import {readArchive} from '../../../src/core/export/archive/readArchive.js';
 import {writeArchive} from '../../../src/core/export/archive/writeArchive.js';
 import {writeGlb} from '../../../src/core/export/glb/writeGlb.js';
+import {MB} from '../../../src/core/limits.js';
 import {splitGlb} from '../../../src/core/media/inspect/model.js';
+import {fileSource} from '../../../src/core/media/sources.js';
 import {addRecord, blankEntries, createScene, newObject} from '../../../src/core/scene/index.js';
 import {templateEntries} from '../../../src/core/templates/index.js';
 import {lighthouse} from '../../../src/core/templates/lighthouse/index.js';
 import {parseFont} from '../../../src/core/text/fonts.js';
 import {createRandom} from '../../support/random.js';
+import {createBareFiles} from '../bareFiles.js';
 
 export const tolerance = 1e-5;
 
@@ -26,17 +29,17 @@ function triangleFont() {
     return parseFont(new Uint8Array(font.toArrayBuffer()));
 }
 
+const files = createBareFiles(20 * MB);
+
+async function glbOf(scene, sources) {
+    await writeGlb({scene, to: 'glb'}, {files, ...sources});
+    return files.readBytes('glb');
+}
+
 async function throughArchive(entries) {
-    const written = [];
-    const files = {
-        size: async () => PICTURE.length,
-        sha256: async () => '',
-        readBytes: async () => PICTURE,
-        writeBytes: async (_path, bytes) => bytes.forEach((byte) => written.push(byte)),
-    };
+    await files.writeBytes('original.jpg', PICTURE);
     await writeArchive({entries, to: 'archive'}, {files, assets: {originalPath: async () => 'original.jpg'}});
-    const bytes = Uint8Array.from(written);
-    const read = await readArchive({size: bytes.length, read: async (offset, length) => bytes.slice(offset, offset + length)});
+    const read = await readArchive(await fileSource(files, 'archive'));
     return {records: read.entries.map(({record}) => record.name ?? record.caption ?? record.id), sizes: read.assets.map(({size}) => size)};
 }
 
@@ -48,10 +51,10 @@ export async function run() {
     const scene = createScene(templateEntries(lighthouse, {newId: uuid, assetIds: {'stripes.jpg': uuid()}}));
     const table = {columns: [{name: 'Gulls', type: 'number'}], rows: [[3], [5]]};
     scene.apply([addRecord('objects', newObject({id: uuid(), kind: 'light'})), ...addChart(table, {id: uuid(), tableId: uuid()})]);
-    const bytes = await writeGlb(scene, sources);
+    const bytes = await glbOf(scene, sources);
 
     const holder = createScene(blankEntries('Model'));
     holder.apply([addRecord('objects', newObject({id: uuid(), kind: 'model', assetId: uuid()}))]);
-    const {gltf, binary} = splitGlb(await writeGlb(holder, {model: async () => ({bytes, origin: [0, 0, 0]})}));
+    const {gltf, binary} = splitGlb(await glbOf(holder, {model: async () => ({bytes, origin: [0, 0, 0]})}));
     return {gltf, binaryBytes: binary.length, archive: await throughArchive(scene.entries())};
 }

@@ -1,5 +1,5 @@
 import {stopIfCancelled} from '../../cancel.js';
-import {fileSource} from '../../media/library/fileSource.js';
+import {fileSource} from '../../media/sources.js';
 import {ARCHIVE_LIMITS, broken, checkSize, refused} from './format.js';
 import {readArchive} from './readArchive.js';
 

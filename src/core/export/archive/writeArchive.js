@@ -1,56 +1,61 @@
 import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
-import {stopIfCancelled} from '../../cancel.js';
-import {MB} from '../../limits.js';
+import {KB, MB} from '../../limits.js';
+import {bytesSource, fileSource} from '../../media/sources.js';
 import {assetIdsOf, entriesToWire} from '../../scene/index.js';
+import {createFileWriter} from '../fileWriter.js';
 import {explainMissingFile} from '../missingFile.js';
+import {createReporter} from '../reporter.js';
 import {ARCHIVE_FORMAT, MANIFEST, THUMBNAIL} from './format.js';
 
-const CHUNK_BYTES = MB;
+// Each takes a phone about a tenth of a second.
+const STEP_BYTES = {stored: MB, deflated: 64 * KB};
 
 async function gatherOriginals(entries, {assets, files}, signal) {
     const originals = [];
     for (const id of assetIdsOf(entries)) {
         const {record: user} = entries.find(({record}) => record.assetId === id);
-        const source = await assets.originalPath(id, {signal}).catch((error) => Promise.reject(explainMissingFile(error, user)));
-        originals.push({id, source, path: `assets/${id}.${source.split('.').pop()}`, size: await files.size(source), sha256: await files.sha256(source)});
+        const held = await assets.originalPath(id, {signal}).catch((error) => Promise.reject(explainMissingFile(error, user)));
+        originals.push({id, path: `assets/${id}.${held.split('.').pop()}`, source: await fileSource(files, held), sha256: await files.sha256(held)});
     }
     return originals;
 }
 
-/** Writes a scene and its assets' original files to the path `to`, a megabyte at a time. `onProgress` is awaited. */
-export async function writeArchive({entries, thumbnail, to}, {assets, files}, {onProgress, signal} = {}) {
-    const originals = await gatherOriginals(entries, {assets, files}, signal);
-    const total = originals.reduce((sum, {size}) => sum + size, 0);
+/** Writes a scene and its assets' original files to the path `to`, in pieces. `options` are `{onProgress, signal}`. */
+export async function writeArchive({entries, thumbnail, to}, {assets, files}, options) {
+    const report = createReporter(options);
+    const originals = await gatherOriginals(entries, {assets, files}, options?.signal);
+    const listed = originals.map(({id, path, sha256}) => ({id, path, sha256}));
+    const manifest = new TextEncoder().encode(JSON.stringify({scenelark: ARCHIVE_FORMAT, scene: entriesToWire(entries), assets: listed}));
+    const total = originals.reduce((sum, {source}) => sum + source.size, manifest.length);
+    const archive = createFileWriter(files, to);
     const zipped = [];
     const zip = new Zip((_error, chunk) => zipped.push(chunk));
-    let written = 0;
+    let done = 0;
 
-    function begin(file) {
-        zip.add(file);
-        return file;
-    }
     async function flush() {
         for (const chunk of zipped.splice(0)) {
-            await files.writeBytes(to, chunk, written > 0 ? {offset: written} : {});
-            written += chunk.length;
+            await archive.write(chunk);
         }
     }
 
-    const listed = originals.map(({id, path, sha256}) => ({id, path, sha256}));
-    const manifest = {scenelark: ARCHIVE_FORMAT, scene: entriesToWire(entries), assets: listed};
-    begin(new ZipDeflate(MANIFEST, {level: 1})).push(new TextEncoder().encode(JSON.stringify(manifest)), true);
-    if (thumbnail) {
-        begin(new ZipPassThrough(THUMBNAIL)).push(thumbnail, true);
-    }
-    for (const {path, source, size} of originals) {
-        const file = begin(new ZipPassThrough(path));
-        for (let offset = 0; offset < size; offset += CHUNK_BYTES) {
-            stopIfCancelled(signal);
-            file.push(await files.readBytes(source, {offset, length: CHUNK_BYTES}), offset + CHUNK_BYTES >= size);
+    async function add(file, {size, read}, step = STEP_BYTES.stored) {
+        zip.add(file);
+        for (let offset = 0; offset < size; offset += step) {
+            const bytes = await read(offset, step);
+            file.push(bytes, offset + step >= size);
             await flush();
-            await onProgress?.(Math.min(1, written / total));
+            await report((done += bytes.length) / total);
         }
+    }
+
+    await add(new ZipDeflate(MANIFEST, {level: 1}), bytesSource(manifest), STEP_BYTES.deflated);
+    if (thumbnail?.length > 0) {
+        await add(new ZipPassThrough(THUMBNAIL), bytesSource(thumbnail));
+    }
+    for (const {path, source} of originals) {
+        await add(new ZipPassThrough(path), source);
     }
     zip.end();
     await flush();
+    await archive.end();
 }

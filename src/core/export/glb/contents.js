@@ -4,22 +4,12 @@ import {SURFACES, shapeGeometry, shapeKey} from '../../geometry/shapes.js';
 import {physicalIntensity} from '../../lighting/lights.js';
 import {ASSET_TYPES} from '../../media/limits.js';
 import {planeSize} from '../../media/sizes.js';
-import {sketchGeometries} from '../../sketch/index.js';
 import {textGeometry} from '../../text/geometry.js';
 import {fillChart} from './chart.js';
 import {fillModel} from './model.js';
+import {fillSketch} from './sketch.js';
 
 const JPEG_START = 0xff;
-
-// On the stage a glow's shell fades towards its rim. In a GLB it can't, so it is cut to the part that shows.
-const VISIBLE_HALO = 0.62;
-
-const STROKE_SURFACES = {
-    lit: {name: 'Strokes', roughness: 0.6},
-    leaf: {name: 'Leaves and blossom', roughness: 0.8, doubleSided: true},
-    flat: {name: 'Unlit strokes', unlit: true},
-    halo: {name: 'Glow', unlit: true, opacity: 0.3},
-};
 
 const pictureOf = ({parts, sources}, assetId, name) =>
     parts.once(`picture ${assetId}`, async () => {
@@ -48,16 +38,6 @@ async function fillText({parts, sources}, node, {textProps}) {
         const material = parts.material({name: node.getName(), color: textProps.color, glow, shade: 1 - glow, doubleSided: textProps.depth === 0});
         node.setMesh(parts.mesh(node.getName(), [parts.primitive(geometry, material)]));
     }
-}
-
-function fillSketch({parts, scene}, node, {id}) {
-    const materialOf = (finish) => parts.once(`strokes ${finish}`, () => parts.material(STROKE_SURFACES[finish]));
-    const strokes = scene.ownedBy(id, 'strokes');
-    const glows = strokes.filter(({brush}) => brush === 'glow').map((stroke) => ({...stroke, size: VISIBLE_HALO * stroke.size}));
-    const isHalo = ({finish}) => finish === 'halo';
-    const layers = [...sketchGeometries(strokes).filter((layer) => !isHalo(layer)), ...sketchGeometries(glows).filter(isHalo)];
-    const primitives = layers.map(({finish, geometry}) => parts.primitive(geometry, materialOf(finish)));
-    node.setMesh(parts.mesh(node.getName(), primitives));
 }
 
 async function fillPicture(context, node, {assetId}) {
@@ -96,7 +76,7 @@ const KINDS = new Map(
     }),
 );
 
-/** The function that puts what an object draws into a node: `fill({scene, parts, sources}, node, object)`. A GLB can't hold an object that has none. */
+/** The function that puts what an object draws into a node: `fill(context, node, object)`. A GLB can't hold an object that has none. */
 export function fillerOf(object) {
     const {needs, fill} = KINDS.get(object.kind) ?? {};
     return object[needs] ? fill : undefined;

@@ -1,13 +1,21 @@
 import {KHRMaterialsUnlit} from '@gltf-transform/extensions';
-import {Color, Vector3} from 'three';
+import {Color} from 'three';
 
-const LARGEST_SHORT_INDEX = 65534;
+/** The vertices that 16-bit indices reach. glTF forbids the last index. */
+export const MOST_SHORT_INDEXED = 65535;
 
 /** glTF refuses a normal that isn't one long, such as that of a triangle with no area. */
-function unitNormals(normals) {
-    const [units, normal] = [new Float32Array(normals.length), new Vector3()];
-    for (let at = 0; at < normals.length; at += 3) {
-        (normal.fromArray(normals, at).lengthSq() > 0 ? normal.normalize() : normal.set(0, 1, 0)).toArray(units, at);
+function unitNormals(normals, stride) {
+    const {sqrt} = Math;
+    const units = new Float32Array((normals.length / stride) * 3);
+    for (let from = 0, to = 0, end = units.length; to < end; from += stride, to += 3) {
+        const x = normals[from];
+        const y = normals[from + 1];
+        const z = normals[from + 2];
+        const length = sqrt(x * x + y * y + z * z);
+        units[to] = length && x / length;
+        units[to + 1] = length ? y / length : 1;
+        units[to + 2] = length && z / length;
     }
     return units;
 }
@@ -25,11 +33,13 @@ export function createParts(gltf) {
     }
 
     const accessor = (type, array) => gltf.createAccessor().setType(type).setArray(array).setBuffer(buffer);
+    const normals = (array, stride) => accessor('VEC3', unitNormals(array, stride));
 
     return {
         gltf,
         buffer,
         accessor,
+        normals,
         /** Calls `make` the first time that it meets `key`, and gives that result from then on. */
         once,
 
@@ -49,17 +59,16 @@ export function createParts(gltf) {
         },
 
         /** `frame` is the share of the texture's width and height that is shown, from its top left. */
-        primitive({index, attributes: {position, normal, color, uv}}, material, frame = [1, 1]) {
+        primitive({index, attributes: {position, normal, uv}}, material, frame = [1, 1]) {
             // three counts texture rows from the bottom, and glTF from the top.
             const inFrame = (value, at) => frame[at % 2] * Math.abs((at % 2) - value);
-            const Indices = position.count > LARGEST_SHORT_INDEX ? Uint32Array : Uint16Array;
+            const Indices = position.count > MOST_SHORT_INDEXED ? Uint32Array : Uint16Array;
             return gltf
                 .createPrimitive()
                 .setMaterial(material)
                 .setIndices(index && accessor('SCALAR', new Indices(index.array)))
                 .setAttribute('POSITION', accessor('VEC3', position.array))
-                .setAttribute('NORMAL', normal ? accessor('VEC3', unitNormals(normal.array)) : null)
-                .setAttribute('COLOR_0', color ? accessor('VEC3', color.array) : null)
+                .setAttribute('NORMAL', normal ? normals(normal.array, 3) : null)
                 .setAttribute('TEXCOORD_0', material.getBaseColorTexture() && accessor('VEC2', uv.array.map(inFrame)));
         },
 

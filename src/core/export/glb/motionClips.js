@@ -35,19 +35,22 @@ function addChannels({scene, parts}, clip, {object, node, round}, seconds) {
     }
 }
 
-function addClip(context, name, movers) {
+async function addClip(context, name, movers, pause) {
     const clip = context.parts.gltf.createAnimation(name);
     const seconds = clipSeconds(movers);
-    movers.forEach((mover) => addChannels(context, clip, mover, seconds));
+    for (const mover of movers) {
+        await pause();
+        addChannels(context, clip, mover, seconds);
+    }
     if (clip.listChannels().length === 0) {
         clip.dispose();
     }
 }
 
 /** Adds the clip "Motion", of what moves by itself, and "Cued motion", of what waits for a rule. `placed` is `[{object, node}]`. */
-export function addMotionClips(context, placed) {
+export async function addMotionClips(context, placed, pause) {
     const movers = placed.map((one) => ({...one, round: motionSeconds(context.scene, one.object)})).filter(({round}) => round > 0);
     const starting = (autoplay) => movers.filter(({object}) => object.motion.autoplay === autoplay);
-    addClip(context, 'Motion', starting(true));
-    addClip(context, 'Cued motion', starting(false));
+    await addClip(context, 'Motion', starting(true), pause);
+    await addClip(context, 'Cued motion', starting(false), pause);
 }

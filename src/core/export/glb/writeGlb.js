@@ -1,12 +1,16 @@
 import {Document} from '@gltf-transform/core';
-import {stopIfCancelled} from '../../cancel.js';
 import {AppError} from '../../errors.js';
 import {nameOf} from '../../scene/index.js';
+import {createFileWriter} from '../fileWriter.js';
 import {explainMissingFile} from '../missingFile.js';
+import {createReporter} from '../reporter.js';
 import {fillerOf} from './contents.js';
 import {createParts} from './createParts.js';
-import {createGltfIo} from './io.js';
 import {addMotionClips} from './motionClips.js';
+import {packGlb} from './packGlb.js';
+
+// The rest of the work is storing the file.
+const MAKING_SHARE = 0.9;
 
 /**
  * What a GLB needs besides the scene's records.
@@ -39,26 +43,19 @@ function contentNodeOf(gltf, {object, node}) {
     return content;
 }
 
-/**
- * A scene as a GLB file's bytes. `onProgress` is awaited between objects.
- * @param {GlbSources} sources
- */
-export async function writeGlb(scene, sources, {onProgress, signal} = {}) {
+async function documentOf(scene, sources, report) {
     const gltf = new Document();
-    const context = {scene, sources, parts: createParts(gltf)};
+    const steps = scene.count('objects') + scene.count('strokes');
+    let done = 0;
+    const context = {scene, sources, parts: createParts(gltf), advance: () => report(++done / steps)};
     const stage = gltf.createScene(scene.settings().title);
     gltf.getRoot().setDefaultScene(stage).getAsset().generator = 'Scenelark';
 
-    const placed = placeObjects(
-        context,
-        stage,
-        scene.all('objects').filter(({parentId}) => !parentId),
-    );
-    addMotionClips(context, placed);
-    const drawn = placed.filter(({object}) => fillerOf(object) && !object.physics?.invisible);
-    for (const [index, one] of drawn.entries()) {
-        await onProgress?.(index / drawn.length);
-        stopIfCancelled(signal);
+    const unattached = scene.all('objects').filter(({parentId}) => !parentId);
+    const placed = placeObjects(context, stage, unattached);
+    await addMotionClips(context, placed, () => report(0));
+    for (const one of placed.filter(({object}) => fillerOf(object) && !object.physics?.invisible)) {
+        await context.advance();
         try {
             await fillerOf(one.object)(context, contentNodeOf(gltf, one), one.object);
         } catch (error) {
@@ -68,5 +65,21 @@ export async function writeGlb(scene, sources, {onProgress, signal} = {}) {
     if (gltf.getRoot().listMeshes().length === 0) {
         throw new AppError('empty', 'There is nothing to put in a GLB', {reason: 'Add or show a shape, sketch, text, chart, picture or model first.'});
     }
-    return createGltfIo().writeBinary(gltf);
+    return gltf;
+}
+
+/**
+ * Writes a scene to the path `to` as a GLB file. `options` are `{onProgress, signal}`.
+ * @param {GlbSources & {files: import('../../ports/files.js').Files}} sources
+ */
+export async function writeGlb({scene, to}, sources, options) {
+    const report = createReporter(options);
+    const gltf = await documentOf(scene, sources, (share) => report(MAKING_SHARE * share));
+    const pieces = await packGlb(gltf, () => report(MAKING_SHARE));
+    const total = pieces.reduce((sum, {length}) => sum + length, 0);
+    const file = createFileWriter(sources.files, to, (written) => report(MAKING_SHARE + ((1 - MAKING_SHARE) * written) / total));
+    for (const piece of pieces) {
+        await file.write(piece);
+    }
+    await file.end();
 }

@@ -60,8 +60,8 @@ test('other types are refused with what would be accepted', async () => {
     const tiff = await sharp(await makePng())
         .tiff()
         .toBuffer();
-    expect(await refusalOf(tiff)).toEqual(refused(415, "This file's type is TIF. Scenelark takes PNG, JPG, GIF and WebP pictures up to 20 MB"));
-    expect(await refusalOf(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'))).toEqual(refused(415, 'GLB models up to 50 MB'));
+    expect(await refusalOf(tiff)).toEqual(refused(415, "This file's type is TIF. Save it as PNG or JPG."));
+    expect(await refusalOf(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'))).toEqual(refused(415, 'Use PNG, JPG, GIF, WebP, GLB or MP4'));
     expect(await refusalOf(Buffer.alloc(0))).toEqual(refused(415, 'empty'));
 });
 

@@ -1,13 +1,23 @@
 import {fileTypeFromBuffer, reasonableDetectionSizeInBytes} from 'file-type/core';
 import {AppError} from '../../errors.js';
 import {formatBytes, formatCount} from '../../numbers.js';
-import {ASSET_TYPES, DECODED_LIMITS, WHAT_IS_ACCEPTED, checkLimit, formatMegapixels} from '../limits.js';
+import {ASSET_TYPES, DECODED_LIMITS, checkLimit, formatMegapixels} from '../limits.js';
 import {damaged, unsupported} from '../refusals.js';
+import {bytesSource} from '../sources.js';
 import {inspectModel} from './model.js';
 import {readPicture} from './pictures.js';
 import {inspectVideo} from './video.js';
 
 const SAME_FAMILY = {apng: 'png', mov: 'mp4', m4v: 'mp4'};
+
+const NEAREST_TYPES = {image: 'PNG or JPG', video: 'MP4', model: 'GLB'};
+
+function adviceFor(found) {
+    const nearest = NEAREST_TYPES[found?.mime.split('/')[0]];
+    return nearest
+        ? `This file's type is ${found.ext.toUpperCase()}. Save it as ${nearest}.`
+        : 'This file is of another type. Use PNG, JPG, GIF, WebP, GLB or MP4.';
+}
 
 async function typeOf(source) {
     if (source.size === 0) {
@@ -16,7 +26,7 @@ async function typeOf(source) {
     const found = await fileTypeFromBuffer(await source.read(0, reasonableDetectionSizeInBytes)).catch(() => undefined);
     const type = SAME_FAMILY[found?.ext] ?? found?.ext;
     if (!ASSET_TYPES[type]) {
-        throw unsupported(`${found ? `This file's type is ${found.ext.toUpperCase()}.` : 'This file is of another type.'} ${WHAT_IS_ACCEPTED}`);
+        throw unsupported(adviceFor(found));
     }
     return type;
 }
@@ -54,4 +64,4 @@ export async function inspectAsset(source) {
     }
 }
 
-export const inspectBytes = (bytes) => inspectAsset({size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length)});
+export const inspectBytes = (bytes) => inspectAsset(bytesSource(bytes));

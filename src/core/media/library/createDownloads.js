@@ -2,10 +2,10 @@ import pLimit from 'p-limit';
 import {isCancelled, stopIfCancelled} from '../../cancel.js';
 import {AppError} from '../../errors.js';
 import {inspectAsset} from '../inspect/index.js';
+import {fileSource} from '../sources.js';
 import {whenPrepared} from '../whenPrepared.js';
 import {displayInfoSchema} from '../wire.js';
 import {POSTER, originalName} from './createAssetStore.js';
-import {fileSource} from './fileSource.js';
 
 export const OWN = {type: 'own'};
 

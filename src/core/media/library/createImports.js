@@ -5,9 +5,9 @@ import {assetIdOf} from '../assetId.js';
 import {inspectAsset} from '../inspect/index.js';
 import {ASSET_TYPES, DISPLAY, WHAT_IS_ACCEPTED} from '../limits.js';
 import {damaged, tooLarge} from '../refusals.js';
+import {fileSource} from '../sources.js';
 import {uploadFields} from '../wire.js';
 import {POSTER, originalName} from './createAssetStore.js';
-import {fileSource} from './fileSource.js';
 
 // A phone could run out of memory decoding more than this, so such a picture waits for the server.
 const PHONE_PIXELS = 52000000;

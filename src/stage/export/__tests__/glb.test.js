@@ -12,10 +12,13 @@ import {BRUSHES, newStroke} from 'core/sketch';
 import {TEMPLATES} from 'core/templates';
 import {readTemplate} from '../../../../dev/templates/files';
 import {sceneWith, shape} from '../../../../test/physics/games';
-import {makePng} from '../../../../test/support/fixtures';
+import {makeGlb, makePng} from '../../../../test/support/fixtures';
+import {fullScene} from '../../../../test/support/fullScene';
 import {numberedId} from '../../../../test/support/ids';
-import {makeAnimatedGlb, makeGlbNaming} from '../../../../test/support/mediaFixtures';
+import {makeAnimatedGlb, makeGlbNaming, withDocument} from '../../../../test/support/mediaFixtures';
+import {createMemoryFiles} from '../../../../test/support/memoryFiles';
 import {nodeFonts} from '../../../../test/support/nodeFonts';
+import {createRandom} from '../../../../test/support/random';
 import {testEachSample} from '../../../../test/support/samples';
 import {createStage} from '../../createStage';
 import {MODEL} from '../../media/loadModel';
@@ -34,10 +37,16 @@ function boxOf(mesh) {
 
 const errorsIn = async (bytes) => (await validateBytes(bytes, {maxIssues: 0})).issues.messages.filter(({severity}) => severity === 0);
 
+async function glbOf(scene, sources, options) {
+    const files = createMemoryFiles();
+    await writeGlb({scene, to: 'out'}, {files, ...sources}, options);
+    return files.readBytes('out');
+}
+
 /** Exports a scene, checks that the GLB is valid, and loads it as an imported model. */
 async function exported(scene, assets = new Map(), info = {}) {
     const readStill = async (id) => ({bytes: new Uint8Array(assets.get(id)), info: {...(await inspectBytes(assets.get(id))), ...info}});
-    const bytes = await writeGlb(scene, glbSources(scene, {fonts: nodeFonts, readStill, scheme: 'light'}));
+    const bytes = await glbOf(scene, glbSources(scene, {fonts: nodeFonts, readStill, scheme: 'light'}));
     expect(await errorsIn(bytes)).toEqual([]);
     const model = await load(bytes);
     const [root] = model.template.children;
@@ -94,6 +103,34 @@ test('every brush, also as a dot, and every kind of light', async () => {
         {type: 'spot', color: [0, 1, 0], range: 4, spot: {outerConeAngle: Math.PI / 4}},
         {type: 'directional'},
     ]);
+});
+
+test('a large sketch keeps 16-bit indices, and its export can be cancelled from its first stroke to its last megabyte', async () => {
+    const scene = createScene(fullScene(createRandom(5), {objects: 1, strokes: 700}));
+    const {json} = await exported(scene);
+    const {primitives} = json.meshes[0];
+    expect(primitives.length).toBeGreaterThan(json.materials.length);
+    expect(new Set(primitives.map(({indices}) => json.accessors[indices].componentType))).toEqual(new Set([5123]));
+
+    for (const share of [0.01, 0.92]) {
+        const stop = new AbortController();
+        const onProgress = jest.fn((done) => done > share && stop.abort());
+        await expect(glbOf(scene, {}, {signal: stop.signal, onProgress})).rejects.toMatchObject({code: 'cancelled'});
+        expect(onProgress.mock.lastCall[0]).toBeCloseTo(share, 1);
+    }
+});
+
+test('a model’s sparse and unaligned arrays keep their values beside the others', async () => {
+    const colors = Uint8Array.from({length: 72}, (_, index) => index);
+    const shifts = Float32Array.from({length: 72}, (_, index) => (index === 7 ? 0.5 : 0));
+    const glb = await withDocument(await makeGlb({textured: true}), (gltf, {node, accessor}) => {
+        const [primitive] = node.getMesh().listPrimitives();
+        primitive.setAttribute('COLOR_0', accessor('VEC3', colors).setNormalized(true));
+        primitive.addTarget(gltf.createPrimitiveTarget().setAttribute('POSITION', accessor('VEC3', shifts).setSparse(true)));
+    });
+    const {nodes} = await exported(sceneWith({objects: [object(1, 'model', {assetId: ASSET})]}), new Map([[ASSET, glb]]));
+    const {attributes, morphAttributes} = nodes.get('Box').geometry;
+    expect([attributes.color.getZ(23) * 255, morphAttributes.position[0].getY(2)]).toEqual([expect.closeTo(71), 0.5]);
 });
 
 test('motion plays as it does in Play', async () => {
@@ -189,8 +226,8 @@ test('what a GLB can’t carry is left out, and said', async () => {
 test('an empty scene, and a file that isn’t on the device, are refused with the reason', async () => {
     const sources = {picture: () => Promise.reject(new AppError('offline', 'No connection'))};
     const globe = shape(1, 'sphere', [0, 0, 0], [1, 1, 1], {name: 'Globe', assetId: ASSET});
-    await expect(writeGlb(sceneWith({}), sources)).rejects.toThrow('nothing to put in a GLB');
-    await expect(writeGlb(sceneWith({objects: [globe]}), sources)).rejects.toMatchObject({
+    await expect(glbOf(sceneWith({}), sources)).rejects.toThrow('nothing to put in a GLB');
+    await expect(glbOf(sceneWith({objects: [globe]}), sources)).rejects.toMatchObject({
         message: '“Globe” can’t be exported',
         reason: expect.stringContaining('Connect'),
     });
