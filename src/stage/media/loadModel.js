@@ -52,6 +52,18 @@ function parse({bytes, textureFrom}) {
     return loader.parseAsync((isWholeBuffer ? bytes : new Uint8Array(bytes)).buffer, '');
 }
 
+// three never stops blending a rotation whose keys and values don't match in number.
+const isWhole = (track) => track.values.length > 0 && track.getValueSize() % (track.ValueTypeName === 'quaternion' ? 4 : 1) === 0;
+
+// A copy of such a model would have no bone there, and throw in every frame.
+function checkBones(scene) {
+    const parts = new Set();
+    scene.traverse((part) => parts.add(part));
+    if ([...parts].some(({skeleton}) => skeleton?.bones.some((bone) => !parts.has(bone)))) {
+        throw new Error('A skin has a bone outside the model');
+    }
+}
+
 function namedApart(clips) {
     const byName = new Map();
     for (const clip of clips) {
@@ -70,6 +82,8 @@ export const MODEL = {
     name: 'model',
     async load(loader, assetId) {
         const {scene, animations} = await parse(await loader.model(assetId));
+        animations.forEach((clip) => (clip.tracks = clip.tracks.filter(isWhole)));
+        checkBones(scene);
         const materials = new Set();
         scene.traverse((part) => {
             if (part.material) {

@@ -16,7 +16,7 @@ test('a model stands on its origin, wherever its file put it', async () => {
     expect(extentOf(stage.boundsOf([await add('model', assetOf(adrift))]))).toEqual(near([-1, 0, -2, 1, 1, 2]));
 });
 
-test('bounds follow instances and skins', async () => {
+test('bounds follow instances and skins, and a skin whose bone is missing doesn’t load', async () => {
     const {stage, add, assetOf} = stageWith();
     const instanced = await withDocument(await makeGlb(), (gltf, {node, accessor}) => {
         const instances = gltf.createExtension(EXTMeshGPUInstancing).createInstancedMesh();
@@ -32,6 +32,9 @@ test('bounds follow instances and skins', async () => {
     const sizeOf = async (glb) => [...stage.localBounds(await add('model', assetOf(glb))).getSize(new Vector3())];
     expect(await sizeOf(instanced)).toEqual(near([6, 1, 1]));
     expect(await sizeOf(skinned)).toEqual(near([1, 3, 1]));
+
+    const id = await add('model', assetOf(withJson(skinned, ({scenes}) => scenes[0].nodes.pop())));
+    expect(problemsOf(stage).list()).toMatchObject([{id}]);
 });
 
 test('copies share geometry and textures, which go with the last copy', async () => {
@@ -91,6 +94,14 @@ test('a chosen clip plays, and frames stop when nothing does', async () => {
     stage.surface().requestFrame.mockClear();
     stage.draw(0.1);
     expect(stage.surface().requestFrame).not.toHaveBeenCalled();
+});
+
+test('a rotation with more keys than values is left out of its clip', async () => {
+    const {scene, stage, add, assetOf, partsOf} = stageWith();
+    const id = await add('model', assetOf(withJson(await makeAnimatedGlb(), ({animations}) => (animations[0].channels[0].target.path = 'rotation'))));
+    scene.apply([setField(id, 'modelProps.clip', 'Hop')]);
+    [0, 0.5].forEach(stage.draw);
+    expect([...partsOf(id)[0].quaternion]).toEqual([0, 0, 0, 1]);
 });
 
 test('one that fails is a placeholder until it is tried again, and the others load', async () => {
