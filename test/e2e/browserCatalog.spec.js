@@ -38,8 +38,8 @@ test('Search & Import browses the catalog, and imports a model, a GIF and a vide
     }
 
     await editor.press('About Aquarium');
-    await expect(page.getByRole('dialog')).toContainText(/By Scenelark\s+Licence: Free/);
-    await editor.press('Cancel', 'See 3 new objects');
+    await expect(page.getByRole('dialog')).toContainText(/Made by\s*Scenelark\s*Licence\s*Free/);
+    await editor.press('Close', 'See 3 new objects');
     expect(await editor.objects()).toMatchObject([
         {kind: 'model', name: 'Wooden Chair', scale: [1, 1, 1]},
         {kind: 'gif', name: 'Twinkling Star'},

@@ -62,12 +62,14 @@ test('a Web Panel shows its live page in perspective and opens flat, and others 
         }
     });
 
-    await test.step('it is used flat, and goes back to the scene', async () => {
+    await test.step('it is used flat and goes back to the scene, without loading again', async () => {
+        const before = visits();
         await editor.press('Open page');
         await webPageOf(phone).getByRole('button', {name: 'Home 0'}).click();
         await expect(webPageOf(phone).getByRole('button', {name: 'Home 1'})).toBeVisible();
         await editor.press('Back to the scene');
         await expect(inScene(phone).contentFrame().locator('#home')).toHaveText('Home 1');
+        expect(visits()).toBe(before);
 
         await editor.press('Edit Scoreboard');
         await editor.radio('Tall').tap();

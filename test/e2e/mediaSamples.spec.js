@@ -112,9 +112,9 @@ test('sample pictures, animations and videos are upright, in their own colours',
         }
     });
 
-    await chooseFiles(phone, filesOf(samplesIn('refused')));
-    for (const {path} of samplesIn('refused')) {
-        const refusal = phone.page.getByRole('alert').filter({hasText: basename(path)});
+    for (const sample of samplesIn('refused')) {
+        await chooseFiles(phone, filesOf([sample]));
+        const refusal = phone.page.getByRole('alert').filter({hasText: basename(sample.path)});
         await expect(refusal).toContainText('Unsupported or too large');
         await refusal.getByRole('button', {name: 'Dismiss'}).tap();
     }

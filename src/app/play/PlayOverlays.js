@@ -4,12 +4,12 @@ import {useLayout} from 'app/components';
 import {ClearArea, useTouchHandler} from 'app/viewport';
 import {hintOf} from 'core/play/hint';
 import {createSignal} from 'core/signal';
+import {webPanelsOf} from 'stage/browser/webPanels';
 import {beginHandDrag} from 'stage/physics/handDrags';
 import {ChartReadout} from './chart';
 import {PlayNotes} from './PlayNotes';
 import {StoryCard} from './story';
 import {usePlayState} from './usePlayState';
-import {WebPanels} from './web';
 
 // A tap this many points beside a small object still counts.
 const TAP_REACH = 14;
@@ -39,6 +39,7 @@ export function PlayOverlays({play, stage, onRestart}) {
         tap({x, y}) {
             const objectId = stage.pick({x, y}, {reach: TAP_REACH, accept: isTappable})?.id;
             taps.emit({x, y, objectId});
+            webPanelsOf(stage).tap(objectId);
             if (objectId && isPlaying) {
                 setHint('');
                 play.input({type: 'tap', objectId});
@@ -49,7 +50,6 @@ export function PlayOverlays({play, stage, onRestart}) {
     return (
         <>
             <ChartReadout {...{play, stage, taps}} />
-            <WebPanels {...{stage, taps}} />
             <View
                 style={[
                     styles.room,

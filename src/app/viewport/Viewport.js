@@ -4,7 +4,7 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import {StageCanvas} from 'stage/StageCanvas';
 import {useAppActive, useLayout, useReduceMotion, useScreenFocused} from 'app/components';
 import {usePorts} from 'app/providers/PortsProvider';
-import {LivePanels, MediaNotices} from './media';
+import {LivePanels, MediaNotices, useHasFlatPanel} from './media';
 import {createStageGesture} from './stageGesture';
 
 const ViewportContext = createContext(null);
@@ -12,6 +12,7 @@ const ViewportContext = createContext(null);
 /**
  * A stage that fills the screen, with `underlay` behind it and the children, its controls, over it.
  * It keeps its size when panels or the keyboard open, so the GL surface is never rebuilt for them.
+ * A web view reloads if it is moved in the tree, so scene and controls step aside for a Web Panel that opens under them.
  */
 export function Viewport({stage, underlay, covered, children}) {
     const {pointerExtras, onStage, paceFrames} = usePorts();
@@ -19,6 +20,7 @@ export function Viewport({stage, underlay, covered, children}) {
     const focused = useScreenFocused();
     const active = useAppActive() && focused && !covered;
     const reduceMotion = useReduceMotion();
+    const isAside = useHasFlatPanel(stage) && !covered;
     const surface = useRef(null);
     const gesture = useMemo(() => createStageGesture(stage.touch), [stage]);
     const context = useMemo(() => ({stage, surface, active}), [stage, active]);
@@ -40,16 +42,20 @@ export function Viewport({stage, underlay, covered, children}) {
             <View style={styles.viewport}>
                 <View aria-hidden={covered} style={[styles.picture, {width, height}]}>
                     {underlay}
-                    {!covered && <LivePanels stage={stage} />}
-                    <View style={styles.canvas}>
-                        <StageCanvas stage={stage} active={active} beforeFrame={paceFrames} />
-                    </View>
-                    <GestureDetector gesture={gesture}>
-                        <View ref={surface} collapsable={false} role="img" aria-label="3D view" style={StyleSheet.absoluteFill} />
-                    </GestureDetector>
-                    <MediaNotices stage={stage} />
                 </View>
-                <View style={styles.controls}>{children}</View>
+                {!covered && <LivePanels stage={stage} />}
+                <View collapsable={false} aria-hidden={isAside} style={[styles.controls, isAside && {transform: [{translateX: -2 * width}]}]}>
+                    <View aria-hidden={covered} style={[styles.picture, {width, height}]}>
+                        <View style={styles.canvas}>
+                            <StageCanvas stage={stage} active={active} beforeFrame={paceFrames} />
+                        </View>
+                        <GestureDetector gesture={gesture}>
+                            <View ref={surface} collapsable={false} role="img" aria-label="3D view" style={StyleSheet.absoluteFill} />
+                        </GestureDetector>
+                        <MediaNotices stage={stage} />
+                    </View>
+                    <View style={styles.controls}>{children}</View>
+                </View>
             </View>
         </ViewportContext>
     );

@@ -27,7 +27,7 @@ export function createWebPanelView({id, stage}) {
         takeDown();
         const size = panelSize(pageShape);
         const frame = createPanelFrame(size);
-        const live = livePanelsOf(stage).add({id, plane: frame.plane, port: 'WebView', width: size.page.width, height: size.page.height});
+        const live = livePanelsOf(stage).add({id, plane: frame.plane, content: 'page', width: size.page.width, height: size.page.height});
         object3d.add(frame.object3d);
         built = {pageShape, size, frame, live};
     }
@@ -45,21 +45,30 @@ export function createWebPanelView({id, stage}) {
         refresh();
     }
 
+    const callbacks = {
+        onError: () => setFailed(panels.pageOf(object)),
+        // A page that was left on a failure goes back to where it was opened.
+        onClose(url) {
+            panels.close(url);
+            return url || built.live.remount();
+        },
+    };
+
     function refresh() {
         const url = panels.pageOf(object);
         const domain = domainOf(url);
-        const isOpen = panels.opened()?.id === id;
-        failedUrl = isOpen ? undefined : failedUrl;
+        const isFlat = panels.isOpen(object);
+        failedUrl = isFlat ? undefined : failedUrl;
         const isAllowed = panels.isAllowed(object.url);
         const hasFailed = failedUrl === url || (isAllowed && !domain);
-        const liveUrl = isAllowed && !isOpen && !hasFailed ? url : undefined;
+        const address = isAllowed && !hasFailed ? object.url : undefined;
         const words = {domain: domain || 'Web page', hint: isAllowed ? 'Tap to open' : 'Tap to load'};
 
-        if (liveUrl !== built.liveUrl) {
-            built.liveUrl = liveUrl;
+        if (address !== built.address) {
+            built.address = address;
             built.live.remount();
-            built.live.set(liveUrl && {url, label: domain, onError: () => setFailed(url)});
         }
+        built.live.set(address && {url, ...callbacks}, {isFlat});
         if (!isEqual(words, built.words)) {
             built.words = words;
             written = write(words);
@@ -83,6 +92,9 @@ export function createWebPanelView({id, stage}) {
         ready: () => written,
         dispose() {
             stopListening();
+            if (panels.isOpen(object)) {
+                panels.close();
+            }
             takeDown();
             problemsOf(stage).set(id, null);
         },

@@ -31,7 +31,7 @@ export const webPanelsOf = perStage((stage) => {
     return {
         subscribe: changed.on,
         isAllowed: (url) => allowed.has(url),
-        opened: () => opened,
+        isOpen: ({id, url}) => opened?.id === id && opened.from === url,
         allow,
         open,
         pageOf,

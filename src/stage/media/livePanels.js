@@ -6,7 +6,7 @@ import {DECOR, putOnLayer} from '../layers';
 import {projectPanel} from './panelProjection';
 import {perStage} from './perStage';
 
-const MOST_LIVE = 3;
+export const MOST_LIVE = 3;
 // A panel that is live stays so until another is clearly larger, or the two would keep swapping.
 const ADVANTAGE = 1.5;
 
@@ -22,7 +22,7 @@ function createHole(plane, stage) {
     return hole;
 }
 
-const claimOf = ({isLive, isHeard, sight}) => (isHeard ? 100 : 0) + ((sight?.area ?? 0) + 1e-9) * (isLive ? ADVANTAGE : 1);
+const claimOf = ({isLive, isHeard, isFlat, sight}) => (isFlat ? 1000 : 0) + (isHeard ? 100 : 0) + ((sight?.area ?? 0) + 1e-9) * (isLive ? ADVANTAGE : 1);
 
 /**
  * GL has no video or web page textures on a phone. A live panel is a native view that lies under the canvas, bent to
@@ -35,7 +35,7 @@ export const livePanelsOf = perStage((stage) => {
     let keys = 0;
 
     function arrange() {
-        const wanted = [...panels].filter(({id, props}) => props && stage.isShown(id));
+        const wanted = [...panels].filter(({id, props, isFlat}) => props && (isFlat || stage.isShown(id)));
         wanted.forEach((panel) => (panel.sight = projectPanel(panel, stage.camera, stage.view.size)));
         const chosen = wanted.sort((a, b) => claimOf(b) - claimOf(a)).slice(0, MOST_LIVE);
         for (const panel of panels) {
@@ -44,9 +44,9 @@ export const livePanelsOf = perStage((stage) => {
         }
         const next = [...panels]
             .filter(({isLive}) => isLive)
-            .map(({key, port, width, height, props, sight, setHasPicture}) => ({
-                ...{key, port, width, height, props, setHasPicture},
-                pose: sight && factorProjection(sight.homography),
+            .map(({key, content, width, height, props, isFlat, sight, setHasPicture}) => ({
+                ...{key, content, width, height, props, isFlat, setHasPicture},
+                pose: sight && !isFlat ? factorProjection(sight.homography) : null,
                 layer: chosen.filter((other) => other.sight?.depth > sight?.depth).length,
             }));
         if (!isEqual(next, live)) {
@@ -61,12 +61,12 @@ export const livePanelsOf = perStage((stage) => {
         subscribe: changed.on,
 
         /**
-         * Adds a panel for the object `id`. `plane` is a mesh with a unit PlaneGeometry, `port` names the component
-         * that fills it, and `width` and `height` are that component's size in points. The component gets the panel's
-         * props and `onShown`, to call once it has something to show.
+         * Adds a panel for the object `id`. `plane` is a mesh with a unit PlaneGeometry, `content` is 'video' or 'page',
+         * and `width` and `height` are its view's size in points. That view gets the panel's props and `onShown`, to
+         * call once it has something to show.
          */
-        add({id, plane, port, width, height}) {
-            const panel = {id, plane, port, width, height, key: keys++, hole: createHole(plane, stage), hasPicture: false};
+        add({id, plane, content, width, height}) {
+            const panel = {id, plane, content, width, height, key: keys++, hole: createHole(plane, stage), hasPicture: false};
             const change = (fields) => {
                 Object.assign(panel, fields);
                 stage.invalidate();
@@ -74,8 +74,9 @@ export const livePanelsOf = perStage((stage) => {
             panel.setHasPicture = (hasPicture) => change({hasPicture});
             panels.add(panel);
             return {
-                /** Without props the panel isn't live. One that `isHeard` stays live out of sight. */
-                set: (props, {isHeard = false} = {}) => change({props, isHeard}),
+                /** Without props the panel isn't live. One that `isHeard` stays live out of sight, and one that `isFlat` fills the screen. */
+                set: (props, {isHeard = false, isFlat = false} = {}) => change({props, isHeard, isFlat}),
+                isLive: () => Boolean(panel.isLive),
                 remount: () => change({key: keys++, hasPicture: false}),
                 remove() {
                     panels.delete(panel);

@@ -20,7 +20,7 @@ export const VIDEO = {
 function show(video, {id, stage}) {
     const plane = createPlane(video, video.poster ? {map: video.poster} : {color: NO_POSTER});
     const [width, height] = planeSize(video).map((side) => Math.max(1, Math.round(side * PANEL_POINTS)));
-    const panel = livePanelsOf(stage).add({id, plane: plane.object3d, port: 'VideoView', width, height});
+    const panel = livePanelsOf(stage).add({id, plane: plane.object3d, content: 'video', width, height});
     const state = {loop: true, sound: false, paused: false, failed: false};
     let seconds = 0;
 
@@ -42,8 +42,11 @@ function show(video, {id, stage}) {
         ...plane,
         uri: video.uri,
         hasSound: video.hasSound,
-        /** How far the video has played. */
-        seconds: () => seconds,
+        /** How far the video has played, and whether it is moving and sounding now. */
+        playback() {
+            const isRunning = panel.isLive() && !state.paused;
+            return {seconds, isRunning, isHeard: isRunning && state.sound && video.hasSound !== false};
+        },
         isPaused: () => state.paused,
         setPaused: (paused) => change({paused}),
         restart,

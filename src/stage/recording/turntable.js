@@ -35,7 +35,8 @@ export function logTurntable(stage, log, size) {
     watcher.stop();
     for (let frame = 0; frame < FRAMES; frame++) {
         aimCamera(camera, {target, radius, phi, theta: angles.theta + (2 * Math.PI * frame) / FRAMES});
-        log.add(frame, {...(frame === 0 && opening), shot: shotOf(camera, target), videos: opening.videos?.map(([id]) => [id, frame / FRAME_RATE])});
+        const videos = opening.videos?.map(([id, playback]) => [id, playback.isRunning ? {...playback, seconds: frame / FRAME_RATE} : playback]);
+        log.add(frame, {...(frame === 0 && opening), shot: shotOf(camera, target), videos});
     }
     return log.end(FRAMES);
 }

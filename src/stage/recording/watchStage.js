@@ -47,7 +47,7 @@ export function watchStage(stage, {size, overFeed, playOf}) {
         }
         const drawn = objects.filter(({id}) => stage.node(id));
         const poses = drawn.map(({id}) => [id, drawnPoseOf(stage, id)]);
-        const videos = drawn.filter(({kind}) => kind === 'video').map(({id}) => [id, stage.viewOf(id).content()?.seconds() ?? 0]);
+        const videos = drawn.filter(({kind}) => kind === 'video').map(({id}) => [id, stage.viewOf(id).content()?.playback() ?? {seconds: 0}]);
         const clips = Object.entries(play?.state.get().clips ?? {});
         const lists = {edits, previews, poses: news('poses', poses), videos: news('videos', videos), clips: news('clips', clips)};
         const whole = {

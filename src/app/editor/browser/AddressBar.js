@@ -11,7 +11,7 @@ export const ADDRESS_INPUT = {inputMode: 'url', autoCapitalize: 'none', autoCorr
 
 const shortened = (url = '') => url.replace(/^https:\/\/(?=[^/]*\.[a-z])/, '').replace(/^([^/]*(\/\/[^/]*)?)\/$/, '$1');
 
-export function AddressBar({page, autoFocus, onGo, onDone}) {
+export function AddressBar({page, autoFocus, before, after, onGo, onDone}) {
     const [typed, setTyped] = useState(null);
     const [error, setError] = useState(null);
 
@@ -35,6 +35,7 @@ export function AddressBar({page, autoFocus, onGo, onDone}) {
     const pageButton = page.loading ? {icon: X, label: 'Stop loading', onPress: page.stop} : {icon: RotateCw, label: 'Reload', onPress: page.reload};
     return (
         <HeaderBar style={styles.bar}>
+            {before}
             <TextField
                 {...ADDRESS_INPUT}
                 hideLabel
@@ -52,6 +53,7 @@ export function AddressBar({page, autoFocus, onGo, onDone}) {
                 style={styles.field}
                 {...{autoFocus, error}}
             />
+            {after}
             <Button small variant="plain" label="Done" onPress={onDone} />
         </HeaderBar>
     );

@@ -5,7 +5,7 @@ import {WEB_TYPES} from 'core/browser/fileTypes';
 import {pickWebFile} from 'core/browser/webImport';
 import {LIMITS} from 'core/limits';
 import {usePorts} from 'app/providers/PortsProvider';
-import {ImportCard} from './ImportCard';
+import {ImportCard} from '../media/ImportCard';
 
 /** A picture can be its own preview. An image view would download any size, so one that the page only links to is measured first. */
 function usePreview({id, type, preview, isLink}) {
@@ -22,13 +22,12 @@ function usePreview({id, type, preview, isLink}) {
 
 export function FoundCard({file, imports}) {
     const {webFiles} = usePorts();
-    const previewUri = usePreview(file);
+    const uri = usePreview(file);
     return (
         <ImportCard
             title={file.name}
             caption={WEB_TYPES[file.type]}
-            previewUri={previewUri}
-            icon={file.type === 'glb' ? Box : Image}
+            preview={{uri, icon: file.type === 'glb' ? Box : Image}}
             state={imports.stateOf(file.id)}
             onPress={() => imports.add(file.id, pickWebFile(webFiles, file))}
         />

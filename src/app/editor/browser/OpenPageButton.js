@@ -2,7 +2,6 @@ import {StyleSheet} from 'react-native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import {webPanelsOf} from 'stage/browser/webPanels';
 import {Button} from 'app/components';
-import {WebPanels} from 'app/play/web';
 import {useEditor, useEditorState, useSelectedObjects} from '../hooks';
 
 /** In the editor a tap selects a Web Panel, so this button opens it. */
@@ -10,14 +9,9 @@ export function OpenPageButton() {
     const {stage} = useEditor();
     const [object, another] = useSelectedObjects();
     const isPanelOpen = useEditorState((state) => Boolean(state.panel));
-    return (
-        <>
-            {object?.kind === 'webPanel' && !another && !isPanelOpen && (
-                <Button small variant="secondary" icon={Maximize2} label="Open page" onPress={() => webPanelsOf(stage).open(object.id)} style={styles.button} />
-            )}
-            <WebPanels stage={stage} />
-        </>
-    );
+    return object?.kind === 'webPanel' && !another && !isPanelOpen ? (
+        <Button small variant="secondary" icon={Maximize2} label="Open page" onPress={() => webPanelsOf(stage).open(object.id)} style={styles.button} />
+    ) : null;
 }
 
 const styles = StyleSheet.create({button: {alignSelf: 'flex-start'}});

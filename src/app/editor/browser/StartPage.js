@@ -4,14 +4,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import Globe from 'lucide-react-native/icons/globe';
 import Images from 'lucide-react-native/icons/images';
 import {domainOf} from 'core/browser/address';
-import {Button, Card, Column, EmptyState, ListRow, Row, Text} from 'app/components';
+import {Button, Card, Column, EmptyState, ListRow, Row, Text, useLayout} from 'app/components';
 
 /** What the browser shows before it has a page. `recent` is from useRecentPages. */
 export function StartPage({recent, onGo}) {
+    const {short} = useLayout();
     return (
         <Column gap={16} style={styles.page}>
             {recent.pages.length === 0 ? (
-                <EmptyState icon={Globe} title="Bring the web in" message="Type an address above to open a page." />
+                !short && <EmptyState icon={Globe} title="Bring the web in" message="Type an address above to open a page." />
             ) : (
                 <Column gap={0}>
                     <Row spread>

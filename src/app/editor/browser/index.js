@@ -1,10 +1,10 @@
 import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import {webPanelsOf} from 'stage/browser/webPanels';
+import {SearchMode} from '../catalog/SearchMode';
 import {BrowserMode} from './BrowserMode';
 import {OpenPageButton} from './OpenPageButton';
 import {PanelConsent} from './PanelConsent';
-import {SearchMode} from './SearchMode';
 import {WebPanelInspector} from './WebPanelInspector';
 
 export const browserTool = {

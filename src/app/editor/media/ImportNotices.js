@@ -1,10 +1,12 @@
 import {useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
-import {Button, Card, Column, Notice, ProgressBar, Row, Text} from 'app/components';
+import {Button, Card, Column, Notice, ProgressBar, Row, Text, useLayout} from 'app/components';
+import {useTheme} from 'app/theme';
 import {useEditorState} from '../hooks';
 
-const MOST_REPORTS = 2;
+// From this height, at the regular text size, there is room for a second report.
+const TWO_REPORTS_HEIGHT = 640;
 const INFO_MS = 8000;
 
 function Progress({total, done, name, fraction, onCancel}) {
@@ -12,14 +14,9 @@ function Progress({total, done, name, fraction, onCancel}) {
         <Card rows>
             <Row style={styles.progress}>
                 <Column gap={8} grow>
-                    <Row spread>
-                        <Text variant="label" weight={600} numberOfLines={1}>
-                            Importing {name}
-                        </Text>
-                        <Text variant="caption" tone="textMuted">
-                            {total > 1 && `${done + 1} of ${total}`}
-                        </Text>
-                    </Row>
+                    <Text variant="label" weight={600} numberOfLines={1}>
+                        {total > 1 ? `${done + 1} of ${total}: ${name}` : `Importing ${name}`}
+                    </Text>
                     <ProgressBar label="Import" value={(done + fraction) / total} />
                 </Column>
                 <Button small variant="plain" label="Cancel" onPress={onCancel} />
@@ -45,10 +42,11 @@ function Report({report, dismiss}) {
 
 function Notices({importer}) {
     const {reports, ...progress} = useStore(importer.store);
+    const shown = useLayout().height / useTheme().textScale >= TWO_REPORTS_HEIGHT ? 2 : 1;
     return (
         <>
             {progress.total > 0 && <Progress {...progress} onCancel={importer.cancel} />}
-            {reports.slice(0, MOST_REPORTS).map((report) => (
+            {reports.slice(0, shown).map((report) => (
                 <Report key={report.key} report={report} dismiss={importer.dismiss} />
             ))}
         </>

@@ -13,6 +13,12 @@ import {loadNewAsset, placeAsset, resizeModels} from './placeAsset';
 
 const IDLE = {total: 0, done: 0, name: '', fraction: 0};
 
+/** A long name loses its middle, since files often differ only at the end. */
+function shortened(name) {
+    const letters = Array.from(name ?? '');
+    return letters.length > 30 ? [...letters.slice(0, 17), '…', ...letters.slice(-10)].join('') : letters.join('');
+}
+
 /**
  * Brings files into an editor's scene, one after another. Its store has the progress, and `reports` of what was
  * refused or changed on the way: `{key, tone, message, detail, action?}`.
@@ -29,10 +35,18 @@ export function createImporter({editor, assets}) {
         store.setState(({reports}) => ({reports: [...reports, {key, ...report}]}));
     }
 
+    // Files that are refused for one reason make one report.
+    function tellOfRefusal(picked, error) {
+        const key = `${messageOf(error)} ${error.reason}`;
+        const names = [...(store.getState().reports.find((report) => report.key === key)?.names ?? []), picked.name];
+        const subject = shortened(names[0]) + (names.length > 1 ? ` and ${names.length - 1} more` : '');
+        tell({key, names, tone: 'danger', message: messageOf(error), detail: [subject, error.reason].filter(Boolean).join(': ')});
+    }
+
     function tellOfChanges({id, scale}, {info}, size) {
-        const name = nameOf(editor.scene.get(id));
+        const name = shortened(nameOf(editor.scene.get(id)));
         if (info.missingTextures?.length > 0) {
-            const detail = `The file names ${info.missingTextures[0].slice(0, 80)} but doesn't contain it. Export the model with its textures embedded.`;
+            const detail = `The file names ${shortened(info.missingTextures[0])} but doesn't contain it. Export the model with its textures embedded.`;
             tell({tone: 'warning', message: `${name} came without ${countOf(info.missingTextures.length, 'texture')}`, detail});
         }
         if (info.kind === 'model' && scale !== 1 && store.getState().total === 1) {
@@ -87,7 +101,7 @@ export function createImporter({editor, assets}) {
                 return await take(picked, {signal, sourceUrl: picked.sourceUrl, onProgress: (fraction) => signal.aborted || store.setState({fraction})});
             } catch (error) {
                 if (!isCancelled(error)) {
-                    tell({tone: 'danger', message: messageOf(error), detail: [picked.name, error.reason].filter(Boolean).join(': ')});
+                    tellOfRefusal(picked, error);
                 }
                 return null;
             } finally {

@@ -1,2 +1,2 @@
-export {LivePanels} from './LivePanels';
+export {LivePanels, useHasFlatPanel} from './LivePanels';
 export {MediaNotices} from './MediaNotices';

@@ -18,15 +18,25 @@ async function openWithPanel() {
     return {stage, scene, id, live, panels: webPanelsOf(stage)};
 }
 
-test('a panel loads at the first tap, opens at the second, and comes back on the page that was left open', async () => {
+test('a panel loads at the first tap, opens at the second, and keeps one web view throughout', async () => {
     const {id, live, panels} = await openWithPanel();
     expect(live()).toBeUndefined();
     panels.tap(id);
-    expect(live()).toMatchObject({port: 'WebView', props: {url: URL}});
+    const {key} = live();
+    expect(live()).toMatchObject({content: 'page', isFlat: false, props: {url: URL}});
     panels.tap(id);
-    expect([panels.opened().url, live()]).toEqual([URL, undefined]);
-    panels.close(`${URL}?page=2`);
-    expect(live().props.url).toBe(`${URL}?page=2`);
+    expect(live()).toMatchObject({key, isFlat: true});
+    live().props.onClose(`${URL}?page=2`);
+    expect(live()).toMatchObject({key, isFlat: false, props: {url: `${URL}?page=2`}});
+});
+
+test('an open panel stays when a rule hides it, and closes for good when it is deleted', async () => {
+    const {scene, id, live, panels} = await openWithPanel();
+    panels.open(id);
+    const {inverse: show} = scene.apply([setField(id, 'hidden', true)]);
+    expect(live().isFlat).toBe(true);
+    scene.apply([...scene.apply([removeRecord(id)]).inverse, ...show]);
+    expect(live().isFlat).toBe(false);
 });
 
 test('moving a panel keeps its page, and a new address needs a new tap', async () => {

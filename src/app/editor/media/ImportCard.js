@@ -2,39 +2,46 @@ import {useState} from 'react';
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
-import {Column, Icon, Text, Touchable} from 'app/components';
+import {Column, Icon, Text, Touchable, useLayout} from 'app/components';
 import {makeStyles, useTheme} from 'app/theme';
 
 /** The width that a grid gives each card, at least. */
-export const cardWidthFor = ({wide}) => (wide ? 170 : 112);
+export function useImportCardWidth() {
+    const {wide, short} = useLayout();
+    return Math.max(wide && !short ? 170 : 0, 112 * useTheme().textScale);
+}
 
-/** Something that a tap adds to the scene. `icon` stands in for a missing preview, and `state` is from useImports. */
-export function ImportCard({title, caption, previewUri, fit = 'contain', icon, state, onPress, onDetails}) {
+/** A square picture of something to import. `icon` stands in for a missing one. */
+export function ImportPreview({uri, fit = 'contain', icon, style, children}) {
+    const styles = useStyles();
+    const [failedUri, setFailedUri] = useState(null);
+    return (
+        <View style={[styles.preview, style]}>
+            {uri && uri !== failedUri ? (
+                <Image aria-hidden source={{uri}} resizeMode={fit} resizeMethod="resize" onError={() => setFailedUri(uri)} style={StyleSheet.absoluteFill} />
+            ) : (
+                <Icon as={icon} size={32} tone="outline" />
+            )}
+            {children}
+        </View>
+    );
+}
+
+/** Something that a tap adds to the scene. `preview` is ImportPreview's props, and `state` is from useImports. */
+export function ImportCard({title, caption, preview, state, onPress, onDetails}) {
     const styles = useStyles();
     const {colors} = useTheme();
-    const [failedUri, setFailedUri] = useState(null);
+    const {short} = useLayout();
     return (
         <View role="listitem" style={[styles.card, state && styles.chosen]}>
             <Touchable label={`Add ${title}, ${caption}`} aria-busy={state === 'adding'} onPress={() => onPress()} style={styles.fill}>
-                <View style={styles.preview}>
-                    {previewUri && previewUri !== failedUri ? (
-                        <Image
-                            aria-hidden
-                            source={{uri: previewUri}}
-                            resizeMode={fit}
-                            resizeMethod="resize"
-                            onError={() => setFailedUri(previewUri)}
-                            style={StyleSheet.absoluteFill}
-                        />
-                    ) : (
-                        <Icon as={icon} size={32} tone="outline" />
-                    )}
+                <ImportPreview {...preview} style={short && styles.lowPreview}>
                     {state && (
                         <View style={styles.badge}>
                             {state === 'adding' ? <ActivityIndicator size="small" color={colors.onAccent} /> : <Icon as={Check} size={16} tone="onAccent" />}
                         </View>
                     )}
-                </View>
+                </ImportPreview>
                 <Column gap={2} style={styles.words}>
                     <Text variant="label" weight={600} numberOfLines={2}>
                         {title}
@@ -58,6 +65,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
     card: {flexGrow: 1, borderRadius: radius.card, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface, overflow: 'hidden'},
     chosen: {borderColor: colors.accent},
     preview: {aspectRatio: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceAlt},
+    lowPreview: {aspectRatio: 4 / 3},
     badge: {
         position: 'absolute',
         top: 6,

@@ -1,1 +1,0 @@
-export {WebPanels} from './WebPanels';
