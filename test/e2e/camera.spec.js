@@ -38,7 +38,7 @@ test('acceptance 12: the camera view is denied, allowed, turned, placed, drawn i
         await expect(page.getByText('Camera access is off')).toBeVisible();
         expect((await phone.pixels()).find(isRed).count).toBeGreaterThan(1000);
         expect(await feedShare()).toBe(0);
-        await editor.press('Settings');
+        await editor.press(/Allow it in Settings$/);
         await expect(page.getByText('A phone opens its Settings here')).toBeVisible();
     });
 
@@ -47,7 +47,7 @@ test('acceptance 12: the camera view is denied, allowed, turned, placed, drawn i
         await page.reload();
         await editor.open('Desk');
         await expect(page.getByText('It follows turning, not walking')).toBeVisible();
-        await editor.press('Got it', 'Dismiss');
+        await editor.press(/Got it$/, 'Dismiss');
         await expect.poll(feedShare).toBeGreaterThan(0.5);
     });
 

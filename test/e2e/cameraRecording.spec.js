@@ -25,7 +25,7 @@ async function sceneFor(user) {
         objects: [
             shape('Ball', 'sphere', {color: '#00D0E0', position: [0, 1.6, 0], physics: {body: 'dynamic', bounciness: 0}}),
             await placed('model', makeGlb({size: [0.3, 0.3, 0.3]}), {position: [-0.6, 0, 0]}),
-            await placed('video', makeVideo(), {position: [0.6, 0.6, 0], scale: [0.5, 0.5, 0.5]}),
+            await placed('video', makeVideo({tone: 440}), {videoProps: {sound: true}, position: [0.6, 0.6, 0], scale: [0.5, 0.5, 0.5]}),
         ],
     };
 }
@@ -44,11 +44,11 @@ test('Record Video: over the camera in Play, on the backdrop while sketching, an
         }, value);
     await point(phone);
     await editor.open('Drop');
-    await editor.press('Got it');
+    await editor.press(/Got it$/);
     await phone.goOffline();
     let clock = await holdClock(page);
 
-    await test.step('offline, Play becomes an MP4 with the camera, the moving scene, its media, the score and the caption', async () => {
+    await test.step('offline, Play becomes an MP4 with the camera, the moving scene, its media and their sound, the score and the caption', async () => {
         await editor.press('Play');
         await expect(page.getByRole('heading', {name: 'Gravity'})).toBeVisible();
         await editor.press('Record a video');
@@ -61,7 +61,7 @@ test('Record Video: over the camera in Play, on the backdrop while sketching, an
         await expect(page.getByTitle('Camera feed')).toHaveCount(0);
 
         const video = await downloadedVideo(page, () => editor.press('Save to gallery'));
-        expect(video.facts).toEqual({codec: 'avc', width: 720, height: 1280, frames: 31, rate: 30});
+        expect(video.facts).toEqual({codec: 'avc', width: 720, height: 1280, frames: 31, rate: 30, hasSound: true});
         const [first, last] = [await video.at(0.01), await video.at(1)];
         expect(last.find(isFeed).share).toBeGreaterThan(0.3);
         expect(last.find(isBall).y - first.find(isBall).y).toBeGreaterThan(200);
@@ -119,11 +119,11 @@ test('Record Video: over the camera in Play, on the backdrop while sketching, an
         await clock.step(1, 200000);
         await editor.press('Cancel');
         await expect(page.getByText('It is 3:00 long')).toBeVisible();
-        await editor.press('Discard', 'More', 'Record', 'Turntable');
+        await editor.press('Discard', 'Discard', 'More', 'Record', 'Turntable');
         await expect(page.getByRole('progressbar', {name: 'Making the video'})).not.toHaveAttribute('aria-valuenow', '0', ENCODING);
         await editor.press('Cancel');
         await expect(page.getByText('It is 0:08 long')).toBeVisible();
-        await editor.press('Discard');
+        await editor.press('Discard', 'Discard');
         await expect.poll(filesLeft).toEqual([]);
     });
 

@@ -1,5 +1,5 @@
-import {toByteArray} from 'base64-js';
 import {KB} from 'core/limits';
+import {bytesCarriedBy} from 'core/recording/answers';
 
 // Each piece is turned into text by the app's one thread, which mustn't be held up for long.
 const PIECE_BYTES = 512 * KB;
@@ -7,10 +7,10 @@ const PIECE_BYTES = 512 * KB;
 const waiting = new Map();
 let calls = 0;
 
-window.answer = ({id, value, error}) => {
+window.answer = ({id, value, error}, carrier) => {
     const {resolve, reject} = waiting.get(id);
     waiting.delete(id);
-    return error ? reject(new Error(error)) : resolve(value);
+    return error ? reject(new Error(error)) : resolve(carrier ? bytesCarriedBy(carrier) : value);
 };
 
 /** Calls the app that shows this page. core/recording/createEncoding.js lists the calls. */
@@ -24,7 +24,7 @@ function fileOf({handle, size, info}) {
     async function read(start = 0, end = size) {
         const bytes = new Uint8Array(end - start);
         for (let offset = start; offset < end; offset += PIECE_BYTES) {
-            bytes.set(toByteArray(await call('read', {handle, offset, length: Math.min(PIECE_BYTES, end - offset)})), offset - start);
+            bytes.set(await call('read', {handle, offset, length: Math.min(PIECE_BYTES, end - offset)}), offset - start);
         }
         return bytes;
     }

@@ -14,7 +14,7 @@ import {createVideoObjects} from './videoObjects';
 const PIXELS_PER_POINT = 2;
 
 /** Puts camera, scene and words together on `canvas`. `paint` takes each frame's time in turn, with the log's moment if it has one. */
-export async function createPainter({width, height, scheme, hasFootage}, canvas) {
+export async function createPainter({width, height, scheme, hasFootage}, canvas, clocks) {
     const points = {width: width / PIXELS_PER_POINT, height: height / PIXELS_PER_POINT};
     const context = Object.assign(canvas, {width, height}).getContext('2d', {alpha: false});
     context.scale(PIXELS_PER_POINT, PIXELS_PER_POINT);
@@ -25,7 +25,7 @@ export async function createPainter({width, height, scheme, hasFootage}, canvas)
     renderer.setDrawingBufferSize(points.width, points.height, PIXELS_PER_POINT);
     const stage = createStage({loader, fonts: browserFonts, scheme});
     const replay = createReplay(stage);
-    const showVideos = createVideoObjects(stage);
+    const showVideos = createVideoObjects(stage, clocks);
     let isStale = true;
     let words = null;
     stage.view.resize(points.width, points.height);
@@ -35,7 +35,7 @@ export async function createPainter({width, height, scheme, hasFootage}, canvas)
     async function paint(seconds, moment = {}) {
         ({words = words} = moment);
         await replay(moment);
-        await showVideos(seconds, moment.videos);
+        await showVideos(seconds);
         const room = await footage?.at(seconds);
         if (isStale) {
             isStale = false;
@@ -51,5 +51,5 @@ export async function createPainter({width, height, scheme, hasFootage}, canvas)
         }
     }
 
-    return {paint, lostFootage: hasFootage && !footage};
+    return {paint, stage, lostFootage: hasFootage && !footage};
 }

@@ -1,12 +1,14 @@
 import {fromByteArray} from 'base64-js';
 import {CanvasSource, Mp4OutputFormat, Output, Quality, StreamTarget, canEncodeVideo} from 'mediabunny';
 import {MB} from 'core/limits';
-import {FRAME_RATE, logPartName} from 'core/recording/format';
+import {BIT_RATE, FRAME_RATE, logPartName} from 'core/recording/format';
 import {call, openPart} from './app';
 import {createPainter} from './createPainter';
+import {addSoundtrack} from './soundtrack';
+import {createVideoClocks} from './videoClocks';
 
 const CODEC = 'avc';
-const QUALITY = new Quality({bitrate: 5e6});
+const QUALITY = new Quality({bitrate: BIT_RATE});
 const REPORT_EVERY_MS = 100;
 
 // Some web views throw instead of saying no.
@@ -21,10 +23,12 @@ const fileTarget = () =>
 
 /** Paints each frame of a take on `canvas` and streams the MP4 to the app. Only one part of the log is held at a time. */
 export async function encodeTake(take, canvas) {
-    const painter = await createPainter(take, canvas);
+    const clocks = createVideoClocks();
+    const painter = await createPainter(take, canvas, clocks);
     const output = new Output({format: new Mp4OutputFormat({fastStart: 'reserve'}), target: fileTarget()});
     const source = new CanvasSource(canvas, {codec: CODEC, quality: QUALITY});
     output.addVideoTrack(source, {frameRate: FRAME_RATE, maximumPacketCount: take.frames});
+    const soundtrack = take.hasSound ? await addSoundtrack(output, {take, stage: painter.stage, clocks}) : null;
     await output.start();
 
     let frame = 0;
@@ -34,8 +38,11 @@ export async function encodeTake(take, canvas) {
         const {until, moments} = JSON.parse(new TextDecoder().decode(await part.read()));
         const byFrame = new Map(moments.map((moment) => [moment.frame, moment]));
         for (; frame < until; frame++) {
-            await painter.paint(frame / FRAME_RATE, byFrame.get(frame));
-            await source.add(frame / FRAME_RATE, 1 / FRAME_RATE);
+            const [seconds, moment] = [frame / FRAME_RATE, byFrame.get(frame)];
+            clocks.hear(seconds, moment?.videos);
+            await painter.paint(seconds, moment);
+            await source.add(seconds, 1 / FRAME_RATE);
+            await soundtrack?.add(seconds);
             if (performance.now() - reportedAt > REPORT_EVERY_MS) {
                 await call('progress', {frames: frame + 1});
                 reportedAt = performance.now();
@@ -43,5 +50,5 @@ export async function encodeTake(take, canvas) {
         }
     }
     await output.finalize();
-    return {lostFootage: painter.lostFootage};
+    return {lostFootage: painter.lostFootage, lostSound: take.hasSound && !soundtrack?.isWhole()};
 }

@@ -5,12 +5,9 @@ import {openAsset} from './app';
 import {openFrames} from './openFrames';
 
 const SIDE = 960;
-// A playing video tells its time about four times a second. One that is silent for longer has stopped.
-const SILENCE_SECONDS = 0.4;
-const IDLE_SECONDS = 2;
 
-/** Gives the function that puts each video object's frame on its plane, from the log's `[id, seconds]` reports. */
-export function createVideoObjects(stage) {
+/** Gives the function that puts on each video object's plane the frame that its clock has reached. */
+export function createVideoObjects(stage, clocks) {
     const videos = new Map();
 
     async function open({assetId}) {
@@ -19,9 +16,11 @@ export function createVideoObjects(stage) {
     }
 
     async function show(video, object, {material}, now) {
+        const {clock} = video;
         video.frames ??= await open(object);
-        const time = video.seconds + Math.min(now - video.toldAt, SILENCE_SECONDS);
-        const image = await video.frames.at(object.videoProps?.loop === false ? time : time % video.frames.seconds);
+        clock.loopSeconds = object.videoProps?.loop === false ? Infinity : video.frames.seconds;
+        video.shownTime = clock.timeAt(now);
+        const image = await video.frames.at(video.shownTime);
         video.texture = Object.assign(video.texture ?? asPicture(textureOf(image)), {image, needsUpdate: true});
         if (material.map !== video.texture) {
             material.setValues({map: video.texture, color: 'white'});
@@ -30,17 +29,16 @@ export function createVideoObjects(stage) {
         stage.invalidate();
     }
 
-    return async (now, reports = []) => {
-        reports.forEach(([id, seconds]) => videos.set(id, {...videos.get(id), seconds, toldAt: now, hasMoved: videos.has(id)}));
-        for (const [id, video] of videos) {
+    return async (now) => {
+        for (const [id, clock] of clocks.byId) {
+            const video = videos.get(id) ?? videos.set(id, {clock}).get(id);
             const plane = stage.isShown(id) && stage.viewOf(id).content()?.object3d;
-            const isPlaying = plane && video.hasMoved && now - video.toldAt < IDLE_SECONDS;
-            if (plane && !video.failed && (isPlaying || !plane.material.map)) {
+            if (plane && !video.failed && (clock.timeAt(now) !== video.shownTime || !plane.material.map)) {
                 // One that this device can't decode stays a dark plane.
                 await show(video, stage.scene.get(id), plane, now).catch(() => (video.failed = true));
             }
             // A phone has few decoders.
-            if (!isPlaying) {
+            if (!plane || !clock.isRunning(now)) {
                 await video.frames?.close();
                 video.frames = null;
             }

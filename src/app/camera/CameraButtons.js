@@ -9,7 +9,7 @@ export function CameraButtons({stage}) {
     const isOn = isWanted && access === 'granted';
     return access === 'unsupported' ? null : (
         <>
-            <IconButton variant="floating" icon={Camera} label="Camera view" active={isOn} disabled={isRecording} onPress={() => setWanted(!isWanted)} />
+            {!isRecording && <IconButton variant="floating" icon={Camera} label="Camera view" active={isOn} onPress={() => setWanted(!isWanted)} />}
             {isShown && <IconButton variant="floating" icon={LocateFixed} label="Place the scene" onPress={() => set({isPlacing: !isPlacing})} />}
         </>
     );

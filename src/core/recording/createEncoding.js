@@ -4,7 +4,7 @@ import {encodingFailed, noEncoder, storageFull} from './problems.js';
 
 /**
  * The app's side of making one video: the `calls` that web/recorder makes, and their `result`, which is
- * `{path, lostFootage}`. It rejects only after the unfinished video has been removed. Bytes cross as base64.
+ * `{path, lostFootage, lostSound}`. It rejects only after the unfinished video has been removed.
  */
 export function createEncoding({take, takes, files, loader, onProgress}) {
     const path = takes.pathOf(take.name);
@@ -28,7 +28,7 @@ export function createEncoding({take, takes, files, loader, onProgress}) {
         begin: ({canEncode}) => (canEncode ? take : fail(noEncoder())),
         openPart: ({name}) => open(takes.pathOf(name)),
         openAsset: ({id}) => loader.file(id).then((file) => open(file.path, file.info)),
-        read: ({handle, offset, length}) => files.readBytes(opened[handle], {offset, length}).then(base64.fromByteArray),
+        read: ({handle, offset, length}) => files.readBytes(opened[handle], {offset, length}),
         async write({offset, data}) {
             if (!isOver) {
                 writing = writing.then(() => files.writeBytes(path, base64.toByteArray(data), {offset}));
@@ -36,7 +36,7 @@ export function createEncoding({take, takes, files, loader, onProgress}) {
             }
         },
         progress: ({frames}) => onProgress(frames / take.frames),
-        finish: ({lostFootage}) => end(() => ({path, lostFootage})),
+        finish: (losses) => end(() => ({...losses, path})),
         fail: ({cause}) => fail(encodingFailed(cause)),
     };
 

@@ -1,12 +1,14 @@
 import {LIMITS} from '../limits.js';
 
 export const FRAME_RATE = 30;
+/** Bits a second, of the video and of the camera's file. More in that file would only cost the encoder memory. */
+export const BIT_RATE = 5e6;
 export const MOST_FRAMES = LIMITS.recordingSeconds * FRAME_RATE;
 export const TURNTABLE_SECONDS = 8;
 
 /**
  * A recording that isn't a video yet. docs/recording.md describes its files.
- * @typedef {{name: string, scheme: string, width: number, height: number, hasFootage: boolean, frames: number, parts: number}} Take
+ * @typedef {{name: string, scheme: string, width: number, height: number, hasFootage: boolean, hasSound: boolean, frames: number, parts: number}} Take
  */
 export const FOOTAGE = 'camera.mp4';
 export const logPartName = (index) => `log-${index}.json`;

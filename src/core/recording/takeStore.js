@@ -4,6 +4,8 @@ import {storageFull} from './problems.js';
 const SUMMARY = 'take.json';
 const PART_FRAMES = 2 * FRAME_RATE;
 
+const hasSound = ({videos = []}) => videos.some(([, {isHeard}]) => isHeard);
+
 /** An account's one take. It is written as it grows, so it outlasts the app, and stays until it is discarded. */
 export function createTakeStore(files, userId) {
     const folder = `${userId}/recording`;
@@ -20,7 +22,7 @@ export function createTakeStore(files, userId) {
         let failed = false;
 
         async function writePart(part) {
-            const grown = {...take, frames: part.until, parts: take.parts + 1};
+            const grown = {...take, hasSound: take.hasSound || part.moments.some(hasSound), frames: part.until, parts: take.parts + 1};
             try {
                 await writeJson(logPartName(take.parts), part);
                 await writeJson(SUMMARY, grown);

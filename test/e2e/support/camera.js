@@ -94,6 +94,7 @@ export async function downloadedVideo(page, action) {
             width: await track.getDisplayWidth(),
             height: await track.getDisplayHeight(),
             frames: packetCount,
+            hasSound: Boolean(await track.input.getPrimaryAudioTrack()),
             rate: Math.round(averagePacketRate),
         },
         at,

@@ -7,24 +7,24 @@ import {LIMITS} from 'core/limits';
 import {TURNTABLE_SECONDS} from 'core/recording/format';
 import {noEncoder} from 'core/recording/problems';
 import {useCameraView} from 'app/camera';
-import {Notice, Text} from 'app/components';
+import {Card, ListRow, Notice, Text} from 'app/components';
 import {useEditor, useEditorState} from '../hooks';
 import {Panel} from '../Panel';
-import {Tile, TileGrid} from '../Tile';
 import {EncoderPage} from './EncoderPage';
 
-function Choices() {
+function Choices({canAddSound = true}) {
     const {start, turntable} = useEditorState((state) => state.recorder);
     const {isShown} = useCameraView(useEditor().stage);
+    const sound = canAddSound ? 'It has the sound of the scene’s videos.' : 'This device can’t give it sound.';
     return (
         <>
-            <TileGrid>
-                <Tile icon={Play} title="Playing" hint="With captions and score" onPress={() => start({andPlay: true})} />
-                <Tile icon={Pencil} title="Editing" hint="As you build and sketch" onPress={() => start()} />
-                <Tile icon={Rotate3d} title="Turntable" hint={`Once around the scene on its backdrop, in ${TURNTABLE_SECONDS} s`} onPress={() => turntable()} />
-            </TileGrid>
+            <Card rows>
+                <ListRow icon={Play} label="Playing" hint="With captions and score" onPress={() => start({andPlay: true})} />
+                <ListRow icon={Pencil} label="Editing" hint="As you build and sketch" onPress={() => start()} />
+                <ListRow icon={Rotate3d} label="Turntable" hint={`${TURNTABLE_SECONDS} seconds, on the backdrop`} onPress={() => turntable()} />
+            </Card>
             <Text variant="label" weight={400} tone="textMuted">
-                {`The video shows the scene ${isShown ? 'in your room' : 'on its backdrop'}, without handles or buttons. It has no sound.`}
+                {`Up to ${LIMITS.recordingSeconds / 60} minutes of the scene ${isShown ? 'in your room' : 'on its backdrop'}, without handles or buttons. ${sound}`}
             </Text>
         </>
     );
@@ -33,15 +33,15 @@ function Choices() {
 /** The encoder is asked first, so that nobody records for minutes on a device that can't make the video. */
 export function RecordPanel() {
     const isRecording = useEditorState((state) => Boolean(state.recording));
-    const [canEncode, setCanEncode] = useState(null);
+    const [encoder, setEncoder] = useState(null);
     const {message, reason} = noEncoder();
-    const choices = isRecording ? <Text tone="textMuted">A recording is running. Finish it to start another.</Text> : <Choices />;
+    const choices = isRecording ? <Text tone="textMuted">A recording is running. Finish it to start another.</Text> : <Choices {...encoder} />;
     return (
-        <Panel title="Record video" subtitle={`Up to ${LIMITS.recordingSeconds / 60} minutes`} gap={12}>
-            {canEncode === false ? <Notice tone="warning" message={message} detail={reason} /> : choices}
-            {canEncode === null && (
+        <Panel title="Record Video" gap={12}>
+            {encoder?.canEncode === false ? <Notice tone="warning" message={message} detail={reason} /> : choices}
+            {!encoder && (
                 <View aria-hidden style={styles.probe}>
-                    <EncoderPage calls={{begin: (found) => setCanEncode(found.canEncode)}} />
+                    <EncoderPage calls={{begin: setEncoder}} />
                 </View>
             )}
         </Panel>

@@ -4,6 +4,7 @@ import Square from 'lucide-react-native/icons/square';
 import {LIMITS} from 'core/limits';
 import {clockTime} from 'core/recording/format';
 import {Button, ProgressBar, Row, Text, useLayout} from 'app/components';
+import {usePorts} from 'app/providers/PortsProvider';
 import {makeStyles} from 'app/theme';
 import {useViewportActive} from 'app/viewport';
 import {useEditor, useEditorState} from '../hooks';
@@ -44,6 +45,8 @@ export function RecordingBar({recording}) {
     const {insets} = useLayout();
     const {stop} = useEditorState((state) => state.recorder);
     const seconds = useTicks(recording);
+    const {keepAwake} = usePorts();
+    useEffect(() => keepAwake(), [keepAwake]);
     useStopOnLeaving(stop);
     // The controls above leave room for the home bar, and this bar takes that room over.
     const homeBar = Math.max(0, insets.bottom - 12);
@@ -52,7 +55,10 @@ export function RecordingBar({recording}) {
             role="region"
             aria-label="Recording"
             gap={10}
-            style={[styles.bar, {marginTop: -homeBar, paddingBottom: 6 + homeBar, paddingLeft: insets.left + 20, paddingRight: insets.right + 12}]}>
+            style={[
+                styles.bar,
+                {marginTop: -homeBar, paddingBottom: Math.max(6, insets.bottom), paddingLeft: insets.left + 20, paddingRight: insets.right + 12},
+            ]}>
             <View style={styles.dot} />
             <Text role="timer" variant="heading" style={styles.time}>
                 {clockTime(seconds)}

@@ -32,7 +32,7 @@ export function VideoPreview({uri}) {
     const explain = () => toast.show('The preview can’t play', {tone: 'warning', detail: 'You can still save or share the video.'});
     return (
         <>
-            <VideoView uri={uri} loop muted paused={paused || !isInFront} startAt={() => 0} onTime={() => {}} onError={explain} />
+            <VideoView uri={uri} loop muted={false} paused={paused || !isInFront} startAt={() => 0} onTime={() => {}} onError={explain} />
             <IconButton variant="floating" filled {...(paused ? PLAY : PAUSE)} onPress={() => setPaused(!paused)} style={styles.pause} />
         </>
     );
@@ -40,6 +40,13 @@ export function VideoPreview({uri}) {
 
 const useStyles = makeStyles(({colors, radius}) => ({
     room: {flex: 1, margin: 16, marginBottom: 12, alignItems: 'center', justifyContent: 'center'},
-    frame: {position: 'absolute', borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.black},
+    frame: {
+        position: 'absolute',
+        borderRadius: radius.card,
+        borderWidth: 1,
+        borderColor: colors.border,
+        overflow: 'hidden',
+        backgroundColor: colors.surfaceAlt,
+    },
     pause: {position: 'absolute', right: 10, top: 10},
 }));

@@ -1,12 +1,12 @@
 import {useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import Video from 'lucide-react-native/icons/video';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import {isCancelled} from 'core/cancel';
 import {messageOf} from 'core/errors';
 import {formatBytes} from 'core/numbers';
 import {FRAME_RATE, clockTime} from 'core/recording/format';
-import {Button, Column, EmptyState, ProgressBar, Row, Screen, Text, useBackButton, useDialogs} from 'app/components';
+import {Button, Column, EmptyState, ProgressBar, Row, Screen, Text, useBackButton, useDialogs, useLayout, useTextRoom} from 'app/components';
 import {useEditorState} from '../hooks';
 import {EncoderPage} from './EncoderPage';
 import {useEncoding} from './useEncoding';
@@ -15,20 +15,23 @@ import {VideoFrame, VideoPreview} from './VideoFrame';
 
 const DISCARD = {title: 'Discard this video?', message: 'It hasn’t been saved or shared.', confirmLabel: 'Discard', cancelLabel: 'Keep', destructive: true};
 
-const Progress = ({progress, onCancel}) => (
-    <Row gap={16}>
-        <Column grow gap={8}>
-            <Row spread>
-                <Text variant="button">Making the video</Text>
-                <Text variant="label" tone="textMuted">{`${Math.round(progress * 100)}%`}</Text>
-            </Row>
-            <ProgressBar label="Making the video" value={progress} />
-        </Column>
-        <Button variant="secondary" label="Cancel" onPress={onCancel} />
-    </Row>
-);
+function Progress({progress, stacked, onCancel}) {
+    const Line = stacked ? Column : Row;
+    return (
+        <Line gap={16}>
+            <Column grow={!stacked} gap={8}>
+                <Row spread>
+                    <Text variant="button">Making the video</Text>
+                    <Text variant="label" tone="textMuted">{`${Math.round(progress * 100)}%`}</Text>
+                </Row>
+                <ProgressBar label="Making the video" value={progress} />
+            </Column>
+            <Button variant="secondary" label="Cancel" onPress={onCancel} />
+        </Line>
+    );
+}
 
-function Waiting({length, error, onStart, onDiscard}) {
+function Waiting({length, error, onStart, onStartSilent, onDiscard}) {
     const hasFailed = error && !isCancelled(error);
     const words = hasFailed
         ? {icon: VideoOff, title: messageOf(error), message: error.reason}
@@ -36,6 +39,7 @@ function Waiting({length, error, onStart, onDiscard}) {
     return (
         <EmptyState {...words}>
             {error?.code !== 'no_encoder' && <Button label={hasFailed ? 'Try again' : 'Make the video'} onPress={onStart} />}
+            {error?.code === 'encoding_failed' && onStartSilent && <Button variant="secondary" label="Make it without sound" onPress={onStartSilent} />}
             <Button variant="danger" label="Discard" onPress={onDiscard} />
         </EmptyState>
     );
@@ -44,7 +48,9 @@ function Waiting({length, error, onStart, onDiscard}) {
 function TakeScreen({take}) {
     const {discard} = useEditorState((state) => state.recorder);
     const dialogs = useDialogs();
-    const {calls, cancel, progress, video, error, start} = useEncoding(take);
+    const {short, insets} = useLayout();
+    const stacked = useTextRoom() < 320 || short;
+    const {calls, cancel, progress, video, error, start, startSilent} = useEncoding(take);
     const isKept = useRef(false);
     const leave = async () => (isKept.current || (await dialogs.confirm(DISCARD))) && discard();
     const length = clockTime(Math.max(1, Math.round(take.frames / FRAME_RATE)));
@@ -54,21 +60,32 @@ function TakeScreen({take}) {
     if (!video && !calls) {
         return (
             <Screen scroll {...header}>
-                <Waiting {...{length, error}} onStart={start} onDiscard={() => discard()} />
+                <Waiting {...{length, error}} onStart={start} onStartSilent={take.hasSound && startSilent} onDiscard={leave} />
             </Screen>
         );
     }
-    const footer = video ? (
-        <VideoActions video={video} name={take.name} onKept={() => (isKept.current = true)} />
-    ) : (
-        <Progress progress={progress} onCancel={cancel} />
+    const controls = (
+        <>
+            <Text center variant="label" tone="textMuted" style={styles.facts}>
+                {video ? `${length} · 720p · ${formatBytes(video.bytes)}` : 'Keep Scenelark open meanwhile'}
+            </Text>
+            {video ? (
+                <VideoActions {...{video, stacked}} name={take.name} onKept={() => (isKept.current = true)} />
+            ) : (
+                <Progress {...{progress, stacked}} onCancel={cancel} />
+            )}
+        </>
     );
     return (
-        <Screen {...header} footer={footer}>
-            <VideoFrame aspect={take.width / take.height}>{video ? <VideoPreview uri={video.uri} /> : <EncoderPage calls={calls} />}</VideoFrame>
-            <Text center variant="label" tone="textMuted" style={styles.facts}>
-                {video ? `${length} · 720p · ${formatBytes(video.bytes)}` : 'Keep Scenelark open until it’s ready'}
-            </Text>
+        <Screen {...header} footer={!short && controls}>
+            <View style={[styles.body, short && {paddingBottom: insets.bottom}]}>
+                <VideoFrame aspect={take.width / take.height}>{video ? <VideoPreview uri={video.uri} /> : <EncoderPage calls={calls} />}</VideoFrame>
+                {short && (
+                    <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+                        {controls}
+                    </ScrollView>
+                )}
+            </View>
         </Screen>
     );
 }
@@ -80,4 +97,9 @@ export function VideoMode() {
 }
 VideoMode.coversScene = true;
 
-const styles = StyleSheet.create({facts: {paddingBottom: 12}});
+const styles = StyleSheet.create({
+    body: {flex: 1, flexDirection: 'row'},
+    side: {flexGrow: 0, width: 290},
+    sideContent: {flexGrow: 1, justifyContent: 'center', gap: 8, paddingVertical: 16, paddingRight: 16},
+    facts: {paddingBottom: 4},
+});

@@ -13,19 +13,19 @@ export function useEncoding(take) {
     const {loader} = useEditor().stage;
     const {takes} = useEditorState((state) => state.recorder);
     const isInFront = useAppActive();
-    const [attempt, setAttempt] = useState(0);
+    const [attempt, setAttempt] = useState(null);
     const [state, setState] = useState({});
     const [progress, setProgress] = useState(0);
 
-    if (attempt === 0 && isInFront && !take.isLeftOver) {
-        setAttempt(1);
+    if (!attempt && isInFront && !take.isLeftOver) {
+        setAttempt({});
     }
 
     useEffect(() => {
-        if (attempt === 0) {
+        if (!attempt) {
             return undefined;
         }
-        const {calls, result, cancel} = createEncoding({take, takes, files, loader, onProgress: setProgress});
+        const {calls, result, cancel} = createEncoding({take: {...take, ...attempt}, takes, files, loader, onProgress: setProgress});
         setProgress(0);
         setState({calls, cancel});
         result
@@ -34,5 +34,5 @@ export function useEncoding(take) {
         return cancel;
     }, [attempt, take, takes, files, loader]);
 
-    return {...state, progress, start: () => setAttempt(attempt + 1)};
+    return {...state, progress, start: () => setAttempt({}), startSilent: () => setAttempt({hasSound: false})};
 }

@@ -34,7 +34,7 @@ test('the feed can lie under GL, follows the layout, and records a silent, unsta
     const {props} = DeviceCameraFeed({});
     expect(props).toMatchObject({implementationMode: 'compatible', orientationSource: 'interface'});
     expect(props.constraints).toEqual(expect.arrayContaining([{videoStabilizationMode: 'off'}, {previewStabilizationMode: 'off'}]));
-    expect(useVideoOutput).toHaveBeenCalledWith({targetResolution: {width: 720, height: 1280}, fileType: 'mp4', enableAudio: false});
+    expect(useVideoOutput).toHaveBeenCalledWith({targetResolution: {width: 720, height: 1280}, targetBitRate: 5e6, fileType: 'mp4', enableAudio: false});
 });
 
 describe('recording', () => {
