@@ -19,7 +19,7 @@ export function CardGrid({label, data = [], renderCard, cardWidth, loading, head
     const room = width - insets.left - insets.right - 2 * MARGIN + GAP;
     const fewest = useTextRoom() < ROOM_FOR_TWO && !cardWidth ? 1 : 2;
     const columns = Math.max(fewest, Math.floor(room / (cardWidth ?? ROOMY_CARD * textScale)));
-    const cell = {width: Math.floor(room / columns) - GAP};
+    const cell = [styles.spaced, {width: Math.floor(room / columns) - GAP}];
     const skeletons = (
         <View role="progressbar" aria-label="Loading" style={[styles.row, styles.wrap]}>
             {Array.from({length: columns * SKELETON_ROWS}, (_, index) => (
@@ -38,8 +38,10 @@ export function CardGrid({label, data = [], renderCard, cardWidth, loading, head
             keyExtractor={(item) => item.id}
             renderItem={({item}) => <View style={cell}>{renderCard(item)}</View>}
             ListHeaderComponent={header}
+            ListHeaderComponentStyle={styles.spaced}
             ListEmptyComponent={loading ? skeletons : empty}
             ListFooterComponent={footer}
+            ListFooterComponentStyle={styles.spaced}
             refreshControl={onRefresh && <RefreshControl {...{refreshing, onRefresh}} tintColor={colors.accent} colors={[colors.brand]} />}
             onEndReached={onEndReached && (() => onEndReached())}
             onEndReachedThreshold={1}
@@ -54,7 +56,9 @@ export function CardGrid({label, data = [], renderCard, cardWidth, loading, head
 }
 
 const styles = StyleSheet.create({
-    content: {flexGrow: 1, paddingHorizontal: MARGIN, paddingTop: GAP, paddingBottom: MARGIN, gap: GAP},
-    row: {flexDirection: 'row', gap: GAP},
+    content: {flexGrow: 1, paddingHorizontal: MARGIN, paddingBottom: MARGIN},
+    // Not a gap: when the edge of its window falls between two rows, FlatList mounts every row past it.
+    spaced: {paddingTop: GAP},
+    row: {flexDirection: 'row', columnGap: GAP},
     wrap: {flexWrap: 'wrap'},
 });

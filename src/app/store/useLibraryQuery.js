@@ -2,9 +2,12 @@ import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useServices} from 'app/providers/ServicesProvider';
 
+// A sync changes scenes many times a second, and a long list is costly to read.
+const REST_MS = 200;
+
 /**
  * Reads from the device's scenes, and again whenever one changes (or `sceneId`, if given).
- * Changes that come during a read are answered by one more read.
+ * Changes that come during a read, or just after it, are answered by one more read.
  */
 export function useLibraryQuery(key, read, {sceneId, enabled = true, ...options} = {}) {
     const services = useServices();
@@ -28,6 +31,7 @@ export function useLibraryQuery(key, read, {sceneId, enabled = true, ...options}
             for (let answered = 0; answered < asked;) {
                 answered = asked;
                 await refetch();
+                await new Promise((resolve) => setTimeout(resolve, sceneId ? 0 : REST_MS));
             }
             asked = 0;
         }
