@@ -60,9 +60,10 @@ describe.each(PLATFORMS)('the %s release bundle', (platform) => {
         expect(code.includes(JSON.stringify(SERVER_URL))).toBe(true);
     });
 
-    test('registers the app, with the globals that loading a model needs', () => {
+    test('registers the app, with the globals that three needs', () => {
         expect(phone.load('node_modules/react-native/index.js').AppRegistry.getAppKeys()).toContain('Scenelark');
         expect(phone.evaluate("new TextDecoder().decode(new Uint8Array([195, 169])) + new URL('../b', 'https://host/a/c').pathname")).toBe('é/b');
+        expect(phone.evaluate('typeof FinalizationRegistry')).toBe('function');
     });
 
     // Metro defers each import until its first use, which on a phone may be many taps into the app.

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import Pause from 'lucide-react-native/icons/pause';
 import Pointer from 'lucide-react-native/icons/pointer';
-import {Column, Notice, Rise, Text, useLayout} from 'app/components';
+import {Column, Notice, Rise, Text, useAnnouncement, useLayout} from 'app/components';
 import {EndCard} from './EndCard';
 import {Pill} from './Pill';
 import {usePlayState} from './usePlayState';
@@ -15,6 +15,7 @@ export function PlayNotes({play, hint, onRestart}) {
     const message = usePlayState(play, (state) => state.message);
     const problem = usePlayState(play, (state) => state.problem);
     const showsProblem = Boolean(problem) && problem !== dismissed;
+    useAnnouncement(message);
     return (
         <Column gap={8} style={[styles.notes, short && styles.clearOfButtons]}>
             {showsProblem && <Notice tone="warning" message={problem} onDismiss={() => setDismissed(problem)} style={styles.notice} />}
