@@ -62,7 +62,7 @@ test('acceptance 12: the camera view is denied, allowed, turned, placed, drawn i
         const cube = (await phone.pixels()).find(isRed);
         expect(Math.abs(cube.x - 195 - TEN_DEGREES)).toBeLessThan(8);
         await turnTo(90);
-        await editor.press('Recentre');
+        await editor.press(/Recentre$/);
         await expect.poll(cubeX).toBeCloseTo(195, 0);
     });
 

@@ -9,8 +9,8 @@ import {useSettings} from 'app/store/settings';
 import {CameraBanner} from './CameraBanner';
 import {useCameraView} from './cameraView';
 
-/** Why the camera isn't showing, or what there is to know while it is. */
-export function CameraNotices({stage}) {
+/** Why the camera isn't showing, or what there is to know while it is: a CameraBanner's props, or null. */
+export function useCameraNotice(stage) {
     const {camera} = usePorts();
     const toast = useToast();
     const {cameraExplained, update} = useSettings();
@@ -20,22 +20,20 @@ export function CameraNotices({stage}) {
     const problem = {tone: 'warning', icon: CameraOff, onDismiss: () => setWanted(false)};
 
     if (isWanted && access === 'denied') {
-        const action = {label: 'Allow it in Settings', onPress: () => camera.openSettings().catch(toast.error)};
-        return <CameraBanner {...problem} message="Camera access is off" action={action} />;
+        return {...problem, message: 'Camera access is off', action: {label: 'Allow it in Settings', onPress: () => camera.openSettings().catch(toast.error)}};
     }
     if (isWanted && access === 'failed') {
         const action = {label: 'Retry', onPress: () => set({access: 'granted'})};
-        return <CameraBanner {...problem} message="The camera didn’t start" detail="Another app may be using it" action={action} />;
+        return {...problem, message: 'The camera didn’t start', detail: 'Another app may be using it', action};
     }
     if (isShown && isLost && !isPlacing) {
-        return <CameraBanner icon={LocateOff} message="Lost the scene?" action={{label: 'Recentre', onPress: recentre}} />;
+        return {icon: LocateOff, message: 'Lost the scene?', action: {label: 'Recentre', onPress: recentre}};
     }
-    return isShown && !cameraExplained ? (
-        <CameraBanner
-            icon={Rotate3d}
-            message="It follows turning, not walking"
-            detail="Pinch to come closer"
-            action={{label: 'Got it', onPress: () => update({cameraExplained: true})}}
-        />
-    ) : null;
+    const action = {label: 'Got it', onPress: () => update({cameraExplained: true})};
+    return isShown && !cameraExplained ? {icon: Rotate3d, message: 'It follows turning, not walking', detail: 'Pinch to come closer', action} : null;
+}
+
+export function CameraNotices({stage}) {
+    const notice = useCameraNotice(stage);
+    return notice && <CameraBanner {...notice} />;
 }

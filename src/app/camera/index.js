@@ -7,3 +7,4 @@ import {PlacementSheet} from './PlacementSheet';
 export const cameraParts = {Underlay: CameraUnderlay, Buttons: CameraButtons, Notices: CameraNotices, Overlay: PlacementSheet};
 
 export {cameraViewOf, useCameraView} from './cameraView';
+export {useCameraNotice} from './CameraNotices';

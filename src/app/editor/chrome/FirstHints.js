@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import Pointer from 'lucide-react-native/icons/pointer';
+import {useCameraNotice} from 'app/camera';
 import {Notice, useLayout} from 'app/components';
 import {useSettings} from 'app/store/settings';
 import {useTheme} from 'app/theme';
@@ -16,11 +17,12 @@ const ROOM_FOR_DETAIL = 700;
 
 /** Brief hints in the first scene that is opened on this device, until they are dismissed or a drag shows that they were understood. */
 export function FirstHints({style}) {
-    const {sceneId} = useEditor();
+    const {sceneId, stage} = useEditor();
     const {hintSceneId = sceneId, update} = useSettings();
     const empty = useScene().count('objects') === 0;
     const selected = useEditorState((state) => state.selection.length > 0);
-    const crowded = useEditorState((state) => state.hasNotices);
+    const cameraNotice = useCameraNotice(stage);
+    const crowded = useEditorState((state) => state.hasNotices) || cameraNotice;
     const hasDragged = useEditorState((state) => state.hasDragged);
     const roomy = useLayout().height / useTheme().textScale >= ROOM_FOR_DETAIL;
     useEffect(() => {
