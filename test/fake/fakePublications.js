@@ -3,7 +3,7 @@ import {PAGE_SIZE} from '../../src/core/discovery/schema.js';
 
 // An item of `state.publications` is its listing, with its snapshot's `entries`, `withdrawn`, and `collectors` and `reports` by user.
 
-export function statusOf({scenes}, {sceneId, sceneVersion, withdrawn, review}) {
+function statusOf({scenes}, {sceneId, sceneVersion, withdrawn, review}) {
     const later = scenes.get(sceneId)?.versions.slice(sceneVersion);
     if (withdrawn || review === 'removed' || !later || later.some(({deleted}) => deleted)) {
         return 'removed';

@@ -4,17 +4,18 @@ import {isRefusal, worthTelling} from './failures.js';
 import {createLane} from './lane.js';
 import {pauseScene} from './pauseScene.js';
 import {pullList} from './pullList.js';
+import {createRefusals} from './refusals.js';
 import {missingScene} from './rows.js';
 import {downloadFiles, syncScene} from './syncScene.js';
 import {createThumbnailLane} from './thumbnailLane.js';
 
 const AFTER_EDIT_MS = 2000;
-const AFTER_REFUSAL_MS = 30 * 60 * 1000;
 
 /** Decides when scenes are sent and pulled. Lists, scenes, assets and pictures have a lane each, so none waits for another. */
 export function createSync(parts) {
-    const {store, openScenes, activity, network, now, timers} = parts;
+    const {store, openScenes, activity, network, timers} = parts;
     const downloaded = createSignal();
+    const refusals = createRefusals(parts);
 
     const lane = (width, run) => createLane({width, run, timers, shouldRetry: (error) => network.isOnline() && !isRefusal(error)});
 
@@ -37,18 +38,8 @@ export function createSync(parts) {
     );
     const fetchLacking = (rows) => network.isOnline() && rows.forEach(({id, lackingFiles}) => lackingFiles && files.nudge(id));
 
-    // What was refused may be a 200 MB video, so it isn't sent again at every edit and every look at the list.
-    const refusals = new Map();
-    const recentRefusal = (id) => Math.abs(now() - refusals.get(id)?.at) < AFTER_REFUSAL_MS && refusals.get(id);
-
     async function passOver(id) {
-        refusals.delete(id);
-        const row = await syncScene(parts, id).catch((error) => {
-            if (isRefusal(error)) {
-                refusals.set(id, {at: now(), assetId: error.assetId});
-            }
-            throw error;
-        });
+        const row = await refusals.watch(id, syncScene(parts, id));
         if (row) {
             fetchLacking([row]);
             pictures.fetch([row]);
@@ -60,16 +51,14 @@ export function createSync(parts) {
         try {
             await pictures.fetchAfter(pullList(parts));
         } finally {
-            const isDue = (row) => !recentRefusal(row.id) || row.serverVersion > row.baseVersion;
+            const isDue = (row) => !refusals.isRecent(row.id) || row.serverVersion > row.baseVersion;
             (await rowsWhere('outOfStep')).filter(isDue).forEach(({id}) => scenes.nudge(id));
         }
         fetchLacking(await rowsWhere('lackingFiles'));
     });
 
     async function sendSoon(id) {
-        const {assetId} = recentRefusal(id);
-        const isStillRefused = assetId && (await store.assetIds(id).catch(() => [])).includes(assetId);
-        if (!isStillRefused && network.isOnline()) {
+        if (network.isOnline() && !(await refusals.stillNamesRefusedFile(id))) {
             scenes.later(id, AFTER_EDIT_MS);
         }
     }

@@ -14,7 +14,7 @@ export function explainRefusal(error, records) {
     const {code, status, assetId, reason = error.message} = error;
     const object = assetId && records.find((record) => record.assetId === assetId);
     const message = object ? `“${nameOf(object)}” can’t be uploaded. ${reason}` : `Saved on this device only. ${reason}`;
-    return new AppError(code, message, {status, assetId, objectId: object?.id});
+    return new AppError(code, message, {status, assetId});
 }
 
 /** The error to show on a card, if any. Being offline needs no explaining, but a server that doesn't answer does. */

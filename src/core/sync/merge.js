@@ -87,7 +87,7 @@ export function mergeScenes(base, mine, other) {
 
     const scene = createScene([...other.values()]);
     try {
-        scene.apply(editsFor(changesBetween(other, merged)), {mend: true});
+        scene.apply(editsFor(changesBetween(other, merged)), {mend: true, known: true});
     } catch (error) {
         if (!(error instanceof AppError)) {
             throw error;

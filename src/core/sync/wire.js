@@ -17,7 +17,7 @@ export const SAVE_BODY_BYTES = 1.5 * LIMITS.sceneRecordBytes;
 export const PAST_ASSET_LIMIT = `Limit reached: a scene holds ${LIMITS.sceneAssetBytes / MB} MB of files`;
 
 /** Why a version was made, when not for plain edits. History always lists it and the version before it. */
-export const CAUSES = ['keepMine', 'merge', 'restore', 'session'];
+const CAUSES = ['keepMine', 'merge', 'restore', 'session'];
 
 // In `removed`, this and a name stand for one of the scene's own fields.
 const OWN_FIELD = `${SCENE}.`;
