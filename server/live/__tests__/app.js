@@ -20,13 +20,13 @@ async function startPhone(world, sceneId) {
     const settings = {get: async (key) => stored.get(key), set: async (key, value) => stored.set(key, value), remove: async (key) => stored.delete(key)};
     await device.sync.pull();
     return Object.assign(device, {
-        async host() {
+        async host(onError) {
             const live = livePorts(world.host, () => world.server.url);
             const ports = {...live, settings, api: {...world.host.must, session: live.api.session}};
             const hosting = await openHosting({...device, userId: world.host.id, ports});
             const {scene} = await device.library.open(sceneId);
             const wasLeftOpen = await hosting.isLeftOpen(sceneId);
-            return {...world.keep(await hosting.start(sceneId, scene)), hosting, ports, wasLeftOpen};
+            return {...world.keep(await hosting.start(sceneId, scene, onError)), hosting, ports, wasLeftOpen};
         },
         synced: () => waitFor(async () => (await device.library.summary(sceneId)).syncState === 'synced'),
     });
@@ -70,6 +70,40 @@ export const describeApp = (world) =>
             await waitFor(() => xOf(guest, 1) === 1);
             await phone.synced();
             expect([after.wasLeftOpen, after.code, xOf(after, 1), xOf(after, 2)]).toEqual([true, before.code, 1, 2]);
+        });
+
+        test('a host who was cut off until after the end keeps their work, also on what a guest removed', async () => {
+            const {scene, path, join} = await world.start();
+            const phone = await startPhone(world, scene.id);
+            const [host, guest] = [await phone.host(), await join(world.guests[0])];
+            host.ports.setOnline(false);
+            host.scene.apply([move(1, 1)]);
+            guest.scene.apply([removeRecord(numberedId(1)), move(2, 2)]);
+            await waitFor(guest.isSettled);
+            await world.host.must.delete(path);
+            host.ports.setOnline(true);
+            await waitFor(async () => (await scene.read()).objects.length === 2);
+            await phone.synced();
+            expect([xOf(host, 1), xOf(host, 2)]).toEqual([1, 2]);
+        });
+
+        test('what the host’s phone failed to store is stored with the next version, a second device’s save too', async () => {
+            const {scene, join} = await world.start();
+            const phone = await startPhone(world, scene.id);
+            const errors = [];
+            const [host, guest] = [await phone.host((error) => errors.push(error)), await join(world.guests[0])];
+            await phone.sync.flush(scene.id);
+            phone.beforeWrite = () => {
+                throw new Error('disk full');
+            };
+            guest.scene.apply([move(1, 1)]);
+            await waitFor(() => errors.length > 0);
+            phone.beforeWrite = null;
+            await scene.save({objects: [cube(3, {position: [3, 0, 0]})]});
+            guest.scene.apply([move(2, 2)]);
+            await waitFor(() => xOf(host, 2) === 2);
+            await phone.sync.flush(scene.id);
+            expect((await phone.store.entries(scene.id)).flatMap(({record}) => record.position?.[0] ?? []).sort()).toEqual([1, 2, 3]);
         });
 
         test('an own drag isn’t disturbed, and undo takes back only one’s own changes', async () => {

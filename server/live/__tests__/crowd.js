@@ -24,7 +24,7 @@ function randomEdits(scene, random) {
 }
 
 export const describeCrowd = (world) =>
-    test(`eight clients on two processes end equal to the stored scene, through drops, restarts and wrong clocks (seed ${SEED})`, async () => {
+    test(`eight clients on two processes end equal to the stored scene, through drops, restarts, database cuts and wrong clocks (seed ${SEED})`, async () => {
         const random = createRandom(SEED);
         const {scene, join} = await world.start({objects: [1, 2, 3, 4, 5, 6].map((number) => cube(number))});
         const clients = await Promise.all(
@@ -66,7 +66,9 @@ export const describeCrowd = (world) =>
         await editAtRandom();
         await Promise.all([world.sibling.stop(), editAtRandom()]);
         world.sibling = await world.server.startSibling();
-        await editAtRandom();
+        const cutDatabase = () =>
+            world.server.sql('SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND pid <> pg_backend_pid()');
+        await Promise.all([cutDatabase(), editAtRandom()]);
 
         await waitFor(() => clients.every((client) => client.getState().status === 'live' && client.isSettled()));
         const stored = await scene.read();

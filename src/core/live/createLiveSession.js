@@ -154,6 +154,7 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
         send: link.send,
         attend: presence.attend,
         unsent: replica.unsent,
+        unsentMakings: replica.unsentMakings,
         isSettled: () => replica.pending().length === 0,
 
         /** Connects, at first or once lost. Rejects with the reason when that fails. */

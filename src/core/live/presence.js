@@ -5,7 +5,7 @@ import {createPacer} from './pacer.js';
 import {PREVIEW_BYTES} from './wire.js';
 
 const POSE_FIELDS = ['position', 'rotation', 'scale'];
-const GESTURE_BYTES_PER_MS = 200;
+export const GESTURE_BYTES_PER_MS = 200;
 
 const objectIdsOf = (edits) => [...new Set(edits.map((edit) => edit.record?.objectId ?? targetOf(edit)))].slice(0, LIMITS.sceneObjects);
 
@@ -15,6 +15,9 @@ function presenceOf(gesture, attention) {
     }
     return gesture.some(({field}) => POSE_FIELDS.includes(field)) ? {doing: 'moving', objectIds: objectIdsOf(gesture)} : attention;
 }
+
+// Each person's preview is checked by itself, so none may alter what another's was checked against.
+const isGesture = ({type, field, record}, stored) => (type === 'add' ? !stored || stored.kind === record.kind : type === 'edit' && stored && field !== 'kind');
 
 /** Tells the others of this user's gestures in progress and of what they hold, and shows theirs. None of it is stored. */
 export function createPresence({scene, link}) {
@@ -76,7 +79,7 @@ export function createPresence({scene, link}) {
             shown[edits.length > 0 ? 'add' : 'delete'](by);
             try {
                 scene.preview(
-                    edits.filter((edit) => !inHand.has(targetOf(edit))),
+                    edits.filter((edit) => !inHand.has(targetOf(edit)) && isGesture(edit, scene.stored(targetOf(edit)))),
                     by,
                 );
             } catch {

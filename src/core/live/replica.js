@@ -85,6 +85,17 @@ export function createReplica(scene, serverEntries) {
             pending = pending.filter(({id}) => id !== changeId);
             return show();
         },
+        /** The entries of the objects and strokes that the server doesn't have, with those strokes' sketches. Objects with files are left out: those may be the host's. */
+        unsentMakings() {
+            const added = differences(apart, confirmed, scene).filter(({before, after}) => after && !before);
+            const sketchIds = added.filter(({collection}) => collection === 'strokes').map(({after}) => after.objectId);
+            const entries = [...new Set([...sketchIds, ...added.map(({id}) => id)])].map((id) => ({
+                collection: scene.collectionOf(id),
+                record: scene.stored(id),
+            }));
+            const objects = byId(entries.filter(({collection, record}) => collection === 'objects' && !record.assetId));
+            return entries.filter(({record}) => objects.has(record.id) || objects.has(record.objectId));
+        },
         /** What the server doesn't have, in words: `{lines, more}`. */
         unsent: () => outlineChanges(differences(apart, confirmed, scene), (id) => scene.stored(id) ?? confirmed.stored(id)),
     };

@@ -8,6 +8,8 @@ const GLIDE_STEPS = 3;
 
 const isCallForAll = ({type}) => type === 'ask' || type === 'welcome';
 
+const hasObject = (play, id) => play.scene.collectionOf(id) === 'objects';
+
 const rounded = (vector) => vector.toArray().map((value) => Math.round(value * 1e4) / 1e4);
 
 /** Shows the host's running `play` to the others and takes their inputs, until the returned function is called. */
@@ -23,7 +25,13 @@ export function leadPlay(session, play, round) {
         due = {records: new Set(), poses: new Map(), state: {}};
         const edits = editsFor([...records].map((id) => ({id, collection: play.scene.collectionOf(id), after: play.scene.stored(id)})));
         const poseRow = ([id, jump]) => [id, rounded(play.poses.local(id).position), rounded(play.poses.local(id).rotation), jump];
-        return session.send({type: 'play', round, edits, poses: [...poses].filter(([id]) => play.scene.stored(id)).map(poseRow), state}, FRAME_BYTES / 2);
+        // JSON has no NaN, and the server would drop the host for the null in its place.
+        const isSound = (row) => [...row[1], ...row[2]].every(Number.isFinite);
+        const rows = [...poses]
+            .filter(([id]) => hasObject(play, id))
+            .map(poseRow)
+            .filter(isSound);
+        return session.send({type: 'play', round, edits, poses: rows, state}, FRAME_BYTES / 2);
     });
 
     // A frame is sent once the step that asked for it is over.
@@ -97,7 +105,7 @@ function createFollower(session, round, play) {
 
     function place(id, pose) {
         glides.delete(id);
-        return play.scene.stored(id) && play.poses.set(id, pose, {jump: true});
+        return hasObject(play, id) && play.poses.set(id, pose, {jump: true});
     }
 
     function show({edits = [], poses = [], state = {}}) {
@@ -124,7 +132,7 @@ function createFollower(session, round, play) {
     }
 
     function glide(target, id) {
-        if (play.scene.stored(id)) {
+        if (hasObject(play, id)) {
             const {position, rotation} = play.poses.local(id);
             const share = 1 / target.steps;
             play.poses.set(id, {position: position.clone().lerp(target.pose.position, share), rotation: rotation.clone().slerp(target.pose.rotation, share)});

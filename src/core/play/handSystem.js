@@ -13,7 +13,10 @@ export function touchableBody(scene, id) {
     return physics?.body === 'dynamic' && physics.touch !== 'none' ? {id: owner.id, touch: physics.touch} : null;
 }
 
-const vectorOf = (values) => (Array.isArray(values) && values.length === 3 && values.every(Number.isFinite) ? new Vector3(...values) : null);
+// The length of a larger vector would overflow.
+const isSound = (value) => Number.isFinite(value) && Math.abs(value) < 1e9;
+
+const vectorOf = (values) => (Array.isArray(values) && values.length === 3 && values.every(isSound) ? new Vector3(...values) : null);
 
 /**
  * The players' hands. Inputs: `hold {objectId, position}` (where its origin should go), `release {objectId}` and

@@ -59,6 +59,11 @@ function Running({session}) {
             {!participants.some(({role}) => role === 'host') && <Notice {...HOST_AWAY} />}
             <Section title="Participants" note={`${participants.length} of ${LIMITS.sessionSeats}`} gap={4}>
                 <Participants session={session} />
+                {isHost && participants.length === 1 && (
+                    <Text variant="label" weight={400} tone="textMuted">
+                        Share the code. Guests enter it under Join a session in their Library.
+                    </Text>
+                )}
             </Section>
             {isHost ? (
                 <Button variant="danger" label="End session" onPress={() => end(session)} />

@@ -1,16 +1,13 @@
 import {useEffect, useRef, useState} from 'react';
-import UsersRound from 'lucide-react-native/icons/users-round';
 import {createLiveSession} from 'core/live/createLiveSession';
-import {unsentWords} from 'core/live/wording';
-import {Button, EmptyState, Screen} from 'app/components';
 import {Editor} from 'app/editor/Editor';
 import {useLiveState} from 'app/editor/live/useLive';
 import {useServices} from 'app/providers/ServicesProvider';
+import {EndedScreen} from './EndedScreen';
 import {JoinScreen} from './JoinScreen';
 
 function GuestEditor({session, onBack, onNavigate}) {
     const {assets} = useServices();
-    const error = useLiveState(session, 'error');
     const isOver = useLiveState(session, 'status') === 'over';
 
     function attach({store}) {
@@ -19,16 +16,7 @@ function GuestEditor({session, onBack, onNavigate}) {
     }
 
     if (isOver) {
-        return (
-            <Screen scroll title="Multiplayer" onBack={onBack}>
-                <EmptyState
-                    icon={UsersRound}
-                    title={error?.message}
-                    message={unsentWords(session.unsent()) || 'What you made together stays in the host’s scene.'}>
-                    <Button label="Done" onPress={() => onBack()} />
-                </EmptyState>
-            </Screen>
-        );
+        return <EndedScreen session={session} onBack={onBack} />;
     }
     const loader = assets.loaderFor({type: 'session', code: session.code});
     return <Editor scene={session.scene} loader={loader} onReady={attach} onBack={() => onBack()} onNavigate={onNavigate} />;

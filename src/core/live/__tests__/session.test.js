@@ -1,12 +1,13 @@
 import {numberedId} from '../../../../test/support/ids.js';
 import {cube, sketch, stroke} from '../../../../test/support/sceneParts.js';
 import {AppError} from '../../errors.js';
-import {addRecord, setField} from '../../scene/index.js';
+import {createPlay} from '../../play/createPlay.js';
+import {addRecord, removeRecord, setField} from '../../scene/index.js';
 import {createSignal} from '../../signal.js';
 import {openSketchpad} from '../../sketch/drawing/sketchpad.js';
 import {codeField, invitationTo} from '../codes.js';
 import {createLiveSession} from '../createLiveSession.js';
-import {endSharedPlay} from '../sharedPlay.js';
+import {endSharedPlay, followPlay} from '../sharedPlay.js';
 import {newsOf, unsentWords} from '../wording.js';
 
 const moveTo = (x) => setField(numberedId(1), 'position', [x, 0, 0]);
@@ -104,6 +105,28 @@ test('strokes drawn while cut off bring back the sketch that someone removed mea
     const sent = guest.socket().sent.flatMap(({type, edits}) => (type === 'change' ? edits : []));
     expect(sent.map(({record}) => record.id)).toEqual([2, 3, 4].map(numberedId));
     expect([guest.scene.count('objects'), guest.scene.count('strokes')]).toEqual([1, 2]);
+});
+
+test('what a guest couldn’t send makes a scene without the host’s work', async () => {
+    const guest = await joinByHand();
+    guest.say(addRecord('objects', sketch(2)), addRecord('strokes', stroke(3, 2)), {type: 'saved', version: 2, changes: {}});
+    guest.scene.apply([moveTo(1), addRecord('strokes', stroke(4, 2)), addRecord('objects', cube(5))]);
+    guest.network.emit(false);
+    guest.scene.apply([addRecord('objects', cube(6, {assetId: numberedId(7)}))]);
+    expect(guest.unsentMakings().map(({record}) => record.id)).toEqual([2, 4, 5].map(numberedId));
+});
+
+test('relayed events that name the wrong things change nothing', async () => {
+    const guest = await joinByHand();
+    const play = createPlay(guest.scene, {systems: followPlay(guest, 'first')});
+    play.start();
+    guest.say(
+        {type: 'preview', by: 'bo', edits: [setField(numberedId(1), 'kind', 'sketch')]},
+        {type: 'preview', by: 'cy', edits: [removeRecord(numberedId(1))]},
+        {type: 'play', round: 'first', poses: [true, false].map((jump) => ['scene', [0, 0, 0], [0, 0, 0, 1], jump])},
+    );
+    play.advance(0.1);
+    expect(guest.scene.get(numberedId(1)).kind).toBe('shape');
 });
 
 test('a refusal that the socket lost is told on the way back in', async () => {

@@ -106,6 +106,7 @@ describe('hands', () => {
             ['flick', {type: 'hold', position: [-3, 1, 0]}],
             ['flick', {type: 'flick', velocity: [NaN, 0, 0]}],
             ['grab', {type: 'hold', position: 'up'}],
+            ['grab', {type: 'hold', position: [1e308, 0, 0]}],
         ].forEach(([touch, input]) => {
             const {play, run, at} = startGame(withTouch(touch));
             play.input({...input, objectId: id(1)});
