@@ -35,9 +35,15 @@ export function interpret(source) {
 export const box = (number, fields) => shape(number, 'cube', [2 * (number - 1), 0.5, 0], [1, 1, 1], {name: `Box ${number}`, ...fields});
 
 /** A started game in which object 1 has the first source, object 2 the second, and so on. They are boxes unless `objects` are given. */
-export function startScripts(sources, {now = tickingClock(), objects = sources.map((_source, index) => box(index + 1)), more = [], ...contents} = {}) {
+export function startScripts(
+    sources,
+    {now = tickingClock(), objects = sources.map((_source, index) => box(index + 1)), more = [], playOptions, ...contents} = {},
+) {
     const scripts = sources.map((source, index) => ({collection: 'scripts', record: {id: numberedId(1001 + index), objectId: numberedId(index + 1), source}}));
-    const game = startGame({objects, more: [...scripts, ...more], ...contents}, {systems: {...PLAY_SYSTEMS, scripts: (play) => createScriptSystem(play, now)}});
+    const game = startGame(
+        {objects, more: [...scripts, ...more], ...contents},
+        {...playOptions, systems: {...PLAY_SYSTEMS, scripts: (play) => createScriptSystem(play, now)}},
+    );
     const {log, failures} = game.play.systems.scripts;
     return {
         ...game,

@@ -10,6 +10,7 @@ const HOLDS = /Holds more than 8 MB/;
 const LONG = `const text = 'a'.repeat(99999), sought = 'a'.repeat(50000) + 'b';`;
 const NESTED = 'let tree = []; for (let i = 0; i < 60; i++) tree = [tree, tree];';
 const either = (...patterns) => new RegExp(patterns.map(({source}) => source).join('|'));
+const names = (after) => Array.from({length: 9000}, (_item, index) => `n${index}${after}`).join('');
 const everyFrame = (code, before = '') => `${before} on('frame', () => { ${code} });`;
 
 /** Scripts that must be stopped: `[source, what its lastError says]`, by name. */
@@ -56,6 +57,9 @@ export const RUNAWAYS = {
     'nested arrays, thrown': [`${NESTED} console.log(tree); throw tree;`, /Threw \[\[\[/],
     'deep JSON': [`JSON.parse('['.repeat(50000) + ']'.repeat(50000));`, either(TOO_DEEP, /not valid JSON/)],
     'deep code': ['('.repeat(30000) + ')'.repeat(30000), /nested too deeply/],
+    'deep blocks': ['{'.repeat(3000) + 'a;'.repeat(29000) + '}'.repeat(3000), /nested too deeply/],
+    'a chain of labels': [`${names(':')};`, /nested too deeply/],
+    'thousands of variables': [`let ${names(',')}last;`, /at most 1,000 names/],
     'a long sum': [`1${'+1'.repeat(500)}`, /nested too deeply/],
     'an array that grows each frame': [everyFrame('kept.push(Array(20000).fill(0));', 'const kept = [];'), HOLDS],
     'text that closures keep': [everyFrame('const last = kept, big = text + scene.step; kept = () => [last, big];', `${LONG} let kept;`), HOLDS],

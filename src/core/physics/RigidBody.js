@@ -86,11 +86,9 @@ export class RigidBody extends Body {
 
     /** A static body that starts to move has no pairs with other still ones yet, and balls have taken it to be fixed. */
     unfix() {
-        if (this.motion.isFixed) {
-            this.motion.isFixed = false;
-            this.wasPlaced = true;
-            this.colliders.forEach((collider) => (collider.hasNewBounds = true));
-        }
+        this.motion.isFixed = false;
+        this.wasPlaced = true;
+        this.colliders.forEach((collider) => (collider.hasNewBounds = true));
     }
 
     isTooFast() {

@@ -19,7 +19,6 @@ export function driveTo(body, pose, seconds) {
     centre.vsub(body.position, velocity);
     velocity.scale(1 / seconds, velocity);
     body.type = Body.KINEMATIC;
-    body.unfix();
     body.wakeUp();
     if (body.isTooFast()) {
         body.place(pose);

@@ -1,6 +1,7 @@
 import {Body, Vec3} from 'cannon-es';
 import {FLOOR} from '../play/rules/targets.js';
 import {ancestorsOf} from '../scene/objects.js';
+import {STEP_SECONDS} from './world.js';
 
 // Cosines of the lean at which a body has fallen over (45°), and stands again (15°).
 const FALLEN = 0.707;
@@ -26,6 +27,8 @@ export function createHappenings(play, hearsHits) {
     const idOf = (body) => notes.get(body)?.id ?? FLOOR;
     const hasMoved = (body) => notes.has(body) && body.position.distanceTo(notes.get(body).start) > SETTLING.metres;
     const isNew = (body) => notes.has(body) && play.time - notes.get(body).placedAt < SETTLING.seconds;
+    // A static body has no contacts with other still ones until it first moves, and then finds all that it stood against.
+    const hasJustSetOff = (body) => notes.has(body) && play.time - notes.get(body).setOffAt < 1.5 * STEP_SECONDS;
     const carries = (body, other) => ancestorsOf(play.scene, idOf(other)).includes(idOf(body));
 
     function onCollide({target, body: other}) {
@@ -34,7 +37,8 @@ export function createHappenings(play, hearsHits) {
             return;
         }
         const isSettling = (isNew(target) || isNew(other)) && !hasMoved(target) && !hasMoved(other);
-        if (isSettling || carries(target, other) || carries(other, target)) {
+        const stoodTogether = !target.isTrigger && target.mass + other.mass === 0 && (hasJustSetOff(target) || hasJustSetOff(other));
+        if (isSettling || stoodTogether || carries(target, other) || carries(other, target)) {
             return;
         }
         play.emit(
@@ -50,10 +54,14 @@ export function createHappenings(play, hearsHits) {
 
     return {
         notePlaced,
+        noteSetOff(body) {
+            notePlaced(body);
+            notes.get(body).setOffAt = play.time;
+        },
         /** Starts watching a new body. `rotation` is how its author stood it. */
         watch(id, body, {x, y, z, w}) {
             const up = body.quaternion.clone().set(-x, -y, -z, w).vmult(UP);
-            notes.set(body, {id, up, start: body.position.clone(), placedAt: 0, isDown: false});
+            notes.set(body, {id, up, start: body.position.clone(), placedAt: 0, setOffAt: -Infinity, isDown: false});
             notePlaced(body);
             if (hearsHits || body.isTrigger) {
                 body.addEventListener(Body.COLLIDE_EVENT_NAME, onCollide);

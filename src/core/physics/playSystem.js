@@ -88,8 +88,11 @@ export function createPhysicsSystem(play) {
         for (let i = id === writing ? 1 : 0; i < family.length; i++) {
             const member = family[i];
             const body = bodies.get(member);
-            if (body && jump) {
+            if (body?.motion.isFixed) {
                 body.unfix();
+                happenings.noteSetOff(body);
+            }
+            if (body && jump) {
                 body.place(poses.world(member));
                 halt(body);
                 happenings.notePlaced(body);
@@ -148,8 +151,13 @@ export function createPhysicsSystem(play) {
         start() {
             scene.subscribe(onSceneChange);
             if (isUsed) {
-                scene.all('objects').forEach(({id}) => build(id));
+                scene.all('objects').forEach(({id}) => unbuilt.add(id));
                 poses.onChange(onMove);
+            }
+        },
+        *prepare() {
+            for (const id of unbuilt) {
+                yield build(id);
             }
         },
         step(seconds) {

@@ -10,6 +10,7 @@ import {PLAY_SYSTEMS} from './systems.js';
 // Past either of these a frame stops catching up, so an overloaded scene runs slowly and touches still get through.
 const FRAME_BUDGET_MS = 25;
 const LONGEST_FRAME_SECONDS = 0.25;
+const PREPARING_BUDGET_MS = 100;
 
 const CUT_OFF = 'Some rules keep setting each other off, so they were cut short.';
 
@@ -17,6 +18,7 @@ const CUT_OFF = 'Some rules keep setting each other off, so they were cut short.
  * A part of Play, made by a function of the play. Every member is optional, and it may have more of its own.
  * @typedef {object} PlaySystem
  * @property {() => void} start
+ * @property {() => Iterator} prepare long work, in pieces; no time passes and no event is heard until it is done
  * @property {(seconds: number) => void} step always a sixtieth of a second
  * @property {(event: {type: string}) => void} event hears every event and every input
  * @property {() => boolean} isBusy whether it needs steps; when no system does, Play rests until the next input
@@ -41,6 +43,21 @@ export function createPlay(stored, {meshesOf = () => [], systems = PLAY_SYSTEMS,
     });
     let steps = 0;
     let owed = 0;
+    let preparing = [];
+
+    const flushIfReady = () => preparing.length === 0 && events.flush();
+
+    function prepare() {
+        const deadline = now() + PREPARING_BUDGET_MS;
+        while (preparing.length > 0) {
+            if (preparing[0].next().done) {
+                preparing.shift();
+            } else if (now() > deadline) {
+                break;
+            }
+        }
+        flushIfReady();
+    }
 
     function step() {
         steps += 1;
@@ -64,6 +81,8 @@ export function createPlay(stored, {meshesOf = () => [], systems = PLAY_SYSTEMS,
         systems: {},
         /** Seconds played. */
         time: 0,
+        /** The real clock, in milliseconds. */
+        now,
 
         /** Tells every system that something happened, once the present event or step is over. */
         emit: events.add,
@@ -75,7 +94,7 @@ export function createPlay(stored, {meshesOf = () => [], systems = PLAY_SYSTEMS,
         /** What the player does, as plain JSON: `tap`, `hold`, `release`, `flick`, or a system's own type. */
         input(event) {
             events.add(event);
-            events.flush();
+            flushIfReady();
             woken.emit();
         },
         /** Tells the player that rules ran away and were cut short. */
@@ -83,10 +102,16 @@ export function createPlay(stored, {meshesOf = () => [], systems = PLAY_SYSTEMS,
 
         start() {
             running.forEach((system) => system.start?.());
-            play.input({type: 'start'});
+            preparing = running.flatMap((system) => system.prepare?.() ?? []);
+            events.add({type: 'start'});
+            prepare();
+            woken.emit();
         },
         /** Runs the whole steps that fit in the time since the last frame. */
         advance(seconds) {
+            if (preparing.length > 0) {
+                return prepare();
+            }
             const deadline = now() + FRAME_BUDGET_MS;
             owed += isPlaying() ? Math.min(seconds, LONGEST_FRAME_SECONDS) / STEP_SECONDS : 0;
             // The allowance keeps four frames at 120 Hz from adding up to just under two steps.

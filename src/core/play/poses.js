@@ -45,6 +45,16 @@ export function createPoses(scene) {
         return pose;
     }
 
+    function toLocal(id, pose) {
+        const {parentId} = entryOf(id);
+        if (!parentId) {
+            return pose;
+        }
+        const {position, rotation} = world(parentId);
+        position.subVectors(pose.position, position).applyQuaternion(rotation.invert());
+        return {position, rotation: rotation.multiply(pose.rotation)};
+    }
+
     function set(id, pose, options) {
         const entry = entryOf(id);
         const jump = options?.jump ?? false;
@@ -81,15 +91,9 @@ export function createPoses(scene) {
         isUnderWay: (id) => entryOf(id).lastMove >= steps - 1 && entryOf(id).firstMove < steps,
         /** Moves an object, relative to its parent. With `jump` it doesn't pass through the space between. */
         set,
-        setWorld(id, pose, options) {
-            const {parentId} = entryOf(id);
-            if (!parentId) {
-                return set(id, pose, options);
-            }
-            const {position, rotation} = world(parentId);
-            position.subVectors(pose.position, position).applyQuaternion(rotation.invert());
-            set(id, {position, rotation: rotation.multiply(pose.rotation)}, options);
-        },
+        /** A pose in the world, as the object's parent sees it. */
+        toLocal,
+        setWorld: (id, pose, options) => set(id, toLocal(id, pose), options),
         /** Hears `{id, jump}` for each move. */
         onChange: changed.on,
         beginStep: () => steps++,

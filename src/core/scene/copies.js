@@ -17,18 +17,23 @@ function relink(value, newIds) {
     return newIds.get(value) ?? value;
 }
 
+/** `[id, copy]` for some objects and all that is attached to or owned by them. The copies have new ids, and link to each other. */
+export function copyRecords(scene, ids, newId) {
+    const newIds = new Map(ids.flatMap((id) => familyOf(scene, id)).map((id) => [id, newId()]));
+    return Array.from(newIds.keys(), (id) => [id, relink(scene.stored(id), newIds)]);
+}
+
 /**
  * Edits that copy objects, with all that is attached to or owned by them, and the copies' ids. The copies are turned about
  * the world's origin by `turn`, and then moved by `offset`.
  */
 export function duplicateObjects(scene, ids, {newId, offset, turn = new Quaternion()}) {
     const roots = topmost(scene, ids);
-    const newIds = new Map(roots.flatMap((id) => familyOf(scene, id)).map((id) => [id, newId()]));
+    const copies = new Map(copyRecords(scene, roots, newId));
     const isRoot = new Set(roots);
     const names = namesIn(scene);
     let order = scene.all('objects').pop()?.order;
-    const edits = [...newIds.keys()].map((id) => {
-        const copy = relink(scene.stored(id), newIds);
+    const edits = [...copies].map(([id, copy]) => {
         if (isRoot.has(id)) {
             const pose = worldPose(scene, id);
             pose.position.applyQuaternion(turn).add(offset);
@@ -40,7 +45,7 @@ export function duplicateObjects(scene, ids, {newId, offset, turn = new Quaterni
         }
         return addRecord(scene.collectionOf(id), copy);
     });
-    return {edits, ids: roots.map((id) => newIds.get(id))};
+    return {edits, ids: roots.map((id) => copies.get(id).id)};
 }
 
 /** The `turn` and `offset` that lead from one object to another. Given to duplicateObjects, they carry a row or an arc on. */

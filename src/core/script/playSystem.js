@@ -5,7 +5,7 @@ import {relayEvent} from './play/events.js';
 import {createLog} from './play/log.js';
 import {createRoster} from './play/roster.js';
 
-const {sceneFrameMs, rebuildMs, signalsAFrame} = SCRIPT_LIMITS;
+const {sceneFrameMs, layoutMs, rebuildMs, signalsAFrame} = SCRIPT_LIMITS;
 const SPARE_MS_A_FRAME = 10;
 
 /**
@@ -15,8 +15,8 @@ const SPARE_MS_A_FRAME = 10;
 export function createScriptSystem(play, now = readClock) {
     const log = createLog();
     const cast = createCast(play);
-    const world = {play, cast, log, now, post, spareMs: rebuildMs, signals: 0};
-    const {instances, inOrder, failures, enlist, dismiss, giveTurn} = createRoster(world);
+    const world = {play, cast, log, now, post, spareMs: layoutMs, signals: 0};
+    const {instances, inOrder, failures, enlist, dismiss, compileAll, giveTurn} = createRoster(world);
     const warned = new WeakSet();
     let round = [];
     let turn = 0;
@@ -68,6 +68,7 @@ export function createScriptSystem(play, now = readClock) {
     return {
         log,
         failures,
+        prepare: compileAll,
         event: (event) => (event.type === 'start' ? runRound() : instances.size > 0 && relayEvent(world, event)),
         step() {
             world.spareMs = Math.min(rebuildMs, world.spareMs + SPARE_MS_A_FRAME);

@@ -143,6 +143,15 @@ describe('bad rules', () => {
         expect(at(1).y).toBeCloseTo(0.25, 2);
     });
 
+    test('rules that take too long go on in later frames, in order', () => {
+        let clock = 0;
+        const rules = [...Array(30).fill({when: {type: 'start'}, actions: Array(20).fill(ADD_ONE)}), {when: {type: 'start'}, actions: [{type: 'end'}]}];
+        const {play, run, score} = startGame({rules}, {now: () => clock++});
+        expect([score() < 60, play.needsFrames()]).toEqual([true, true]);
+        run(1);
+        expect([score(), play.state.get().status]).toEqual([600, 'ended']);
+    });
+
     test('what was deleted or is unknown is skipped, and the rest of the rule runs', () => {
         const actions = [{type: 'push', objectIds: [id(77), 'this']}, {type: 'confetti'}, {type: 'constructor'}, {...ADD_ONE, counterId: 'gone'}, ADD_ONE];
         const {play} = startGame({rules: [{when: {type: 'start'}, actions}, scoring({type: 'shake'})]});

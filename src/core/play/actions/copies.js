@@ -1,7 +1,7 @@
-import {Vector3} from 'three';
-import {duplicateObjects} from '../../scene/copies.js';
+import {POSE_RANGES} from '../../fields.js';
+import {copyRecords} from '../../scene/copies.js';
+import {addRecord} from '../../scene/edits.js';
 import {deleteObjects, topmost} from '../../scene/objects.js';
-import {worldPose} from '../../scene/poses.js';
 import {presentObjects} from '../rules/targets.js';
 
 const idsMade = new WeakMap();
@@ -12,24 +12,26 @@ function nextId(play) {
     return `ffffffff-ffff-4fff-8fff-${String(idsMade.get(play)).padStart(12, '0')}`;
 }
 
-/** In the order in which duplicateObjects copies them. */
-const recordsOf = (scene, id) => [id, ...scene.heldIds(id).flatMap((held) => recordsOf(scene, held))];
-
 function spawnOne(play, id, position) {
     const {scene, originals} = play;
-    const at = position ? new Vector3(...position) : play.poses.world(id).position;
-    const sources = recordsOf(scene, id);
-    const {edits, ids} = duplicateObjects(scene, [id], {newId: () => nextId(play), offset: at.sub(worldPose(scene, id).position)});
+    const copies = copyRecords(scene, [id], () => nextId(play));
+    const edits = copies.map(([source, copy]) => addRecord(scene.collectionOf(source), copy));
+    const root = edits[0].record;
+    const pose = play.poses.world(id);
+    if (position) {
+        pose.position.fromArray(position);
+    }
+    root.position = play.poses.toLocal(id, pose).position.clampScalar(POSE_RANGES.position.min, POSE_RANGES.position.max).toArray();
     // A hidden object can serve as the pattern for copies that show.
-    delete edits[0].record.hidden;
-    edits.forEach(({record}, index) => originals.set(record.id, originals.get(sources[index]) ?? sources[index]));
+    delete root.hidden;
+    copies.forEach(([source, copy]) => originals.set(copy.id, originals.get(source) ?? source));
     try {
         scene.apply(edits, {source: 'play'});
     } finally {
         edits.forEach(({record}) => scene.get(record.id) ?? originals.delete(record.id));
     }
     edits.forEach(({record}) => scene.get(record.id).motion?.autoplay && play.systems.motion.begin(record.id));
-    return ids[0];
+    return root.id;
 }
 
 export const copyActions = {

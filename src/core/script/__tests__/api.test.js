@@ -20,6 +20,51 @@ test('a script reads and sets a pose, and the stored scene stays as it was', () 
     expect(game.stored.get(numberedId(1))).toMatchObject({position: [0, 0.5, 0], scale: [1, 1, 1]});
 });
 
+test('one axis can be set by itself, and a reading that was kept stays as it was', () => {
+    const game = startScripts([
+        `const start = self.position;
+        self.position.y += 1; self.position.x--; self.scale.z = 3; scene.find('Box 1').velocity['x'] = 2;
+        console.log(start, self.position, self.scale, self.velocity);`,
+    ]);
+    expect(game.printed()).toEqual(['{x: 0, y: 0.5, z: 0} {x: -1, y: 1.5, z: 0} {x: 1, y: 1, z: 3} {x: 2, y: 0, z: 0}']);
+});
+
+test.each(['x', 'y', 'z'])('adding to rotation.%s in every frame turns all the way round', (axis) => {
+    const game = startScripts([`on('frame', () => { self.rotation.${axis} += 4; });`]);
+    game.run(1);
+    expect(game.play.poses.world(numberedId(1)).rotation).toMatchObject({[axis]: expect.closeTo(Math.sqrt(0.75)), w: expect.closeTo(-0.5)});
+});
+
+test('a colour may be written as CSS or three would', () => {
+    const game = startScripts([
+        `console.log(...[' Gold', '#F00', 0xff, 'rgb(254.9, 128, 0)', 'hsl(480 100% 25%)'].map((color) => ((self.color = color), self.color)));`,
+    ]);
+    expect(game.printed()).toEqual(['#ffd700 #F00 #0000ff #ff8000 #008000']);
+});
+
+test('an ordinary object that a script moves in every frame pushes bodies and enters zones', () => {
+    const game = startScripts([`on('frame', () => { self.x += 0.05; }); on('hit', console.log); on('enter', console.log);`], {
+        objects: [box(1), box(2, {physics: {zone: true}}), box(3, {physics: {body: 'dynamic', bounciness: 0}})],
+    });
+    game.run(2);
+    expect(game.printed()).toEqual(['<Box 2>', '<Box 3>']);
+    expect(game.at(3).x).toBeGreaterThan(6.9);
+});
+
+test('a gliding object that is put back to the far side glides on, and hits nothing on the way', () => {
+    const game = startScripts([`self.velocity = {x: -1}; after(0.5, () => { self.x = 9; });`], {
+        objects: [box(1, {physics: {body: 'kinematic'}}), box(2, DYNAMIC)],
+    });
+    game.run(1.5);
+    expect([game.at(1).x, game.at(2).x]).toEqual([expect.closeTo(8), expect.closeTo(2)]);
+});
+
+test('a dynamic body that is turned in every frame still falls', () => {
+    const game = startScripts([`on('frame', () => self.turn(0, 1, 0));`], {objects: [box(1, {...DYNAMIC, position: [0, 3, 0]})]});
+    game.run(2);
+    expect(game.at(1).y).toBeCloseTo(0.5);
+});
+
 test('frames and timers follow the time played, and Play rests once they are cancelled', () => {
     const game = startScripts([
         `let total = 0, ticks = 0;
@@ -95,7 +140,9 @@ test.each([
     ['self.velocity = 5', 'velocity needs {x, y, z}, not 5'],
     ['self.velocity = [1e9, 0, 0]', 'velocity.x needs a number from -200 to 200, not 1000000000'],
     ['self.move(1)', 'move(x, y, z) needs a number, not undefined'],
-    ['self.position.y = 1', 'Can’t change "y": it is only a reading. Set position itself, as in self.position = {y: 1}'],
+    ['const kept = {position: self.position}; kept.position.y = 1', 'Can’t change "y": it is only a reading. Set position itself, as in self.position.y = 1'],
+    ['self.position.up = 1', 'Can’t change "up": position has only x, y and z'],
+    ['self.position.y = undefined', 'position.y needs a number, not undefined'],
     ['self.colour = "red"', 'Can’t change "colour": a scene object has no such property'],
     ['self.color = "reddish"', 'color needs a colour such as "gold" or "#0B6E69", not "reddish"'],
     ['self.text = "a"', 'Box 1 isn’t a text object'],

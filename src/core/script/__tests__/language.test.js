@@ -39,7 +39,7 @@ const PROGRAMS = {
         print(JSON.stringify({a: [], b: {toJSON: () => 1}, c() {}, d: [() => 1]}, null, '\\t')); print(JSON.stringify({a: 1, b: 2}, ['b']));
         print(JSON.parse('{"a": [1, 2]}', (k, v) => (typeof v === 'number' ? v * 2 : v)).a); print({valueOf: () => 2} * 3 + 2 ** 3); print(Math.hypot(3, 4));
         print([Math.hypot(6, 6, 7), (1234.5).toExponential(2), 'planet'.substr(1, 3), 'planet'.substr(-2), 'planet'.substr(2, -1)]);
-        print(['b', 'A', 'a', 'C'].sort((x, y) => x.localeCompare(y)));`,
+        print([(-1234567.8917).toLocaleString('en'), [1, 2, 3].toSpliced(1, 1, 5)]); print(['b', 'A', 'a', 'C'].sort((x, y) => x.localeCompare(y)));`,
 };
 
 test.each(Object.keys(PROGRAMS))('%s works as in Node', (name) => {
@@ -80,10 +80,15 @@ test.each([
     ['const o = {};\nprint(1,\no.a.b);', 'Line 3: Can’t read "b" of undefined'],
     ['const f = () => {\n  missing();\n};\nf();', 'Line 2: missing is not defined'],
     ['const o = {};\n[1]\n  .map((x) => x)\n  .shuffle();', 'Line 4: [1] .map((x) => x) .shuffle is not a function'],
+    ['\nmath.random();', 'Line 2: math is not defined. Did you mean Math?'],
     ['try {\n  throw new Error("Mine");\n} finally {\n  1;\n}', 'Line 2: Mine'],
     ['\r\nthrow "a\\0\\ud800";', 'Line 2: Threw a  '],
 ])('%j fails with its line', (source, words) => {
     expect(interpret(source)).toEqual([words]);
+});
+
+test('a script may return early', () => {
+    expect(interpret('print(1); if (true) return; print(2);')).toEqual(['1']);
 });
 
 test('the size limit counts bytes', () => {

@@ -91,6 +91,15 @@ test.each(['return', 'throw 0'])('long code is interrupted on its way out of a r
     expect(() => metered(now, 50, () => program.run([createFunction('', () => (time = 51))]))).toThrow(Halt);
 });
 
+test('long scripts are read over several frames, and no time passes and no tap is lost before they start', () => {
+    const source = `on('tap', () => scene.addToCounter('Score', 1)); ${'1 + 1;\n'.repeat(5000)}`;
+    const game = startScripts([source, source], {playOptions: {now: tickingClock(5)}});
+    game.tap(2);
+    expect([game.play.time, game.score(), game.play.needsFrames()]).toEqual([0, 0, true]);
+    game.run(0.2);
+    expect([game.errors(), game.score()]).toEqual([[], 1]);
+});
+
 test('an error’s message is paid for', () => {
     const game = startScripts([`const kept = []; for (let i = 0; i < 400; i++) try { ${'a'.repeat(60000)}; } catch (error) { kept.push(error); }`], {
         now: () => 0,

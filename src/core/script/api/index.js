@@ -32,7 +32,13 @@ const GLOBALS = {
     on: (host) => registering('on', (type, callback) => host.agenda.listen(readChoice(type, 'on', EVENTS), callback)),
     after: timer('after', false),
     every: timer('every', true),
-    console: (host) => defineMethods(createObject(), {log: printing(host, 'log'), warn: printing(host, 'warning'), error: printing(host, 'error')}),
+    console: (host) =>
+        defineMethods(createObject(), {
+            log: printing(host, 'log'),
+            info: printing(host, 'log'),
+            warn: printing(host, 'warning'),
+            error: printing(host, 'error'),
+        }),
 };
 
 export const API_NAMES = Object.keys(GLOBALS);
@@ -43,4 +49,4 @@ export const createApi = (host) => API_NAMES.map((name) => GLOBALS[name](host));
 export const readClock = () => performance.now();
 
 /** `{program}`, or the `{problem}` that keeps a script from running. */
-export const checkScript = (source, {now = readClock, ms} = {}) => compileScript(source, API_NAMES, now, ms);
+export const checkScript = (source) => compileScript(source, API_NAMES, readClock);

@@ -1,27 +1,17 @@
-import {Color} from 'three';
-import {POSE_RANGES, colorField} from '../../fields.js';
+import {POSE_RANGES} from '../../fields.js';
 import {DIRECTIONS} from '../../play/actions/movement.js';
 import {lackOf} from '../../play/rules/choices.js';
 import {RULE_RANGES} from '../../play/schema.js';
 import {MAX_TEXT_LENGTH} from '../../text/schema.js';
 import {defineAccessors, defineMethods, expecting, share} from '../builtins/define.js';
 import {SCRIPT_LIMITS} from '../limits.js';
-import {rangeError, typeError, wrongValue} from '../runtime/errors.js';
+import {rangeError, typeError} from '../runtime/errors.js';
 import {createObject} from '../runtime/values.js';
 import {readChoice, readNumber, readText, readVector} from './arguments.js';
+import {readColor} from './colors.js';
 import {actOn, poseAccessors, poseMethods, positionOf, recordOf} from './thingPose.js';
 
-const COLOR_NAMES = new Map(Object.entries(Color.NAMES).map(([name, rgb]) => [name, `#${rgb.toString(16).padStart(6, '0')}`]));
-const LONGEST_COLOR = 30;
 const LONGEST_CLIP_NAME = 500;
-
-function readColor(value) {
-    const color = typeof value === 'string' && value.length < LONGEST_COLOR && (COLOR_NAMES.get(value.toLowerCase()) ?? value);
-    if (!color || !colorField.safeParse(color).success) {
-        throw wrongValue('color', 'a colour such as "gold" or "#0B6E69"', value);
-    }
-    return color;
-}
 
 /** Refuses what the rule editor would warn of, such as pushing a static body. */
 function needing(needs, thing) {

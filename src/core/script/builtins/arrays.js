@@ -67,6 +67,11 @@ const readingMethods = {
     values: copyOf,
     entries: ({items}) => createArray(mapPaid(items, (item, index) => createArray([index, item]))),
     toSorted: (array, args) => changingMethods.sort(copyOf(array), args),
+    toSpliced(array, args) {
+        const copy = copyOf(array);
+        changingMethods.splice(copy, args);
+        return copy;
+    },
     toReversed: (array) => changingMethods.reverse(copyOf(array)),
 };
 

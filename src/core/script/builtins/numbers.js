@@ -1,3 +1,4 @@
+import {formatCount, formatNumber} from '../../numbers.js';
 import {toInteger, toNumber, toText} from '../runtime/coercion.js';
 import {rangeError, wrongValue} from '../runtime/errors.js';
 import {pay} from '../runtime/meter.js';
@@ -57,6 +58,12 @@ const formatting = (name, least, most) => (number, args) => {
     return ownText(number[name](digits));
 };
 
+// Phones differ in their locales, and a scene should play alike on all.
+function toLocaleString(number) {
+    pay(FORMAT_COST);
+    return ownText(formatNumber(number, 3).replace(/\d+/, formatCount));
+}
+
 defineMethods(
     PROTOTYPES.number,
     {
@@ -64,6 +71,7 @@ defineMethods(
         toExponential: formatting('toExponential', 0, 100),
         toPrecision: formatting('toPrecision', 1, 100),
         toString: formatting('toString', 2, 36),
+        toLocaleString,
         valueOf: (value) => value,
     },
     expectType('number'),

@@ -2,7 +2,7 @@ import {toNumber} from '../runtime/coercion.js';
 import {meter} from '../runtime/meter.js';
 import {BINARY} from '../runtime/operators.js';
 import {isNothing} from '../runtime/values.js';
-import {compileAccess} from './members.js';
+import {compileAccess, compileChanged} from './members.js';
 import {lineOf} from './parse.js';
 import {compileNamed, compilePattern} from './patterns.js';
 import {UNSET} from './scopes.js';
@@ -12,13 +12,14 @@ import {writableSlotOf} from './variables.js';
 const REPLACES = {'&&': Boolean, '||': (old) => !old, '??': isNothing};
 
 function assignMember({left, right}, operator, context) {
-    const object = context.compile(left.object);
+    const object = compileChanged(left.object, context);
     const {key, get, set} = compileAccess(left, context);
     const operand = context.compile(right);
     const [operate, replaces, line] = [BINARY[operator], REPLACES[operator], lineOf(left)];
+    const fixedName = left.computed ? null : key();
     return (scope) => {
         const target = object(scope);
-        const name = key(scope);
+        const name = fixedName ?? key(scope);
         const old = operator ? get(target, name) : undefined;
         if (replaces && !replaces(old)) {
             return old;
@@ -58,7 +59,7 @@ function AssignmentExpression(node, context) {
 function UpdateExpression({argument, operator, prefix}, context) {
     const change = operator === '++' ? 1 : -1;
     if (argument.type === 'MemberExpression') {
-        const object = context.compile(argument.object);
+        const object = compileChanged(argument.object, context);
         const {key, get, set} = compileAccess(argument, context);
         return (scope) => {
             const target = object(scope);

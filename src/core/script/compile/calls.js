@@ -51,16 +51,23 @@ function superCall(node, args, context) {
     return (scope) => ownClass(scope).prepare(self(scope), args(scope));
 }
 
-const numberCall = (compute, argument) => (scope) => {
-    const value = argument(scope);
-    return compute(typeof value === 'number' ? value : toNumber(value));
-};
+function numberCall(compute, node, context) {
+    const argument = context.compile(node);
+    if (node.isNumber) {
+        return (scope) => compute(argument(scope));
+    }
+    return (scope) => {
+        const value = argument(scope);
+        return compute(typeof value === 'number' ? value : toNumber(value));
+    };
+}
 
 function CallExpression(node, context) {
     const {callee} = node;
     const ofNumber = callee.type === 'MemberExpression' && builtInMember(callee, context)?.ofNumber;
     if (ofNumber && node.arguments.length === 1 && node.arguments[0].type !== 'SpreadElement') {
-        return numberCall(ofNumber, context.compile(node.arguments[0]));
+        node.isNumber = true;
+        return numberCall(ofNumber, node.arguments[0], context);
     }
     const args = compileList(node.arguments, context);
     if (callee.type === 'Super') {

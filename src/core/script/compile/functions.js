@@ -57,8 +57,9 @@ export function compileCode(node, outer) {
     const preparationCount = preparations.length;
 
     return (self, args, fn) => {
-        meter.line = line;
-        if ((meter.fuel -= cost) < 0) {
+        const accounts = meter;
+        accounts.line = line;
+        if ((accounts.fuel -= cost) < 0) {
             refuel();
         }
         const scope = createScope(fn.scope, layout.size, hasClosure);

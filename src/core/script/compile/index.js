@@ -32,29 +32,47 @@ const createContext = (source) => ({
     },
 });
 
-function build(source, globals) {
-    const tree = parse(source);
-    survey(tree);
+function* build(source, globals) {
+    const tree = yield* parse(source);
+    yield survey(tree);
     const params = globals.map((name) => ({type: 'Identifier', name}));
     const code = compileCode({...tree, params, body: {...tree, type: 'BlockStatement'}}, createContext(source));
     return {bytes: tree.cost * NODE_BYTES, run: (values) => code(undefined, values, {scope: null})};
 }
 
 /**
- * Checks a script and turns it into closures. None of it runs.
+ * Checks a script and turns it into closures. None of it runs. It pauses now and then, and ends with its answer.
  * @param {string[]} globals the names that it is given, besides the built-ins
  * @returns {{program?: {bytes: number, run: Function}, problem?: {line: ?number, message: string}}} `run` takes the globals'
  *   values, and must be `metered`
  */
-export function compileScript(source, globals, now, ms = SCRIPT_LIMITS.compileMs) {
+export function* compileInPieces(source, globals, now) {
     const refusal = sourceField.safeParse(source).error;
     if (refusal) {
         return {problem: {line: null, message: refusal.issues[0].message}};
     }
     try {
-        return {program: metered(now, now() + ms, () => build(source, globals))};
+        const building = build(source, globals);
+        const goOn = () => building.next();
+        for (;;) {
+            const {done, value} = metered(now, now() + SCRIPT_LIMITS.compileMs, goOn);
+            if (done) {
+                return {program: value};
+            }
+            yield;
+        }
     } catch (error) {
         const {line, message, isOverrun} = problemOf(error);
         return {problem: isOverrun ? {line: null, message: 'This script takes too long to read. Make it shorter'} : {line, message}};
     }
+}
+
+/** The same, all at once. */
+export function compileScript(source, globals, now) {
+    const compiling = compileInPieces(source, globals, now);
+    let piece = compiling.next();
+    while (!piece.done) {
+        piece = compiling.next();
+    }
+    return piece.value;
 }

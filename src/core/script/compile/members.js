@@ -30,6 +30,20 @@ export function compileAccess({property, computed}, context) {
         : {key: compileKey({key: property}, context), get: getProperty, set: setProperty};
 }
 
+/** The object whose property is being set. In `self.position.y = 1` that isn't the frozen reading, but a handle on the real thing. */
+export function compileChanged(node, context) {
+    if (node.type !== 'MemberExpression' || node.computed || node.object.type === 'Super') {
+        return context.compile(node);
+    }
+    const object = context.compile(node.object);
+    const {key, get} = compileAccess(node, context);
+    return (scope) => {
+        const owner = object(scope);
+        const value = get(owner, key(scope));
+        return isKind(owner, 'thing') && isObject(value) && value.openOn ? value.openOn(owner) : value;
+    };
+}
+
 /** Built-ins never change, so `Math.sin` is looked up once. */
 export function builtInMember({object, property, computed}, context) {
     const owner = !computed && property.type === 'Identifier' && builtInNamedBy(object, context);
@@ -58,20 +72,24 @@ function MemberExpression(node, context) {
         return () => known;
     }
     const object = context.compile(node.object);
+    const slot = slotOf(node.object, context);
+    const outerSlot = slotOf(node.object, context, 1);
     if (node.computed) {
         const name = context.compile(node.property);
+        const indexSlot = slotOf(node.property, context);
         return (scope) => {
-            const target = object(scope);
-            const index = name(scope);
+            const target = slot ? scope[slot] : outerSlot ? scope[0][outerSlot] : object(scope);
+            const index = indexSlot ? scope[indexSlot] : name(scope);
             const items = typeof index === 'number' && typeof target === 'object' && target && target.items;
-            return items && index >>> 0 === index && index < items.length ? items[index] : getMember(target, index);
+            if (items && index >>> 0 === index && index < items.length) {
+                return items[index];
+            }
+            return getMember(target === UNSET ? object(scope) : target, index === UNSET ? name(scope) : index);
         };
     }
     const key = fixedKey(node.property, context);
     const line = lineOf(node.property);
     const isLength = key === 'length';
-    const slot = slotOf(node.object, context);
-    const outerSlot = slotOf(node.object, context, 1);
     return (scope) => {
         const target = slot ? scope[slot] : outerSlot ? scope[0][outerSlot] : object(scope);
         if (typeof target === 'object' && target) {

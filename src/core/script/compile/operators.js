@@ -7,9 +7,27 @@ import {isDefined, slotOf} from './variables.js';
 
 const ON_NUMBERS = ['+', '-', '*', '/', '<', '>', '<=', '>=', '%', '==='];
 
+/** For two operands that can only be numbers. */
+const ARITHMETIC = {
+    '+': (left, right) => (scope) => left(scope) + right(scope),
+    '-': (left, right) => (scope) => left(scope) - right(scope),
+    '*': (left, right) => (scope) => left(scope) * right(scope),
+    '/': (left, right) => (scope) => left(scope) / right(scope),
+};
+
+/** Holds for a node that has been compiled. */
+const isNumber = (node) => node.isNumber || (node.type === 'Literal' && typeof node.value === 'number');
+
 function BinaryExpression(node, context) {
     const left = context.compile(node.left);
     const right = context.compile(node.right);
+    const isLeftNumber = isNumber(node.left);
+    const isRightNumber = isNumber(node.right);
+    const arithmetic = ARITHMETIC[node.operator];
+    node.isNumber = Boolean(arithmetic) && (node.operator !== '+' || (isLeftNumber && isRightNumber));
+    if (arithmetic && isLeftNumber && isRightNumber) {
+        return arithmetic(left, right);
+    }
     const operate = BINARY[node.operator];
     const shortcut = ON_NUMBERS.indexOf(node.operator);
     const constant = node.right.type === 'Literal' ? node.right.value : undefined;
@@ -19,7 +37,7 @@ function BinaryExpression(node, context) {
     return (scope) => {
         const a = leftSlot ? scope[leftSlot] : leftOuterSlot ? scope[0][leftOuterSlot] : left(scope);
         const b = rightSlot ? scope[rightSlot] : (constant ?? right(scope));
-        if (typeof a === 'number' && typeof b === 'number') {
+        if ((isLeftNumber || typeof a === 'number') && (isRightNumber || typeof b === 'number')) {
             switch (shortcut) {
                 case 0:
                     return a + b;

@@ -52,8 +52,9 @@ export function declareLexicals(names, statements) {
 /** `{slot, isConstant, block, hops}`, where `hops` is how many scopes up it lives, or undefined. */
 export function resolve(names, name) {
     for (let hops = 0, block = names; block; block = block.parent) {
-        if (block.variables.has(name)) {
-            return {...block.variables.get(name), block, hops};
+        const variable = block.variables.get(name);
+        if (variable) {
+            return {slot: variable.slot, isConstant: variable.isConstant, block, hops};
         }
         hops += block.parent?.layout === block.layout ? 0 : 1;
     }

@@ -20,39 +20,44 @@ function compileStep(node, context) {
     return {run: context.compile(mayEnd ? node : node.expression), line: lineOf(node), mayEnd};
 }
 
+const NO_STEP = {run: null, line: 0, mayEnd: false};
+
 /** Runs steps in order. Written out three at a time, they run far faster on Hermes than in a loop; more are split in thirds. */
-function chainSteps(steps) {
-    const size = Math.ceil(steps.length / 3);
-    const [first, second, third] = [0, 1, 2].map((index) => {
-        const part = steps.slice(index * size, (index + 1) * size);
-        return part.length > 1 ? {run: chainSteps(part), line: part[0].line, mayEnd: true} : part[0];
-    });
+function chainSteps(steps, start = 0, end = steps.length) {
+    const size = Math.ceil((end - start) / 3);
+    function partFrom(from) {
+        const to = Math.min(end, from + size);
+        return to - from > 1 ? {run: chainSteps(steps, from, to), line: steps[from].line, mayEnd: true} : to > from ? steps[from] : NO_STEP;
+    }
+    const {run: first, line: firstLine, mayEnd: firstMayEnd} = partFrom(start);
+    const {run: second, line: secondLine, mayEnd: secondMayEnd} = partFrom(start + size);
+    const {run: third, line: thirdLine, mayEnd: thirdMayEnd} = partFrom(start + 2 * size);
     const accounts = meter;
     return (scope) => {
-        accounts.line = first.line;
-        let outcome = first.run(scope);
-        if (outcome !== undefined && first.mayEnd) {
+        accounts.line = firstLine;
+        let outcome = first(scope);
+        if (firstMayEnd && outcome !== undefined) {
             return outcome;
         }
         if (!second) {
             return undefined;
         }
-        accounts.line = second.line;
-        outcome = second.run(scope);
-        if (outcome !== undefined && second.mayEnd) {
+        accounts.line = secondLine;
+        outcome = second(scope);
+        if (secondMayEnd && outcome !== undefined) {
             return outcome;
         }
         if (!third) {
             return undefined;
         }
-        accounts.line = third.line;
-        outcome = third.run(scope);
-        return third.mayEnd ? outcome : undefined;
+        accounts.line = thirdLine;
+        outcome = third(scope);
+        return thirdMayEnd ? outcome : undefined;
     };
 }
 
 export function compileSequence(statements, context) {
-    const ordered = [...statements.filter(isHoisted), ...statements.filter((node) => !isHoisted(node))];
+    const ordered = statements.filter(isHoisted).concat(statements.filter((node) => !isHoisted(node) && node.type !== 'EmptyStatement'));
     const steps = ordered.map((node) => compileStep(node, context));
     return steps.length > 0 ? chainSteps(steps) : () => undefined;
 }

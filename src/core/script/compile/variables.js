@@ -13,9 +13,27 @@ const LEFT_OUT = new Map([
     ['setInterval', ['setInterval', 'every(seconds, callback)']],
     ['requestAnimationFrame', ['requestAnimationFrame', "on('frame', callback)"]],
     ['alert', ['alert', 'scene.say(text)']],
+    ...['clearTimeout', 'clearInterval'].map((name) => [name, [name, 'the function that after() or every() returns']]),
+    ['performance', ['performance', 'scene.time']],
+    ['structuredClone', ['structuredClone', 'JSON.parse(JSON.stringify(value))']],
     ['Date', ['Date', 'scene.time']],
     ['arguments', ['"arguments"', '(...args)']],
 ]);
+
+/** What a name that isn't defined was probably meant to be, by its lower case. */
+const MEANT = new Map([
+    ...['self', 'scene', 'on', 'after', 'every', 'console', 'true', 'false', 'null', ...BUILT_INS.keys()].map((name) => [name.toLowerCase(), name]),
+    ...['say', 'find', 'time'].map((name) => [name, `scene.${name}`]),
+    ...['position', 'rotation', 'move', 'turn', 'hide', 'show'].map((name) => [name, `self.${name}`]),
+    ...['random', 'sin', 'cos', 'sqrt', 'abs', 'floor', 'round'].map((name) => [name, `Math.${name}`]),
+    ...['wait', 'sleep'].map((name) => [name, 'after(seconds, callback)']),
+    ['print', 'console.log'],
+]);
+
+function wordUndefined(name) {
+    const meant = MEANT.get(name.toLowerCase());
+    return `${name} is not defined${meant ? `. Did you mean ${meant}?` : ''}`;
+}
 
 function unavailable(node, message) {
     meter.line = lineOf(node);
@@ -62,7 +80,7 @@ function readGlobal(name, node) {
         throw leftOut(feature, lineOf(node), advice);
     }
     const value = BUILT_INS.get(name);
-    return BUILT_INS.has(name) ? () => value : () => unavailable(node, `${name} is not defined`);
+    return BUILT_INS.has(name) ? () => value : () => unavailable(node, wordUndefined(name));
 }
 
 export function compileRead(name, node, {names}) {

@@ -7,6 +7,15 @@ import {Halt, pay} from '../runtime/meter.js';
 const ON_TIME = 1e-6;
 const NONE = [];
 
+function tell(listeners, args) {
+    for (let index = 0, count = listeners.length; index < count; index++) {
+        const {isCancelled, callback} = listeners[index];
+        if (!isCancelled) {
+            invoke(callback, undefined, args);
+        }
+    }
+}
+
 /** One script's listeners and timers. Lists are replaced, never changed, so a callback may add or cancel others. */
 export function createAgenda(play) {
     let lists = Object.create(null);
@@ -29,33 +38,29 @@ export function createAgenda(play) {
         return entry.cancel;
     }
 
+    /** A repeating timer rings at most once a frame. */
+    function ring(timer) {
+        if (!timer.isCancelled && timer.due <= play.time + ON_TIME) {
+            timer.due = Math.max(timer.due + timer.seconds, play.time);
+            if (!timer.repeats) {
+                timer.cancel();
+            }
+            invoke(timer.callback, undefined, []);
+        }
+    }
+
     return {
         listen: (type, callback) => add(type, {callback, isCancelled: false}),
         setTimer: (seconds, repeats, callback) => add('timer', {callback, isCancelled: false, seconds, repeats, due: play.time + seconds}),
         hears: (type) => (lists[type] ?? NONE).length > 0,
         callbacks: () => all().map(({callback}) => callback),
         forget: (type) => delete lists[type],
+        tell: (type, args) => tell(lists[type] ?? NONE, args),
 
-        tell(type, args) {
-            const listeners = lists[type] ?? NONE;
-            for (let index = 0; index < listeners.length; index++) {
-                if (!listeners[index].isCancelled) {
-                    invoke(listeners[index].callback, undefined, args);
-                }
-            }
-        },
-
-        /** A repeating timer rings at most once a frame. */
-        ringTimers() {
-            lists.timer?.forEach((timer) => {
-                if (!timer.isCancelled && timer.due <= play.time + ON_TIME) {
-                    timer.due = Math.max(timer.due + timer.seconds, play.time);
-                    if (!timer.repeats) {
-                        timer.cancel();
-                    }
-                    invoke(timer.callback, undefined, []);
-                }
-            });
+        /** Rings the timers that are due, and then tells of the frame. */
+        passTime(seconds, time) {
+            lists.timer?.forEach(ring);
+            tell(lists.frame ?? NONE, [seconds, time]);
         },
 
         close() {

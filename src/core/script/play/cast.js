@@ -17,7 +17,7 @@ export function createCast(play) {
     function add(id) {
         const object = scene.get(id);
         const name = names.get(play.originals.get(id)) ?? nameOf(object);
-        const handle = {id, name, isCopy: play.originals.has(id), isAttached: Boolean(object.parentId), last: null};
+        const handle = {id, name, isCopy: play.originals.has(id), isAttached: Boolean(object.parentId), facing: null, last: null};
         handles.set(id, handle);
         byName.set(plainName(name), (byName.get(plainName(name)) ?? new Set()).add(handle));
     }

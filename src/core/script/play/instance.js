@@ -44,8 +44,7 @@ export function createInstance(world, script, handle) {
             agenda.tell(type, argsFor(host));
         }
         if (seconds > 0 && !instance.isClosed) {
-            agenda.ringTimers();
-            agenda.tell('frame', [seconds, time]);
+            agenda.passTime(seconds, time);
         }
     }
 

@@ -1,11 +1,12 @@
 import {formatBytes} from '../../numbers.js';
-import {checkScript} from '../api/index.js';
+import {API_NAMES} from '../api/index.js';
+import {compileInPieces} from '../compile/index.js';
 import {SCRIPT_LIMITS} from '../limits.js';
 import {wordProblem} from '../runtime/inspect.js';
 import {scriptedObjects} from '../scripts.js';
 import {createInstance} from './instance.js';
 
-const {overruns, heldBytes, sceneBytes, compileMs, leastCompileMs} = SCRIPT_LIMITS;
+const {overruns, heldBytes, sceneBytes} = SCRIPT_LIMITS;
 
 /**
  * The running scripts of a play, and the rules for stopping them. Copies of an object share its script's code, overruns and
@@ -17,7 +18,6 @@ export function createRoster(world) {
     const instances = new Map();
     const failures = [];
     let ordered = null;
-    let compileMsLeft = compileMs;
 
     function dismiss(objectId) {
         instances.get(objectId)?.close();
@@ -62,22 +62,25 @@ export function createRoster(world) {
         }
     }
 
-    function compile(script) {
-        const began = now();
-        const {program, problem} = checkScript(script.source, {now, ms: Math.max(compileMsLeft, leastCompileMs)});
-        compileMsLeft -= now() - began;
-        script.program = program;
-        return problem ? stop(script, problem) : checkSceneMemory();
+    function* compileAll() {
+        let codeBytes = 0;
+        for (const script of scripts.values()) {
+            const {program, problem} = yield* compileInPieces(script.source, API_NAMES, now);
+            script.program = program;
+            codeBytes += program?.bytes ?? 0;
+            if (problem) {
+                stop(script, problem);
+            } else if (codeBytes > sceneBytes) {
+                checkSceneMemory();
+            }
+            yield;
+        }
     }
 
     /** `time` is the clock's latest reading. */
     function giveTurn(instance, time) {
         const before = instance.heldBytes;
-        const isNew = !instance.script.program;
-        if (isNew) {
-            compile(instance.script);
-        }
-        const problem = !instance.isClosed && instance.takeTurn(isNew ? now() : time);
+        const problem = instance.takeTurn(time);
         if (instance.heldBytes > heldBytes) {
             stop(instance.script, {message: `Holds more than ${formatBytes(heldBytes)} of memory`});
         } else if (problem) {
@@ -93,5 +96,5 @@ export function createRoster(world) {
         enlist(objectId);
     });
 
-    return {instances, inOrder: () => (ordered ??= Array.from(instances.values())), failures, enlist, dismiss, giveTurn};
+    return {instances, inOrder: () => (ordered ??= Array.from(instances.values())), failures, enlist, dismiss, compileAll, giveTurn};
 }

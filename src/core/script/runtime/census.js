@@ -7,7 +7,6 @@ export function bytesHeldBy(roots, most) {
     let bytes = 0;
 
     function count(value) {
-        bytes += BYTES.slot;
         if (typeof value === 'string') {
             bytes += value.length * BYTES.character;
         } else if (typeof value === 'object' && value !== null && !value.isBuiltIn && !seen.has(value)) {
@@ -18,7 +17,7 @@ export function bytesHeldBy(roots, most) {
     }
 
     function countEntry(value, key) {
-        bytes += BYTES.entry - 2 * BYTES.slot;
+        bytes += BYTES.entry;
         count(key);
         count(value);
     }
@@ -27,14 +26,21 @@ export function bytesHeldBy(roots, most) {
         const next = waiting.pop();
         // Scopes are host arrays.
         const list = Array.isArray(next) ? next : (next.items ?? []);
-        for (let index = 0; index < list.length && bytes <= most; index++) {
-            count(list[index]);
+        bytes += list.length * BYTES.slot;
+        for (let index = 0, end = bytes <= most ? list.length : 0; index < end; index++) {
+            const item = list[index];
+            if (item && typeof item !== 'number') {
+                count(item);
+            }
         }
         if (list !== next) {
             bytes += Math.max(0, (next.room ?? 0) - list.length) * BYTES.slot;
             next.props?.forEach(countEntry);
             next.entries?.forEach(countEntry);
-            [next.proto, next.scope, next.prototype, next.name, next.get, next.set].forEach((link) => link && count(link));
+            count(next.proto);
+            if (next.kind === 'function' || next.kind === 'accessor') {
+                [next.scope, next.prototype, next.name, next.get, next.set].forEach(count);
+            }
         }
     }
     return bytes;

@@ -10,7 +10,8 @@ export const isIterable = (value) => typeof value === 'string' || isKind(value, 
 export function iterate(value) {
     if (isKind(value, 'array')) {
         let index = 0;
-        return () => (index < value.items.length ? value.items[index++] : DONE);
+        const {items} = value;
+        return () => (index < items.length ? items[index++] : DONE);
     }
     if (!isIterable(value)) {
         throw typeError(`Can’t go through ${mention(value)}: it isn’t an array, string, Map or Set`);
