@@ -53,8 +53,9 @@ export function playerPage(site, publication, downloads) {
         ].join('\n'),
         bar: `<div><strong dir="auto">${escape(title)}</strong><span>${by}</span></div><a class="button" href="${appLinkOf(id)}">Open in Scenelark</a>`,
         main: `<div id="scene" inert></div>
-<section id="poster"><div>
+<section id="poster"><div class="listing">
 <img class="cover" src="${escape(base + coverPathOf(publication))}" alt="">
+<div>
 <h1 dir="auto">${escape(title)}</h1>
 <p class="muted">${by}</p>
 <div class="action">
@@ -63,13 +64,19 @@ export function playerPage(site, publication, downloads) {
 <button class="button primary" hidden></button>
 </div>
 <p class="description" dir="auto">${escape(description)}</p>
+</div>
 </div></section>`,
     });
 }
 
-export const gonePage = (site) =>
+/** A page with nothing to play. */
+export const messagePage = (site, title, message) =>
     page(site, {
-        title: 'No longer available',
+        title,
         bar: '<div><strong>Scenelark</strong><span>Create, collect and play 3D scenes</span></div>',
-        main: '<section id="poster"><div class="gone"><h1>No longer available</h1><p class="muted">This scene was taken down, or the link is wrong.</p></div></section>',
+        main: `<section id="poster"><div class="message">
+<img src="${escape(site.base + site.files.logo)}" alt="" width="72" height="72">
+<h1>${escape(title)}</h1>
+<p class="muted">${escape(message)}</p>
+</div></section>`,
     });

@@ -4,9 +4,9 @@ import helmet from 'helmet';
 import * as z from 'zod';
 import {isGone} from '../../src/core/discovery/availability.js';
 import {idField} from '../../src/core/fields.js';
-import {httpError} from '../http/errors.js';
+import {httpError, toRefusal} from '../http/errors.js';
 import {serveBuiltFiles} from './builtFiles.js';
-import {gonePage, playerPage} from './playerPage.js';
+import {messagePage, playerPage} from './playerPage.js';
 
 const BUILD_FOLDER = join(import.meta.dirname, '../../web/dist');
 
@@ -31,7 +31,21 @@ export function addPlayerRoutes({route, app, settings: {publicUrl}}, {listings, 
 
     const find = (id) => idField.safeParse(id).success && listings.seenBy(null, id).catch((error) => (isGone(error) ? null : Promise.reject(error)));
 
+    async function showScene(site, publicationId, res) {
+        const row = await find(publicationId);
+        res.set('Cache-Control', 'no-cache');
+        if (row) {
+            const downloads = (await snapshots.assetsOf(row)).flatMap(({id, type, displayBytes}) => (type === 'mp4' ? [] : {id, bytes: displayBytes}));
+            res.send(playerPage(site, listings.toJson(row), downloads));
+        } else {
+            res.status(404).send(messagePage(site, 'No longer available', 'This scene was taken down, or the link is wrong.'));
+        }
+    }
+
     app.use('/web', serveBuiltFiles(join(BUILD_FOLDER, 'web')));
+    app.get('/', async (req, res) =>
+        res.send(messagePage(await readSite(), 'Nothing to play here', 'Open a link that someone shared, or use the Scenelark app.')),
+    );
 
     route({
         method: 'get',
@@ -43,14 +57,14 @@ export function addPlayerRoutes({route, app, settings: {publicUrl}}, {listings, 
         produces: 'text/html',
         use: [playerPolicy],
         async handler({params, res}) {
-            const [site, row] = await Promise.all([readSite(), find(params.id)]);
-            res.set('Cache-Control', 'no-cache');
-            if (row) {
-                const downloads = (await snapshots.assetsOf(row)).flatMap(({id, type, displayBytes}) => (type === 'mp4' ? [] : {id, bytes: displayBytes}));
-                res.send(playerPage(site, listings.toJson(row), downloads));
-            } else {
-                res.status(404).send(gonePage(site));
-            }
+            const site = await readSite();
+            await showScene(site, params.id, res).catch((error) => {
+                const {status = 500, message, headers} = toRefusal(error);
+                res.err = error;
+                res.status(status)
+                    .set({...headers, 'Cache-Control': 'no-store'})
+                    .send(messagePage(site, 'The scene didn’t load', message));
+            });
         },
     });
 }

@@ -31,4 +31,6 @@ test('a link plays in a signed-out browser, from the production server', async (
     await ann.must.delete(path);
     expect((await page.reload()).status()).toBe(404);
     await expect(page.getByRole('heading', {name: 'No longer available'})).toBeVisible();
+    await page.goto(server.url);
+    await expect(page.getByRole('heading', {name: 'Nothing to play here'})).toBeVisible();
 });

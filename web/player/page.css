@@ -124,13 +124,29 @@ main {
     border-radius: 16px;
     object-fit: cover;
 }
+@media (min-width: 640px) and (orientation: landscape) {
+    #poster > .listing {
+        display: grid;
+        grid-template-columns: 1.2fr 1fr;
+        gap: 24px;
+        width: min(100%, 960px);
+    }
+    #poster .listing h1 {
+        margin-top: 0;
+    }
+    .cover {
+        max-height: calc(100vh - 90px);
+    }
+}
+
 .muted {
     color: var(--text-muted);
 }
 .description {
     white-space: pre-line;
 }
-.gone {
+.message {
+    max-width: 320px;
     text-align: center;
 }
 .action {

@@ -175,7 +175,7 @@ test('Android’s back button closes the top sheet first, typed text and a delet
     expect(await find('Title')).toHaveDisplayValue('Shelf');
     await press('Cancel', 'More for Desk', 'Delete', 'Delete');
     await screen.findByText('No scenes yet');
-    await press('Undo');
+    await press('Restore');
     await find('More for Desk');
     await waitFor(async () => expect(await scene.read()).toMatchObject({title: 'Desk', deleted: false}));
 

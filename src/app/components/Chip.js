@@ -33,7 +33,7 @@ export function ChipGroup({label, options, value, onChange, columns, scroll, sty
                     label={option.label}
                     icon={option.icon}
                     selected={option.value === value}
-                    style={columns && [styles.grow, {minWidth: `${90 / columns}%`}]}
+                    style={columns && [styles.grow, {flexBasis: `${100 / (columns + 1)}%`}]}
                     onPress={() => onChange(option.value)}
                 />
             ))}

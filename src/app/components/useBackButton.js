@@ -1,5 +1,6 @@
 import {createContext, useContext, useEffect} from 'react';
 import {BackHandler, Platform} from 'react-native';
+import {useCovered} from './overlays/OverlayHost';
 import {useLatest} from './useLatest';
 
 /** False for a screen that another covers. The navigator provides it. */
@@ -9,16 +10,18 @@ export const useScreenFocused = () => useContext(ScreenFocus);
 
 /** While `active`, Android's back button calls `onBack` instead of leaving the screen. The newest caller goes first. */
 export function useBackButton(onBack, active = true) {
-    const latest = useLatest(onBack);
-    const listening = useScreenFocused() && active && Platform.OS === 'android';
+    const [focused, covered] = [useScreenFocused(), useCovered()];
+    // It stays subscribed while covered, and so keeps its place in the order.
+    const latest = useLatest(focused && !covered ? onBack : null);
     useEffect(() => {
-        if (!listening) {
+        if (!active || Platform.OS !== 'android') {
             return undefined;
         }
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            latest.current();
-            return true;
+            const handle = latest.current;
+            handle?.();
+            return Boolean(handle);
         });
         return () => subscription.remove();
-    }, [listening, latest]);
+    }, [active, latest]);
 }

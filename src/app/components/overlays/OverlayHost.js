@@ -5,7 +5,7 @@ import {createStore, useStore} from 'zustand';
 const OverlayContext = createContext(null);
 const CoveredContext = createContext(false);
 
-/** Whether a modal layer lies over this one. */
+/** Whether a modal layer lies over this layer or screen. */
 export const useCovered = () => useContext(CoveredContext);
 
 const anyModal = (layers) => layers.some(([, {modal}]) => modal);
@@ -34,7 +34,7 @@ export function OverlayHost({children}) {
     return (
         <OverlayContext value={overlays}>
             <View collapsable={false} aria-hidden={anyModal(layers)} style={styles.screens}>
-                {children}
+                <CoveredContext value={anyModal(layers)}>{children}</CoveredContext>
             </View>
             {layers.map(([key, {element}], index) => (
                 <CoveredContext key={key} value={anyModal(layers.slice(index + 1))}>

@@ -79,7 +79,7 @@ export function SheetLayer(props) {
                 role="dialog"
                 aria-modal
                 aria-label={props.title}
-                style={[styles.sheet, wide ? styles.card : {paddingBottom: Math.max(0, insets.bottom - 12)}]}>
+                style={[styles.sheet, wide ? [styles.card, props.broad && styles.broad] : {paddingBottom: Math.max(0, insets.bottom - 12)}]}>
                 <SheetContent {...props} />
             </Rise>
             <TapShield />
@@ -87,7 +87,7 @@ export function SheetLayer(props) {
     );
 }
 
-/** A modal sheet, shown while it is rendered and its screen is on top: from the bottom on a phone, centred on a tablet. */
+/** A modal sheet, shown while it is rendered and its screen is on top: from the bottom on a phone, centred on a tablet, where it may be `broad`. */
 export const Sheet = (props) =>
     useScreenFocused() && (
         <Portal>
@@ -100,6 +100,7 @@ const useStyles = makeStyles(({colors, radius, target}) => ({
     centered: {justifyContent: 'center', alignItems: 'center', paddingBottom: 12},
     sheet: {flexShrink: 1, paddingTop: 8, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, backgroundColor: colors.surface},
     card: {width: 480, maxWidth: '92%', borderRadius: radius.sheet, borderWidth: 1, borderColor: colors.border},
+    broad: {width: 680},
     header: {minHeight: target + 4, paddingLeft: 16, paddingRight: 6},
     titles: {alignItems: 'baseline'},
     title: {flexShrink: 1},

@@ -23,7 +23,7 @@ function Toast({message, detail, tone, action, onDone}) {
     return (
         <View style={[styles.layer, {top: insets.top + 60}, action ? styles.touchable : styles.untouchable]}>
             <Rise style={styles.toast}>
-                <Notice {...{message, detail, tone}} action={action && {label: action.label, onPress: act}} onDismiss={action && onDone} />
+                <Notice style={styles.edge} {...{message, detail, tone}} action={action && {label: action.label, onPress: act}} onDismiss={action && onDone} />
             </Rise>
         </View>
     );
@@ -49,9 +49,10 @@ export function useToast() {
     }, [overlays]);
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({colors}) => ({
     layer: {position: 'absolute', left: 16, right: 16, alignItems: 'center'},
     touchable: {pointerEvents: 'box-none'},
     untouchable: {pointerEvents: 'none'},
+    edge: {borderColor: colors.outline},
     toast: {maxWidth: 440, width: '100%'},
 }));

@@ -7,10 +7,10 @@ import {CATALOG_TYPES, QUERY_LENGTH, filePathOf, previewPathOf} from 'core/catal
 import {countOf} from 'core/numbers';
 import {Button, EmptyState, Screen, SearchField, Segmented, useBackButton, useLayout} from 'app/components';
 import {CardGrid} from 'app/components/CardGrid';
+import {ListEnd} from 'app/components/ListEnd';
+import {LoadFailure} from 'app/components/LoadFailure';
 import {useSettled} from 'app/components/useSettled';
 import {usePorts} from 'app/providers/PortsProvider';
-import {LoadFailure} from 'app/screens/discovery/LoadFailure';
-import {ListEnd} from 'app/screens/discovery/PublicationGrid';
 import {useOnline} from 'app/store/useOnline';
 import {usePagedList} from 'app/store/usePagedList';
 import {useEditor} from '../hooks';

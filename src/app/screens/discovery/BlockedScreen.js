@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import {Avatar, Button, Card, EmptyState, ListRow, LoadingState, Screen, Text} from 'app/components';
-import {LoadFailure} from './LoadFailure';
+import {LoadFailure} from 'app/components/LoadFailure';
 import {useAnswer} from './queries';
 import {useBlocking} from './useBlocking';
 

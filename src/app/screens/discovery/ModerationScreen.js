@@ -2,7 +2,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {messageOf} from 'core/errors';
 import {LIMITS} from 'core/limits';
 import {Button, EmptyState, FieldError, LoadingState, Screen, Text} from 'app/components';
-import {LoadFailure} from './LoadFailure';
+import {LoadFailure} from 'app/components/LoadFailure';
 import {usePublications} from './queries';
 import {ReportedScene} from './ReportedScene';
 

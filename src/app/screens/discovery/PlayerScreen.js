@@ -5,9 +5,9 @@ import {originOf} from 'core/discovery/snapshotFiles';
 import {createScene} from 'core/scene';
 import {cameraParts} from 'app/camera';
 import {EmptyState, ProgressBar, Screen} from 'app/components';
+import {LoadFailure} from 'app/components/LoadFailure';
 import {PlayScreen} from 'app/play/PlayScreen';
 import {useServices} from 'app/providers/ServicesProvider';
-import {LoadFailure} from './LoadFailure';
 
 export function PlayerScreen({publicationId, backLabel, onBack}) {
     const {collection, assets} = useServices();

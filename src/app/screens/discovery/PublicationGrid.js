@@ -1,15 +1,7 @@
-import {messageOf} from 'core/errors';
-import {LoadingState, Notice} from 'app/components';
 import {CardGrid} from 'app/components/CardGrid';
-import {LoadFailure} from './LoadFailure';
+import {ListEnd} from 'app/components/ListEnd';
+import {LoadFailure} from 'app/components/LoadFailure';
 import {PublicationCard} from './PublicationCard';
-
-export function ListEnd({list}) {
-    if (list.error) {
-        return <Notice tone="warning" message={messageOf(list.error)} action={{label: 'Try again', onPress: list.retry}} />;
-    }
-    return list.hasMore ? <LoadingState /> : null;
-}
 
 /** Shows a `list` from usePublications, in each of its states. */
 export function PublicationGrid({label, list, header, empty, captionOf, onOpen}) {

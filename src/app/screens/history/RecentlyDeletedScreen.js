@@ -4,8 +4,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import {countOf} from 'core/numbers';
 import {HISTORY_DAYS} from 'core/sync/wire';
 import {Button, EmptyState, ListRow, Screen, Text, useAction, useToast} from 'app/components';
+import {LoadFailure} from 'app/components/LoadFailure';
 import {useServices} from 'app/providers/ServicesProvider';
-import {LoadFailure} from 'app/screens/discovery/LoadFailure';
 import {useRetryOnReconnect} from 'app/store/usePagedList';
 import {DayList} from './DayList';
 

@@ -2,14 +2,21 @@ import {Image, View} from 'react-native';
 import Check from 'lucide-react-native/icons/check';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import {TEMPLATES} from 'core/templates';
-import {Column, Icon, Text, Touchable} from 'app/components';
+import {Column, Icon, Text, Touchable, useLayout} from 'app/components';
 import {COVERS} from 'app/templates/pictures';
 import {makeStyles} from 'app/theme';
 
 function Choice({title, kind, cover, chosen, onPress}) {
     const styles = useStyles();
+    const {wide} = useLayout();
     return (
-        <Touchable role="radio" label={title} accessibilityHint={kind} aria-checked={chosen} onPress={onPress} style={[styles.choice, !cover && styles.blank]}>
+        <Touchable
+            role="radio"
+            label={title}
+            accessibilityHint={kind}
+            aria-checked={chosen}
+            onPress={onPress}
+            style={[styles.choice, wide && styles.third, !cover && styles.blank]}>
             {cover ? (
                 <View style={styles.cover}>
                     <Image aria-hidden source={cover} style={styles.image} />
@@ -53,6 +60,7 @@ export function TemplateChoices({value, onChange}) {
 const useStyles = makeStyles(({colors, radius}) => ({
     grid: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
     choice: {flexBasis: '40%', flexGrow: 1, borderRadius: radius.card, overflow: 'hidden'},
+    third: {flexBasis: '28%'},
     blank: {flexBasis: '100%', flexDirection: 'row', alignItems: 'center', paddingLeft: 12},
     cover: {aspectRatio: 1.6, backgroundColor: colors.surfaceAlt},
     image: {position: 'absolute', width: '100%', height: '100%'},

@@ -47,9 +47,9 @@ export function useSceneActions(callbacks) {
         async function remove(scene) {
             if (await dialogs.confirm({title: `Delete “${scene.title}”?`, message: deletionWarning(scene), confirmLabel: 'Delete', destructive: true})) {
                 await library.remove(scene.id);
-                const undo = {label: 'Undo', onPress: () => history.undelete(scene.id).catch(toast.error)};
+                const restore = {label: 'Restore', onPress: () => history.undelete(scene.id).catch(toast.error)};
                 const restorable = scene.syncState === 'synced' && ports.network.isOnline();
-                toast.show(`Deleted “${scene.title}”`, {action: restorable ? undo : undefined});
+                toast.show(`Deleted “${scene.title}”`, {action: restorable ? restore : undefined});
             }
         }
 

@@ -1,7 +1,7 @@
 import {MB} from 'core/limits';
 import {countOf, formatBytes} from 'core/numbers';
 import {agoOf} from 'core/sync/times';
-import {Button, Card, ChipGroup, ErrorState, ListRow, Screen, Section, Skeleton, useAction, useDialogs} from 'app/components';
+import {Button, Card, ChipGroup, ErrorState, ListRow, Screen, Section, Skeleton, useAction, useDialogs, useTextRoom} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useSettings} from 'app/store/settings';
 import {AccountUsage} from './AccountUsage';
@@ -11,6 +11,7 @@ import {useCacheUsage} from './useCacheUsage';
 
 const SIZES = [100, 250, 500, 1024, 2048, 5120].map((megabytes) => ({value: megabytes * MB, label: formatBytes(megabytes * MB)}));
 const LARGEST_SHOWN = 20;
+const ROOM_FOR_THREE_SIZES = 290;
 
 function hintOf({unsent, kept, collected, usedAt}) {
     const state = (unsent && 'Unsent changes') || (kept && 'Kept offline') || (usedAt > 0 && `Opened ${agoOf(usedAt)}`);
@@ -20,6 +21,7 @@ function hintOf({unsent, kept, collected, usedAt}) {
 export function StorageScreen({backLabel, onBack}) {
     const {cache} = useServices();
     const dialogs = useDialogs();
+    const columns = useTextRoom() < ROOM_FOR_THREE_SIZES ? 2 : 3;
     const {update} = useSettings();
     const {usage, limit, error, refetch} = useCacheUsage();
     const clearing = useAction(() => cache.clear().finally(refetch));
@@ -44,7 +46,9 @@ export function StorageScreen({backLabel, onBack}) {
             )}
             <Card>
                 <CacheSwitch hint="Past the limit, the scenes you opened longest ago leave this device first." />
-                {limit < Infinity && <ChipGroup columns={3} label="Cache size" options={SIZES} value={limit} onChange={(cacheLimit) => update({cacheLimit})} />}
+                {limit < Infinity && (
+                    <ChipGroup columns={columns} label="Cache size" options={SIZES} value={limit} onChange={(cacheLimit) => update({cacheLimit})} />
+                )}
             </Card>
             <AccountUsage />
             {usage?.items.length > 0 && (

@@ -1,8 +1,9 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {isGone} from 'core/discovery/availability';
-import {Button, EmptyState, ErrorState} from 'app/components';
 import {useOnline} from 'app/store/useOnline';
+import {Button} from './Button';
+import {EmptyState, ErrorState} from './States';
 
 /** Why `what` can't be shown: there is no connection, it is gone, or the server failed. */
 export function LoadFailure({what, error, onRetry}) {
