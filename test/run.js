@@ -25,11 +25,8 @@ const jestStep = (name, ...args) => ({
 
 // These two lanes run side by side, and take about as long as each other.
 const LANES = [
-    [
-        {name: 'lint', command: ['npm', 'run', '--silent', 'lint']},
-        jestStep('jest', `--maxWorkers=${halfTheCores}`, '--workerIdleMemoryLimit=1GB', '--ignoreProjects', 'phone'),
-    ],
-    [jestStep('phone', '--runInBand', '--selectProjects', 'phone')],
+    [jestStep('jest', `--maxWorkers=${halfTheCores}`, '--workerIdleMemoryLimit=1GB', '--ignoreProjects', 'phone')],
+    [{name: 'lint', command: ['npm', 'run', '--silent', 'lint']}, jestStep('phone', '--runInBand', '--selectProjects', 'phone')],
 ];
 
 // Chromium fills every core by itself, so it comes afterwards.

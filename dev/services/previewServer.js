@@ -34,4 +34,16 @@ export async function buildPreview({outDir, mode}) {
     await build({...common, mode, build: {outDir}});
 }
 
-export const serveBuiltPreview = ({outDir, ...address}) => preview({...common, logLevel: 'silent', build: {outDir}, preview: listening(address)});
+// Vite would gzip the whole bundle again for each phone.
+const uncompressed = {
+    name: 'uncompressed',
+    configurePreviewServer({middlewares}) {
+        middlewares.use('/preview/assets', (request, _response, next) => {
+            delete request.headers['accept-encoding'];
+            next();
+        });
+    },
+};
+
+export const serveBuiltPreview = ({outDir, ...address}) =>
+    preview({...common, logLevel: 'silent', plugins: [uncompressed], build: {outDir}, preview: listening(address)});
