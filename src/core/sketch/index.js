@@ -1,4 +1,3 @@
 export {DRAWING_SECONDS, STROKE_SIZE, strokePointCount} from './schema.js';
 export {newStroke, pathOf, pathThrough} from './strokes.js';
 export {BRUSHES, brushNamed} from './brushes.js';
-export {sketchBounds, sketchGeometries, sketchSpheres} from './solids.js';

@@ -2,7 +2,9 @@ import {Quaternion, Ray, Vector3} from 'three';
 import {blankEntries, createScene, createUndoHistory} from '../../../src/core/scene/index.js';
 import {startBrushGesture} from '../../../src/core/sketch/drawing/brushGesture.js';
 import {openSketchpad} from '../../../src/core/sketch/drawing/sketchpad.js';
-import {pathOf, sketchGeometries, sketchSpheres} from '../../../src/core/sketch/index.js';
+import {pathOf} from '../../../src/core/sketch/index.js';
+import {distantIndexOf} from '../../../src/core/sketch/mesh/distant.js';
+import {meshPath} from '../../../src/core/sketch/mesh/meshPath.js';
 import {doodledSketch} from '../../support/doodles.js';
 import {createRandom} from '../../support/random.js';
 
@@ -30,10 +32,13 @@ function drawOnGuides() {
 /** Packs and meshes every brush, and draws on guides with a mirror. */
 export function run() {
     const [, ...strokes] = doodledSketch(createRandom(5), {strokes: 40, points: 30}).entries.map(({record}) => record);
-    const meshes = sketchGeometries(strokes).map(({finish, geometry: {index, attributes}}) => ({
-        finish,
-        indexes: index.count,
-        means: Object.values(attributes).map(({array}) => meanOf(array)),
-    }));
-    return {strokes, meshes, spheres: sketchSpheres(strokes, 8), drawn: drawOnGuides()};
+    const meshes = strokes.flatMap((stroke) =>
+        meshPath(pathOf(stroke), stroke).pieces.map((piece) => [
+            piece.blocks,
+            distantIndexOf(piece, stroke.size).length,
+            meanOf(piece.positions),
+            meanOf(piece.colors) / 65535,
+        ]),
+    );
+    return {strokes, meshes, drawn: drawOnGuides()};
 }

@@ -155,3 +155,11 @@ test('any text gives a table that can be stored, or a message for the user', () 
     });
     fc.assert(property, {seed: 9, numRuns: 3000});
 });
+
+test('dates that a spreadsheet saved as counts of days are asked about', () => {
+    const text = 'Date,Visitors\n45372,45000\n45384.5,52000';
+    expect(() => readTable(text)).toThrow('is “45372” in “Date” a spreadsheet’s way of writing a date?');
+    const cellsWhen = (answer) => readTable(text, {'serial:0': answer}).rows.flat();
+    expect(cellsWhen(true)).toEqual(['2024-03-21', 45000, '2024-04-02 12:00', 52000]);
+    expect(cellsWhen(false)).toEqual([45372, 45000, 45384.5, 52000]);
+});

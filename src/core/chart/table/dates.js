@@ -3,6 +3,7 @@ import {MONTHS} from '../format.js';
 
 const TIME = /(?:T|,? )(\d{1,2}):(\d\d)(?::(\d\d)(?:\.\d+)?)? ?([ap]m)? ?(Z|UTC|[-+]\d\d:?\d\d)?$/i;
 const MINUTE = 60000;
+const SERIAL_OF_1970 = 25569;
 
 /** Each spelling with the order of its parts, or two orders where the day and the month could change places. */
 const SPELLINGS = [
@@ -44,6 +45,12 @@ export function readDate(cell) {
     // Nobody writes the month first with full stops.
     const monthFirst = swapped && !day.includes('.') ? dayOf(words, swapped) + clock : dayFirst;
     return Number.isNaN(dayFirst) && Number.isNaN(monthFirst) ? null : {dayFirst, monthFirst, offset: offsetOf(zone)};
+}
+
+/** Reads a spreadsheet's count of days, which a date becomes when it loses its format. It takes those from 1954 to 2064. */
+export function readSerialDate(cell) {
+    const time = Math.round((Number(cell.replace(',', '.')) - SERIAL_OF_1970) * 86400) * 1000;
+    return /^[2-5]\d{4}([.,]\d+)?$/.test(cell) ? {dayFirst: time, monthFirst: time, offset: 0} : null;
 }
 
 /** How a table holds a date: "2024-03-01", or "2024-03-01 14:30" with a time. */

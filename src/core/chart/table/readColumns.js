@@ -1,7 +1,7 @@
 import {AppError} from '../../errors.js';
 import {formatDate, shorten} from '../format.js';
 import {CHART_LIMITS} from '../schema.js';
-import {readDate, storedDate} from './dates.js';
+import {readDate, readSerialDate, storedDate} from './dates.js';
 import {isMissing, markProvenBy, readNumber} from './numbers.js';
 
 export const quote = (cell) => `“${shorten(cell, 40)}”`;
@@ -42,10 +42,24 @@ function readAll(cells, read) {
     return readable > 0 && readable * 2 >= cells.length ? tried : null;
 }
 
+function holdsSerialDates({key, name}, cells, ask) {
+    if (!/\b(dates?|day|datum|fecha)\b/i.test(name) || cells.length === 0 || !cells.every(({text}) => readSerialDate(text))) {
+        return false;
+    }
+    const [{row, text}] = cells;
+    return ask(`serial:${key}`, `Row ${row.number}: is ${quote(text)} in ${quote(name)} a spreadsheet’s way of writing a date?`, [
+        {value: true, label: `Yes, it is ${formatDate(readSerialDate(text).dayFirst)}`},
+        {value: false, label: 'No, it is a number'},
+    ]);
+}
+
 function classify(column, rows, mayBeLabels, ask) {
     const all = rows.map((row) => ({row, text: row.cells[column.key] ?? ''}));
     const asText = {...column, type: 'text', cells: all.filter(({text}) => text)};
     const filled = all.filter(({text}) => !isMissing(text));
+    if (holdsSerialDates(column, filled, ask)) {
+        return {...column, type: 'date', cells: readAll(filled, readSerialDate)};
+    }
     const numbers = readAll(filled, readNumber);
     const cells = numbers ?? readAll(filled, readDate);
     if (!cells || (mayBeLabels && filled.some(({text}) => /^0\d+$/.test(text)))) {

@@ -1,5 +1,5 @@
 import {BAND, BLADE, TUBE} from './pieces.js';
-import {thinned} from './thin.js';
+import {neededPoints} from './thin.js';
 
 // How far the line may stray, as a share of the stroke's size.
 const LEEWAY = 0.12;
@@ -13,68 +13,58 @@ const SIDES = new Map([
 // A blade's outline from its stalk, without its middle and its notched tip.
 const PLAIN_BLADE = [1, 2, 3, 1, 3, 5, 1, 5, 7];
 
-function writeBlades(index, blocks) {
+function plainBlades({blocks}) {
+    const index = [];
     for (let vertex = 0, end = blocks * BLADE.vertices, at = 0; vertex < end; vertex += BLADE.vertices) {
         for (let corner = 0; corner < PLAIN_BLADE.length; corner++) {
             index[at++] = vertex + PLAIN_BLADE[corner];
         }
     }
+    return index;
 }
 
-/** The rings of each tube in a piece, as knots with their first `vertex`. A ring with no width starts or ends a tube. */
-function tubesOf({form: {vertices}, blocks, positions}) {
+/** The middle and the radius of each of a piece's rings. */
+function ringsOf({form: {vertices}, blocks, positions: corners}) {
     const {sqrt} = Math;
-    const tubes = [];
-    let rings = [];
-    let last = null;
-    for (let vertex = 0, end = blocks * vertices; vertex < end; vertex += vertices) {
-        const at = 3 * vertex;
-        const across = at + 1.5 * vertices;
-        const x = positions[at];
-        const y = positions[at + 1];
-        const z = positions[at + 2];
-        const ox = (positions[across] - x) / 2;
-        const oy = (positions[across + 1] - y) / 2;
-        const oz = (positions[across + 2] - z) / 2;
-        const ring = {x: x + ox, y: y + oy, z: z + oz, radius: sqrt(ox * ox + oy * oy + oz * oz), along: 0, vertex};
-        if (last) {
-            const dx = ring.x - last.x;
-            const dy = ring.y - last.y;
-            const dz = ring.z - last.z;
-            ring.along = last.along + sqrt(dx * dx + dy * dy + dz * dz);
+    const positions = new Array(3 * blocks);
+    const widths = new Array(blocks);
+    for (let ring = 0; ring < blocks; ring++) {
+        let squared = 0;
+        for (let axis = 0, at = 3 * ring * vertices; axis < 3; axis++, at++) {
+            const spoke = (corners[at + 1.5 * vertices] - corners[at]) / 2;
+            positions[3 * ring + axis] = corners[at] + spoke;
+            squared += spoke * spoke;
         }
-        last = ring;
-        rings[rings.length] = ring;
-        if (ring.radius === 0 && rings.length > 1) {
-            tubes.push(rings);
-            rings = [ring];
-        }
+        widths[ring] = sqrt(squared);
     }
-    return [...tubes, rings].filter((tube) => tube.some(({radius}) => radius > 0));
+    return {positions, widths};
 }
 
-function writeTube(index, rings, sides) {
-    for (let ring = 1; ring < rings.length; ring++) {
-        const from = rings[ring - 1].vertex;
-        const to = rings[ring].vertex;
+function plainTubes(piece, tolerance) {
+    const {form, blocks} = piece;
+    const sides = SIDES.get(form);
+    const rings = ringsOf(piece);
+    const index = [];
+    function join(from, to) {
         for (let side = 0; side < sides.length; side += 2) {
             const a = sides[side];
             const b = sides[side + 1];
             index.push(from + a, from + b, to + b, from + a, to + b, to + a);
         }
     }
+    // A ring with no width ends a tube, and two in a row are the gap before the next.
+    for (let first = 0, last = 1; last < blocks; last++) {
+        if (rings.widths[last] === 0 || last === blocks - 1) {
+            const needed = rings.widths[last] + rings.widths[last - 1] > 0 ? neededPoints(rings, {radius: 1, tolerance, first, last}) : [];
+            needed.forEach((ring, at) => at > 0 && join(needed[at - 1] * form.vertices, ring * form.vertices));
+            first = last;
+        }
+    }
+    return index;
 }
 
 /**
  * A few triangles over a piece's own vertices, which look the same while the stroke is only a few points wide on screen.
  * @returns {Uint16Array} indexes that count from the piece's first vertex
  */
-export function distantIndexOf(piece, size) {
-    const index = [];
-    if (piece.form === BLADE) {
-        writeBlades(index, piece.blocks);
-    } else {
-        tubesOf(piece).forEach((rings) => writeTube(index, thinned(rings, LEEWAY * size), SIDES.get(piece.form)));
-    }
-    return new Uint16Array(index);
-}
+export const distantIndexOf = (piece, size) => new Uint16Array(piece.form === BLADE ? plainBlades(piece) : plainTubes(piece, LEEWAY * size));

@@ -1,10 +1,5 @@
-import {thinned} from './thin.js';
-
 const SAME_PLACE = 0.00005;
 const PROFILE_STEPS = 16;
-
-// How far a tube may stray from its points. Its eight flat sides already stray from a circle by 4% of its size.
-const LEEWAY = {share: 0.03, most: 0.001};
 
 /**
  * A point of a stroke's line, with the way it faces, its distance `along` the line, and the unit direction
@@ -12,11 +7,13 @@ const LEEWAY = {share: 0.03, most: 0.001};
  * @typedef {{x, y, z, radius, nx, ny, nz, along, dx, dy, dz}} Knot
  */
 
-function distinctKnots({positions, widths, normals}, fullRadius) {
+function distinctKnots({positions, widths, normals}, fullRadius, only) {
     const {sqrt} = Math;
     const knots = [];
     let last = null;
-    for (let index = 0, at = 0, count = widths.length, kept = 0; index < count; index++, at += 3) {
+    for (let next = 0, count = (only ?? widths).length, kept = 0; next < count; next++) {
+        const index = only ? only[next] : next;
+        const at = 3 * index;
         const knot = {x: 0, y: 0, z: 0, radius: 0, nx: 0, ny: 0, nz: 0, along: 0, dx: 0, dy: 0, dz: 0};
         knot.x = positions[at];
         knot.y = positions[at + 1];
@@ -92,25 +89,8 @@ function withProfile(knots, profile, size) {
     return shaped;
 }
 
-/** A tube's knots without those that add nothing to its shape. The rest are turned to match. */
-export function neededKnots(knots, size) {
-    const kept = thinned(knots, Math.min(LEEWAY.most, LEEWAY.share * size));
-    for (let index = 1; index < kept.length; index++) {
-        const from = kept[index - 1];
-        const knot = kept[index];
-        const dx = knot.x - from.x;
-        const dy = knot.y - from.y;
-        const dz = knot.z - from.z;
-        const step = Math.sqrt(dx * dx + dy * dy + dz * dz);
-        knot.dx = dx / step;
-        knot.dy = dy / step;
-        knot.dz = dz / step;
-    }
-    return kept;
-}
-
-/** @returns {Knot[]} a path without its repeated points, and with the brush's widths */
-export function knotsOf(path, brush, size) {
-    const knots = distinctKnots(brush.faces ? path : {...path, normals: null}, size / 2);
+/** @returns {Knot[]} a path, or `only` the points with these numbers, without repeats and with the brush's widths */
+export function knotsOf(path, brush, size, only) {
+    const knots = distinctKnots(brush.faces ? path : {...path, normals: null}, size / 2, only);
     return brush.profile && knots.length > 1 ? withProfile(knots, brush.profile, size) : knots;
 }

@@ -1,9 +1,13 @@
 import {Color} from 'three';
 import {brushNamed} from '../brushes.js';
-import {knotsOf, neededKnots} from './knots.js';
+import {knotsOf} from './knots.js';
 import {splitPiece} from './pieces.js';
 import {scatter} from './scatter.js';
 import {sweep} from './sweep.js';
+import {neededPoints} from './thin.js';
+
+// How far a tube may stray from its points. Its eight flat sides already stray from a circle by 4% of its size.
+const leewayFor = (size) => Math.min(0.001, 0.03 * size);
 
 /**
  * The triangles of a path in a stroke's `brush`, `color` and `size`, and the knots that they follow.
@@ -11,9 +15,9 @@ import {sweep} from './sweep.js';
  */
 export function meshPath(path, style) {
     const brush = brushNamed(style.brush);
-    const all = knotsOf(path, brush, style.size);
     // A flat stroke keeps every point, because a short cut would dip under what it is painted on.
-    const knots = brush.scatter || brush.thickness ? all : neededKnots(all, style.size);
+    const needed = brush.scatter || brush.thickness ? undefined : neededPoints(path, {radius: style.size / 2, tolerance: leewayFor(style.size)});
+    const knots = knotsOf(path, brush, style.size, needed);
     if (knots.length === 0) {
         return {pieces: [], knots};
     }

@@ -1,32 +1,38 @@
-// Each further knot in a run is checked against all before it, so runs are kept short.
+// Each further point in a run is checked against all before it, so runs are kept short.
 const LONGEST_RUN = 10;
 
-function isStraight(knots, first, last, toleranceSquared) {
-    const from = knots[first];
-    const to = knots[last];
-    for (let index = last - 1; index > first; index--) {
-        const knot = knots[index];
-        const share = (knot.along - from.along) / (to.along - from.along);
-        const x = from.x + (to.x - from.x) * share - knot.x;
-        const y = from.y + (to.y - from.y) * share - knot.y;
-        const z = from.z + (to.z - from.z) * share - knot.z;
-        const radius = from.radius + (to.radius - from.radius) * share - knot.radius;
-        if (x * x + y * y + z * z + radius * radius > toleranceSquared) {
-            return false;
+/**
+ * Which of a line's points, from `first` to `last`, it needs for its surface to stay within about `tolerance` of where it is.
+ * Its radius at each is `radius` times that point's width.
+ * @returns {number[]} their numbers
+ */
+export function neededPoints({positions, widths}, {radius, tolerance, first = 0, last = widths.length - 1}) {
+    const needed = last < first ? [] : [first];
+    const limit = tolerance * tolerance;
+    for (let from = +first, count = 1; from < last; count++) {
+        const x = +positions[3 * from];
+        const y = +positions[3 * from + 1];
+        const z = +positions[3 * from + 2];
+        const width = +widths[from];
+        let to = from + 1;
+        for (let fits = true; fits && to < last && to - from < LONGEST_RUN; to += fits ? 1 : 0) {
+            const cx = positions[3 * to + 3] - x;
+            const cy = positions[3 * to + 4] - y;
+            const cz = positions[3 * to + 5] - z;
+            const widening = widths[to + 1] - width;
+            const chord = cx * cx + cy * cy + cz * cz;
+            for (let index = to, later = 1; fits && index > from; index--) {
+                const px = positions[3 * index] - x;
+                const py = positions[3 * index + 1] - y;
+                const pz = positions[3 * index + 2] - z;
+                const share = (px * cx + py * cy + pz * cz) / chord;
+                const swell = (widths[index] - width - widening * share) * radius;
+                // A line that doubles back keeps its turning point.
+                fits = share >= 0 && share <= later && px * px + py * py + pz * pz - share * share * chord + swell * swell <= limit;
+                later = share;
+            }
         }
+        needed[count] = from = to;
     }
-    // A line that has come back to the same place would have no direction.
-    return from.x !== to.x || from.y !== to.y || from.z !== to.z;
-}
-
-/** The knots (`{x, y, z, radius, along}`) that a line needs for its surface to stay within about `tolerance` of where it is. */
-export function thinned(knots, tolerance) {
-    const kept = knots.slice(0, 1);
-    for (let anchor = 0, index = 1, count = knots.length; index < count; index++) {
-        if (index === count - 1 || index - anchor === LONGEST_RUN || !isStraight(knots, anchor, index + 1, tolerance * tolerance)) {
-            kept[kept.length] = knots[index];
-            anchor = index;
-        }
-    }
-    return kept;
+    return needed;
 }
