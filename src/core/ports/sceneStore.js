@@ -39,6 +39,7 @@
  * @property {(rows: object[]) => Promise<void>} put adds or updates rows that all name the same fields
  * @property {(id: string, patch: object) => Promise<void>} update
  * @property {(sceneId: string) => Promise<object[]>} entries the present records; `syncedEntries` gives the base
+ * @property {(ids: string[]) => Promise<{id: string, bytes: number, assetIds: string[]}[]>} measure
  * @property {(sceneId: string) => Promise<Change[]>} unsentChanges what turns the base into the present
  * @property {(sceneId: string, changes: Change[]) => Promise<void>} writeEdits stores present values and raises their revisions
  * @property {(sceneId: string, changes: Change[]) => Promise<void>} writeSynced stores the server's values in place of all others

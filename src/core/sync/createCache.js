@@ -3,6 +3,8 @@ import {createQueue} from './queue.js';
 import {NOT_DOWNLOADED} from './rows.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+// Few enough that an autosave never waits long behind them.
+const MEASURED_AT_ONCE = 25;
 
 /** Holds what the device stores to the user's limit. */
 export function createCache({store, openScenes, activity, assets, now}, {limit, collected}) {
@@ -24,22 +26,20 @@ export function createCache({store, openScenes, activity, assets, now}, {limit, 
     // Measuring walks a scene's records, so it is done again only after the scene has changed.
     const measured = new Map();
     store.subscribe((ids) => ids.forEach((id) => measured.delete(id)));
-    const measure = (id) =>
-        measured.get(id) ?? store.transaction(async (tx) => measured.set(id, {bytes: await tx.recordBytes(id), assetIds: await tx.assetIds(id)}).get(id));
+
+    async function measure(rows) {
+        const unmeasured = rows.map(({id}) => id).filter((id) => !measured.has(id));
+        const sizes = new Map(measured);
+        while (unmeasured.length > 0) {
+            for (const size of await store.measure(unmeasured.splice(0, MEASURED_AT_ONCE))) {
+                [measured, sizes].forEach((map) => map.set(size.id, size));
+            }
+        }
+        return rows.map((row) => ({...sizes.get(row.id), title: row.title, usedAt: row.usedAt, unsent: Boolean(row.waiting), kept: mustStay(row)}));
+    }
 
     async function takeStock() {
-        const items = (await collected.cached()).map((item) => ({...item, collected: true}));
-        for (const row of await store.where('downloaded')) {
-            const {id, title, usedAt} = row;
-            items.push({
-                id,
-                title,
-                usedAt,
-                unsent: Boolean(row.waiting),
-                kept: mustStay(row),
-                ...(await measure(id)),
-            });
-        }
+        const items = [...(await collected.cached()).map((item) => ({...item, collected: true})), ...(await measure(await store.where('downloaded')))];
         const named = new Set(items.flatMap((item) => item.assetIds));
         // The server drops a file that no save names within a day, so even an uploaded one may be only here.
         const wanted = new Set([...(await store.setAsideAssetIds()), ...openScenes.touchedAssetIds()]);

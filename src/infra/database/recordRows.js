@@ -6,6 +6,11 @@ const VALUE = 'iif(revision > 0, present, synced)';
 const UNSENT_RECORDS = 'records INDEXED BY unsentRecords';
 const UNSENT = 'sceneId = ? AND revision > 0';
 
+const ASSET_ID = `${VALUE} ->> 'assetId'`;
+const assetIdsOf = (sceneId) =>
+    `(SELECT json_group_array(DISTINCT ${ASSET_ID}) FROM records INDEXED BY objectRecords
+      WHERE sceneId = ${sceneId} AND collection = 'objects' AND ${ASSET_ID} IS NOT NULL)`;
+
 const toText = (record) => (record === undefined ? null : JSON.stringify(record));
 const toRecord = (text) => (text === null ? undefined : JSON.parse(text));
 
@@ -86,21 +91,15 @@ export function recordRows(tx) {
 
         thaw,
 
-        async assetIds(sceneId) {
-            const rows = await tx.query(
-                `SELECT DISTINCT json_extract(${VALUE}, '$.assetId') AS assetId FROM records INDEXED BY objectRecords
-                 WHERE sceneId = ? AND collection = 'objects' AND assetId IS NOT NULL`,
-                [sceneId],
-            );
-            return rows.map((row) => row.assetId);
-        },
+        assetIds: async (sceneId) => JSON.parse((await tx.query(`SELECT ${assetIdsOf('?')} AS ids`, [sceneId]))[0].ids),
 
-        // Of a bare column, SQLite gives the length without reading the value.
-        async recordBytes(sceneId) {
-            const [{bytes}] = await tx.query('SELECT total(octet_length(synced)) + total(octet_length(present)) AS bytes FROM records WHERE sceneId = ?', [
-                sceneId,
+        async measure(sceneIds) {
+            // Of a bare column, SQLite gives the length without reading the value.
+            const bytes = '(SELECT total(octet_length(synced)) + total(octet_length(present)) FROM records WHERE sceneId = asked.value)';
+            const rows = await tx.query(`SELECT value AS id, ${bytes} AS bytes, ${assetIdsOf('asked.value')} AS assetIds FROM json_each(?) asked`, [
+                JSON.stringify(sceneIds),
             ]);
-            return bytes;
+            return rows.map((row) => ({...row, assetIds: JSON.parse(row.assetIds)}));
         },
     };
 }
