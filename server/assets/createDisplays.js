@@ -5,7 +5,7 @@ const JOB = 'assets-prepare';
 const MOST_ATTEMPTS = 5;
 
 /** Makes each asset's display copy, once, in a job. */
-export function createDisplays({jobs, log, media, onStart}, {Asset}) {
+export function createDisplays({jobs, log, media, onStart}, {Asset, usage}) {
     const request = ({ownerId, id}, transaction) => jobs.send(JOB, {ownerId, id}, {transaction});
 
     async function convert(asset) {
@@ -30,7 +30,7 @@ export function createDisplays({jobs, log, media, onStart}, {Asset}) {
 
     async function prepare({ownerId, id}) {
         const asset = await Asset.findOne({where: {ownerId, id, state: 'pending'}});
-        if (asset) {
+        if (asset && !(await usage.isFarPastQuota(ownerId))) {
             // Counted first, so that a file that brings the process down can't do so at every start.
             await asset.increment('attempts');
             const outcome = asset.attempts > MOST_ATTEMPTS ? {state: 'failed'} : await outcomeOf(asset);

@@ -1,3 +1,4 @@
+import {KB} from '../../src/core/limits.js';
 import {tooLarge} from '../../src/core/media/refusals.js';
 import {formatBytes} from '../../src/core/numbers.js';
 import {notFound} from '../http/errors.js';
@@ -9,6 +10,9 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 // An asset is uploaded before the save that uses it, so an unused one is kept for a while.
 const GRACE = '1 day';
 const GRACE_WHEN_FULL = '1 hour';
+
+// A tiny file can unpack to a large display copy, and has a folder and maybe a poster too.
+const COUNTED_BYTES = `greatest(bytes, (display -> 'bytes')::bigint, CASE WHEN has_poster THEN ${256 * KB} ELSE ${16 * KB} END)`;
 
 /** Which assets are still wanted, and how much an account may store. */
 export function createUsage({sql, settings, media}) {
@@ -45,12 +49,15 @@ export function createUsage({sql, settings, media}) {
     }
 
     async function usedBytes(ownerId, transaction) {
-        const [{used}] = await sql('SELECT coalesce(sum(bytes), 0) AS used FROM assets WHERE owner_id = $1', [ownerId], transaction);
+        const [{used}] = await sql(`SELECT coalesce(sum(${COUNTED_BYTES}), 0) AS used FROM assets WHERE owner_id = $1`, [ownerId], transaction);
         return Number(used);
     }
 
     return {
         usedBytes,
+
+        /** Display copies are made after their files were let in, so they can take an account past its quota. */
+        isFarPastQuota: async (ownerId) => (await usedBytes(ownerId)) > 2 * settings.storageQuotaBytes,
 
         /** Takes a SELECT of `owner_id, asset_id` that names every asset that a subject still uses. */
         keepWhileIn(select) {

@@ -12,7 +12,7 @@ import {addAssetRoutes} from './routes.js';
 export function setUpAssets(context) {
     const Asset = defineAsset(context.sequelize);
     const usage = createUsage(context);
-    const displays = createDisplays(context, {Asset});
+    const displays = createDisplays(context, {Asset, usage});
     const sending = createSending(context, {Asset});
     addAssetRoutes(context, {sending, takeIn: createIntake(context, {Asset, usage, displays})});
 

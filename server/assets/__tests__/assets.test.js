@@ -50,6 +50,12 @@ describe('uploads', () => {
         expect([(await prepare(ann, png)).copy, await ann.must.get(`/assets/${asset.id}`)]).toEqual([copy, png]);
     });
 
+    test('count for their display copy when that is larger', async () => {
+        await prepare(ann, await makePng());
+        await server.sql(`UPDATE assets SET display = display || $2 WHERE owner_id = $1`, [ann.id, {bytes: 3 * MB}]);
+        expect((await ann.upload(await makeJpeg())).body.error.code).toBe('storage_full');
+    });
+
     test('that are refused leave nothing', async () => {
         const png = await makePng();
         const answers = [
