@@ -161,7 +161,7 @@ test('Android’s back button closes the top sheet first, typed text and a delet
         const control = await find(name);
         await act(async () => [control, control].forEach((same) => fireEvent.press(same)));
     }
-    await publishScene(await server.signUp(), {title: 'Harbour'});
+    const harbour = await publishScene(await server.signUp(), {title: 'Harbour'});
     const scene = await createRemoteScene(await signIn({width: 360, height: 640}), {title: 'Desk'});
 
     await press('Sync now');
@@ -193,4 +193,11 @@ test('Android’s back button closes the top sheet first, typed text and a delet
     await pressBack();
     await pressBack();
     expect(isShown('Search titles and tags')).toBe(true);
+
+    await harbour.scene.remove();
+    await press('Harbour');
+    await screen.findByText('No longer available');
+    await pressBack();
+    // Jest's phone has its text at twice the usual size.
+    expect(await screen.findByText('Nothing published yet')).toHaveStyle({fontSize: 22 * 1.5});
 });

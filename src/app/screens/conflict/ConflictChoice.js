@@ -40,7 +40,13 @@ export function ConflictChoice({conflict, chosen, pictures, onChoose}) {
                 {sides.map(({choice, label, ...card}) => (
                     <Column key={choice} grow={beside}>
                         <SideCard pictures={pictures} broad={wide || !beside} {...card} />
-                        <Button variant="secondary" label={label} onPress={() => onChoose(choice)} style={styles.keep} {...stateOf(choice)} />
+                        <Button
+                            variant={card.side.deleted ? 'danger' : 'secondary'}
+                            label={label}
+                            onPress={() => onChoose(choice)}
+                            style={styles.keep}
+                            {...stateOf(choice)}
+                        />
                     </Column>
                 ))}
             </Column>

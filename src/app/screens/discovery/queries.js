@@ -1,4 +1,5 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {isGone} from 'core/discovery/availability';
 import {usePorts} from 'app/providers/PortsProvider';
 import {useServices} from 'app/providers/ServicesProvider';
 import {usePagedList, useRetryOnReconnect} from 'app/store/usePagedList';
@@ -16,7 +17,14 @@ export function useAnswer(key, read = ({api, signal}) => api.get(key, {signal}))
 
 export function usePublication(id) {
     const {collection} = useServices();
-    return useAnswer(id, ({signal}) => collection.look(id, {signal}));
+    const cache = useDiscoveryCache();
+    function noteFailure(error) {
+        if (isGone(error)) {
+            cache.unlist(id);
+        }
+        throw error;
+    }
+    return useAnswer(id, ({signal}) => collection.look(id, {signal}).catch(noteFailure));
 }
 
 export const usePublications = (path, query) => usePagedList(path, query, LISTS);
@@ -24,14 +32,20 @@ export const usePublications = (path, query) => usePagedList(path, query, LISTS)
 /** Keeps the screens beneath this one true after a change. */
 export function useDiscoveryCache() {
     const cache = useQueryClient();
+    function changeLists(change) {
+        const changePage = (page) => ({...page, items: page.items.flatMap(change)});
+        cache.setQueriesData({queryKey: LISTS}, (data) => data && {...data, pages: data.pages.map(changePage)});
+    }
     return {
         reload: () => cache.invalidateQueries({queryKey: [ROOT]}),
 
-        /** Changes one publication wherever it is shown, and moves nothing. */
-        patch(id, fields) {
-            const patchPage = (page) => ({...page, items: page.items.map((item) => (item.id === id ? {...item, ...fields} : item))});
+        /** Changes one publication wherever it is shown or counted, and moves nothing. */
+        patch({id, author}, fields) {
             cache.setQueryData([ROOT, id], (publication) => publication && {...publication, ...fields});
-            cache.setQueriesData({queryKey: LISTS}, (data) => data && {...data, pages: data.pages.map(patchPage)});
+            changeLists((item) => (item.id === id ? {...item, ...fields} : item));
+            cache.invalidateQueries({queryKey: [ROOT, `/authors/${author.id}`]});
         },
+
+        unlist: (id) => changeLists((item) => (item.id === id ? [] : item)),
     };
 }

@@ -14,7 +14,7 @@ export function usePublicationActions(publication, {onOpenScene}) {
     return {
         toggleCollected: useAction(async () => {
             const collected = !publication.collected;
-            cache.patch(id, {collected, collectCount: await (collected ? collection.collect(publication) : collection.uncollect(id))});
+            cache.patch(publication, {collected, collectCount: await (collected ? collection.collect(publication) : collection.uncollect(id))});
         }),
 
         remix: useAction(async () => {
