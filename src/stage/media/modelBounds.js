@@ -1,18 +1,60 @@
-import {Box3, Matrix4, Sphere, Vector3} from 'three';
+import {Box3, MathUtils, Matrix4, Sphere, Vector3} from 'three';
 
 // Past this many vertices in all, instances are measured by their boxes.
 const EXACT_INSTANCE_VERTICES = 200000;
 
-const isBent = (part) => part.isSkinnedMesh || part.morphTargetInfluences?.some(Boolean);
+/** An attribute's numbers, however its file packed them: those of a vertex start at `offset + stride * index`. */
+function numbersOf(attribute) {
+    const {array, normalized, offset = 0, data, itemSize} = attribute;
+    return {array, offset, stride: data?.stride ?? itemSize, unit: normalized ? MathUtils.denormalize(1, array) : 1};
+}
 
-function boxUnder(part, matrix) {
-    const {position} = part.geometry.attributes;
-    const [box, point, bent] = [new Box3(), new Vector3(), isBent(part)];
-    for (let index = 0; index < position.count; index++) {
-        box.expandByPoint((bent ? part.getVertexPosition(index, point) : point.fromBufferAttribute(position, index)).applyMatrix4(matrix));
+const boneMatricesOf = ({skeleton, bindMatrix, bindMatrixInverse}, matrix) =>
+    skeleton.bones.map(
+        (bone, index) =>
+            matrix.clone().multiply(bindMatrixInverse).multiply(bone.matrixWorld).multiply(skeleton.boneInverses[index]).multiply(bindMatrix).elements,
+    );
+
+// A mesh without a skin is measured as if one bone held all of it.
+const ONE_BONE = {skinIndex: {array: [0], itemSize: 0}, skinWeight: {array: [1], itemSize: 0}};
+
+/** three would multiply four matrices for each vertex of a skin, which takes a phone seconds. */
+function unmorphedBox(part, matrix) {
+    const {attributes} = part.geometry;
+    const {skinIndex, skinWeight} = part.isSkinnedMesh ? attributes : ONE_BONE;
+    const [bones, bonesAVertex] = part.isSkinnedMesh ? [boneMatricesOf(part, matrix), 4] : [[matrix.elements], 1];
+    const [places, joints, weights] = [attributes.position, skinIndex, skinWeight].map(numbersOf);
+    const [box, point] = [new Box3(), new Vector3()];
+    for (let index = 0, count = attributes.position.count, at = places.offset; index < count; index++, at += places.stride) {
+        const x = places.array[at] * places.unit;
+        const y = places.array[at + 1] * places.unit;
+        const z = places.array[at + 2] * places.unit;
+        point.x = point.y = point.z = 0;
+        for (let slot = 0; slot < bonesAVertex; slot++) {
+            const weight = weights.array[weights.offset + weights.stride * index + slot] * weights.unit;
+            if (weight !== 0) {
+                const bone = bones[joints.array[joints.offset + joints.stride * index + slot]];
+                point.x += weight * (bone[0] * x + bone[4] * y + bone[8] * z + bone[12]);
+                point.y += weight * (bone[1] * x + bone[5] * y + bone[9] * z + bone[13]);
+                point.z += weight * (bone[2] * x + bone[6] * y + bone[10] * z + bone[14]);
+            }
+        }
+        if (!box.containsPoint(point)) {
+            box.expandByPoint(point);
+        }
     }
     return box;
 }
+
+function morphedBox(part, matrix) {
+    const [box, point] = [new Box3(), new Vector3()];
+    for (let index = 0; index < part.geometry.attributes.position.count; index++) {
+        box.expandByPoint(part.getVertexPosition(index, point).applyMatrix4(matrix));
+    }
+    return box;
+}
+
+const boxUnder = (part, matrix) => (part.morphTargetInfluences?.some(Boolean) ? morphedBox : unmorphedBox)(part, matrix);
 
 // Quarter turns and scaling take a box to a box, so the one that the file states is exact.
 function keepsAxes({elements}) {

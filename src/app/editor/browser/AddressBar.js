@@ -59,4 +59,7 @@ export function AddressBar({page, autoFocus, before, after, onGo, onDone}) {
     );
 }
 
-const styles = StyleSheet.create({bar: {alignItems: 'flex-start', gap: 6, paddingLeft: 12, paddingRight: 8, paddingVertical: 6}, field: {flex: 1}});
+const styles = StyleSheet.create({
+    bar: {alignItems: 'flex-start', gap: 6, paddingLeft: 12, paddingRight: 8, paddingVertical: 8},
+    field: {flex: 1, marginVertical: -2},
+});

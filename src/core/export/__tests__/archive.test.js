@@ -1,4 +1,5 @@
 import {createHash, randomUUID} from 'node:crypto';
+import {crc32} from 'node:zlib';
 import {strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import {sceneWith} from '../../../../test/physics/games.js';
 import {makeGlb, makeJpeg} from '../../../../test/support/fixtures.js';
@@ -81,10 +82,12 @@ test.each(TEMPLATES)('$title round-trips exactly', async (template) => {
     expect(byId(await ben.store.entries(await unpack(await pack(ann, {entries: made}))))).toEqual(byId(made));
 });
 
-test('a file of several megabytes, full of ZIP’s own markers, arrives whole', async () => {
+test('a file of several megabytes, full of ZIP’s own markers, arrives whole, with the checksum that other tools expect', async () => {
     const markers = new Uint32Array(MB / 2).map((_, index) => [0x08074b50, 0x04034b50, 0x02014b50, 0x06054b50][index % 4]);
     const {id} = await ann.assets.importBytes(await withDocument(await makeGlb(), (_document, {accessor}) => accessor('SCALAR', markers)));
-    await unpack(await pack(ann, {entries: sceneWith({objects: [modelOf(id, 0)]}).entries()}));
+    const packed = Buffer.from(await pack(ann, {entries: sceneWith({objects: [modelOf(id, 0)]}).entries()}));
+    await unpack(packed);
+    expect(packed.readUInt32LE(packed.lastIndexOf('PK\x01\x02') + 16)).toBe(crc32(await ann.files.readBytes(await ann.assets.originalPath(id))));
     expect(await ben.assets.list()).toMatchObject([{id}]);
     expect(await ben.assets.totalBytes([id])).toBeGreaterThan(2 * MB);
 });

@@ -1,5 +1,6 @@
 import {stopIfCancelled} from '../../cancel.js';
 import {fileSource} from '../../media/sources.js';
+import {createReporter} from '../reporter.js';
 import {ARCHIVE_LIMITS, broken, checkSize, refused} from './format.js';
 import {readArchive} from './readArchive.js';
 
@@ -32,6 +33,7 @@ const asPicked = ({size, sha256, unpack}, files, onChunk) => ({
  */
 export async function importArchive(picked, {files, assets, library, scratchPath}, {onProgress, signal} = {}) {
     checkSize('It is', picked.size, ARCHIVE_LIMITS.bytes);
+    const report = createReporter({onProgress, signal});
     const alreadyHere = new Set((await assets.list()).map(({id}) => id));
     // An id comes from a file's bytes, so it changes only for a remixed file, whose metadata the server removed.
     const newIds = new Map();
@@ -40,10 +42,7 @@ export async function importArchive(picked, {files, assets, library, scratchPath
         const archive = await readArchive(await fileSource(files, scratchPath));
         const total = archive.assets.reduce((sum, {size}) => sum + size, 0);
         let done = 0;
-        const onChunk = (length) => {
-            stopIfCancelled(signal);
-            return onProgress?.((done += length) / total);
-        };
+        const onChunk = (length) => report((done += length) / total);
         for (const asset of archive.assets) {
             newIds.set(asset.id, (await assets.importFile(asPicked(asset, files, onChunk), {signal})).id);
         }

@@ -1,6 +1,7 @@
-import {Inflate, ZipPassThrough} from 'fflate';
+import {Inflate} from 'fflate';
 import {KB, MB} from '../../limits.js';
 import {viewOf} from '../../media/inspect/bytes.js';
+import {crc32} from './crc32.js';
 import {ARCHIVE_LIMITS, broken, notAnArchive, refused} from './format.js';
 
 const SIGNATURES = {file: 0x04034b50, listing: 0x02014b50, end: 0x06054b50};
@@ -87,9 +88,7 @@ async function unpack(source, file, write) {
 async function readWhole(source, file) {
     const bytes = new Uint8Array(file.size);
     await unpack(source, file, (chunk, offset) => bytes.set(chunk, offset));
-    const summer = Object.assign(new ZipPassThrough(file.name), {ondata() {}});
-    summer.push(bytes, true);
-    if (summer.crc >>> 0 !== file.crc) {
+    if (crc32(bytes) !== file.crc) {
         throw broken();
     }
     return bytes;
@@ -99,7 +98,7 @@ async function readWhole(source, file) {
  * Opens a ZIP by the listing at its end. fflate's own readers need the whole file in memory, or else guess where each
  * entry ends. `unpack(file, write)` hands over a file in pieces and never more than its listed size; `read(file)` gives
  * a small one whole, with its checksum verified.
- * @param {{size: number, read: (offset: number, length: number) => Promise<Uint8Array>}} source
+ * @param {import('../../media/sources.js').Source} source
  */
 export async function openZip(source) {
     if (source.size < SIZES.end || viewOf(await source.read(0, 4)).getUint32(0, true) !== SIGNATURES.file) {

@@ -1,14 +1,25 @@
-import {Zip, ZipDeflate, ZipPassThrough} from 'fflate';
+import {Zip, ZipDeflate} from 'fflate';
 import {KB, MB} from '../../limits.js';
 import {bytesSource, fileSource} from '../../media/sources.js';
 import {assetIdsOf, entriesToWire} from '../../scene/index.js';
 import {createFileWriter} from '../fileWriter.js';
 import {explainMissingFile} from '../missingFile.js';
 import {createReporter} from '../reporter.js';
+import {crc32} from './crc32.js';
 import {ARCHIVE_FORMAT, MANIFEST, THUMBNAIL} from './format.js';
 
-// Each takes a phone about a tenth of a second.
+// Cancel is heard between steps, and deflating is much the slower.
 const STEP_BYTES = {stored: MB, deflated: 64 * KB};
+
+/** fflate's ZipInputFile, for bytes that are stored as they are. */
+function storedFile(filename) {
+    const file = {filename, compression: 0, size: 0, crc: 0};
+    function push(bytes, isLast) {
+        Object.assign(file, {size: file.size + bytes.length, crc: crc32(bytes, file.crc)});
+        file.ondata(null, bytes, isLast);
+    }
+    return Object.assign(file, {push});
+}
 
 async function gatherOriginals(entries, {assets, files}, signal) {
     const originals = [];
@@ -50,10 +61,10 @@ export async function writeArchive({entries, thumbnail, to}, {assets, files}, op
 
     await add(new ZipDeflate(MANIFEST, {level: 1}), bytesSource(manifest), STEP_BYTES.deflated);
     if (thumbnail?.length > 0) {
-        await add(new ZipPassThrough(THUMBNAIL), bytesSource(thumbnail));
+        await add(storedFile(THUMBNAIL), bytesSource(thumbnail));
     }
     for (const {path, source} of originals) {
-        await add(new ZipPassThrough(path), source);
+        await add(storedFile(path), source);
     }
     zip.end();
     await flush();

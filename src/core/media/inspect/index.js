@@ -50,7 +50,7 @@ async function inspectContent(type, source) {
 
 /**
  * Finds out what a file is from its content, on the phone and on the server alike, or refuses it.
- * @param {{size: number, read: (offset: number, length: number) => Promise<Uint8Array>}} source
+ * @param {import('../sources.js').Source} source
  * @returns {Promise<{type: string, kind: string}>} the asset's type, the kind of object that shows it, and that kind's facts
  */
 export async function inspectAsset(source) {
