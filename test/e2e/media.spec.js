@@ -61,7 +61,7 @@ test('models and photos arrive on the floor, upright and well sized, and bad fil
     expect(await Promise.all(['IMG 0042', 'crate', 'tower'].map(editor.bounds))).toMatchObject([0.8, 1, 2].map(standing));
 
     await editor.press('Edit tower');
-    await page.getByRole('region', {name: 'tower'}).getByRole('button', {name: 'Real size'}).tap();
+    await page.getByRole('region', {name: 'Edit'}).getByRole('button', {name: 'Real size'}).tap();
     expect(await editor.bounds('tower')).toMatchObject(standing(40));
     await editor.press('Fit the room');
     await editor.radio('Hop').tap();
