@@ -1,19 +1,7 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
-import {useLatest} from 'app/components';
 import {usePorts} from 'app/providers/PortsProvider';
-import {useOnline} from './useOnline';
-
-/** Tries a failed query again when the connection comes back. */
-export function useRetryOnReconnect({isError, refetch}) {
-    const online = useOnline();
-    const retry = useLatest(() => isError && refetch());
-    useEffect(() => {
-        if (online) {
-            retry.current();
-        }
-    }, [online, retry]);
-}
+import {useRetryOnReconnect} from './useRetryOnReconnect';
 
 /** An endless list, from a route that answers `{items, cursor}`. */
 export function usePagedList(path, query, keyRoot = []) {

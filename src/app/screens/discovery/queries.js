@@ -2,7 +2,8 @@ import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {isGone} from 'core/discovery/availability';
 import {usePorts} from 'app/providers/PortsProvider';
 import {useServices} from 'app/providers/ServicesProvider';
-import {usePagedList, useRetryOnReconnect} from 'app/store/usePagedList';
+import {usePagedList} from 'app/store/usePagedList';
+import {useRetryOnReconnect} from 'app/store/useRetryOnReconnect';
 
 const ROOT = 'discovery';
 const LISTS = [ROOT, 'list'];

@@ -4,7 +4,7 @@ import {HISTORY_DAYS} from 'core/sync/wire';
 import {Column, Screen, Text} from 'app/components';
 import {LoadFailure} from 'app/components/LoadFailure';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useRetryOnReconnect} from 'app/store/usePagedList';
+import {useRetryOnReconnect} from 'app/store/useRetryOnReconnect';
 import {useSceneSummary} from 'app/store/useSceneSummary';
 import {DayList} from './DayList';
 import {VersionRow} from './VersionRow';

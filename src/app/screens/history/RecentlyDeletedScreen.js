@@ -6,7 +6,7 @@ import {HISTORY_DAYS} from 'core/sync/wire';
 import {Button, EmptyState, ListRow, Screen, Text, useAction, useToast} from 'app/components';
 import {LoadFailure} from 'app/components/LoadFailure';
 import {useServices} from 'app/providers/ServicesProvider';
-import {useRetryOnReconnect} from 'app/store/usePagedList';
+import {useRetryOnReconnect} from 'app/store/useRetryOnReconnect';
 import {DayList} from './DayList';
 
 function DeletedRow({scene, restore, onHistory}) {
