@@ -59,7 +59,7 @@ export function createCameraRig() {
         place.radius = clamp(place.radius, MIN_DISTANCE, MAX_DISTANCE);
         place.target.clampScalar(-5000, 5000);
         const {width, height} = size;
-        camera.fov = Math.min(width, height) >= 700 ? 36 : 45;
+        camera.fov = width >= Math.min(700, height) ? 36 : 45;
         camera.setViewOffset(width, height, (0.5 - clear.x - clear.width / 2) * width, (0.5 - clear.y - clear.height / 2) * height, width, height);
         aimCamera(camera, place);
         if (driver) {

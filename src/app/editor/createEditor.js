@@ -81,8 +81,8 @@ export function createEditor({scene, stage, ports, onRefusal, ...host}) {
             return object.id;
         },
 
-        /** Moves the view, if it must, until these objects can be seen along with what is in sight now. */
-        reveal(ids) {
+        /** Moves the view, if it must, until these objects can be seen along with what is in sight now. With `mostly`, their edges may stay out. */
+        reveal(ids, {mostly} = {}) {
             const {width, height} = stage.view.size;
             const area = stage.view.clearArea();
             const inSight = ({x, y, behind}) =>
@@ -90,7 +90,8 @@ export function createEditor({scene, stage, ports, onRefusal, ...host}) {
                 Math.abs(x / width - area.x - area.width / 2) <= area.width / 2 &&
                 Math.abs(y / height - area.y - area.height / 2) <= area.height / 2;
             const corners = stage.corners(ids);
-            if (!corners.map(stage.project).every(inSight)) {
+            const middle = stage.boundsOf(ids).getCenter(new Vector3());
+            if (!corners.every((corner) => inSight(stage.project(corner.clone().lerp(middle, mostly ? 0.45 : 0))))) {
                 stage.view.frame([...corners, ...stage.corners().filter((corner) => inSight(stage.project(corner)))], {
                     nearest: stage.view.distance(),
                     fill: 0.8,

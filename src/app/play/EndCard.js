@@ -1,17 +1,18 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {ScrollView, View} from 'react-native';
-import {Button, Column, Rise, Row, Text, useAnnouncement} from 'app/components';
+import {Button, Column, Rise, Row, Text, useAnnouncement, useLayout} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {useShownCounters} from './Scoreboard';
 
 /** What "end the game" shows: its message, the final counters and a way to go again. */
 export function EndCard({play, onRestart}) {
     const styles = useStyles();
+    const {short} = useLayout();
     const counters = useShownCounters(play);
     const ending = play.state.get().ending || 'Game over';
     useAnnouncement(ending);
     return (
-        <Rise role="alert" style={styles.card}>
+        <Rise role="alert" style={[styles.card, !short && styles.belowButtons]}>
             <ScrollView contentContainerStyle={styles.content}>
                 <Text role="heading" variant="title" center>
                     {ending}
@@ -32,8 +33,8 @@ export function EndCard({play, onRestart}) {
                         ))}
                     </Row>
                 )}
-                {onRestart && <Button icon={RotateCcw} label="Play again" onPress={onRestart} />}
             </ScrollView>
+            {onRestart && <Button icon={RotateCcw} label="Play again" onPress={onRestart} style={styles.again} />}
         </Rise>
     );
 }
@@ -49,7 +50,9 @@ const useStyles = makeStyles(({colors, radius}) => ({
         borderColor: colors.border,
         backgroundColor: colors.surface,
     },
+    belowButtons: {maxHeight: '78%'},
     content: {padding: 20, gap: 16},
+    again: {margin: 20, marginTop: 0},
     value: {minWidth: 72, paddingHorizontal: 16, paddingVertical: 8, alignItems: 'center', borderRadius: radius.pill, backgroundColor: colors.surfaceAlt},
     first: {backgroundColor: colors.highlight},
 }));

@@ -17,7 +17,7 @@ export function PlayNotes({play, hint, onRestart}) {
     const showsProblem = Boolean(problem) && problem !== dismissed;
     useAnnouncement(message);
     return (
-        <Column gap={8} style={[styles.notes, short && styles.clearOfButtons]}>
+        <Column gap={8} style={[styles.notes, short && styles.clearOfButtons, short && play.scene.count('steps') === 0 && styles.centred]}>
             {showsProblem && <Notice tone="warning" message={problem} onDismiss={() => setDismissed(problem)} style={styles.notice} />}
             {Boolean(message) && (
                 <Rise key={message} style={styles.message}>
@@ -38,6 +38,7 @@ export function PlayNotes({play, hint, onRestart}) {
 const styles = StyleSheet.create({
     notes: {position: 'absolute', top: 8, left: 16, right: 16, bottom: 12, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none'},
     clearOfButtons: {right: 68},
+    centred: {left: 68},
     notice: {width: '100%', maxWidth: 420},
     message: {maxWidth: '100%', pointerEvents: 'none'},
     words: {flexShrink: 1, maxWidth: 420, paddingVertical: 12, paddingHorizontal: 6},

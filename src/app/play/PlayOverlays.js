@@ -26,6 +26,7 @@ export function PlayOverlays({play, stage, onRestart}) {
     const [taps] = useState(createSignal);
     const [hint, setHint] = useState(() => hintOf(play.scene));
     const status = usePlayState(play, (state) => state.status);
+    const hasManyCounters = play.scene.settings().counters.filter(({shown}) => shown).length > 2;
     const isPlaying = status === 'playing';
 
     useTouchHandler(stage, {
@@ -60,7 +61,7 @@ export function PlayOverlays({play, stage, onRestart}) {
                     <PlayNotes {...{play, hint, onRestart}} />
                 </ClearArea>
                 {status !== 'ended' && play.scene.count('steps') > 0 && (
-                    <View style={[styles.story, {width: storyWidth}, short && styles.beside]}>
+                    <View style={[styles.story, {width: storyWidth}, short && styles.beside, short && hasManyCounters && styles.belowCounters]}>
                         <StoryCard {...{play, stage}} width={storyWidth} />
                     </View>
                 )}
@@ -74,4 +75,5 @@ const styles = StyleSheet.create({
     sideBySide: {flexDirection: 'row-reverse'},
     story: {marginLeft: 12, justifyContent: 'flex-end', pointerEvents: 'box-none'},
     beside: {marginLeft: 16, paddingTop: 12},
+    belowCounters: {paddingTop: 54},
 });

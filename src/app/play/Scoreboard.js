@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {Column, Text} from 'app/components';
+import {Column, Text, useLayout} from 'app/components';
 import {makeStyles} from 'app/theme';
 import {shownCounters} from 'core/play/state';
 import {Pill} from './Pill';
@@ -14,7 +14,10 @@ export const useShownCounters = (play) =>
 /** The counters that the author shows: the first large, the second beside it, and the rest beneath. */
 export function Scoreboard({play}) {
     const styles = useStyles();
-    const [first, second, ...rest] = useShownCounters(play);
+    const {short} = useLayout();
+    const [first, second, ...others] = useShownCounters(play);
+    // The end card lists them all, and needs the room.
+    const rest = usePlayState(play, (state) => state.status === 'ended') ? [] : others;
     return (
         <Column gap={6} style={styles.board}>
             <Pill style={styles.main}>
@@ -34,16 +37,18 @@ export function Scoreboard({play}) {
                     )}
                 </View>
             </Pill>
-            {rest.map(({id, name, value}) => (
-                <Pill key={id} style={styles.minor}>
-                    <Text variant="caption" tone="textMuted" numberOfLines={1}>
-                        {name}
-                    </Text>
-                    <Text variant="label" weight={700}>
-                        {value}
-                    </Text>
-                </Pill>
-            ))}
+            <View style={[styles.rest, short && styles.inLine]}>
+                {rest.map(({id, name, value}) => (
+                    <Pill key={id} style={styles.minor}>
+                        <Text variant="caption" tone="textMuted" numberOfLines={1}>
+                            {name}
+                        </Text>
+                        <Text variant="label" weight={700}>
+                            {value}
+                        </Text>
+                    </Pill>
+                ))}
+            </View>
         </Column>
     );
 }
@@ -60,6 +65,8 @@ const useStyles = makeStyles(({colors, radius}) => ({
         justifyContent: 'center',
         backgroundColor: colors.highlight,
     },
+    rest: {maxWidth: '100%', gap: 6, alignItems: 'flex-start'},
+    inLine: {flexDirection: 'row', flexWrap: 'wrap'},
     names: {flexShrink: 1},
     minor: {minHeight: 30, paddingHorizontal: 12},
 }));

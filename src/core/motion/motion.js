@@ -4,7 +4,7 @@ import {localPose, worldPose} from '../scene/poses.js';
 const UP = new Vector3(0, 1, 0);
 
 /** An object's recorded samples, whether they are kept in a track or inline. */
-export const motionSamples = (scene, {motion}) => (motion?.trackId ? scene.get(motion.trackId)?.samples : motion?.samples) ?? [];
+const motionSamples = (scene, {motion}) => (motion?.trackId ? scene.get(motion.trackId)?.samples : motion?.samples) ?? [];
 
 function roundSeconds(scene, object) {
     const samples = motionSamples(scene, object);

@@ -1,6 +1,6 @@
 import {fontWith, linesOf} from './fonts.js';
 
-export const LINE_HEIGHT = 1.25;
+const LINE_HEIGHT = 1.25;
 export const CAP_HEIGHT = 0.72;
 
 export const ALIGN_SHARES = {left: 0, center: 0.5, right: 1};

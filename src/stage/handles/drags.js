@@ -2,7 +2,7 @@ import {Plane, Quaternion, Vector2, Vector3} from 'three';
 import {beginTransform} from 'core/scene';
 import {ARM, RING} from './handleParts';
 
-export const SNAP = {metres: 0.1, radians: Math.PI / 12, factor: 0.1};
+const SNAP = {metres: 0.1, radians: Math.PI / 12, factor: 0.1};
 
 const UP = new Vector3(0, 1, 0);
 // Below this slope a finger's ray meets the floor too far away to steer by.

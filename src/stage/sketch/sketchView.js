@@ -1,6 +1,7 @@
 import {pathOf} from 'core/sketch';
 import {hullOf} from 'core/sketch/hulls';
 import {meshPath} from 'core/sketch/mesh/meshPath';
+import {mediaClockOf} from '../media/mediaClock';
 import {createBatches} from './batches';
 import {DetailGroup} from './detail';
 import {acquireMaterials} from './materials';
@@ -17,6 +18,7 @@ export function createSketchView({id, stage}) {
     const finished = createBatches(object3d, materials.value);
     // Other people's strokes in progress change many times a second, so they stay out of the large batches.
     const unfinished = createBatches(object3d, materials.value);
+    const clock = mediaClockOf(stage);
     const strokes = new Map();
     const waiting = new Set();
     const whenLoaded = [];
@@ -103,13 +105,13 @@ export function createSketchView({id, stage}) {
             justEdited = true;
             runSoon(catchUp);
         },
-        tick(seconds) {
+        tick() {
             // A stroke must be here in the very frame in which it stops being drawn under the finger.
             if (justEdited) {
                 justEdited = false;
                 runNow(catchUp);
             }
-            return Boolean(play) && drawItself(seconds);
+            return Boolean(play) && drawItself(clock.seconds()) && !clock.isPaused();
         },
         setPlaying(playing) {
             finished.flush();

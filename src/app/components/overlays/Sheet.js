@@ -33,13 +33,15 @@ export function SheetContent({title, subtitle, onClose, actions, scroll = true, 
     return (
         <>
             <Row gap={0} style={styles.header}>
-                <Row grow style={styles.titles}>
+                <Row grow gap={0} style={styles.titles}>
                     <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
                         {title}
                     </Text>
-                    <Text variant="label" weight={400} tone="textMuted" numberOfLines={1} grow>
-                        {subtitle}
-                    </Text>
+                    {Boolean(subtitle) && (
+                        <Text variant="label" weight={400} tone="textMuted" numberOfLines={1} style={styles.subtitle}>
+                            {subtitle}
+                        </Text>
+                    )}
                 </Row>
                 {actions}
                 {onClose && <IconButton icon={X} label="Close" tone="textMuted" onPress={() => onClose()} />}
@@ -95,15 +97,17 @@ export const Sheet = (props) =>
         </Portal>
     );
 
-const useStyles = makeStyles(({colors, radius, target}) => ({
+const useStyles = makeStyles(({colors, radius, target, textScale}) => ({
     layer: {position: 'absolute', inset: 0, justifyContent: 'flex-end', backgroundColor: colors.scrim},
     centered: {justifyContent: 'center', alignItems: 'center', paddingBottom: 12},
     sheet: {flexShrink: 1, paddingTop: 8, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, backgroundColor: colors.surface},
     card: {width: 480, maxWidth: '92%', borderRadius: radius.sheet, borderWidth: 1, borderColor: colors.border},
     broad: {width: 680},
     header: {minHeight: target + 4, paddingLeft: 16, paddingRight: 6},
-    titles: {alignItems: 'baseline'},
-    title: {flexShrink: 1},
+    titles: {alignItems: 'baseline', flexWrap: textScale > 1.2 ? 'wrap' : 'nowrap', paddingVertical: 4},
+    title: {flexShrink: 1, marginRight: 8},
+    // In large text it goes under the title when it has no room beside it.
+    subtitle: textScale > 1.2 ? {maxWidth: '100%'} : {flex: 1},
     body: {paddingHorizontal: 16, paddingTop: 2, paddingBottom: 16},
     footer: {paddingHorizontal: 16, paddingTop: 4, paddingBottom: 16},
 }));

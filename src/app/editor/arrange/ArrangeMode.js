@@ -28,7 +28,7 @@ function useSelectionInSight() {
             const {panel, selection} = editor.store.getState();
             // Less room than this means that the keyboard is up, which soon passes.
             if (roomOf(area) < roomOf(before) && roomOf(area) > 0.2 && !MENUS.includes(panel?.key)) {
-                editor.reveal(selection);
+                editor.reveal(selection, {mostly: true});
             }
         });
     }, [editor]);

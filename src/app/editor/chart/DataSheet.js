@@ -9,7 +9,7 @@ import {replaceTable, setChart, setTable} from 'core/chart/charts';
 import {CHART_LIMITS} from 'core/chart/schema';
 import {tableOf} from 'core/chart/series';
 import {canSwap, swapped, withRowAt} from 'core/chart/table/editTable';
-import {Button, IconButton, Row, Sheet, useDialogs} from 'app/components';
+import {Button, IconButton, Row, Sheet, useDialogs, useTextRoom} from 'app/components';
 import {ImportSheet} from './ImportSheet';
 import {TableGrid} from './TableGrid';
 import {useTableEditing} from './useTableEditing';
@@ -18,6 +18,7 @@ import {useTableEditing} from './useTableEditing';
 export function DataSheet({editor, id, table, onClose}) {
     const {scene} = editor;
     const dialogs = useDialogs();
+    const roomy = useTextRoom() >= 300;
     const [replacing, setReplacing] = useState(false);
 
     // A question outlasts this sheet when someone else deletes the chart meanwhile.
@@ -48,8 +49,8 @@ export function DataSheet({editor, id, table, onClose}) {
     }
     const footer = (
         <Row>
-            <Button grow variant="muted" icon={Plus} label="Add row" disabled={!table.id} onPress={addRow} />
-            <Button grow variant="muted" icon={FileSpreadsheet} label="Replace data" onPress={() => setReplacing(true)} />
+            <Button grow variant="muted" icon={roomy && Plus} label="Add row" disabled={!table.id} onPress={addRow} />
+            <Button grow variant="muted" icon={roomy && FileSpreadsheet} label="Replace data" onPress={() => setReplacing(true)} />
         </Row>
     );
     const menu = <IconButton icon={EllipsisVertical} tone="textMuted" label="Table actions" disabled={!table.id} onPress={showMenu} />;

@@ -5,7 +5,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import {messageOf} from 'core/errors';
 import {countOf} from 'core/numbers';
-import {Button, Column, Notice, Row, Section, Sheet, Text, TextField, useDialogs} from 'app/components';
+import {Button, Column, Notice, Row, Section, Sheet, Text, TextField, useDialogs, useTextRoom} from 'app/components';
 import {TableGlimpse} from './TableGrid';
 import {useTableSource} from './useTableSource';
 
@@ -39,6 +39,7 @@ function Outcome({table, onAskAgain}) {
 /** Takes a table from the clipboard, the keyboard or a file, and asks where it is unclear. */
 export function ImportSheet({title, confirmLabel, onConfirm, onClose}) {
     const dialogs = useDialogs();
+    const roomy = useTextRoom() >= 300;
     const source = useTableSource();
     const {text, fileName, table, question, error} = source;
 
@@ -53,8 +54,8 @@ export function ImportSheet({title, confirmLabel, onConfirm, onClose}) {
         <Sheet title={title} onClose={close} footer={<Button label={confirmLabel} disabled={!table || source.isStale} onPress={() => onConfirm(table)} />}>
             {!text && <Text tone="textMuted">Copy cells from your spreadsheet, or choose a CSV or TSV file of up to 5,000 rows.</Text>}
             <Row>
-                <Button grow variant="soft" icon={ClipboardPaste} label="Paste cells" onPress={source.paste} />
-                <Button grow variant="soft" icon={FolderOpen} label="Choose file" onPress={source.pick} />
+                <Button grow variant="soft" icon={roomy && ClipboardPaste} label="Paste cells" onPress={source.paste} />
+                <Button grow variant="soft" icon={roomy && FolderOpen} label="Choose file" onPress={source.pick} />
             </Row>
             {fileName || text.length > LONGEST_SHOWN ? (
                 <Notice icon={FileSpreadsheet} message={fileName ?? 'Pasted cells'} action={{label: 'Remove', onPress: () => source.setText('')}} />

@@ -1,11 +1,10 @@
-import {useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {useState, useSyncExternalStore} from 'react';
+import {StyleSheet, View} from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Play from 'lucide-react-native/icons/play';
 import Save from 'lucide-react-native/icons/save';
 import {SCENE, setField, titleField} from 'core/scene';
-import {Button, HeaderBar, IconButton, Text, Touchable, useDialogs, useLayout, useToast} from 'app/components';
-import {useTheme} from 'app/theme';
+import {Button, HeaderBar, IconButton, Text, Touchable, useDialogs, useLayout, useTextRoom, useToast} from 'app/components';
 import {useEditor, useScene} from '../hooks';
 import {UndoButtons} from './UndoButtons';
 import {useToolButtons} from './useToolButtons';
@@ -17,11 +16,13 @@ export function EditorHeader({status, onBack}) {
     const editor = useEditor();
     const {title} = useScene().settings();
     const {header} = useToolButtons();
-    const {wide, width} = useLayout();
+    const {wide} = useLayout();
     const dialogs = useDialogs();
     const toast = useToast();
     const [saving, setSaving] = useState(false);
-    const room = width / useTheme().textScale;
+    const room = useTextRoom();
+    const canUndo = useSyncExternalStore(editor.history.subscribe, () => editor.history.undoCount() > 0);
+    const canRedo = useSyncExternalStore(editor.history.subscribe, () => editor.history.redoCount() > 0);
     const play = () => editor.enterMode('play');
 
     async function rename() {
@@ -39,16 +40,18 @@ export function EditorHeader({status, onBack}) {
     return (
         <HeaderBar style={styles.bar}>
             <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
-            <Touchable accessibilityHint="Renames the scene" onPress={rename} style={[styles.title, wide && styles.wideTitle]}>
-                <Text variant={wide ? 'heading' : 'button'} numberOfLines={1}>
-                    {title}
-                </Text>
-                {status}
+            <Touchable accessibilityHint="Renames the scene" onPress={rename} style={styles.title}>
+                <View style={wide ? styles.inLine : styles.stacked}>
+                    <Text variant={wide ? 'heading' : 'button'} numberOfLines={1}>
+                        {title}
+                    </Text>
+                    {status}
+                </View>
             </Touchable>
             {header.map(({active, hint, ...button}) => (
                 <Button key={button.label} small accessibilityHint={hint} variant="plain" tone={active ? 'accent' : 'text'} style={styles.tool} {...button} />
             ))}
-            <UndoButtons />
+            <UndoButtons {...{canUndo, canRedo}} onUndo={editor.undo} onRedo={editor.redo} />
             {editor.sceneId &&
                 (room < ROOM_FOR.save ? (
                     <IconButton icon={Save} tone="accent" {...saveButton} />
@@ -67,7 +70,9 @@ export function EditorHeader({status, onBack}) {
 const styles = StyleSheet.create({
     bar: {paddingLeft: 0, paddingRight: 8},
     title: {flex: 1, minHeight: 44, justifyContent: 'center'},
-    wideTitle: {flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 12, marginRight: 12},
+    // The words reach a little into the blank edges of the buttons beside them.
+    stacked: {marginHorizontal: -6, pointerEvents: 'none'},
+    inLine: {flexDirection: 'row', alignItems: 'center', gap: 12, marginRight: 12},
     tool: {marginRight: 8},
     play: {paddingHorizontal: 11, gap: 4},
 });

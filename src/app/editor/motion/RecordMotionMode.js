@@ -4,11 +4,13 @@ import CircleDot from 'lucide-react-native/icons/circle-dot';
 import X from 'lucide-react-native/icons/x';
 import {LIMITS} from 'core/limits';
 import {createMotionRecorder, recordedMotion} from 'core/motion/recorder';
+import {nameOf} from 'core/scene';
 import {beginCarry} from 'stage/camera/carry';
 import {createMotionTrail} from 'stage/motionTrail';
-import {Column, HeaderBar, Icon, IconButton, ProgressBar, Row, Segmented, Text, useBackButton, useLayout} from 'app/components';
+import {Column, Icon, ProgressBar, Row, Segmented, Text, useBackButton, useLayout} from 'app/components';
 import {useFollowsDevice, useTouchHandler} from 'app/viewport';
 import {useHandles} from '../arrange/useHandles';
+import {ModeHeader} from '../chrome/ModeHeader';
 import {EditorLayout} from '../EditorLayout';
 import {useEditor, useEditorState} from '../hooks';
 import {optionsOf} from '../options';
@@ -95,14 +97,7 @@ export function RecordMotionMode({id}) {
 
     const recording = seconds !== null;
     const invitation = followsDevice ? 'Hold the screen and move the device' : 'Drag the object to start';
-    const header = (
-        <HeaderBar>
-            <IconButton icon={X} label="Cancel" onPress={leave} />
-            <Text role="heading" variant="heading">
-                Record motion
-            </Text>
-        </HeaderBar>
-    );
+    const header = <ModeHeader title="Record motion" subtitle={nameOf(scene.get(id) ?? {})} leave={{icon: X, label: 'Cancel', onPress: leave}} />;
     const controls = (
         <Tray label="Recording" style={{paddingBottom: Math.max(16, insets.bottom)}}>
             <Column gap={12} style={styles.controls}>

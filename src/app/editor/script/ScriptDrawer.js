@@ -4,8 +4,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Terminal from 'lucide-react-native/icons/terminal';
 import Trash from 'lucide-react-native/icons/trash';
 import {EXAMPLES} from 'core/script/examples';
-import {Chip, IconButton, Row, useDialogs, useLayout} from 'app/components';
-import {makeStyles, useTheme} from 'app/theme';
+import {Chip, IconButton, Row, useDialogs, useTextRoom} from 'app/components';
+import {makeStyles} from 'app/theme';
 import {Console, useConsole} from './Console';
 import {ReferenceSheet} from './ReferenceSheet';
 
@@ -14,7 +14,7 @@ const REMOVE = {title: 'Remove this script?', message: 'The object stays in the 
 /** Under the code: the last run's console, examples and the reference. */
 export function ScriptDrawer({onExample, onRemove, style}) {
     const styles = useStyles();
-    const roomy = useLayout().width / useTheme().textScale >= 275;
+    const roomy = useTextRoom() >= 275;
     const dialogs = useDialogs();
     const {log, isOpen, setOpen} = useConsole();
     const [isReading, setReading] = useState(false);

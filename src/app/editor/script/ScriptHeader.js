@@ -1,10 +1,9 @@
 import {useSyncExternalStore} from 'react';
-import {StyleSheet} from 'react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Play from 'lucide-react-native/icons/play';
-import Redo from 'lucide-react-native/icons/redo-2';
-import Undo from 'lucide-react-native/icons/undo-2';
-import {Button, Column, HeaderBar, IconButton, Text, useBackButton, useDialogs} from 'app/components';
+import {useBackButton, useDialogs} from 'app/components';
+import {ModeHeader} from '../chrome/ModeHeader';
+import {UndoButtons} from '../chrome/UndoButtons';
 import {useEditor} from '../hooks';
 
 const DISCARD = {
@@ -26,21 +25,12 @@ export function ScriptHeader({name, draft, floor, onRun}) {
     useBackButton(leave);
 
     return (
-        <HeaderBar style={styles.bar}>
-            <IconButton icon={ChevronLeft} label="Close script" onPress={leave} />
-            <Column grow gap={0}>
-                <Text role="heading" variant="button">
-                    Script
-                </Text>
-                <Text variant="caption" weight={400} tone="textMuted" numberOfLines={1}>
-                    {name}
-                </Text>
-            </Column>
-            <IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={takeBack} />
-            <IconButton icon={Redo} label="Redo" disabled={!canRedo} onPress={redo} />
-            <Button small icon={Play} filledIcon label="Run" onPress={onRun} style={styles.run} />
-        </HeaderBar>
+        <ModeHeader
+            title="Script"
+            subtitle={name}
+            leave={{icon: ChevronLeft, label: 'Close script', onPress: leave}}
+            action={{icon: Play, filledIcon: true, label: 'Run', onPress: onRun}}>
+            <UndoButtons {...{canUndo, canRedo}} onUndo={takeBack} onRedo={redo} />
+        </ModeHeader>
     );
 }
-
-const styles = StyleSheet.create({bar: {paddingLeft: 0, paddingRight: 8}, run: {marginLeft: 6}});

@@ -22,7 +22,7 @@ const ObjectRow = memo(({object, depth, selected, several}) => {
     const tone = (selected && 'accent') || (hidden ? 'textMuted' : 'text');
     function pick() {
         editor.select([id]);
-        editor.reveal([id]);
+        editor.reveal([id], {mostly: true});
     }
     return (
         <Row gap={0} style={[styles.row, selected && styles.selected]}>

@@ -1,10 +1,10 @@
 import {useState} from 'react';
-import {StyleSheet} from 'react-native';
 import {Euler, MathUtils, Quaternion, Vector3} from 'three';
 import {POSE_RANGES} from 'core/fields';
 import {beginTransform, localPose, setField, topmost, worldPose} from 'core/scene';
 import {scalingAnchor} from 'stage/handles/drags';
 import {FieldError, NumberField, Row, Section, ToggleRow} from 'app/components';
+import {makeStyles} from 'app/theme';
 import {useEditor} from '../hooks';
 
 const AXES = ['X', 'Y', 'Z'];
@@ -16,11 +16,12 @@ const EULER_ORDER = 'YXZ';
 const movable = (objects) => objects.flatMap(({id, locked}) => (locked ? [] : id));
 
 function AxisFields({title, range, objects, values, digits, fixed = [], onCommit, children}) {
+    const styles = useStyles();
     const [problem, setProblem] = useState(null);
     const ids = movable(objects);
     return (
         <Section title={title ?? range.label} note={ids.length === 0 && 'Locked'}>
-            <Row>
+            <Row wrap>
                 {AXES.map((name, axis) => (
                     <NumberField
                         key={name}
@@ -93,4 +94,4 @@ export function SizeFields({objects}) {
     );
 }
 
-const styles = StyleSheet.create({field: {flex: 1}});
+const useStyles = makeStyles(({textScale}) => ({field: {flexGrow: 1, flexBasis: 86 * textScale}}));

@@ -1,11 +1,10 @@
 import {useSyncExternalStore} from 'react';
-import {StyleSheet} from 'react-native';
 import Check from 'lucide-react-native/icons/check';
-import Redo from 'lucide-react-native/icons/redo-2';
-import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import {countOf} from 'core/numbers';
-import {Button, Column, HeaderBar, IconButton, Text, useBackButton, useDialogs, useToast} from 'app/components';
+import {useBackButton, useDialogs, useToast} from 'app/components';
+import {ModeHeader} from '../chrome/ModeHeader';
+import {UndoButtons} from '../chrome/UndoButtons';
 import {useEditor} from '../hooks';
 
 const DISCARD = {
@@ -38,22 +37,13 @@ export function SketchHeader({pad, children}) {
     }
 
     return (
-        <HeaderBar style={styles.bar}>
-            <IconButton icon={X} label="Cancel sketch" onPress={attempt(cancel)} />
-            <Column grow gap={0}>
-                <Text role="heading" variant="button">
-                    Sketch
-                </Text>
-                <Text variant="caption" weight={400} tone="textMuted" numberOfLines={1}>
-                    {countOf(strokes, 'stroke')}
-                </Text>
-            </Column>
+        <ModeHeader
+            title="Sketch"
+            subtitle={countOf(strokes, 'stroke')}
+            leave={{icon: X, label: 'Cancel sketch', onPress: attempt(cancel)}}
+            action={{icon: Check, label: 'Done', onPress: leaveMode}}>
             {children}
-            <IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={attempt(pad.undo)} />
-            <IconButton icon={Redo} label="Redo" disabled={!canRedo} onPress={attempt(pad.redo)} />
-            <Button small icon={Check} label="Done" onPress={leaveMode} style={styles.done} />
-        </HeaderBar>
+            <UndoButtons {...{canUndo, canRedo}} onUndo={attempt(pad.undo)} onRedo={attempt(pad.redo)} />
+        </ModeHeader>
     );
 }
-
-const styles = StyleSheet.create({bar: {paddingLeft: 0, paddingRight: 8}, done: {marginLeft: 6}});

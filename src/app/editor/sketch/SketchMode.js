@@ -14,7 +14,7 @@ import {useSitting} from './useSitting';
 import {ViewButton} from './ViewButton';
 
 // In points of height. With less, as under the colour mixer or the keyboard, the side controls step aside.
-const ROOM_FOR = {tools: 180, viewButton: 244};
+const ROOM_FOR = {tools: 200, viewButton: 244};
 
 const PANELS = {guide: GuidePanel, symmetry: SymmetryPanel, options: OptionsPanel};
 

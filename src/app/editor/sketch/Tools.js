@@ -6,8 +6,8 @@ import Hand from 'lucide-react-native/icons/hand';
 import PaintBucket from 'lucide-react-native/icons/paint-bucket';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Ruler from 'lucide-react-native/icons/ruler';
-import {Icon, IconButton, Text, Touchable, useLayout} from 'app/components';
-import {makeStyles, useTheme} from 'app/theme';
+import {Icon, IconButton, Text, Touchable, useLayout, useTextRoom} from 'app/components';
+import {makeStyles} from 'app/theme';
 import {useEaselState} from './useSitting';
 
 /** The props of a button that takes up a tool, and puts it down again for the brush. */
@@ -18,9 +18,9 @@ function useToolSwitch(easel) {
 
 function Pill({icon, label, active, ...rest}) {
     const styles = useStyles();
-    const {width, short} = useLayout();
+    const {short} = useLayout();
     // In landscape the pills share the header.
-    const cramped = width / useTheme().textScale < (short ? 680 : 340);
+    const cramped = useTextRoom() < (short ? 680 : 340);
     const tone = active ? 'accent' : 'text';
     return (
         <Touchable label={label} style={[styles.pill, active && styles.active]} {...rest}>
@@ -32,7 +32,7 @@ function Pill({icon, label, active, ...rest}) {
     );
 }
 
-export function ToolPills({easel, onPanel, children}) {
+export function ToolPills({easel, onPanel}) {
     const styles = useStyles();
     const {guide, tool, symmetry} = useEaselState(easel);
     const eraser = useToolSwitch(easel)('eraser');
@@ -42,7 +42,6 @@ export function ToolPills({easel, onPanel, children}) {
             <Pill icon={Grid} label="Guide" active={Boolean(guide) || tool === 'sheet'} onPress={() => onPanel('guide')} />
             <Pill icon={FlipHorizontal} label="Mirror" active={symmetric} onPress={() => onPanel('symmetry')} />
             <Pill icon={Eraser} label="Eraser" role="switch" aria-checked={eraser.active} {...eraser} />
-            {children}
         </View>
     );
 }

@@ -17,7 +17,7 @@ export const label = (text, at, more) => ({text, at, size: TEXT, align: 'left', 
 export const plateLabel = (text, x, z, more) => label(text, [x, FLOOR + TEXT * 0.45, z], {lean: LEAN, ...more});
 
 /** Cuts text short, with an ellipsis, until it is no wider than `ems`. */
-export function fitText(text, ems, measure) {
+function fitText(text, ems, measure) {
     let fitted = text;
     for (let length = Math.min(text.length - 1, Math.ceil(ems * 4)); length > 1 && measure(fitted) > ems; length--) {
         fitted = shorten(text, length);

@@ -1,5 +1,6 @@
 import {addRecord, removeRecord, setField} from 'core/scene';
 import {newStroke} from 'core/sketch';
+import {mediaClockOf} from '../../media/mediaClock';
 import {doodledSketch} from '../../../../test/support/doodles.js';
 import {numberedId} from '../../../../test/support/ids.js';
 import {createRandom} from '../../../../test/support/random.js';
@@ -74,7 +75,7 @@ test('someone else’s stroke in progress is drawn without touching the batches'
     expect(ids()).toEqual(before);
 });
 
-test('in Play a sketch draws itself over its duration, and Stop shows it whole', async () => {
+test('in Play a sketch draws itself over its duration, Pause holds it, and Stop shows it whole', async () => {
     const {scene, stage, objectId, drawn} = await open(50);
     const whole = drawn();
     scene.apply([setField(objectId, 'sketchProps', {drawsItself: true, seconds: 4})]);
@@ -86,6 +87,8 @@ test('in Play a sketch draws itself over its duration, and Stop shows it whole',
     expect([0, 2, 2.1].map(shareAfter)).toEqual([0, expect.closeTo(0.5, 0.5), 1]);
     stage.setPlaying(true);
     expect(shareAfter(0)).toBe(0);
+    mediaClockOf(stage).setPaused(true);
+    expect(shareAfter(2)).toBe(0);
     stage.setPlaying(false);
     expect(shareAfter(0)).toBe(1);
 });

@@ -77,7 +77,7 @@ export function CodeField({text, input, markedLine, markedAt}) {
                     <TextInput
                         multiline
                         aria-label="Code"
-                        placeholder={'// Write JavaScript here,\n// or start from an example.'}
+                        placeholder={'// Write JavaScript,\n// or try an example.'}
                         placeholderTextColor={colors.textMuted}
                         cursorColor={colors.accent}
                         keyboardAppearance={scheme}

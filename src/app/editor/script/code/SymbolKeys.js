@@ -25,7 +25,7 @@ const KEYS = [
 export function SymbolKeys({onEdit, style}) {
     const styles = useStyles();
     const {insets} = useLayout();
-    const paddingBottom = Math.max(0, insets.bottom - 8);
+    const paddingBottom = Math.max(0, insets.bottom - 6);
     const step = (by) => () => onEdit((text, selection) => afterArrow(text, selection, by));
     return (
         <Row role="toolbar" aria-label="Symbols" gap={0} style={[styles.bar, {paddingBottom}, style]}>
