@@ -25,7 +25,9 @@ export function createTakeStore(files, userId) {
             const grown = {...take, hasSound: take.hasSound || part.moments.some(hasSound), frames: part.until, parts: take.parts + 1};
             try {
                 await writeJson(logPartName(take.parts), part);
-                await writeJson(SUMMARY, grown);
+                // Written in place, a kill or a full disk would leave it empty, and the whole take unreadable.
+                await writeJson(`${SUMMARY}.next`, grown);
+                await files.move(pathOf(`${SUMMARY}.next`), pathOf(SUMMARY));
                 take = grown;
             } catch {
                 failed = true;

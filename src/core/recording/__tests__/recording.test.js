@@ -42,10 +42,13 @@ describe('a recording', () => {
     test('keeps what was stored when the disk fills', async () => {
         const {recording, onEnd, pass} = await record();
         await pass(5);
-        files.writeBytes = full;
+        const {writeBytes} = files;
+        // A phone empties a file before it finds that there is no room.
+        files.writeBytes = (path, bytes) => (path.includes('take.json') ? writeBytes(path, []).then(full) : writeBytes(path, bytes));
         await pass(2);
         expect(onEnd).toHaveBeenCalledWith(expect.objectContaining({code: 'storage_full'}));
         expect(await recording.stop()).toMatchObject({frames: 120, parts: 2});
+        expect(await takes.find()).toMatchObject({frames: 120, parts: 2});
     });
 
     test('leaves no file when the camera can’t start', async () => {
