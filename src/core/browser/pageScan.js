@@ -68,10 +68,14 @@ export function createPageScan(webFiles) {
     }
 
     function add({url: address, name = '', preview, isFile, isLink}) {
+        // A page is scanned more than once, and a phone parses addresses slowly.
+        if (page.files.has(address) || page.files.size >= MOST_FILES) {
+            return;
+        }
         const url = parseAddress(address);
         const id = withoutFragment(url);
         const type = url && typeByName(url);
-        if (type === null || page.files.has(id) || page.files.size >= MOST_FILES) {
+        if (type === null || page.files.has(id)) {
             return;
         }
         const file = {id, type, isLink, name: tidyName(name) || tidyName(fileNameOf(url)), preview: preview && parseAddress(preview)?.href};

@@ -7,7 +7,7 @@ import {useWebPage} from 'app/viewport/web/useWebPage';
 import {WebPage} from 'app/viewport/web/WebPage';
 import {useEditor} from '../hooks';
 import {ImportStatus} from '../media/ImportStatus';
-import {useImports} from '../media/useImports';
+import {WORKS_OFFLINE, useImports} from '../media/useImports';
 import {AddressBar} from './AddressBar';
 import {BrowserBar, HistoryButtons, PageActions} from './BrowserBar';
 import {FoundFiles} from './FoundFiles';
@@ -18,9 +18,7 @@ import {useRecentPages} from './useRecentPages';
 // From this width, at the regular text size, every control fits beside the address.
 const ONE_BAR_WIDTH = 640;
 
-const OFFLINE = (
-    <EmptyState icon={WifiOff} title="Browser needs a connection" message="You can still add shapes, text, sketches and the files on this device." />
-);
+const OFFLINE = <EmptyState icon={WifiOff} title="Browser needs a connection" message={WORKS_OFFLINE} />;
 
 export function BrowserMode() {
     const hasOneBar = useTextRoom() >= ONE_BAR_WIDTH;

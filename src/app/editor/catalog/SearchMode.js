@@ -16,7 +16,7 @@ import {usePagedList} from 'app/store/usePagedList';
 import {useEditor} from '../hooks';
 import {ImportCard, useImportCardWidth} from '../media/ImportCard';
 import {ImportStatus} from '../media/ImportStatus';
-import {useImports} from '../media/useImports';
+import {WORKS_OFFLINE, useImports} from '../media/useImports';
 import {ItemSheet} from './ItemSheet';
 
 const FILTERS = [{value: undefined, label: 'All'}, ...Object.entries(CATALOG_TYPES).map(([value, {plural}]) => ({value, label: plural}))];
@@ -101,7 +101,7 @@ export function SearchMode() {
                 loading={list.loading && !error}
                 empty={
                     error ? (
-                        <LoadFailure what="Search" error={error} onRetry={list.retry} />
+                        <LoadFailure what="Search" meanwhile={WORKS_OFFLINE} error={error} onRetry={list.retry} />
                     ) : (
                         <NothingFound {...{q, type}} onShowAll={() => setSearch({typed: ''})} />
                     )

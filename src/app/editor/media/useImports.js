@@ -2,6 +2,8 @@ import {useEffect, useState} from 'react';
 import {useLatest} from 'app/components';
 import {useEditor, useEditorState} from '../hooks';
 
+export const WORKS_OFFLINE = 'You can still add shapes, text, sketches and the files on this device.';
+
 /**
  * Imports for a screen that stays open over the scene. `stateOf(key)` is 'adding', 'added' or nothing.
  * When the screen closes, what it added is brought into sight.

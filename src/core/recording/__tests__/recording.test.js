@@ -1,4 +1,6 @@
+import {runInNewContext} from 'node:vm';
 import {createMemoryFiles} from '../../../../test/support/memoryFiles.js';
+import {answerScript, bytesCarriedBy} from '../answers.js';
 import {createEncoding} from '../createEncoding.js';
 import {startRecording} from '../startRecording.js';
 import {createTakeStore} from '../takeStore.js';
@@ -81,4 +83,10 @@ describe('an encoding', () => {
         await encoding.calls.write({offset: 5, data: btoa('late')});
         expect(await files.list('ann')).toEqual([]);
     });
+});
+
+test('bytes reach the encoder page whole, also those that are written as slashes', () => {
+    for (const bytes of [[], [7], [255, 255, 255]].map((numbers) => Uint8Array.from(numbers))) {
+        expect(runInNewContext(answerScript(4, {value: bytes}), {answer: ({id}, carrier) => [id, bytesCarriedBy(carrier)]})).toEqual([4, bytes]);
+    }
 });
