@@ -57,17 +57,18 @@ export class RigidBody extends Body {
         const motion = (this.motion = createMotion(this));
         this.colliders = parts.map(({shape, position, rotation}, index) => {
             this.addShape(shape, new Vec3().copy(position).vsub(this.centre), rotation);
-            return createCollider(this, shape, this.shapeOffsets[index], this.shapeOrientations[index]);
+            return createCollider(this, shape, this.shapeOffsets[index], this.shapeOrientations[index], isDynamic && parts.length === 1 && rotation.w === 1);
         });
         const [{shape, isCentred}] = this.colliders;
         const rounds = this.colliders.filter(({solid}) => solid && !solid.vertices);
+        const inner = Math.min(...this.shapes.map(innerRadiusOf));
         this.isBall = parts.length === 1 && shape.radius > 0 && isCentred;
         this.isRound = isDynamic && rounds.length > 0 && !this.isBall;
         motion.isFixed = body === 'static';
         motion.reach = this.boundingRadius;
-        motion.leeway = Math.max(LEAST_LEEWAY, Math.min(...this.shapes.map(innerRadiusOf)));
+        motion.leeway = Math.max(LEAST_LEEWAY, inner);
         motion.ballRadius = this.isBall ? shape.radius : 0;
-        motion.rollingRadius = Math.max(0, ...rounds.map(({half, radius}) => (half ? Math.min(half.x, half.z) : radius)));
+        motion.rollingRadius = Math.max(inner, ...rounds.map(({half, radius}) => (half ? Math.min(half.x, half.z) : radius)));
     }
 
     /** cannon-es would work out an inertia from the bounding box for each shape that is added. `build` has the true one. */

@@ -14,6 +14,8 @@ function bowl() {
 export const run = () => ({
     sliding: [0.01, 1000].map((mass) => experiments.slidingDistance(mass)),
     slope: experiments.slidingAngle(),
+    rolling: ['ball', 'cylinder'].map(experiments.rollingShare),
+    swing: experiments.swingPeriod(),
     rebounds: ['ball', 'box'].map((kind) => experiments.reboundShare(kind, 1)),
     towers: [experiments.towerDrift(10, 0.5, 10), experiments.towerDrift(3, 0.05, 10)],
     dominoes: experiments.dominoesFallen(100, 0.1),

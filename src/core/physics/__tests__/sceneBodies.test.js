@@ -88,6 +88,25 @@ test('a ball stays in a basket sketched with a thin brush', () => {
     expect(at(2).y).toBeLessThan(1.2);
 });
 
+test.each([
+    ['tube', 1.15],
+    ['marker', 1.1],
+])('a ball rests on a level %s stroke at %d m, and a dynamic sketch of it lies on the floor', (brush, height) => {
+    const points = [-1, 0, 1].map((x) => [x, 0, 0]);
+    const strokeOn = (number) =>
+        newStroke({id: id(10 + number), objectId: id(number), order: 'a0', brush, color: '#B5805A', size: 0.1, points, normal: [0, 1, 0]});
+    const {run, at} = startGame({
+        objects: [
+            newObject({id: id(1), kind: 'sketch', position: [0, 1, 0]}),
+            newObject({id: id(2), kind: 'sketch', position: [0, 1, 3], ...DYNAMIC}),
+            shape(3, 'sphere', [0.3, 1.3, 0], BALL, DYNAMIC),
+        ],
+        more: [1, 2].map((number) => ({collection: 'strokes', record: strokeOn(number)})),
+    });
+    run(3);
+    expect([at(3).y, at(2).y]).toEqual([expect.closeTo(height, 2), expect.closeTo(height - 1.1, 2)]);
+});
+
 test('attached objects fall as one body, about their shared centre of mass', () => {
     const {run, at} = startGame({
         objects: [shape(1, 'cube', [0, 0.5, 0], [0.1, 1, 0.1], DYNAMIC), shape(2, 'cube', [0.3, 0.6, 0], [0.7, 0.2, 0.3], {parentId: id(1), ...DYNAMIC})],

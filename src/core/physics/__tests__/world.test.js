@@ -147,6 +147,19 @@ describe('contacts', () => {
         }
     });
 
+    test('no pencil, coin or spike passes a flat plane at up to 50 m/s', () => {
+        const random = createRandom(6);
+        for (let shot = 0; shot < 60; shot++) {
+            const lab = createLab({floor: false});
+            const size = shot % 2 ? [0.02, 0.5, 0.02] : [0.1, 0.008, 0.1];
+            const options = {velocity: [0, -50 * random(), 0], rotation: turnAbout([random(), random(), random()], 360 * random())};
+            lab.box([100, 0, 100], [0, 0, 0], STATIC);
+            const body = lab.round(random.pick(['cylinder', 'cone', 'capsule']), size, [0, 1 + random(), 0], options);
+            lab.run(1);
+            expect(body.position.y).toBeGreaterThan(0);
+        }
+    });
+
     test('logs stack, and so do coins', () => {
         const lab = createLab();
         const lying = {rotation: turnAbout([1, 0, 0], 90)};

@@ -2,6 +2,7 @@ import {Body, Narrowphase} from 'cannon-es';
 import {createBallContact} from '../solver/ballContacts.js';
 import {pushEachOther} from '../solver/motion.js';
 import {axis} from './axis.js';
+import {withCentreGuard} from './centreGuard.js';
 import {CONTACT_MARGIN} from './colliders.js';
 import {createFrame, relateAxes, turnIn, turnOut} from './frames.js';
 import {clearManifold, createManifold, fillManifold} from './manifold.js';
@@ -72,7 +73,7 @@ function manifoldOf(pair, margin) {
     } else if (pair.contacts === NO_CONTACTS) {
         clearManifold(pair.spare[0]);
     }
-    fillManifold(pair.spare[0], pair, axis, thinPatch(patch, axis, reach), approach);
+    fillManifold(pair.spare[0], pair, axis, withCentreGuard(thinPatch(patch, axis, reach), pair, frame, travel), approach);
     return pair.spare;
 }
 

@@ -2,20 +2,40 @@ import {EDGE_BIAS, FACE_BIAS, FACE_OF_A, FACE_OF_B, NO_FACE, axis, setAxis} from
 
 const {sqrt} = Math;
 
-/** Keeps a direction, of any length, if the centres are `apart` along it by more than the boxes `reach`, and by the most so far. */
-function offer(x, y, z, apart, reach, feature) {
-    const clear = (apart < 0 ? -apart : apart) - reach;
-    // No direction is longer than 1, so dividing by its length only deepens an overlap.
-    const squared = clear < 0 && clear < axis.gap ? 0 : x * x + y * y + z * z;
-    if (squared > 1e-6) {
-        const length = feature === NO_FACE ? sqrt(squared) : 1;
-        const gap = clear / length;
-        const bias = feature === axis.feature ? 0 : feature === NO_FACE ? EDGE_BIAS : FACE_BIAS;
-        if (gap > axis.gap + bias) {
-            const scale = (apart < 0 ? -1 : 1) / length;
-            setAxis(x * scale, y * scale, z * scale, gap, feature);
-        }
+/** Keeps the direction square to two edges, of any length, if the boxes are `clear` of each other along it by the most so far. */
+function offerEdges(x, y, z, apart, clear) {
+    const length = sqrt(x * x + y * y + z * z);
+    const gap = clear / length;
+    if (length > 0.001 && gap > axis.gap + (axis.feature === NO_FACE ? 0 : EDGE_BIAS)) {
+        const scale = (apart < 0 ? -1 : 1) / length;
+        setAxis(x * scale, y * scale, z * scale, gap, NO_FACE);
     }
+}
+
+/** Offers one of b's edges, along `x, y, z`, against each of a's three. `reach…` is how far the boxes reach along those axes. */
+function offerAround(x, y, z, px, py, pz, reachX, reachY, reachZ) {
+    // No direction is longer than 1, so dividing by its length only deepens an overlap.
+    const toBeat = axis.gap < 0 ? axis.gap : 0;
+    let apart = pz * y - py * z;
+    let clear = (apart < 0 ? -apart : apart) - reachX;
+    if (clear > toBeat) {
+        offerEdges(0, -z, y, apart, clear);
+    }
+    apart = px * z - pz * x;
+    clear = (apart < 0 ? -apart : apart) - reachY;
+    if (clear > toBeat) {
+        offerEdges(z, 0, -x, apart, clear);
+    }
+    apart = py * x - px * y;
+    clear = (apart < 0 ? -apart : apart) - reachZ;
+    if (clear > toBeat) {
+        offerEdges(-y, x, 0, apart, clear);
+    }
+}
+
+function setFace(x, y, z, apart, gap, feature) {
+    const side = apart < 0 ? -1 : 1;
+    setAxis(x * side, y * side, z * side, gap, feature);
 }
 
 /** Two boxes have only 15 axes that can part them, and their reach along each has a closed form. */
@@ -32,26 +52,36 @@ export function boxToBox(a, b, {px: x, py: y, pz: z, xx, xy, xz, yx, yy, yz, zx,
     const ZY = zy < 0 ? -zy : zy;
     const ZZ = zz < 0 ? -zz : zz;
 
-    setAxis(0, 1, 0, -Infinity, FACE_OF_A);
-    offer(0, 1, 0, y, ay + bx * XY + by * YY + bz * ZY, FACE_OF_A);
-    offer(1, 0, 0, x, ax + bx * XX + by * YX + bz * ZX, FACE_OF_A);
-    offer(0, 0, 1, z, az + bx * XZ + by * YZ + bz * ZZ, FACE_OF_A);
+    let gapX = (x < 0 ? -x : x) - ax - bx * XX - by * YX - bz * ZX;
+    let gapY = (y < 0 ? -y : y) - ay - bx * XY - by * YY - bz * ZY;
+    let gapZ = (z < 0 ? -z : z) - az - bx * XZ - by * YZ - bz * ZZ;
+    if (gapY >= gapX && gapY >= gapZ) {
+        setFace(0, 1, 0, y, gapY, FACE_OF_A);
+    } else if (gapX >= gapZ) {
+        setFace(1, 0, 0, x, gapX, FACE_OF_A);
+    } else {
+        setFace(0, 0, 1, z, gapZ, FACE_OF_A);
+    }
     if (axis.gap > margin) {
         return;
     }
-    offer(xx, xy, xz, x * xx + y * xy + z * xz, bx + ax * XX + ay * XY + az * XZ, FACE_OF_B);
-    offer(yx, yy, yz, x * yx + y * yy + z * yz, by + ax * YX + ay * YY + az * YZ, FACE_OF_B);
-    offer(zx, zy, zz, x * zx + y * zy + z * zz, bz + ax * ZX + ay * ZY + az * ZZ, FACE_OF_B);
-    if (axis.gap > margin) {
-        return;
+    const toBeat = axis.gap + FACE_BIAS;
+    const alongX = x * xx + y * xy + z * xz;
+    const alongY = x * yx + y * yy + z * yz;
+    const alongZ = x * zx + y * zy + z * zz;
+    gapX = (alongX < 0 ? -alongX : alongX) - bx - ax * XX - ay * XY - az * XZ;
+    gapY = (alongY < 0 ? -alongY : alongY) - by - ax * YX - ay * YY - az * YZ;
+    gapZ = (alongZ < 0 ? -alongZ : alongZ) - bz - ax * ZX - ay * ZY - az * ZZ;
+    if (gapX >= gapY && gapX >= gapZ && gapX > toBeat) {
+        setFace(xx, xy, xz, alongX, gapX, FACE_OF_B);
+    } else if (gapY >= gapZ && gapY > toBeat) {
+        setFace(yx, yy, yz, alongY, gapY, FACE_OF_B);
+    } else if (gapZ > toBeat) {
+        setFace(zx, zy, zz, alongZ, gapZ, FACE_OF_B);
     }
-    offer(0, -xz, xy, z * xy - y * xz, ay * XZ + az * XY + by * ZX + bz * YX, NO_FACE);
-    offer(0, -yz, yy, z * yy - y * yz, ay * YZ + az * YY + bx * ZX + bz * XX, NO_FACE);
-    offer(0, -zz, zy, z * zy - y * zz, ay * ZZ + az * ZY + bx * YX + by * XX, NO_FACE);
-    offer(xz, 0, -xx, x * xz - z * xx, ax * XZ + az * XX + by * ZY + bz * YY, NO_FACE);
-    offer(yz, 0, -yx, x * yz - z * yx, ax * YZ + az * YX + bx * ZY + bz * XY, NO_FACE);
-    offer(zz, 0, -zx, x * zz - z * zx, ax * ZZ + az * ZX + bx * YY + by * XY, NO_FACE);
-    offer(-xy, xx, 0, y * xx - x * xy, ax * XY + ay * XX + by * ZZ + bz * YZ, NO_FACE);
-    offer(-yy, yx, 0, y * yx - x * yy, ax * YY + ay * YX + bx * ZZ + bz * XZ, NO_FACE);
-    offer(-zy, zx, 0, y * zx - x * zy, ax * ZY + ay * ZX + bx * YZ + by * XZ, NO_FACE);
+    if (axis.gap <= margin) {
+        offerAround(xx, xy, xz, x, y, z, ay * XZ + az * XY + by * ZX + bz * YX, ax * XZ + az * XX + by * ZY + bz * YY, ax * XY + ay * XX + by * ZZ + bz * YZ);
+        offerAround(yx, yy, yz, x, y, z, ay * YZ + az * YY + bx * ZX + bz * XX, ax * YZ + az * YX + bx * ZY + bz * XY, ax * YY + ay * YX + bx * ZZ + bz * XZ);
+        offerAround(zx, zy, zz, x, y, z, ay * ZZ + az * ZY + bx * YX + by * XX, ax * ZZ + az * ZX + bx * YY + by * XY, ax * ZY + ay * ZX + bx * YZ + by * XZ);
+    }
 }

@@ -14,7 +14,7 @@ const ahead = new Quaternion();
 const shift = new Vec3();
 
 /** One shape of a body, as the broadphase and narrowphase see it. */
-export function createCollider(body, shape, offset, orientation) {
+export function createCollider(body, shape, offset, orientation, isWhole) {
     // A ball looks the same however it is turned, and the only plane is the level floor.
     const turns = shape.type !== SHAPE_TYPES.SPHERE && shape.type !== SHAPE_TYPES.PLANE;
     const bounds = turns && boundsOf(shape);
@@ -36,6 +36,8 @@ export function createCollider(body, shape, offset, orientation) {
         offset,
         orientation,
         isCentred: offset.almostZero(1e-9) && (orientation.w === 1 || !turns),
+        // What a spin can't move, in its own frame: the centre of mass, or for one of several parts its middle.
+        pivot: isWhole ? offset.negate() : Vec3.ZERO,
         turns,
         isFloor: shape.type === SHAPE_TYPES.PLANE,
         frame: createFrame(),

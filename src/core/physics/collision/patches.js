@@ -10,59 +10,63 @@ const PARALLEL = 0.997;
 
 const inverse = createFrame();
 const turned = {x: 0, y: 0, z: 0};
-const spotAt = (frame, vertex) => placeOut(frame, vertex, {x: 0, y: 0, z: 0, gap: 0});
-const spotBetween = (from, to, share) => ({
-    x: from.x + (to.x - from.x) * share,
-    y: from.y + (to.y - from.y) * share,
-    z: from.z + (to.z - from.z) * share,
-    gap: 0,
-});
 
-/** What is behind a plane, of a polygon, a line or a point. */
-function cutBy(outline, x, y, z, offset) {
-    const count = outline.length;
-    let isWhole = true;
-    for (let i = 0; i < count; i++) {
-        const spot = outline[i];
-        isWhole = (spot.gap = spot.x * x + spot.y * y + spot.z * z - offset) <= 0 && isWhole;
-    }
-    if (isWhole) {
-        return outline;
-    }
-    const kept = [];
-    for (let i = 0, size = 0, from = outline[count > 2 ? count - 1 : 0]; i < count; i++) {
-        const to = outline[i];
-        if (from.gap * to.gap < 0) {
-            kept[size++] = spotBetween(from, to, from.gap / (from.gap - to.gap));
+function spotAt({px, py, pz, xx, xy, xz, yx, yy, yz, zx, zy, zz}, {x, y, z}, next = null) {
+    return {x: px + xx * x + yx * y + zx * z, y: py + xy * x + yy * y + zy * z, z: pz + xz * x + yz * y + zz * z, gap: 0, next};
+}
+
+function spotBetween({x, y, z}, to, share) {
+    return {x: x + (to.x - x) * share, y: y + (to.y - y) * share, z: z + (to.z - z) * share, gap: 0, next: null};
+}
+
+/** What is behind a plane, of a ring of spots linked by `next`. Null if nothing is. */
+function cutBy(ring, x, y, z, offset) {
+    const isLine = ring.next.next === ring;
+    const firstOut = ring.x * x + ring.y * y + ring.z * z - offset;
+    let first = null;
+    let last = null;
+    for (let from = ring, fromOut = firstOut, to = null; to !== ring; from = to) {
+        to = from.next;
+        const toOut = to === ring ? firstOut : to.x * x + to.y * y + to.z * z - offset;
+        if (fromOut <= 0) {
+            last = last === null ? (first = from) : (last.next = from);
         }
-        if (to.gap <= 0) {
-            kept[size++] = to;
+        if (fromOut * toOut < 0 && !(isLine && to === ring)) {
+            const spot = spotBetween(from, to, fromOut / (fromOut - toOut));
+            last = last === null ? (first = spot) : (last.next = spot);
         }
-        from = to;
+        fromOut = toOut;
     }
-    return kept;
+    return last && (last.next = first);
+}
+
+/** The spots of a ring that are less than `reach` in front of a plane, with that height as their gap. */
+function spotsWithin(ring, x, y, z, offset, reach) {
+    const patch = [];
+    for (let spot = ring, size = 0; spot !== null; spot = spot.next === ring ? null : spot.next) {
+        const gap = spot.x * x + spot.y * y + spot.z * z - offset;
+        if (gap < reach) {
+            (patch[size++] = spot).gap = gap;
+        }
+    }
+    return patch;
 }
 
 /** The part of the other solid's nearest side that lies over a face. */
 function overFace({x, y, z, offset, sides}, other, frame, reach) {
-    turnIn(frame, -x, -y, -z, turned);
-    const corners = other.cornersToward(turned.x, turned.y, turned.z);
-    let outline = [];
-    for (let i = 0; i < corners.length; i++) {
-        outline[i] = spotAt(frame, corners[i]);
+    const {xx, xy, xz, yx, yy, yz, zx, zy, zz} = frame;
+    const corners = other.cornersToward(-(xx * x + xy * y + xz * z), -(yx * x + yy * y + yz * z), -(zx * x + zy * y + zz * z));
+    const last = spotAt(frame, corners[corners.length - 1]);
+    let ring = last;
+    for (let i = corners.length - 2; i >= 0; i--) {
+        ring = spotAt(frame, corners[i], ring);
     }
-    for (let i = 0; i < sides.length && outline.length > 0; i++) {
+    last.next = ring;
+    for (let i = 0, count = sides.length; i < count && ring !== null; i++) {
         const side = sides[i];
-        outline = cutBy(outline, side.x, side.y, side.z, side.offset);
+        ring = cutBy(ring, side.x, side.y, side.z, side.offset);
     }
-    const patch = [];
-    for (let i = 0, size = 0; i < outline.length; i++) {
-        const spot = outline[i];
-        if ((spot.gap = spot.x * x + spot.y * y + spot.z * z - offset) < reach) {
-            patch[size++] = spot;
-        }
-    }
-    return patch;
+    return spotsWithin(ring, x, y, z, offset, reach);
 }
 
 function facePatch(a, b, frame, reach) {
@@ -114,11 +118,15 @@ function whereEdgesRunTogether({start, x, y, z, from, to}, reach) {
         return [];
     }
     const first = start.x * x + start.y * y + start.z * z;
-    return cutBy(cutBy([from, to], x, y, z, first + squared), -x, -y, -z, -first).filter((spot) => {
-        const share = (spot.x * x + spot.y * y + spot.z * z - first) / squared;
-        spot.gap = (spot.x - start.x - x * share) * axis.nx + (spot.y - start.y - y * share) * axis.ny + (spot.z - start.z - z * share) * axis.nz;
-        return spot.gap < reach;
-    });
+    from.next = to;
+    to.next = from;
+    const shortened = cutBy(from, x, y, z, first + squared);
+    // Gaps are measured from the plane through a's edge that is most nearly square to the axis.
+    const slope = (axis.nx * x + axis.ny * y + axis.nz * z) / squared;
+    const upX = axis.nx - x * slope;
+    const upY = axis.ny - y * slope;
+    const upZ = axis.nz - z * slope;
+    return spotsWithin(shortened && cutBy(shortened, -x, -y, -z, -first), upX, upY, upZ, start.x * upX + start.y * upY + start.z * upZ, reach);
 }
 
 export const boxPatch = (a, b, frame, reach) => (axis.feature === NO_FACE ? whereEdgesCross(leadingEdges(a, b, frame)) : facePatch(a, b, frame, reach));

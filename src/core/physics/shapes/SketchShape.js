@@ -8,7 +8,8 @@ import {trianglePiece} from './MeshShape.js';
 
 // How far, in metres, a straight piece may be from the stroke that it stands for.
 const TOLERANCE = 0.002;
-const MOST_HULL_STROKES = 300;
+const MOST_HULL_STROKES = 150;
+const UNSCALED = new Vector3(1, 1, 1);
 
 const boundsOfStrokes = new WeakMap();
 
@@ -102,10 +103,11 @@ export const boundsOfSketch = (strokes) => strokes.reduce((bounds, stroke) => bo
 export function pointsOfSketch(strokes) {
     const stride = Math.ceil(strokes.length / MOST_HULL_STROKES);
     const lowest = strokes.reduce((low, stroke) => (boundsOfStroke(stroke).min.y < boundsOfStroke(low).min.y ? stroke : low));
-    const knots = strokes
+    const pointOf = (radius) => (point) => Object.assign(new Vector3().copy(point), {radius});
+    return strokes
         .filter((stroke, index) => index % stride === 0 || stroke === lowest)
-        .flatMap((stroke) => bendsOf(knotsOf(pathOf(stroke), brushNamed(stroke.brush), stroke.size), TOLERANCE));
-    return knots.map(({x, y, z, radius}) => Object.assign(new Vector3(x, y, z), {radius}));
+        .flatMap((stroke) => piecesOf(stroke, UNSCALED))
+        .flatMap(({solid: {corners, bottom, top, padding}}) => (corners ?? [bottom, top]).map(pointOf(padding)));
 }
 
 export const stretchBounds = ({min, max}, scale) => new Box3(min.clone().multiply(scale), max.clone().multiply(scale));
@@ -120,7 +122,7 @@ export class SketchShape extends BoundedShape {
 
     /** `{solid, bounds}` for each piece whose bounds touch a Box3. */
     piecesIn(region) {
-        const unscaled = stretchBounds(region, new Vector3(1, 1, 1).divide(this.scale));
+        const unscaled = stretchBounds(region, UNSCALED.clone().divide(this.scale));
         return this.lines
             .filter(({bounds}) => bounds.intersectsBox(unscaled))
             .flatMap((line) => (line.pieces ??= piecesOf(line.stroke, this.scale)).filter(({bounds}) => bounds.intersectsBox(region)));

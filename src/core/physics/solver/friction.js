@@ -71,7 +71,7 @@ const createGrip = () => ({along: createRow(), across: createRow(), twist: null,
 
 function placeGrip(manifold, grip) {
     const {a, b, nx, ny, nz} = manifold;
-    manifold.spread = findCentre(manifold, grip.centre);
+    manifold.spread = manifold.count > 1 ? findCentre(manifold, grip.centre) : 0;
     if (manifold.spread > 0) {
         grip.twist ??= createRow(true);
         grip.twist.impulse *= grip.across.next === null ? 0 : 1;
@@ -88,7 +88,8 @@ function placeGrip(manifold, grip) {
 export function prepareFriction(manifold, carry) {
     const grip = (manifold.grip ??= createGrip());
     const {a, b, nx, ny, nz, hasGrip} = manifold;
-    const {along, across, centre} = grip;
+    const {along, across} = grip;
+    const centre = manifold.count > 1 ? grip.centre : manifold.points[0];
     const first = along.impulse * carry;
     const second = across.impulse * carry;
     const heldX = along.x * first + across.x * second;
@@ -102,11 +103,13 @@ export function prepareFriction(manifold, carry) {
         aimRow(along, a, b, ux, uy, uz, centre);
         aimRow(across, a, b, ny * uz - nz * uy, nz * ux - nx * uz, nx * uy - ny * ux, centre);
     }
-    pushAlong(along, a, b, (along.impulse = heldX * along.x + heldY * along.y + heldZ * along.z));
-    pushAlong(across, a, b, (across.impulse = heldX * across.x + heldY * across.y + heldZ * across.z));
-    const twist = across.next;
-    if (twist !== null) {
-        pushAlong(twist, a, b, (twist.impulse *= carry));
+    along.impulse = heldX * along.x + heldY * along.y + heldZ * along.z;
+    across.impulse = heldX * across.x + heldY * across.y + heldZ * across.z;
+    if (across.next !== null) {
+        across.next.impulse *= carry;
+    }
+    if (carry > 0) {
+        pushAlong(along, null, a, b);
     }
     manifold.hasGrip = true;
 }

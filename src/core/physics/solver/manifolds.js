@@ -59,12 +59,13 @@ export function warmManifolds(first, substep) {
         let isLoaded = false;
         for (let row = manifold.firstRow; row !== null; row = row.next) {
             if (row.impulse > 0) {
-                pushAlong(row, a, b, (row.impulse *= carry));
+                row.impulse *= carry;
                 isLoaded = true;
             }
         }
         manifold.substep = substep;
         if (isLoaded) {
+            pushAlong(manifold.firstRow, null, a, b);
             prepareFriction(manifold, carry);
         } else {
             manifold.hasGrip = false;
@@ -97,9 +98,10 @@ function bounceRows({a, b, firstRow}) {
     for (let row = firstRow; row !== null; row = row.next) {
         if (row.rebound > 0 && row.wasHit) {
             const wanted = row.mass * (row.rebound - speedAlong(row, a, b));
-            const added = wanted > -row.impulse ? wanted : -row.impulse;
-            pushAlong(row, a, b, added);
-            row.impulse += added;
+            const held = row.impulse;
+            const added = (row.impulse = wanted > -held ? wanted : -held);
+            pushAlong(row, row.next, a, b);
+            row.impulse += held;
             count += 1;
             error += (added < 0 ? -added : added) / row.mass;
         }

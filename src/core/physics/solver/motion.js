@@ -1,6 +1,6 @@
 export const LEAST_LEEWAY = 0.01;
 
-/** A body's numbers for one step, flat, because the solver reads them many times and Hermes has no JIT. */
+/** A body's numbers for one step, flat, because the solver reads them many times and Hermes has no JIT. Past 64 fields it reads them slowly. */
 export const createMotion = (body) => ({
     // Velocity and spin.
     vx: 0,
@@ -49,8 +49,9 @@ export const createMotion = (body) => ({
     // How far it reaches from its centre, and the speed of its fastest part.
     reach: 0,
     pace: 0,
-    // Zero unless it is one ball, and unless it has round parts.
+    // Zero unless it is one ball.
     ballRadius: 0,
+    // The lever of its resistance to rolling.
     rollingRadius: 0,
     // A round body's contacts travel over it as it rocks, so they are found as it will be turned after this many seconds.
     // Found at the start of the step they would lag, and keep it rocking for ever.
@@ -61,7 +62,9 @@ export const createMotion = (body) => ({
     isWedged: false,
     touching: 0,
     overlaps: 0,
+    // How long it has been still, and how far it has moved and turned in that time.
     stillFor: 0,
+    wander: {x: 0, y: 0, z: 0, turnX: 0, turnY: 0, turnZ: 0},
     leader: null,
     island: null,
     next: null,

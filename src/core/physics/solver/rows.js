@@ -72,24 +72,40 @@ export const speedAlong = (row, a, b) =>
     a.wy * row.ay -
     a.wz * row.az;
 
-export function pushAlong(row, a, b, impulse) {
-    const {x, y, z} = row;
-    const onA = impulse * a.invMass;
-    const onB = impulse * b.invMass;
-    if (onA !== 0) {
-        a.vx -= x * onA;
-        a.vy -= y * onA;
-        a.vz -= z * onA;
-        a.wx -= row.sax * impulse;
-        a.wy -= row.say * impulse;
-        a.wz -= row.saz * impulse;
+/** Applies the impulse of each row from `first` up to `end`. */
+export function pushAlong(first, end, a, b) {
+    let {wx: awx, wy: awy, wz: awz} = a;
+    let {wx: bwx, wy: bwy, wz: bwz} = b;
+    let x = 0;
+    let y = 0;
+    let z = 0;
+    for (let row = first; row !== end; row = row.next) {
+        const {impulse} = row;
+        if (impulse !== 0) {
+            x += row.x * impulse;
+            y += row.y * impulse;
+            z += row.z * impulse;
+            awx -= row.sax * impulse;
+            awy -= row.say * impulse;
+            awz -= row.saz * impulse;
+            bwx += row.sbx * impulse;
+            bwy += row.sby * impulse;
+            bwz += row.sbz * impulse;
+        }
     }
-    if (onB !== 0) {
-        b.vx += x * onB;
-        b.vy += y * onB;
-        b.vz += z * onB;
-        b.wx += row.sbx * impulse;
-        b.wy += row.sby * impulse;
-        b.wz += row.sbz * impulse;
+    takeImpulse(a, -x, -y, -z, awx, awy, awz);
+    takeImpulse(b, x, y, z, bwx, bwy, bwz);
+}
+
+/** Gives a body an impulse, and the spin that it leaves it with. */
+export function takeImpulse(motion, x, y, z, wx, wy, wz) {
+    const {invMass} = motion;
+    if (invMass > 0) {
+        motion.vx += x * invMass;
+        motion.vy += y * invMass;
+        motion.vz += z * invMass;
+        motion.wx = wx;
+        motion.wy = wy;
+        motion.wz = wz;
     }
 }

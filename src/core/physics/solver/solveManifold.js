@@ -1,5 +1,6 @@
 import {prepareFriction} from './friction.js';
 import {RELAXED, press} from './pressing.js';
+import {takeImpulse} from './rows.js';
 
 const {sqrt} = Math;
 
@@ -77,20 +78,8 @@ export function solveManifold(manifold, firmness, substep) {
     const x = nx * pressed + gripX;
     const y = ny * pressed + gripY;
     const z = nz * pressed + gripZ;
-    if (onA > 0) {
-        a.vx -= x * onA;
-        a.vy -= y * onA;
-        a.vz -= z * onA;
-        a.wx = awx;
-        a.wy = awy;
-        a.wz = awz;
-    }
-    b.vx += x * onB;
-    b.vy += y * onB;
-    b.vz += z * onB;
-    b.wx = bwx;
-    b.wy = bwy;
-    b.wz = bwz;
+    takeImpulse(a, -x, -y, -z, awx, awy, awz);
+    takeImpulse(b, x, y, z, bwx, bwy, bwz);
     manifold.pushed ||= load > 0;
     if (!hasGrip) {
         prepareFriction(manifold, 0);

@@ -2,7 +2,7 @@ import {noteVelocity, restoreVelocity} from './motion.js';
 
 // Each function takes the first of a list of motions.
 
-// Rolling resistance as a share of friction, so that what rolls comes to rest.
+// Rolling resistance as a share of friction, so that what rolls, or swings between two points, comes to rest.
 const ROLLING = 0.015;
 // How much farther than expected a blow may turn a body in one step, in radians.
 const MOST_TWIRL = 0.3;
@@ -21,7 +21,7 @@ function resistRolling(motion, dt) {
 /** Notes the velocities with which the first substep begins, and adds its gravity. */
 export function beginSubsteps(first, substep, dt) {
     for (let motion = first; motion !== null; motion = motion.next) {
-        if (motion.rollingRadius * motion.turn > 0) {
+        if (motion.turn > 0) {
             resistRolling(motion, dt);
         }
         noteVelocity(motion);
