@@ -86,6 +86,9 @@ export async function openHosting({userId, ports, store, assets, sync, library, 
         return session;
     }
 
+    // The app may have stopped between finding a conflict and settling it.
+    hosted.forEach((_, sceneId) => settle(sceneId));
+
     return {
         start,
         /** Whether a session that this device hosted on the scene is still going. Offline, it rejects. */

@@ -86,6 +86,16 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
         nextTry = setTimeout(connect, RETRY_GAPS_MS[Math.min(tries++, RETRY_GAPS_MS.length - 1)]);
     }
 
+    // A relayed value may be nested more deeply than a phone can parse. The next welcome makes up for its frame.
+    function read(text) {
+        try {
+            return eventsIn(text);
+        } catch {
+            dropped();
+            return [];
+        }
+    }
+
     function connect() {
         let silentBeats = 0;
         let patience = SILENT_BEATS.usual;
@@ -98,7 +108,7 @@ export function createLink({code, ports: {api, sockets, network}, hello, onEvent
             onClose: dropped,
             onText(text) {
                 silentBeats = 0;
-                for (const event of eventsIn(text)) {
+                for (const event of read(text)) {
                     if (event.type === 'welcome') {
                         isLive = true;
                         patience = SILENT_BEATS.usual;

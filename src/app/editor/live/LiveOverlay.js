@@ -30,7 +30,7 @@ function Overlay({session}) {
     useEffect(() => {
         if (isOver && sceneId) {
             store.setState({session: null});
-            toast.show(session.getState().error?.message ?? 'This session has ended');
+            toast.show(session.getState().error?.message ?? 'This session has ended', {tone: 'info'});
         }
     }, [isOver, sceneId, session, store, toast]);
 

@@ -29,13 +29,8 @@ export function useHosting() {
                 const message = 'Your guests leave and the code stops working. Everything that you built together stays in your scene.';
                 const isSure = await dialogs.confirm({title: 'End the session?', message, confirmLabel: 'End session', destructive: true});
                 // Saving takes a thumbnail with the guests' work in it. A host who joined by the code has no scene here to save.
-                return (
-                    isSure &&
-                    hosting
-                        .end(session)
-                        .then(sceneId && save)
-                        .catch(toast.error)
-                );
+                const saveOwn = () => sceneId && save();
+                return isSure && hosting.end(session).then(saveOwn).catch(toast.error);
             },
             setRole: (session, {userId}, role) => hosting.setRole(session, userId, role).catch(toast.error),
             async remove(session, {userId, displayName}) {

@@ -174,6 +174,12 @@ test('a large change gets time to leave before its silence counts as a drop', as
     expect(guest.getState().status).toBe('reconnecting');
 });
 
+test('a frame that can’t be read counts as a drop', async () => {
+    const guest = await joinByHand();
+    guest.socket().onText('[[');
+    expect(guest.getState().status).toBe('reconnecting');
+});
+
 test('a retry that never opens doesn’t use up the 30 s', async () => {
     const guest = await joinByHand();
     guest.socket().onClose('');
