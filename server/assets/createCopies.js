@@ -32,7 +32,7 @@ export function createCopies({sequelize, media}, {Asset, usage}) {
         return sources;
     }
 
-    async function copyAll(fromOwnerId, ownerId, ids, transaction) {
+    async function copyAll(fromOwnerId, ownerId, ids, {transaction, putToUse}) {
         await usage.lockOwner(ownerId, transaction);
         const {missing} = await usage.check(ownerId, ids, {transaction});
         const keys = [];
@@ -46,6 +46,7 @@ export function createCopies({sequelize, media}, {Asset, usage}) {
                 await usage.makeRoom(ownerId, bytes, transaction);
                 await Asset.create({ownerId, id, type, ...folder, bytes, sha256, state, displayFile, display, hasPoster}, {transaction});
             }
+            await putToUse?.();
         } catch (error) {
             await Promise.all(keys.map(media.remove));
             throw error;
@@ -56,9 +57,9 @@ export function createCopies({sequelize, media}, {Asset, usage}) {
         /** Call it before a transaction that copies. Enough copies waiting inside theirs would hold the connections that preparing needs. */
         waitUntilPrepared: (ownerId, ids) => preparedSources(ownerId, ids),
 
-        /** Skips the assets that the other owner has, and those that the first one lacks. */
-        async copyTo(fromOwnerId, toOwnerId, ids, {transaction} = {}) {
-            const run = (within) => copyAll(fromOwnerId, toOwnerId, ids, within);
+        /** Skips the assets that the other owner has, and those that the first one lacks. If `putToUse` then fails, the files go again. */
+        async copyTo(fromOwnerId, toOwnerId, ids, {transaction, putToUse} = {}) {
+            const run = (within) => copyAll(fromOwnerId, toOwnerId, ids, {transaction: within, putToUse});
             return transaction ? run(transaction) : preparedSources(fromOwnerId, ids).then(() => sequelize.transaction(run));
         },
     };

@@ -19,9 +19,14 @@ export function createUsage({sql, settings, media}) {
     const uses = [];
 
     async function deleteUnused({grace, ownerId = null, transaction}) {
-        const unused = uses.map((select) => `AND NOT EXISTS (SELECT 1 FROM (${select}) used WHERE used.owner_id = a.owner_id AND used.asset_id = a.id)`);
+        // EXCEPT reads each use once. With NOT EXISTS, a wrong guess by the planner reads them all again for each asset.
+        const unused = ['SELECT owner_id, id AS asset_id FROM assets WHERE wanted_at < now() - $1::interval', ...uses]
+            .map((select) => `SELECT owner_id, asset_id FROM (${select}) listed WHERE $2::uuid IS NULL OR owner_id = $2`)
+            .join(' EXCEPT ');
         const rows = await sql(
-            `DELETE FROM assets a WHERE wanted_at < now() - $1::interval AND ($2::uuid IS NULL OR a.owner_id = $2) ${unused.join(' ')} RETURNING storage_key`,
+            `DELETE FROM assets WHERE wanted_at < now() - $1::interval AND storage_key = ANY (ARRAY(
+                 SELECT (SELECT storage_key FROM assets WHERE owner_id = unused.owner_id AND id = unused.asset_id) FROM (${unused}) unused
+             )) RETURNING storage_key`,
             [grace, ownerId],
             transaction,
         );

@@ -15,9 +15,11 @@ export function addRemixRoutes({route, sequelize, limits, scenes, assets}, {list
         if (!(await scenes.exists(user.id, sceneId, transaction))) {
             const remixedFrom = {sceneId: source.scene_id, title: source.title, authorName: source.author_name};
             const entries = withSceneFields(entriesFromWire(JSON.parse(await snapshots.readJson(id, transaction))), {remixedFrom});
-            await assets.copyTo(source.owner_id, user.id, assetIdsOf(entries), {transaction});
-            await scenes.create(user.id, sceneId, entries, {transaction, device});
-            await scenes.setThumbnail(user.id, sceneId, await covers.read(source), {transaction});
+            const putToUse = async () => {
+                await scenes.create(user.id, sceneId, entries, {transaction, device});
+                await scenes.setThumbnail(user.id, sceneId, await covers.read(source), {transaction});
+            };
+            await assets.copyTo(source.owner_id, user.id, assetIdsOf(entries), {transaction, putToUse});
         }
         return {sceneId};
     }

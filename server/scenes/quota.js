@@ -1,4 +1,3 @@
-import {formatBytes} from '../../src/core/numbers.js';
 import {httpError} from '../http/errors.js';
 
 /** What a row counts for besides its content: about what its other columns and its indexes take. */
@@ -12,8 +11,7 @@ export function createQuota({sql, settings: {sceneQuotaBytes}}) {
     /** Call it in the transaction that has added `bytes`, which a refusal undoes. */
     function check({bytes, total}) {
         if (bytes > 0 && total > sceneQuotaBytes) {
-            const advice = 'Make room in Settings → Storage.';
-            throw httpError(413, 'storage_full', `Your ${formatBytes(sceneQuotaBytes)} for scenes on the server is full. ${advice}`);
+            throw httpError(413, 'storage_full', 'Your account is full. See Settings → Storage.');
         }
     }
 

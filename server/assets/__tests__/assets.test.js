@@ -192,3 +192,10 @@ test('a file goes once nothing has used it for a day', async () => {
     expect(answers.map(({status}) => status)).toEqual([200, 404, 200]);
     expect(filesOf(server, ann)).toHaveLength(4);
 });
+
+test('a remix that is refused leaves no files', async () => {
+    const bob = await server.signUp();
+    const sceneId = await saveSceneOf(ann, [await ann.must.upload(await makePng())]);
+    const {id} = await ann.must.post('/publications', {sceneId, title: 'Wall', visibility: 'link'});
+    expect([(await bob.post(`/publications/${id}/remix`, {sceneId})).status, filesOf(server, bob)]).toEqual([404, []]);
+});

@@ -110,7 +110,7 @@ describe('an account’s room for scenes', () => {
         await device.sync.push(waiting);
         expect((await device.library.list()).find((listed) => listed.id === waiting)).toMatchObject({
             syncState: 'pending',
-            problem: expect.stringContaining('Your 2 GB for scenes on the server is full'),
+            problem: expect.stringContaining('Your account is full'),
         });
         await bulky.remove();
         await ann.must.delete('/account/history');
