@@ -4,7 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {EmptyState, ErrorState, LoadingState, Screen, useAction, useToast} from 'app/components';
 import {useServices} from 'app/providers/ServicesProvider';
 import {useSceneSummary} from 'app/store/useSceneSummary';
-import {ConflictChoice} from './ConflictChoice';
+import {ConflictChoices} from './ConflictChoices';
+import {ConflictSides} from './ConflictSides';
 import {createPictures} from './createPictures';
 
 const OUTCOMES = {keepMine: 'Kept mine', keepOther: 'Kept the other side', merge: 'Merged both sides'};
@@ -39,12 +40,13 @@ export function ConflictScreen({sceneId, backLabel, onBack, onResolved}) {
         gcTime: 0,
     });
 
+    const footer = conflict && <ConflictChoices onChoose={choosing.run} {...{conflict, chosen}} />;
     return (
-        <Screen scroll title="Sync conflict" {...{backLabel, onBack}}>
+        <Screen scroll title="Sync conflict" {...{backLabel, onBack, footer}}>
             {error && <ErrorState title="The two sides couldn’t be read" error={error} onRetry={refetch} />}
             {conflict === undefined && !error && <LoadingState />}
             {conflict === null && <EmptyState icon={CircleCheck} title="Nothing to choose" message="This scene has no conflict any more." />}
-            {conflict && <ConflictChoice key={conflict.version} onChoose={choosing.run} {...{conflict, chosen, pictures}} />}
+            {conflict && <ConflictSides key={conflict.version} {...{conflict, pictures}} />}
         </Screen>
     );
 }

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {HISTORY_DAYS} from 'core/sync/wire';
-import {Button, Column, Text, useLayout, useTextRoom} from 'app/components';
+import {Column, Text, useLayout, useTextRoom} from 'app/components';
 import {usePorts} from 'app/providers/PortsProvider';
-import {MergeOffer} from './MergeOffer';
+import {MergeNotes} from './MergeNotes';
 import {SideCard} from './SideCard';
 
 const ROOM_FOR_BOTH = 290;
@@ -17,16 +17,15 @@ function storyOf({title, mine, other}, here, there) {
     return ['Edited in two places', `The scene “${title}” changed on ${here} and on ${there}.`];
 }
 
-export function ConflictChoice({conflict, chosen, pictures, onChoose}) {
+export function ConflictSides({conflict, pictures}) {
     const {kind} = usePorts().deviceInfo;
     const {wide} = useLayout();
     const beside = useTextRoom() >= ROOM_FOR_BOTH;
     const {mine, other, merge} = conflict;
     const [headline, story] = storyOf(conflict, `this ${kind}`, other.device?.name ?? 'another device');
-    const stateOf = (choice) => ({busy: chosen === choice, disabled: Boolean(chosen)});
     const sides = [
-        {choice: 'keepMine', label: 'Keep mine', title: 'Mine', side: mine, device: {kind, name: `This ${kind}`}},
-        {choice: 'keepOther', label: 'Keep other', title: 'Other', side: other, device: other.device ?? {name: 'Another device'}},
+        {title: 'Mine', side: mine, device: {kind, name: `This ${kind}`}},
+        {title: 'Other', side: other, device: other.device ?? {name: 'Another device'}},
     ];
     return (
         <Column>
@@ -37,22 +36,13 @@ export function ConflictChoice({conflict, chosen, pictures, onChoose}) {
                 <Text tone="textMuted">{`${story} Choose what to keep.`}</Text>
             </Column>
             <Column style={beside && styles.beside}>
-                {sides.map(({choice, label, ...card}) => (
-                    <Column key={choice} grow={beside}>
+                {sides.map((card) => (
+                    <Column key={card.title} grow={beside}>
                         <SideCard pictures={pictures} broad={wide || !beside} {...card} />
-                        <Button
-                            variant={card.side.deleted ? 'danger' : 'secondary'}
-                            label={label}
-                            onPress={() => onChoose(choice)}
-                            style={styles.keep}
-                            {...stateOf(choice)}
-                        />
                     </Column>
                 ))}
             </Column>
-            {merge && (
-                <MergeOffer merge={merge} changeCount={mine.changes.length + other.changes.length} onMerge={() => onChoose('merge')} {...stateOf('merge')} />
-            )}
+            {merge && <MergeNotes merge={merge} />}
             <Text variant="label" weight={400} tone="textMuted" center>
                 {merge
                     ? `What you don’t keep stays in History for ${HISTORY_DAYS} days.`
@@ -62,4 +52,4 @@ export function ConflictChoice({conflict, chosen, pictures, onChoose}) {
     );
 }
 
-const styles = StyleSheet.create({beside: {flexDirection: 'row'}, keep: {paddingHorizontal: 8}});
+const styles = StyleSheet.create({beside: {flexDirection: 'row'}});
