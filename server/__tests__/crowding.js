@@ -1,11 +1,12 @@
 import {once} from 'node:events';
-import {request} from 'node:http';
+import {createServer, request} from 'node:http';
+import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
 import {makePng} from '../../test/support/fixtures.js';
 import {createRemoteScene} from '../../test/support/remoteScene.js';
 import {waitFor} from '../../test/support/waitFor.js';
 import {connectionOptions} from '../db/connect.js';
-import {LARGE_BYTES} from '../http/turns.js';
+import {LARGE_BYTES, unlessHungUp} from '../http/turns.js';
 
 const notes = 'x'.repeat(LARGE_BYTES);
 
@@ -39,5 +40,21 @@ export function describeCrowding(server) {
         }
         expect(await scene.save({notes})).toEqual({version: 2});
         expect((await ann.put(`${scene.path}/thumbnail`, await makePng())).status).toBe(200);
+    });
+
+    test('give their turn back when the caller falls silent, but may then take their time', async () => {
+        const SILENCE_MS = 50;
+        const own = createServer((req, res) =>
+            unlessHungUp(res, req.method === 'GET' || new Promise(() => {}), SILENCE_MS).then(
+                () => sleep(3 * SILENCE_MS).then(() => res.end()),
+                (error) => own.emit('gaveUp', error.message),
+            ),
+        );
+        await once(own.listen(0, '127.0.0.1'), 'listening');
+        const url = `http://127.0.0.1:${own.address().port}`;
+        const silent = request(url, {method: 'PUT'}).on('error', () => {});
+        silent.write('{');
+        expect([await once(own, 'gaveUp'), (await fetch(url)).status]).toEqual([['The request was cut off'], 200]);
+        own.close();
     });
 }

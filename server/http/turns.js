@@ -7,6 +7,7 @@ import {httpError} from './errors.js';
 export const LARGE_BYTES = 256 * KB;
 
 const MOST_FOR_ONE_CALLER = 2;
+const SILENCE_MS = 60000;
 
 /**
  * Gives `inTurn(caller, work, receive?)`, which runs `width` works at a time. One caller can't fill the queue, and
@@ -34,9 +35,12 @@ function createTurns(width) {
     };
 }
 
-/** Body parsers can wait for ever on a caller who has hung up, which would keep that caller's turn. */
-export const unlessHungUp = (res, reading) =>
-    Promise.race([reading, finished(res).catch(() => Promise.reject(httpError(400, 'invalid', 'The request was cut off')))]);
+/** Body parsers can wait for ever on a caller who has hung up, or lost the network without a word, which would keep that caller's turn. */
+export function unlessHungUp(res, reading, silenceMs = SILENCE_MS) {
+    res.setTimeout(silenceMs);
+    const cutOff = finished(res).catch(() => Promise.reject(httpError(400, 'invalid', 'The request was cut off')));
+    return Promise.race([reading, cutOff]).finally(() => res.setTimeout(0));
+}
 
 // Costly requests take turns, so that the others always find a database connection, a thread and memory.
 export const inWritingTurn = createTurns(2);
