@@ -201,3 +201,14 @@ test('Android’s back button closes the top sheet first, typed text and a delet
     // Jest's phone has its text at twice the usual size.
     expect(await screen.findByText('Nothing published yet')).toHaveStyle({fontSize: 22 * 1.5});
 });
+
+test('History leads back to the editor that opened it, whose Back still works after History got in its way', async () => {
+    await createRemoteScene(await signIn({width: 390, height: 844}), {title: 'Desk'});
+    await press('Sync now', 'Desk', 'Add', 'Shapes', 'Cube', 'More');
+    const controls = [await find('Back'), await find('History')];
+    await act(async () => controls.forEach((control) => fireEvent.press(control)));
+    await press(/\d objects?/, 'Make a copy');
+    await find('3D view');
+    await press('Back');
+    await find('More for Desk copy');
+});

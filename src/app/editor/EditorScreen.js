@@ -42,6 +42,8 @@ function OwnSceneEditor({sceneId, opened, onBack, onNavigate}) {
         if (pictureStale.current) {
             await save(editor).catch(toast.error);
         }
+        // If another screen has opened meanwhile, the editor stays.
+        leaving.current = false;
         onBack();
     }
 

@@ -28,7 +28,11 @@ const RecentlyDeletedRoute = ({go}) => (
 );
 const StorageRoute = ({go}) => <StorageScreen {...go.leaving} />;
 
-const VersionRoute = ({go, params}) => <VersionScreen {...params} {...go.leaving} onDone={() => go.show('Library')} />;
+// Only its own Back closes an editor, since that takes its picture and asks about a live session.
+function VersionRoute({go, params}) {
+    const onDone = () => (params.fromEditor ? go.show('Editor', {sceneId: params.sceneId}) : go.show('Library'));
+    return <VersionScreen {...params} {...go.leaving} onDone={onDone} />;
+}
 VersionRoute.options = {gestureEnabled: false};
 
 export const libraryRoutes = {

@@ -1,3 +1,4 @@
+import {AppError} from '../errors.js';
 import {entriesFromWire} from '../scene/wire.js';
 import {byId, changesBetween, titleIn} from './changes.js';
 import {downloadRecords} from './pullScene.js';
@@ -5,7 +6,7 @@ import {missingScene} from './rows.js';
 
 /** Scenes' earlier versions. They are kept on the server, so all of this needs a connection. */
 export function createHistory(parts, sync) {
-    const {api, store, openScenes, thumbnails, now} = parts;
+    const {api, store, openScenes, activity, thumbnails, now} = parts;
 
     /** Gets the scene onto the device, deleted or not, once all that it holds now has reached History. */
     async function bringHere(id) {
@@ -42,6 +43,10 @@ export function createHistory(parts, sync) {
         async restore(id, {entries, thumbnail}) {
             await bringHere(id);
             await openScenes.change(id, async () => {
+                // The guests wouldn't get it, and what the host has yet to send is in no version.
+                if (activity.get(id).paused) {
+                    throw new AppError('live', 'End the live session before you restore a version');
+                }
                 if (!(await store.get(id)).downloaded) {
                     throw missingScene();
                 }

@@ -168,7 +168,7 @@ test(
 );
 
 test(
-    'while a live session writes the scene, its saves pause and the echoes move its base',
+    'while a live session writes the scene, its saves pause, the echoes move its base, and no version is restored over it',
     withTwoDevices(async ({phone, user, sceneId, onServer}) => {
         const {scene} = await open(phone, sceneId);
         const paused = await phone.sync.pause(sceneId);
@@ -177,6 +177,7 @@ test(
         await phone.sync.flush(sceneId);
         const {version} = await user.must.put(`/scenes/${sceneId}`, {baseVersion: 1, saveId: id(99), objects: [changes[0].after]});
         await paused.advance({version, changes});
+        await expect(phone.history.restore(sceneId, {entries: await phone.history.read(sceneId, 1)})).rejects.toThrow('End the live session');
 
         let sent;
         duringNext(phone, /^PUT/, ({body}) => (sent = body));
