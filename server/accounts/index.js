@@ -20,5 +20,5 @@ export function setUpAccounts(context) {
     }
     context.jobs.define('devices-sweep', devices.removeExpired, {cron: '17 3 * * *'});
 
-    return {accounts: {authenticate: tokens.authenticate, recordSync: devices.recordSync, findByEmail: users.findByEmail}};
+    return {accounts: {authenticate: tokens.authenticate, recordSync: devices.recordSync}};
 }
