@@ -6,12 +6,11 @@ export const FRAME_BYTES = 4 * MB;
 export const CHANGE_BYTES = 0.9 * FRAME_BYTES;
 export const PREVIEW_BYTES = 256 * KB;
 
-export const GUEST_ROLES = ['edit', 'view'];
 export const TOUCH_INPUTS = ['tap', 'flick', 'hold', 'release'];
 export const STORY_INPUTS = ['nextStep', 'previousStep', 'firstStep'];
 
 export const startBody = z.object({sceneId: idField});
-export const roleBody = z.object({role: z.enum(GUEST_ROLES)});
+export const roleBody = z.object({role: z.enum(['edit', 'view'])});
 
 const count = z.int().min(0).max(2147483647);
 const recordId = z.string().max(40);

@@ -31,8 +31,8 @@ export const takenBackWords = ({count}) => (count === 1 ? 'Your change was taken
 
 const NEWS = {
     join: ({displayName, role}) => ({message: role === 'host' ? 'The host is back' : `${displayName} joined`}),
-    leave({userId}, {participants}) {
-        const person = participants.find((each) => each.userId === userId);
+    leave({userId}, state) {
+        const person = userId !== state.userId && state.participants.find((each) => each.userId === userId);
         return person?.role === 'host' ? HOST_AWAY : person && {message: `${person.displayName} left`};
     },
     role: ({userId, role}, state) => userId === state.userId && {message: role === 'view' ? 'The host made you a viewer' : 'The host let you edit'},

@@ -154,11 +154,13 @@ test('the ends of a gesture and of Play are told again after a drop', async () =
 test.each([
     [{type: 'join', displayName: 'Cy', role: 'edit'}, 'Cy joined'],
     [{type: 'leave', userId: 'bo'}, 'Bo left'],
+    [{type: 'leave', userId: 'me'}, undefined],
     [{type: 'leave', userId: 'ann'}, 'The host is away'],
     [{type: 'role', userId: 'me', role: 'view'}, 'The host made you a viewer'],
     [{type: 'role', userId: 'bo', role: 'view'}, undefined],
 ])('the news of %j is %j', (event, message) => {
     const participants = [
+        {userId: 'me', displayName: 'Me'},
         {userId: 'ann', role: 'host'},
         {userId: 'bo', displayName: 'Bo'},
     ];
