@@ -16,7 +16,8 @@ export function createRefusals({store, now}) {
             refusals.delete(id);
             return attempt.catch((error) => {
                 if (isRefusal(error)) {
-                    refusals.set(id, {at: now(), assetId: error.assetId});
+                    // A missing file costs nothing to try again, and the next edit may have imported it.
+                    refusals.set(id, {at: now(), assetId: error.code !== 'missing_file' && error.assetId});
                 }
                 throw error;
             });

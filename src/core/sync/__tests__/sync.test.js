@@ -117,6 +117,25 @@ test(
 );
 
 test(
+    'a scene that lacked a file goes as soon as the file is imported again',
+    withTwoDevices(async ({phone, tablet, sceneId}) => {
+        const glb = await makeGlb();
+        tablet.setOnline(false);
+        const {id: assetId} = await tablet.assets.importBytes(glb);
+        const {scene} = await open(phone, sceneId);
+        scene.apply([addRecord('objects', cube(3, {kind: 'model', assetId}))]);
+        await expect(phone.sync.flush(sceneId)).rejects.toThrow('import it again');
+        await phone.timers.fire();
+
+        await phone.assets.importBytes(glb);
+        scene.apply([addRecord('objects', cube(4, {kind: 'model', assetId}))]);
+        await waitFor(() => phone.timers.delays().length > 0);
+        await phone.timers.fire();
+        expect(await phone.library.summary(sceneId)).toMatchObject({syncState: 'synced', problem: null});
+    }),
+);
+
+test(
     'a full disk is reported, keeps the last good state, and stores the edit once there is room',
     withTwoDevices(async ({phone, sceneId}) => {
         const {scene, save, onError, close} = await open(phone, sceneId);
