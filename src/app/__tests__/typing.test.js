@@ -1,9 +1,10 @@
 import {useState} from 'react';
-import {DeviceEventEmitter} from 'react-native';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter, ScrollView} from 'react-native';
+import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
 import {AppFrame, useLayout} from 'app/components/AppFrame';
 import {NumberField} from 'app/components/NumberField';
 import {OverlayHost, Portal} from 'app/components/overlays/OverlayHost';
+import {SheetContent} from 'app/components/overlays/Sheet';
 import {Text} from 'app/components/Text';
 import {TextField} from 'app/components/TextField';
 
@@ -37,7 +38,7 @@ test.each([
 });
 
 const Inset = () => <Text>Inset {useLayout().insets.bottom}</Text>;
-const layOut = (view, height) => fireEvent(view, 'layout', {nativeEvent: {layout: {width: 390, height}}});
+const layOut = (view, height, width = 390) => fireEvent(view, 'layout', {nativeEvent: {layout: {width, height}}});
 
 function showMass(onCommit) {
     render(
@@ -73,4 +74,18 @@ test('no room is left for a home bar that the keyboard covers', () => {
     layOut(screen.getByText('Inset 34'), 508);
     layOut(screen.getByText('Inset 0'), 844);
     expect(screen.getByText('Inset 34')).toBeTruthy();
+});
+
+test.each([false, true])('in landscape a footer makes way for the keyboard, unless it holds the field (%s)', (fieldInFooter) => {
+    render(<SheetContent title="Step" footer={<Text>Done</Text>} fieldInFooter={fieldInFooter} />, {wrapper: AppFrame});
+    const scrollsAlong = () => within(screen.UNSAFE_getByType(ScrollView)).queryByText('Done') !== null;
+    layOut(
+        screen.UNSAFE_root.find(({props}) => props.onLayout),
+        390,
+        844,
+    );
+    expect(scrollsAlong()).toBe(false);
+    layOut(screen.getByText('Step'), 190, 844);
+    expect(scrollsAlong()).toBe(!fieldInFooter);
+    expect(screen.getAllByText('Done')).toHaveLength(1);
 });

@@ -26,9 +26,12 @@ export function Rise({style, ...rest}) {
     return <Animated.View style={[style, {opacity: progress, transform: [{translateY}]}]} {...rest} />;
 }
 
-/** A sheet's title row, scrolling body and footer. The editor's panels use it too. */
-export function SheetContent({title, subtitle, onClose, actions, scroll = true, gap = 12, footer, children}) {
+/** A sheet's title row, scrolling body and footer. The editor's panels use it too. A footer with a field says `fieldInFooter`. */
+export function SheetContent({title, subtitle, onClose, actions, scroll = true, gap = 12, footer, fieldInFooter, children}) {
     const styles = useStyles();
+    const {short, typing} = useLayout();
+    // In landscape the keyboard leaves room for a field or a footer, so the footer scrolls along.
+    const footerStays = !(short && typing) || fieldInFooter;
     useBackButton(onClose, Boolean(onClose));
     return (
         <>
@@ -46,8 +49,15 @@ export function SheetContent({title, subtitle, onClose, actions, scroll = true, 
                 {actions}
                 {onClose && <IconButton icon={X} label="Close" tone="textMuted" onPress={() => onClose()} />}
             </Row>
-            {scroll ? <FormScroll contentContainerStyle={[styles.body, {gap}]}>{children}</FormScroll> : children}
-            {footer && (
+            {scroll ? (
+                <FormScroll contentContainerStyle={[styles.body, {gap}]}>
+                    {children}
+                    {!footerStays && footer}
+                </FormScroll>
+            ) : (
+                children
+            )}
+            {footerStays && footer && (
                 <Column gap={8} style={styles.footer}>
                     {footer}
                 </Column>

@@ -86,7 +86,7 @@ export function NewSceneSheet({open, onClose, onCreated}) {
 
     return (
         open && (
-            <Sheet broad title="New Scene" onClose={close} {...{actions, footer}}>
+            <Sheet broad fieldInFooter title="New Scene" onClose={close} {...{actions, footer}}>
                 <TemplateChoices value={template} onChange={choose} />
             </Sheet>
         )
