@@ -41,6 +41,7 @@ test('offline, a template becomes a scene that exports as a GLB and as an archiv
         await chooser.setFiles(file);
     }
 
+    await expect(editor.button('New Scene').last()).toBeVisible();
     await phone.goOffline();
     await editor.press('New Scene');
     await expect(editor.radio('Blank')).toBeChecked();
