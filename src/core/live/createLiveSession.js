@@ -47,7 +47,10 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
     const report = (changes) => onSaved?.({version, changes});
 
     function refuse(changeId, error) {
-        if (state.status !== 'over') {
+        if (onSaved && error.code === 'storage_full') {
+            // Outside a session, the host's device keeps what the server has no room for.
+            close(new AppError('storage_full', 'Your storage is full, so you left the session. Your changes are kept on this device.'));
+        } else if (state.status !== 'over') {
             report(replica.withdraw(changeId));
             set({takenBack: {error, count: (state.takenBack?.count ?? 0) + 1}});
         }

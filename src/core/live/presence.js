@@ -5,7 +5,7 @@ import {createPacer} from './pacer.js';
 import {PREVIEW_BYTES} from './wire.js';
 
 const POSE_FIELDS = ['position', 'rotation', 'scale'];
-export const GESTURE_BYTES_PER_MS = 200;
+export const GESTURE_BYTES_PER_MS = 100;
 
 const objectIdsOf = (edits) => [...new Set(edits.map((edit) => edit.record?.objectId ?? targetOf(edit)))].slice(0, LIMITS.sceneObjects);
 

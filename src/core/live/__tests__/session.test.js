@@ -13,7 +13,7 @@ import {newsOf, unsentWords} from '../wording.js';
 const moveTo = (x) => setField(numberedId(1), 'position', [x, 0, 0]);
 
 /** A joined guest, for whom the test speaks as the server. */
-async function joinByHand({assets} = {}) {
+async function joinByHand(options) {
     const sockets = [];
     const network = createSignal();
     let token = 'first';
@@ -29,7 +29,7 @@ async function joinByHand({assets} = {}) {
             },
         },
     };
-    const session = createLiveSession({code: 'K7M4QX', ports, assets});
+    const session = createLiveSession({code: 'K7M4QX', ports, ...options});
     const socket = () => sockets[sockets.length - 1];
     const say = (...events) => socket().onText(JSON.stringify(events));
     function welcome(lastChange = 0, {scene, lastRefusal} = {}) {
@@ -127,6 +127,13 @@ test('relayed events that name the wrong things change nothing', async () => {
     );
     play.advance(0.1);
     expect(guest.scene.get(numberedId(1)).kind).toBe('shape');
+});
+
+test('a host whose storage is full leaves the session and keeps the change', async () => {
+    const host = await joinByHand({onSaved() {}});
+    host.scene.apply([moveTo(1)]);
+    host.say({type: 'refused', id: 1, error: {code: 'storage_full'}});
+    expect([host.getState().status, host.scene.get(numberedId(1)).position[0]]).toEqual(['over', 1]);
 });
 
 test('a refusal that the socket lost is told on the way back in', async () => {
