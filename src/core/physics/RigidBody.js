@@ -119,32 +119,6 @@ export class RigidBody extends Body {
         }
     }
 
-    /** Notes whether a pair of colliders touches. Returns true if their bodies didn't touch anywhere before. */
-    noteTouch(pair, isTouching) {
-        if (pair.isTouching === isTouching) {
-            return false;
-        }
-        const other = pair.b.body;
-        const change = isTouching ? 1 : -1;
-        pair.isTouching = isTouching;
-        if (!this.isTrigger && !other.isTrigger) {
-            this.motion.touching += change;
-            other.motion.touching += change;
-        }
-        if (this.colliders.length + other.colliders.length === 2) {
-            return isTouching;
-        }
-        const count = (this.touches.get(other) ?? 0) + change;
-        if (count > 0) {
-            this.touches.set(other, count);
-            other.touches.set(this, count);
-        } else {
-            this.touches.delete(other);
-            other.touches.delete(this);
-        }
-        return isTouching && count === 1;
-    }
-
     /** Fills `motion` for a step. Returns whether the body moves, or has been moved. */
     beginStep(dt, gravity) {
         const {motion, velocity, angularVelocity: spin, wasPlaced} = this;

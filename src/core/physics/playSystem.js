@@ -10,6 +10,7 @@ import {createBodyMaker} from './sceneBodies.js';
 import {createWorld} from './world.js';
 
 const SHAPING_FIELDS = ['id', 'hidden', 'scale', 'physics'];
+const STILL = {velocity: new Vector3(), spin: new Vector3()};
 
 const needsWorld = ({physics}) => physics && (physics.body !== 'static' || physics.zone);
 
@@ -126,14 +127,15 @@ export function createPhysicsSystem(play) {
 
     function velocityOf(id) {
         const body = movingBodyOf(id);
-        const {velocity, spin} = glides.get(id) ?? {velocity: body?.velocity, spin: body?.angularVelocity};
-        return {velocity: new Vector3().copy(velocity ?? new Vector3()), spin: new Vector3().copy(spin ?? new Vector3())};
+        const {velocity, spin} = glides.get(id) ?? (body ? {velocity: body.velocity, spin: body.angularVelocity} : STILL);
+        return {velocity: new Vector3().copy(velocity), spin: new Vector3().copy(spin)};
     }
 
     function setVelocity(id, changes) {
-        const {velocity, spin} = {...velocityOf(id), ...changes};
+        const isDynamic = planOf(id).type === 'dynamic';
+        const {velocity, spin} = {...(isDynamic ? velocityOf(id) : (glides.get(id) ?? STILL)), ...changes};
         const body = movingBodyOf(id);
-        if (planOf(id).type === 'dynamic') {
+        if (isDynamic) {
             body?.wakeUp();
             body?.velocity.copy(velocity);
             body?.angularVelocity.copy(spin);

@@ -14,7 +14,7 @@ const REFERENCE = {
         ['after(2, () => {})', 'Once, after 2 seconds. every() repeats. Call what they return to cancel.'],
     ],
     Objects: [
-        ['self.position = {y: 1}', 'In metres. Also rotation, scale, velocity and spin, or just self.x, y and z.'],
+        ['self.position.y = 1', 'In metres. Also rotation, scale, velocity and spin, or just self.x, y and z.'],
         ['self.move(0, 1, 0)', 'Moves it by that much. turn() takes degrees.'],
         [`self.push('up', 4)`, 'Or down, left, right, away or closer, in metres a second.'],
         [`self.color = 'gold'`, 'A name or a hex colour. Also text and visible.'],

@@ -1,6 +1,7 @@
 import {Broadphase} from 'cannon-es';
 import {placeCollider} from './colliders.js';
 import {NO_CONTACTS, canMeet, createPair, isCrowded} from './pairs.js';
+import {noteTouch} from './touches.js';
 
 const isOver = ({a, b, isPutOff}) => isPutOff || a.minX > b.maxX || b.minX > a.maxX || a.minY > b.maxY || b.minY > a.maxY || a.minZ > b.maxZ || b.minZ > a.maxZ;
 
@@ -105,7 +106,7 @@ export class PairBroadphase extends Broadphase {
             const pair = pairs[i];
             if (shouldDrop(pair)) {
                 keys.delete(pair.key);
-                pair.a.body.noteTouch(pair, false);
+                noteTouch(pair, false);
             } else {
                 pairs[kept++] = pair;
             }

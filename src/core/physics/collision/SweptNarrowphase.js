@@ -10,6 +10,7 @@ import {meshManifolds} from './meshContacts.js';
 import {NO_CONTACTS, isCrowded} from './pairs.js';
 import {approach, patchReach, sweep} from './sweep.js';
 import {thinPatch} from './thinPatch.js';
+import {noteTouch} from './touches.js';
 
 // An overlap is deep when it passes this share of the thinner body's half thickness.
 const DEEP_SHARE = 0.3;
@@ -125,9 +126,9 @@ function refresh(pair, margin, drift) {
         pair.isPutOff = pair.a.hasNewBounds = true;
     }
     const contacts = (pair.contacts = pair.isPutOff ? NO_CONTACTS : findContacts(pair, margin, drift));
-    const isNew = (bounced || (!isTouching && contacts !== NO_CONTACTS && touches(pair))) && first.body.noteTouch(pair, true);
+    const isNew = (bounced || (!isTouching && contacts !== NO_CONTACTS && touches(pair))) && noteTouch(pair, true);
     if (pair.isTouching && contacts === NO_CONTACTS) {
-        first.body.noteTouch(pair, false);
+        noteTouch(pair, false);
     } else if (pair.isTouching && pushEachOther(first, second)) {
         // The solver keeps these gaps up to date, and the points hardly move.
         const allowed = DRIFT_SHARE * (first.leeway < second.leeway ? first.leeway : second.leeway);

@@ -59,6 +59,12 @@ test('a gliding object that is put back to the far side glides on, and hits noth
     expect([game.at(1).x, game.at(2).x]).toEqual([expect.closeTo(8), expect.closeTo(2)]);
 });
 
+test('setting the spin of an object that is being moved doesn’t send it gliding', () => {
+    const game = startScripts([`const stop = on('frame', () => { self.x += 0.1; }); after(0.5, () => { self.spin.y = 90; stop(); });`]);
+    game.run(2);
+    expect(game.at(1).x).toBeCloseTo(2.9);
+});
+
 test('a dynamic body that is turned in every frame still falls', () => {
     const game = startScripts([`on('frame', () => self.turn(0, 1, 0));`], {objects: [box(1, {...DYNAMIC, position: [0, 3, 0]})]});
     game.run(2);
