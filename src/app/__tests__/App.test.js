@@ -179,6 +179,13 @@ test('Android’s back button closes the top sheet first, typed text and a delet
     await find('More for Desk');
     await waitFor(async () => expect(await scene.read()).toMatchObject({title: 'Desk', deleted: false}));
 
+    await press('Desk', 'Add', 'Sketch', 'Guide', 'View');
+    for (const uncovered of ['On objects', 'Brush options', 'Play', 'More for Desk']) {
+        expect(isShown(uncovered)).toBe(false);
+        await pressBack();
+        await find(uncovered);
+    }
+
     await press('Profile and settings', 'Display name');
     await type('Display name', 'Kite');
     await pressBack();
