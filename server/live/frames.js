@@ -1,5 +1,6 @@
 // A stored edit waits a turn of the event loop for each of its queries, so turns stay short however many sockets are due.
-const FRAMES_A_TURN = 16;
+// With fewer than this, drags fall behind on a busy process.
+const FRAMES_A_TURN = 64;
 
 const isSame = (texts, others) => texts.length === others.length && texts.every((text, index) => text === others[index]);
 
