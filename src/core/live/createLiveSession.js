@@ -64,6 +64,9 @@ export function createLiveSession({code, ports, assets, scene = createScene([]),
             if (you.lastRefusal && replica.pending().some(({id}) => id === you.lastRefusal.id && id < you.lastChange)) {
                 handlers.refused(you.lastRefusal);
             }
+            if (state.status === 'over') {
+                return;
+            }
             ({version} = body);
             ({seatId} = you);
             arriving = [];

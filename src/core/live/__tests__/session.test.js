@@ -136,6 +136,13 @@ test('a host whose storage is full leaves the session and keeps the change', asy
     expect([host.getState().status, host.scene.get(numberedId(1)).position[0]]).toEqual(['over', 1]);
 });
 
+test('a host who hears of full storage only on the way back in keeps the change too', async () => {
+    const host = await joinByHand({onSaved() {}});
+    [moveTo(1), setField(numberedId(1), 'name', 'Box')].forEach((edit) => host.scene.apply([edit]));
+    host.welcome(2, {lastRefusal: {id: 1, error: {code: 'storage_full'}}});
+    expect([host.getState().status, host.scene.get(numberedId(1)).position[0]]).toEqual(['over', 1]);
+});
+
 test('a refusal that the socket lost is told on the way back in', async () => {
     const guest = await joinByHand();
     [1, 2].forEach((x) => guest.scene.apply([moveTo(x)]));
