@@ -14,8 +14,8 @@ import {ObjectSidebar} from '../select/ObjectsPanel';
 import {SelectionBar, SelectionChip} from './SelectionBar';
 import {useArrangeTouches} from './useArrangeTouches';
 
-// With less width than this, the selection's bar has no room for words beside the toolbar or a panel.
-const ROOM_FOR_WORDS = 690;
+// With less width than this, the selection's bar has no room for words: alone, or beside the toolbar or a panel.
+const ROOM_FOR_WORDS = {alone: 360, beside: 690};
 
 const MENUS = ['add', 'shapes', 'more'];
 
@@ -74,7 +74,7 @@ export function ArrangeMode({status, notice, onBack}) {
             <Spacer />
             <View style={[styles.bars, short && styles.oneLine]}>
                 {(wide || !OpenPanel) && (
-                    <SelectionBar iconsOnly={wide && width - insets.left - insets.right < ROOM_FOR_WORDS} style={short && styles.leftBar} />
+                    <SelectionBar iconsOnly={width - insets.left - insets.right < ROOM_FOR_WORDS[wide ? 'beside' : 'alone']} style={short && styles.leftBar} />
                 )}
                 {((wide && !short) || !OpenPanel) && <Toolbar style={short && styles.rightBar} />}
             </View>
