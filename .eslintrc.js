@@ -44,6 +44,7 @@ module.exports = {
     extends: ['eslint:recommended', '@react-native'],
     plugins: ['import'],
     env: {es2022: true},
+    parserOptions: {ecmaVersion: 2022},
     globals: {TextEncoder: 'readonly', TextDecoder: 'readonly', structuredClone: 'readonly', performance: 'readonly'},
     ignorePatterns: ['dist/', 'android/', 'ios/', 'coverage/', 'test-results/', '*.generated.js'],
     settings: {'import/resolver': {node: {paths: [`${__dirname}/src`]}}, 'import/ignore': ['node_modules']},

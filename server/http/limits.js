@@ -1,11 +1,18 @@
 import {createHash} from 'node:crypto';
 import {formatDistanceStrict} from 'date-fns/formatDistanceStrict';
+import ipaddr from 'ipaddr.js';
 import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {httpError} from './errors.js';
 
+// One IPv6 subscriber has a whole /64 of addresses to pick from.
+function subscriberOf(text) {
+    const address = ipaddr.process(text);
+    return address.kind() === 'ipv6' ? address.parts.slice(0, 4) : address;
+}
+
 // Keys are made of e-mail and network addresses, which the table has no need to hold.
 const digest = (part) => createHash('sha256').update(String(part)).digest('hex').slice(0, 32);
-const keyOf = (parts) => parts.map(digest).join(':');
+const keyOf = (parts) => parts.map((part) => digest(ipaddr.IPv6.isValid(part) ? subscriberOf(part) : part)).join(':');
 
 function tooMany(message, waitMs) {
     const seconds = Math.max(1, Math.ceil(waitMs / 1000));

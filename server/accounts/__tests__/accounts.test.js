@@ -65,6 +65,13 @@ describe('signing up and in', () => {
         expect(statusesOf([await logIn(ann, '192.0.2.2'), await logIn(bob, '192.0.2.1')])).toEqual([200, 200]);
     });
 
+    test('the addresses of one IPv6 subscriber share their guesses', async () => {
+        const {email, password} = await server.signUp();
+        await times(10, (index) => post('/auth/login', {email, password: 'a guess'}, from(`2001:db8:0:1::${index}`)));
+        expect((await post('/auth/login', {email, password}, from('2001:db8:0:1:f::'))).status).toBe(429);
+        expect((await post('/auth/login', {email, password}, from('2001:db8:0:2::'))).status).toBe(200);
+    });
+
     test('a class of 40 behind one address can sign up, mistype and sign in', async () => {
         const answers = await times(40, async (index) => {
             const pupil = {email: `pupil${index}@example.test`, password: 'first lesson', displayName: 'Pupil'};
