@@ -5,7 +5,15 @@ const {BIGINT, BLOB, BOOLEAN, DATE, NOW, TEXT, UUID, UUIDV4} = DataTypes;
 export function defineAccountModels(sequelize) {
     const identity = () => ({id: {type: UUID, primaryKey: true, defaultValue: UUIDV4}, createdAt: {type: DATE, defaultValue: NOW}});
 
-    sequelize.define('User', {...identity(), email: TEXT, passwordHash: TEXT, displayName: TEXT, role: {type: TEXT, defaultValue: 'member'}, closedAt: DATE});
+    sequelize.define('User', {
+        ...identity(),
+        email: TEXT,
+        passwordHash: TEXT,
+        recoveryKey: TEXT,
+        displayName: TEXT,
+        role: {type: TEXT, defaultValue: 'member'},
+        closedAt: DATE,
+    });
     sequelize.define('Device', {...identity(), userId: UUID, kind: TEXT, name: TEXT, lastSyncAt: DATE});
     sequelize.define('TokenPair', {
         id: {type: BIGINT, primaryKey: true, autoIncrement: true},
@@ -20,4 +28,4 @@ export function defineAccountModels(sequelize) {
 }
 
 /** A user as they see themselves. */
-export const presentUser = ({id, email, displayName, role, createdAt}) => ({id, email, displayName, role, createdAt});
+export const presentUser = ({id, email, displayName, role, createdAt, recoveryKey}) => ({id, email, displayName, role, createdAt, recoveryKey});

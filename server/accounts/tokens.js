@@ -12,7 +12,7 @@ const hashOf = (token) => createHash('sha256').update(token).digest();
 
 const FIND_CALLER = `
     SELECT p.id AS "pairId", p.received, d.id AS "deviceId", d.kind, d.name,
-           u.id, u.email, u.display_name AS "displayName", u.role, u.created_at AS "createdAt"
+           u.id, u.email, u.display_name AS "displayName", u.role, u.created_at AS "createdAt", u.recovery_key AS "recoveryKey"
     FROM token_pairs p JOIN devices d ON d.id = p.device_id JOIN users u ON u.id = d.user_id
     WHERE p.access_hash = $1 AND p.access_expires_at > now() AND u.closed_at IS NULL`;
 

@@ -1,6 +1,7 @@
 import {UniqueConstraintError} from 'sequelize';
 import {httpError} from '../http/errors.js';
 import {hashSecret, matchesHash} from './hashing.js';
+import {identityOf, newIdentity} from './identity.js';
 
 const MINUTE = 60;
 
@@ -19,8 +20,9 @@ export function createUsers({sequelize, models: {ResetCode, User}, limits, event
             const passwordHash = await hashSecret(password);
             try {
                 return await sequelize.transaction(async (transaction) => {
-                    const isBack = formerAccount && (await restores.wasLost(formerAccount, transaction));
-                    const user = await User.create({email, displayName, passwordHash, ...(isBack && {id: formerAccount.id})}, {transaction});
+                    const former = formerAccount && identityOf(formerAccount);
+                    const isBack = former && (await restores.wasLost(former, transaction));
+                    const user = await User.create({email, displayName, passwordHash, ...(isBack ? former : newIdentity())}, {transaction});
                     if (isBack) {
                         await events.emit('accounts.restored', {userId: user.id}, transaction);
                     }

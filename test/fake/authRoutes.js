@@ -1,4 +1,4 @@
-import {randomInt, randomUUID} from 'node:crypto';
+import {randomBytes, randomInt, randomUUID} from 'node:crypto';
 import {httpError, unauthorized} from '../../server/http/errors.js';
 import {refreshSchema, resetRequestSchema, resetSchema, signInSchema, signUpSchema} from '../../src/core/account/schema.js';
 import {checkPassword, removeWhere, signOutAll} from './fakeAccounts.js';
@@ -28,7 +28,7 @@ export function addRoutes({route, state}) {
             if (users.has(email)) {
                 throw httpError(409, 'email_taken', 'That e-mail already has an account', {field: 'email'});
             }
-            const user = {id: randomUUID(), email, displayName, role: 'member', createdAt: new Date()};
+            const user = {id: randomUUID(), email, displayName, role: 'member', createdAt: new Date(), recoveryKey: randomBytes(32).toString('hex')};
             users.set(email, {user, password});
             return signIn(user, device);
         },

@@ -4,6 +4,7 @@ export const up = ({sql}) =>
             id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
             email text NOT NULL,
             password_hash text NOT NULL,
+            recovery_key text NOT NULL,
             display_name text NOT NULL,
             role text NOT NULL DEFAULT 'member',
             created_at timestamptz NOT NULL DEFAULT now(),

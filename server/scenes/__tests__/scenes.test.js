@@ -17,6 +17,7 @@ import {startSyncDevice} from '../../../test/support/syncDevice.js';
 import {waitFor} from '../../../test/support/waitFor.js';
 import {connectionOptions} from '../../db/connect.js';
 import {ROW_BYTES} from '../quota.js';
+import {identityOf} from '../../accounts/identity.js';
 
 let server;
 let ann;
@@ -237,7 +238,7 @@ test('after the server goes back to a backup, a device brings back what it had s
 });
 
 test('an account that the backup lacks gets its device’s scenes back by signing up again, and a deleted one doesn’t', async () => {
-    const deleted = {id: randomUUID(), createdAt: '2020-01-01T00:00:00Z'};
+    const deleted = identityOf({recoveryKey: 'a'.repeat(64), createdAt: '2020-01-01T00:00:00Z'});
     const phone = await startHeadlessPhone(server.url);
     const before = await phone.signIn(ann);
     const disconnect = connectSession(phone.ports);
@@ -247,6 +248,8 @@ test('an account that the backup lacks gets its device’s scenes back by signin
     await runAdmin(server, 'after-restore');
     await useSession.getState().refreshUser();
     await before.close();
+    const stranger = await server.signUp({formerAccount: {...ann.user, recoveryKey: 'b'.repeat(64)}});
+    expect(stranger.id).not.toBe(ann.id);
 
     await useSession.getState().signUp({email: ann.email, password: ann.password, displayName: 'Ann'});
     const after = await phone.resume();
@@ -255,7 +258,7 @@ test('an account that the backup lacks gets its device’s scenes back by signin
     expect((await phone.ports.api.get(`/scenes/${sceneId}`)).objects).toEqual([cube(1)]);
     disconnect();
     await phone.stop();
-    for (const formerAccount of [ann.user, deleted]) {
+    for (const formerAccount of [ann.user, deleted, {...deleted, createdAt: ann.user.createdAt}]) {
         expect((await server.signUp({formerAccount})).id).not.toBe(formerAccount.id);
     }
 });

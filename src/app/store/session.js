@@ -27,8 +27,8 @@ export function connectSession({api, network, secrets, deviceInfo: device}) {
     }
 
     function onExpired() {
-        const {id, email, createdAt} = getState().user ?? {};
-        secrets.set(FORMER_ACCOUNT, {id, email, createdAt}).catch(() => {});
+        const {email, recoveryKey, createdAt} = getState().user ?? {};
+        secrets.set(FORMER_ACCOUNT, {email, recoveryKey, createdAt}).catch(() => {});
         show(null, {cause: 'expired', email});
     }
 

@@ -49,8 +49,10 @@ const deviceField = z
     })
     .optional();
 
+const recoveryKeyField = z.hex().length(64).describe('A secret that the account’s id was made from');
+
 const formerAccountField = z
-    .object({id: idField, createdAt: z.iso.datetime()})
+    .object({recoveryKey: recoveryKeyField, createdAt: z.iso.datetime()})
     .describe('The account with this e-mail that the device last had. If a restored backup lost it, the new one gets its id.')
     .optional();
 
@@ -69,7 +71,14 @@ export const profileSchema = z.object({displayName: displayNameField});
 export const passwordChangeSchema = z.object({currentPassword: knownPasswordField, newPassword: newPasswordField});
 export const accountDeletionSchema = z.object({password: knownPasswordField});
 
-export const userSchema = z.object({id: idField, email: z.string(), displayName: z.string(), role: z.enum(ROLES), createdAt: z.iso.datetime()});
+export const userSchema = z.object({
+    id: idField,
+    email: z.string(),
+    displayName: z.string(),
+    role: z.enum(ROLES),
+    createdAt: z.iso.datetime(),
+    recoveryKey: recoveryKeyField,
+});
 export const tokensSchema = z.object({accessToken: z.string(), refreshToken: z.string()});
 export const signedInSchema = tokensSchema.extend({user: userSchema});
 

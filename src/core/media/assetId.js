@@ -1,5 +1,2 @@
-/** An asset's id: the start of its sha256, marked as a version 8 uuid. An offline import knows it already. */
-export function assetIdOf(sha256) {
-    const variant = (8 | (parseInt(sha256[16], 16) & 3)).toString(16);
-    return [sha256.slice(0, 8), sha256.slice(8, 12), `8${sha256.slice(13, 16)}`, variant + sha256.slice(17, 20), sha256.slice(20, 32)].join('-');
-}
+/** An asset's id comes from its sha256, so an offline import knows it already. */
+export {uuidOfHash as assetIdOf} from '../uuidOfHash.js';
