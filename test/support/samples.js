@@ -6,7 +6,7 @@ const folder = process.env.SAMPLES_DIR;
 /** Whether `SAMPLES_DIR` names a folder of real files. Tests that need one are reported as skipped without it. */
 export const hasSamples = Boolean(folder);
 
-export const samplePath = (path) => resolve(folder, path);
+const samplePath = (path) => resolve(folder, path);
 
 export const readSample = (path) => readFileSync(samplePath(path));
 

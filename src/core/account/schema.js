@@ -5,7 +5,7 @@ import {LIMITS} from '../limits.js';
 export const PASSWORD_LENGTH = {min: 8, max: 256};
 export const RESET_CODE = {digits: 6, minutes: 15};
 export const DEVICE_NAME_LENGTH = 60;
-export const DEVICE_KINDS = ['phone', 'tablet', 'headset', 'other'];
+const DEVICE_KINDS = ['phone', 'tablet', 'headset', 'other'];
 export const ROLES = ['member', 'moderator'];
 
 const BAD_EMAIL = 'Enter an e-mail like name@example.com';

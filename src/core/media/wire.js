@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {idField} from '../fields.js';
 import {ASSET_TYPES} from './limits.js';
 
-export const SOURCE_URL_LENGTH = 2048;
+const SOURCE_URL_LENGTH = 2048;
 
 const typeField = z.enum(Object.keys(ASSET_TYPES));
 

@@ -22,7 +22,7 @@ export const SERVER_ONLY_EXTENSIONS = [
 const isInline = ({uri}) => uri?.startsWith('data:');
 
 /** Whether a glTF image or buffer names a file that the GLB doesn't contain. */
-export const isOutside = (resource) => resource.uri !== undefined && resource.bufferView === undefined && !isInline(resource);
+const isOutside = (resource) => resource.uri !== undefined && resource.bufferView === undefined && !isInline(resource);
 
 /** A GLB's JSON and its binary chunk. */
 export function splitGlb(bytes) {
