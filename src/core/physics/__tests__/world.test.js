@@ -147,14 +147,17 @@ describe('contacts', () => {
         }
     });
 
-    test('no pencil, coin or spike passes a flat plane at up to 50 m/s', () => {
+    test.each([
+        ['flat plane', (lab) => lab.box([100, 0, 100], [0, 0, 0], STATIC)],
+        ['mesh', (lab) => lab.mesh(new PlaneGeometry(100, 100, 5, 5).rotateX(-Math.PI / 2), [0, 0, 0])],
+    ])('no pencil, coin or spike passes a %s at up to 50 m/s', (_name, addSurface) => {
         const random = createRandom(6);
-        for (let shot = 0; shot < 60; shot++) {
+        for (let shot = 0; shot < 250; shot++) {
             const lab = createLab({floor: false});
             const size = shot % 2 ? [0.02, 0.5, 0.02] : [0.1, 0.008, 0.1];
             const options = {velocity: [0, -50 * random(), 0], rotation: turnAbout([random(), random(), random()], 360 * random())};
-            lab.box([100, 0, 100], [0, 0, 0], STATIC);
-            const body = lab.round(random.pick(['cylinder', 'cone', 'capsule']), size, [0, 1 + random(), 0], options);
+            addSurface(lab);
+            const body = lab.round(random.pick(['cylinder', 'cone', 'cone', 'capsule']), size, [0, 1 + random(), 0], options);
             lab.run(1);
             expect(body.position.y).toBeGreaterThan(0);
         }

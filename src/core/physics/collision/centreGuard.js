@@ -1,7 +1,8 @@
 import {Box3} from 'three';
 import {isOverFace} from '../solids/faces.js';
+import {pushEachOther} from '../solver/motion.js';
 import {FACE_OF_A, FACE_OF_B, axis} from './axis.js';
-import {createFrame, invertFrame, placeOut, turnIn} from './frames.js';
+import {createFrame, invertFrame, placeOut, turnIn, turnOut} from './frames.js';
 import {approach} from './sweep.js';
 
 // A thin body that is set spinning can dip deep into a surface, and once its centre is through, the far side pushes it on.
@@ -28,13 +29,23 @@ function guardAgainst({faces}, {x: px, y: py, z: pz}, travel) {
     return isAtRisk ? {nx, ny, nz, offset, patch: [{x: px, y: py, z: pz, gap: height - LEAST_HEIGHT}]} : null;
 }
 
+function raiseFence({nx, ny, nz, patch}, surface, surfaceMotion, motion) {
+    // Of several parts, none has its centre where the body's is.
+    if (surfaceMotion.isFixed && motion.body.shapes.length === 1 && pushEachOther(surfaceMotion, motion)) {
+        motion.fence = turnOut(surface.frame, nx, ny, nz, {x: 0, y: 0, z: 0, gap: patch[0].gap});
+    }
+}
+
 /** The plane of a triangle that the centre of a collider, posed by `frame`, could cross in this step, with a `patch` that holds it back. Null if there is none. */
-export function findCentreGuard(pieces, {pivot}, frame, travel) {
-    around.max.copy(around.min.copy(placeOut(frame, pivot, centre)));
+export function findCentreGuard(pieces, {a, b, first, second}, frame, travel) {
+    around.max.copy(around.min.copy(placeOut(frame, b.pivot, centre)));
     around.expandByPoint(arrival.addVectors(around.min, travel)).expandByScalar(RISKY_HEIGHT);
     let guard = null;
     for (let i = 0; i < pieces.length && guard === null; i++) {
         guard = around.intersectsBox(pieces[i].bounds) ? guardAgainst(pieces[i].solid, centre, travel) : null;
+    }
+    if (guard !== null) {
+        raiseFence(guard, a, first, second);
     }
     return guard;
 }
@@ -43,7 +54,7 @@ export function findCentreGuard(pieces, {pivot}, frame, travel) {
 export function withCentreGuard(patch, {a, b, first, second}, frame, travel) {
     const isOnA = axis.feature === FACE_OF_A && first.invMass === 0 && !a.isFloor;
     const isOnB = axis.feature === FACE_OF_B && second.invMass === 0;
-    if (!(isOnA || isOnB) || approach.closes + RISKY_HEIGHT < (isOnA ? second : first).leeway) {
+    if (!(isOnA || isOnB) || Math.abs(approach.closes) + RISKY_HEIGHT < (isOnA ? second : first).leeway) {
         return patch;
     }
     const guard = isOnA
@@ -52,8 +63,13 @@ export function withCentreGuard(patch, {a, b, first, second}, frame, travel) {
     if (guard === null) {
         return patch;
     }
+    if (isOnA) {
+        raiseFence(guard, a, first, second);
+        return patch.concat(guard.patch);
+    }
+    raiseFence(guard, b, second, first);
     const {gap} = guard.patch[0];
-    return patch.concat(isOnA ? guard.patch : {x: a.pivot.x + axis.nx * gap, y: a.pivot.y + axis.ny * gap, z: a.pivot.z + axis.nz * gap, gap});
+    return patch.concat({x: a.pivot.x + axis.nx * gap, y: a.pivot.y + axis.ny * gap, z: a.pivot.z + axis.nz * gap, gap});
 }
 
 /** Whether a piece of the guarded surface would push sideways or inwards, having caught the part of the body that dipped into it. */

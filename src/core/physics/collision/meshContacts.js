@@ -110,7 +110,7 @@ function gatherPatches(pair, frame, travel, margin, drift) {
     // A ball can't tip, so one spot speaks for all that is behind it.
     const spacing = b.turns ? Math.max(second.leeway / 2, b.radius / 8) : Infinity;
     const groups = [];
-    const guard = b.turns ? findCentreGuard(pieces, b, frame, travel) : null;
+    const guard = b.turns ? findCentreGuard(pieces, pair, frame, travel) : null;
     for (let i = 0, neighbour = null, tangles = 0; i < pieces.length; i++) {
         const piece = pieces[i];
         if ((piece.slack -= drift) > reach || tangles >= MOST_TANGLES || !region.intersectsBox(piece.bounds) || isCovered(piece, groups, spacing)) {

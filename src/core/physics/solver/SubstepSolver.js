@@ -7,7 +7,7 @@ import {fly} from './motion.js';
 import {FIRMNESS, RELAXED} from './pressing.js';
 import {sleepIfStill} from './sleep.js';
 import {affordableSubsteps, planSubsteps} from './stiffness.js';
-import {advance, beginSubsteps, retreat} from './substeps.js';
+import {advance, beginSubsteps, holdAtFences, retreat} from './substeps.js';
 import {calmWedged, isJolted, startCold} from './wedges.js';
 
 const flyAll = (drivers, seconds) => drivers?.forEach((driver) => fly(driver, seconds));
@@ -48,6 +48,7 @@ function solveIsland(island, dt, affordable) {
         }
         flyAll(drivers, done * substep);
     }
+    holdAtFences(motions);
     solveManifolds(manifolds, RELAXED, substep);
     solveBalls(balls, RELAXED, substep);
     if (isManifoldStruck) {

@@ -46,6 +46,8 @@ export const createMotion = (body) => ({
     lastTurn: 0,
     // How far it can stray from that path without passing through anything unseen.
     leeway: 0,
+    // A fixed surface that its centre could cross in this step: `{x, y, z, gap}`, its normal and how far off it is.
+    fence: null,
     // How far it reaches from its centre, and the speed of its fastest part.
     reach: 0,
     pace: 0,

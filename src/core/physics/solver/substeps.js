@@ -74,6 +74,24 @@ export function advance(first, substep, follows) {
     return strayed;
 }
 
+/** Contacts are springy, so a hard blow can carry a centre past its fence. This stops it there. */
+export function holdAtFences(first) {
+    for (let motion = first; motion !== null; motion = motion.next) {
+        if (motion.fence !== null) {
+            const {x, y, z, gap} = motion.fence;
+            const past = Math.max(0, -(motion.dx * x + motion.dy * y + motion.dz * z) - gap);
+            const inward = past > 0 ? Math.min(0, motion.vx * x + motion.vy * y + motion.vz * z) : 0;
+            motion.dx += x * past;
+            motion.dy += y * past;
+            motion.dz += z * past;
+            motion.vx -= x * inward;
+            motion.vy -= y * inward;
+            motion.vz -= z * inward;
+            motion.fence = null;
+        }
+    }
+}
+
 /** Takes back an `advance`. */
 export function retreat(first, substep, followed) {
     for (let motion = followed ? first : null; motion !== null; motion = motion.next) {
