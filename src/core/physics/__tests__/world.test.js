@@ -163,6 +163,24 @@ describe('contacts', () => {
         }
     });
 
+    test.each([
+        ['cylinder', [0.02, 0.5, 0.02]],
+        ['cylinder', [0.3, 0.2, 0.01]],
+        ['sphere', [0.13, 0.01, 0.01]],
+        ['sphere', [0.1, 0.008, 0.1]],
+        ['capsule', [0.3, 0.2, 0.01]],
+        ['cone', [0.3, 0.2, 0.01]],
+    ])('a thin %s of %j m comes to rest on top of the floor', (type, size) => {
+        for (let seed = 7; seed < 15; seed++) {
+            const random = createRandom(seed);
+            const lab = createLab();
+            const body = lab.round(type, size, [0, 1.5, 0], {rotation: turnAbout([random(), random(), random()], 360 * random())});
+            lab.run(20);
+            expect(body.sleepState).toBe(2);
+            expect(body.position.y).toBeGreaterThan(Math.min(...size) / 4);
+        }
+    });
+
     test('logs stack, and so do coins', () => {
         const lab = createLab();
         const lying = {rotation: turnAbout([1, 0, 0], 90)};

@@ -1,5 +1,6 @@
 import {Box, SHAPE_TYPES, Sphere, Vec3} from 'cannon-es';
 import {Box3} from 'three';
+import {feetOf} from '../solids/feet.js';
 import {RoundSolid} from '../solids/RoundSolid.js';
 import {BoundedShape} from './BoundedShape.js';
 import {LEAST_THICKNESS} from './hullShape.js';
@@ -16,6 +17,7 @@ function roundShape(size, {rim, straight, topShare}) {
         topShare,
         bulge: {x: half.x * (1 - rim), y: half.y * (1 - straight), z: half.z * (1 - rim)},
     });
+    solid.footToward = feetOf(solid, half);
     return new BoundedShape(SHAPE_TYPES.CYLINDER, new Box3(half.clone().negate(), half), solid);
 }
 

@@ -36,6 +36,7 @@ export class RoundSolid {
         this.rimZ = rim.z;
         this.topShare = topShare;
         this.tip = createPoint();
+        this.footToward = null;
         this.ends = rim.x > 0 ? null : NO_FACES;
     }
 
@@ -88,6 +89,10 @@ export class RoundSolid {
 
     cornersToward(x, y, z) {
         const line = this.lineToward(x, y, z);
+        const foot = this.footToward?.({x, y, z}, line);
+        if (foot) {
+            return foot;
+        }
         const lineX = line[1].x - line[0].x;
         const lineY = line[1].y - line[0].y;
         const lineZ = line[1].z - line[0].z;

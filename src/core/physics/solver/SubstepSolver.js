@@ -5,6 +5,7 @@ import {hasLivelyBalls, passKnocks} from './knocks.js';
 import {bounceManifolds, prepareManifolds, settleImpacts, solveManifolds, warmManifolds} from './manifolds.js';
 import {fly} from './motion.js';
 import {FIRMNESS, RELAXED} from './pressing.js';
+import {calmRattling} from './rattling.js';
 import {sleepIfStill} from './sleep.js';
 import {affordableSubsteps, planSubsteps} from './stiffness.js';
 import {advance, beginSubsteps, holdAtFences, retreat} from './substeps.js';
@@ -58,6 +59,7 @@ function solveIsland(island, dt, affordable) {
         bounceBalls(balls);
     }
     calmWedged(island, dt);
+    calmRattling(island);
 }
 
 /** Solves each island's contacts in small steps, and leaves in each body's `motion` how it moved. */
